@@ -1,0 +1,53 @@
+/** Dependencies that publish only ES modules or Flow, which Babel compiles for Jest. */
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  'mobx[^/]*',
+  'd3-[^/]+',
+  'internmap',
+  'pbf',
+  '@formatjs',
+  '@mapbox',
+  '@noble',
+];
+
+const compilation = {
+  roots: ['<rootDir>/core', '<rootDir>/src', '<rootDir>/dev'],
+  transform: {
+    '/node_modules/.+\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {presets: ['module:@react-native/babel-preset'], configFile: false},
+    ],
+    '\\.tsx?$': [
+      'ts-jest',
+      {
+        tsconfig: {
+          isolatedModules: true,
+          jsx: 'react-jsx',
+          module: 'commonjs',
+          target: 'es2022',
+          rootDir: '.',
+        },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+};
+
+module.exports = {
+  // The first screen test compiles React Native when Jest's cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    {...compilation, displayName: 'logic', testEnvironment: 'node', testMatch: ['**/*.test.ts']},
+    {
+      ...compilation,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],
+    },
+  ],
+};
