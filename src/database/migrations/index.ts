@@ -1,5 +1,6 @@
 import type {Migration} from './migration';
 import {preferencesMigration} from './preferences';
+import {recordingMigration} from './recording';
 
 /** Applied in this order. Append only. */
-export const MIGRATIONS: readonly Migration[] = [preferencesMigration];
+export const MIGRATIONS: readonly Migration[] = [preferencesMigration, recordingMigration];
