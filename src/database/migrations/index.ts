@@ -1,6 +1,11 @@
 import type {Migration} from './migration';
 import {preferencesMigration} from './preferences';
 import {recordingMigration} from './recording';
+import {syncMigration} from './sync';
 
 /** Applied in this order. Append only. */
-export const MIGRATIONS: readonly Migration[] = [preferencesMigration, recordingMigration];
+export const MIGRATIONS: readonly Migration[] = [
+  preferencesMigration,
+  recordingMigration,
+  syncMigration,
+];
