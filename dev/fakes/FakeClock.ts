@@ -1,0 +1,108 @@
+import type {Clock} from '../../src/platform/clock';
+import type {Unsubscribe} from '../../src/platform/subscription';
+
+export interface FakeClockOptions {
+  /** The initial wall-clock time. The default is 2027-01-10 12:00 in São Paulo. */
+  timestamp?: number;
+  timeZone?: string;
+  /** Resolves in a later task, after every pending microtask. */
+  waitForNextTask?: () => Promise<void>;
+}
+
+interface Timer {
+  dueMs: number;
+  callback: () => void;
+}
+
+/** A clock that moves only when `advance` is called. */
+export class FakeClock implements Clock {
+  timeZone: string;
+
+  private monotonicMs = 0;
+  private originTimestamp: number;
+  /** Sorted by `dueMs`, then by creation. */
+  private timers: Timer[] = [];
+  private readonly pendingOperations = new Set<Promise<unknown>>();
+  private readonly waitForNextTask: () => Promise<void>;
+
+  constructor({
+    timestamp = Date.UTC(2027, 0, 10, 15),
+    timeZone = 'America/Sao_Paulo',
+    waitForNextTask = () => new Promise(resolve => setImmediate(resolve)),
+  }: FakeClockOptions = {}) {
+    this.originTimestamp = timestamp;
+    this.timeZone = timeZone;
+    this.waitForNextTask = waitForNextTask;
+  }
+
+  getTimestamp(): number {
+    return Math.round(this.originTimestamp + this.monotonicMs);
+  }
+
+  getMonotonicMs(): number {
+    return this.monotonicMs;
+  }
+
+  getTimeZone(): string {
+    return this.timeZone;
+  }
+
+  setTimeout(callback: () => void, delayMs: number): Unsubscribe {
+    const timer = {dueMs: this.monotonicMs + Math.max(0, delayMs), callback};
+    const laterIndex = this.timers.findIndex(({dueMs}) => dueMs > timer.dueMs);
+    this.timers.splice(laterIndex === -1 ? this.timers.length : laterIndex, 0, timer);
+    return () => {
+      this.timers = this.timers.filter(other => other !== timer);
+    };
+  }
+
+  setInterval(callback: () => void, intervalMs: number): Unsubscribe {
+    const runCallback = (): void => {
+      cancelTimer = this.setTimeout(runCallback, intervalMs);
+      callback();
+    };
+    let cancelTimer = this.setTimeout(runCallback, intervalMs);
+    return () => cancelTimer();
+  }
+
+  /** Runs the timers that fall due in order, and settles the work of each before the next. */
+  async advance(durationMs: number): Promise<void> {
+    const endMs = this.monotonicMs + durationMs;
+    await this.settle();
+    for (let timer = this.timers[0]; timer && timer.dueMs <= endMs; timer = this.timers[0]) {
+      this.timers.shift();
+      this.monotonicMs = Math.max(this.monotonicMs, timer.dueMs);
+      timer.callback();
+      await this.settle();
+    }
+    this.monotonicMs = Math.max(this.monotonicMs, endMs);
+  }
+
+  /** Waits for promise chains and tracked operations without moving the time. */
+  async settle(): Promise<void> {
+    await this.waitForNextTask();
+    while (this.pendingOperations.size > 0) {
+      await Promise.allSettled(this.pendingOperations);
+      await this.waitForNextTask();
+    }
+  }
+
+  /** Stops simulated time until real I/O, such as a request or an encoder, has finished. */
+  async trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
+    this.pendingOperations.add(operation);
+    try {
+      return await operation;
+    } finally {
+      this.pendingOperations.delete(operation);
+    }
+  }
+
+  /** Changes the device's date. Monotonic time and timers are unaffected. */
+  jumpWallClock(offsetMs: number): void {
+    this.originTimestamp += offsetMs;
+  }
+
+  cancelAllTimers(): void {
+    this.timers = [];
+  }
+}
