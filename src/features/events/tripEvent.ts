@@ -1,0 +1,20 @@
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
+
+/** An event as lists show it, with the state of its files. Its `EventRecord` has the details. */
+export interface TripEvent
+  extends Pick<
+    EventRecord,
+    'id' | 'tripId' | 'kind' | 'timestamp' | 'timeZone' | 'latitude' | 'longitude' | 'peakG'
+  > {
+  /** `null` for a guest's event. */
+  accountId: string | null;
+  /** The post-roll is still being recorded, or the clip is being built. */
+  isClipPending: boolean;
+  /** `FileSystem` paths, or `null` when this phone has no such file. */
+  clipPath: string | null;
+  thumbnailPath: string | null;
+  /** The server's time of receipt; `null` until the record has arrived. */
+  receivedAt: number | null;
+  expiresAt: number | null;
+  hasCloudClip: boolean;
+}
