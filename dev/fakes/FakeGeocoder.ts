@@ -11,7 +11,8 @@ const RADIUS_DEG = 0.25;
 export class FakeGeocoder implements Geocoder {
   lookup(latitude: number, longitude: number): string | null {
     const address = ADDRESSES.find(
-      address => Math.hypot(address.latitude - latitude, address.longitude - longitude) < RADIUS_DEG,
+      address =>
+        Math.hypot(address.latitude - latitude, address.longitude - longitude) < RADIUS_DEG,
     );
     return address?.name ?? null;
   }

@@ -1,5 +1,7 @@
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
+import type {Geocoder} from '../features/places/geocoder';
+import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
 import type {Platform} from '../platform/platform';
@@ -10,6 +12,7 @@ export interface Services {
   database: Database;
   settings: SettingsStore;
   recordingNotifier: RecordingNotifier;
+  geocoder: Geocoder;
 }
 
 /** The composition root: builds every service and hands each the dependencies that it names. */
@@ -17,5 +20,6 @@ export async function createServices(platform: Platform): Promise<Services> {
   const database = await openDatabase(platform.sqlite);
   const settings = await SettingsStore.load(database);
   const recordingNotifier = new RecordingNotifier();
-  return {platform, database, settings, recordingNotifier};
+  const geocoder = new OfflineGeocoder();
+  return {platform, database, settings, recordingNotifier, geocoder};
 }

@@ -1,3 +1,4 @@
+import {eventsMigration} from './events';
 import type {Migration} from './migration';
 import {preferencesMigration} from './preferences';
 import {recordingMigration} from './recording';
@@ -8,4 +9,5 @@ export const MIGRATIONS: readonly Migration[] = [
   preferencesMigration,
   recordingMigration,
   syncMigration,
+  eventsMigration,
 ];

@@ -1,11 +1,10 @@
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 
 /** An event as lists show it, with the state of its files. Its `EventRecord` has the details. */
-export interface TripEvent
-  extends Pick<
-    EventRecord,
-    'id' | 'tripId' | 'kind' | 'timestamp' | 'timeZone' | 'latitude' | 'longitude' | 'peakG'
-  > {
+export interface TripEvent extends Pick<
+  EventRecord,
+  'id' | 'tripId' | 'kind' | 'timestamp' | 'timeZone' | 'latitude' | 'longitude' | 'peakG'
+> {
   /** `null` for a guest's event. */
   accountId: string | null;
   /** The post-roll is still being recorded, or the clip is being built. */

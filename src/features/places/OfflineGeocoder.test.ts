@@ -1,0 +1,23 @@
+import {OfflineGeocoder} from './OfflineGeocoder';
+
+const geocoder = new OfflineGeocoder();
+
+it.each([
+  ['Porto Alegre', -30.035, -51.225],
+  ['Gravataí', -29.94, -50.99],
+  ['Montevideo', -34.9, -56.19],
+])('returns %s for a position in that city', (expected, latitude, longitude) => {
+  expect(geocoder.lookup(latitude, longitude)).toBe(expected);
+});
+
+it('finds a city in the neighbouring latitude band', () => {
+  expect(geocoder.lookup(-0.005, -51.066)).toBe('Macapá');
+});
+
+it('returns null when no city is within 50 km', () => {
+  expect(geocoder.lookup(-31, -49)).toBeNull();
+});
+
+it('returns null at a latitude that has no cities', () => {
+  expect(geocoder.lookup(-90, 0)).toBeNull();
+});
