@@ -1,3 +1,4 @@
+import {SerialQueue} from '../concurrency/SerialQueue';
 import type {SqliteConnection, SqlValue} from '../platform/sqlite';
 
 /** What a query function needs, so that it runs alone or inside a caller's transaction. */
@@ -9,7 +10,7 @@ export interface QueryExecutor {
 /** Serializes access to the one connection, so no statement lands in another caller's transaction. */
 export class Database implements QueryExecutor {
   private readonly executor: QueryExecutor;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(connection: SqliteConnection) {
     this.executor = {
@@ -19,7 +20,7 @@ export class Database implements QueryExecutor {
   }
 
   executeQuery<Row = never>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
-    return this.enqueueOperation(() => this.executor.executeQuery<Row>(sql, parameters));
+    return this.queue.enqueueOperation(() => this.executor.executeQuery<Row>(sql, parameters));
   }
 
   /**
@@ -29,7 +30,7 @@ export class Database implements QueryExecutor {
   runTransaction<Result>(
     operation: (transaction: QueryExecutor) => Promise<Result>,
   ): Promise<Result> {
-    return this.enqueueOperation(async () => {
+    return this.queue.enqueueOperation(async () => {
       await this.executor.executeQuery('BEGIN IMMEDIATE');
       try {
         const result = await operation(this.executor);
@@ -41,11 +42,5 @@ export class Database implements QueryExecutor {
         throw error;
       }
     });
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }
