@@ -2,15 +2,21 @@ import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
+import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
+import {Localization} from '../i18n/Localization';
 import type {Platform} from '../platform/platform';
+import {NoticeQueue} from '../ui/notices/NoticeQueue';
 
 /** The stores and long-lived objects that screens use. */
 export interface Services {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
+  localization: Localization;
+  notices: NoticeQueue;
+  permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
   geocoder: Geocoder;
 }
@@ -19,7 +25,19 @@ export interface Services {
 export async function createServices(platform: Platform): Promise<Services> {
   const database = await openDatabase(platform.sqlite);
   const settings = await SettingsStore.load(database);
+  const localization = new Localization(settings.values, platform.device, platform.clock);
+  const notices = new NoticeQueue();
+  const permissions = await PermissionsStore.load(platform);
   const recordingNotifier = new RecordingNotifier();
   const geocoder = new OfflineGeocoder();
-  return {platform, database, settings, recordingNotifier, geocoder};
+  return {
+    platform,
+    database,
+    settings,
+    localization,
+    notices,
+    permissions,
+    recordingNotifier,
+    geocoder,
+  };
 }

@@ -1,0 +1,107 @@
+import {makeAutoObservable, runInAction} from 'mobx';
+
+import type {AppLifecycle} from '../../platform/appLifecycle';
+import type {LocationProvider} from '../../platform/location';
+import type {
+  PermissionName,
+  PermissionProvider,
+  PermissionStatus,
+} from '../../platform/permissions';
+
+interface PermissionsDependencies {
+  permissions: PermissionProvider;
+  location: Pick<LocationProvider, 'isServiceEnabled'>;
+  appLifecycle: AppLifecycle;
+}
+
+/** What keeps the app from receiving positions. */
+export type LocationBlocker = 'permission_requestable' | 'permission_blocked' | 'service_disabled';
+
+/** The permission statuses, read again whenever the app returns from the system settings. */
+export class PermissionsStore {
+  readonly statuses: Record<PermissionName, PermissionStatus> = {
+    camera: 'requestable',
+    microphone: 'requestable',
+    location: 'requestable',
+    backgroundLocation: 'requestable',
+    bluetooth: 'requestable',
+    notifications: 'requestable',
+  };
+
+  private isLocationServiceEnabled = true;
+
+  private constructor(private readonly dependencies: PermissionsDependencies) {
+    makeAutoObservable<this, 'dependencies'>(this, {dependencies: false});
+  }
+
+  static async load(dependencies: PermissionsDependencies): Promise<PermissionsStore> {
+    const store = new PermissionsStore(dependencies);
+    dependencies.appLifecycle.subscribe(isForeground => {
+      if (isForeground) {
+        void store.refreshStatuses();
+      }
+    });
+    await store.refreshStatuses();
+    return store;
+  }
+
+  get locationBlocker(): LocationBlocker | null {
+    const status = this.statuses.location;
+    if (!this.isLocationServiceEnabled) {
+      return 'service_disabled';
+    }
+    return status === 'granted' ? null : `permission_${status}`;
+  }
+
+  isGranted(permission: PermissionName): boolean {
+    return this.statuses[permission] === 'granted';
+  }
+
+  /** Never rejects: a status that cannot be read keeps its last value. */
+  async refreshStatuses(): Promise<void> {
+    const permissions = Object.keys(this.statuses) as PermissionName[];
+    await Promise.allSettled([
+      ...permissions.map(permission => this.refreshStatus(permission)),
+      this.refreshLocationService(),
+    ]);
+  }
+
+  /** Shows the system prompt, if the system still offers one. */
+  async requestPermission(permission: PermissionName): Promise<void> {
+    if (this.statuses[permission] === 'requestable') {
+      this.setStatus(permission, await this.dependencies.permissions.requestPermission(permission));
+    }
+  }
+
+  /** Shows the system prompt, or opens the system settings once the permission is blocked. */
+  async resolvePermission(permission: PermissionName): Promise<void> {
+    if (this.statuses[permission] === 'blocked') {
+      await this.openSystemSettings();
+    } else {
+      await this.requestPermission(permission);
+    }
+  }
+
+  openSystemSettings(): Promise<void> {
+    return this.dependencies.permissions.openSystemSettings();
+  }
+
+  private async refreshStatus(permission: PermissionName): Promise<void> {
+    const status = await this.dependencies.permissions.getStatus(permission);
+    // Android reports `blocked` only as the result of a request, and `requestable` afterwards.
+    if (status !== 'requestable' || this.statuses[permission] !== 'blocked') {
+      this.setStatus(permission, status);
+    }
+  }
+
+  private async refreshLocationService(): Promise<void> {
+    const isEnabled = await this.dependencies.location.isServiceEnabled();
+    runInAction(() => {
+      this.isLocationServiceEnabled = isEnabled;
+    });
+  }
+
+  private setStatus(permission: PermissionName, status: PermissionStatus): void {
+    this.statuses[permission] = status;
+  }
+}

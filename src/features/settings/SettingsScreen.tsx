@@ -1,0 +1,9 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Screen} from '../../ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  return <Screen title={t('settings.title')} />;
+}

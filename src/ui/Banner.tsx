@@ -1,0 +1,72 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {ButtonAction} from './Button';
+import {Icon} from './Icon';
+import {Stack} from './Stack';
+import {Text} from './Text';
+import {useColors} from './theme/theme';
+import {RADII, SPACING} from './theme/tokens';
+import {type ColorPair, type Tone, TONE_COLORS} from './theme/tone';
+import {Touchable} from './Touchable';
+
+/** `alert` is solid amber, readable at a glance on footage. */
+const BANNER_COLORS: Record<Tone | 'alert', ColorPair> = {
+  ...TONE_COLORS,
+  alert: {foreground: 'onWarningFill', background: 'warningFill'},
+};
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  icon: LucideIcon;
+  tone?: keyof typeof BANNER_COLORS;
+  action?: ButtonAction;
+}
+
+export function Banner({
+  title,
+  message,
+  icon,
+  tone = 'warning',
+  action,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const {foreground, background} = BANNER_COLORS[tone];
+  const textColor = tone === 'alert' ? foreground : 'textPrimary';
+  return (
+    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Icon icon={icon} color={foreground} />
+      <Stack isFlexible accessible role="alert" aria-live="polite" style={styles.text}>
+        <Text variant="subhead" color={textColor}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" color={textColor}>
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="subhead" color={foreground} align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    borderRadius: RADII.button,
+  },
+  text: {paddingVertical: SPACING.md},
+  action: {justifyContent: 'center', maxWidth: '35%'},
+});

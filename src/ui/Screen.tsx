@@ -1,0 +1,65 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {createStyles} from './theme/theme';
+import {MAX_CONTENT_WIDTH, SPACING} from './theme/tokens';
+import {useIsTouchLocked} from './touchLock';
+
+interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
+  /** Replaces the header that `title` gives. */
+  header?: ReactNode;
+  /** Stays in thumb reach below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set it to false when the child is a virtualized list, which then sets its own margins. */
+  isScrollable?: boolean;
+}
+
+export function Screen({
+  title,
+  isTab,
+  actions,
+  header = title !== undefined && <ScreenHeader title={title} isTab={isTab} actions={actions} />,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTouchLocked = useIsTouchLocked();
+  const safeArea = {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right};
+  // The tab bar covers the bottom inset of a tab.
+  const bottomMargin = {paddingBottom: Math.max(isTab ? 0 : insets.bottom, SPACING.lg)};
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
+      {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          scrollEnabled={!isTouchLocked}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content, !footer && bottomMargin]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer ? <View style={[styles.column, styles.footer, bottomMargin]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  header: {paddingVertical: SPACING.sm},
+  content: {flexGrow: 1, gap: 20, paddingTop: SPACING.sm, paddingBottom: SPACING.sm},
+  fixedContent: {flex: 1},
+  footer: {gap: SPACING.sm, paddingTop: SPACING.sm},
+}));

@@ -1,0 +1,104 @@
+import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Stack} from './Stack';
+import {Text} from './Text';
+import {createStyles} from './theme/theme';
+import {MAX_CONTENT_WIDTH, RADII, SPACING} from './theme/tokens';
+import {Touchable} from './Touchable';
+import {useIsTouchLocked} from './touchLock';
+import {useAnimatedTarget} from './useAnimatedTarget';
+
+export interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** Also called when the touch lock engages, so that a sheet never covers hold-to-stop. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+}
+
+export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTouchLocked = useIsTouchLocked();
+
+  useEffect(() => {
+    if (isVisible && isTouchLocked) {
+      onClose();
+    }
+  }, [isVisible, isTouchLocked, onClose]);
+
+  return (
+    <Modal
+      visible={isVisible && !isTouchLocked}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: insets.top + SPACING.xl}]}
+      >
+        <Touchable
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function SheetPanel({
+  title,
+  message,
+  children,
+}: Omit<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useAnimatedTarget(0, 160);
+  return (
+    <Animated.View style={[styles.panel, {transform: [{translateY}]}]}>
+      <View style={styles.handle} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, {paddingBottom: Math.max(insets.bottom, 20)}]}
+      >
+        <Stack gap="sm">
+          <Text variant="heading">{title}</Text>
+          {message !== undefined && <Text color="textSecondary">{message}</Text>}
+        </Stack>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  scrim: {flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim},
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+  content: {gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.sm},
+}));

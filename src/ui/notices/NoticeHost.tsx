@@ -1,0 +1,69 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react-lite';
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
+
+import {ListRow} from '../ListRow';
+import {createStyles} from '../theme/theme';
+import {RADII, SPACING} from '../theme/tokens';
+import type {Notice, NoticeQueue} from './NoticeQueue';
+
+const TONE_APPEARANCES = {
+  info: {icon: Info, iconTone: 'accent'},
+  success: {icon: CircleCheck, iconTone: 'success'},
+  warning: {icon: TriangleAlert, iconTone: 'warning'},
+  error: {icon: CircleAlert, iconTone: 'danger'},
+} as const;
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({props}: ToastConfigParams<Notice>) => <NoticeCard {...props} />,
+};
+
+export const NoticeHost = observer(function NoticeHost({
+  notices,
+}: {
+  notices: NoticeQueue;
+}): ReactElement {
+  const insets = useSafeAreaInsets();
+  const notice = notices.currentNotice;
+
+  useEffect(() => {
+    if (notice) {
+      Toast.show({
+        type: 'notice',
+        props: notice,
+        visibilityTime: notice.message === undefined ? 3500 : 6000,
+        onHide: () => notices.dismissCurrentNotice(),
+      });
+      AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message ?? ''}`);
+    }
+  }, [notice, notices]);
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+});
+
+function NoticeCard({tone, title, message}: Notice): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.card}>
+      <ListRow {...TONE_APPEARANCES[tone]} title={title} subtitle={message} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    width: '92%',
+    maxWidth: 480,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 28px ${colors.shadow}`,
+  },
+}));
