@@ -5,12 +5,17 @@ import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
+import {
+  createSyncServices,
+  startSync,
+  type SyncServices,
+} from '../features/sync/createSyncServices';
 import {Localization} from '../i18n/Localization';
 import type {Platform} from '../platform/platform';
 import {NoticeQueue} from '../ui/notices/NoticeQueue';
 
 /** The stores and long-lived objects that screens use. */
-export interface Services {
+export interface Services extends SyncServices {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
@@ -30,7 +35,17 @@ export async function createServices(platform: Platform): Promise<Services> {
   const permissions = await PermissionsStore.load(platform);
   const recordingNotifier = new RecordingNotifier();
   const geocoder = new OfflineGeocoder();
+  const syncServices = await createSyncServices({
+    platform,
+    database,
+    settings,
+    recordingNotifier,
+    isTripActive: () => false,
+  });
+
+  startSync(platform, syncServices);
   return {
+    ...syncServices,
     platform,
     database,
     settings,

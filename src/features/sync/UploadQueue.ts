@@ -1,5 +1,6 @@
 import {makeObservable, observable, reaction, runInAction, when} from 'mobx';
 
+import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {SettingsStore} from '../settings/SettingsStore';
@@ -50,7 +51,7 @@ export class UploadQueue {
   private readonly activeJobs = observable.map<UploadKind, ActiveJob>({}, {deep: false});
   private readonly progressByKind = observable.map<UploadKind, number>();
   private readonly resumeMonotonicMsByKind = new Map<UploadKind, number>();
-  private lastDispatch: Promise<void> = Promise.resolve();
+  private readonly dispatches = new SerialQueue();
   private isDispatchQueued = false;
   private cancelDispatchTimer: Unsubscribe | null = null;
   private wasServerUnreachable = false;
@@ -181,7 +182,7 @@ export class UploadQueue {
       return;
     }
     this.isDispatchQueued = true;
-    this.lastDispatch = this.lastDispatch.then(async () => {
+    void this.dispatches.enqueueOperation(async () => {
       this.isDispatchQueued = false;
       const delayMs = await this.dispatchNextJob().catch(() => DATABASE_RETRY_DELAY_MS);
       this.cancelDispatchTimer?.();

@@ -1,3 +1,5 @@
+import type {ErrorCode} from '@dashcam/core/api/errors';
+
 /** The server answered with an error status. `code` is the API's stable error code. */
 export class ApiError extends Error {
   constructor(
@@ -21,4 +23,25 @@ export class PermanentUploadError extends Error {
   ) {
     super(message);
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.some(code => code === error.code);
+}
+
+/** The server sends `Retry-After` in seconds. */
+export function getRetryAfterMs(headers: Record<string, string>): number | null {
+  const delayS = Number(headers['retry-after']);
+  return delayS > 0 ? delayS * 1000 : null;
+}
+
+/** For a response without the API's error body, such as a proxy's. It never rejects a job. */
+export function createTransientError(
+  status: number,
+  headers: Record<string, string>,
+): ApiError | NetworkError {
+  const message = `Response with status ${status} has no API error body`;
+  return status === 429 || status >= 500
+    ? new ApiError(status, 'service_unavailable', message, getRetryAfterMs(headers))
+    : new NetworkError(message);
 }

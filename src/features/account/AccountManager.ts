@@ -1,0 +1,133 @@
+import {accountEndpoints, type Language} from '@dashcam/core/api/accountEndpoints';
+
+import type {Database, QueryExecutor} from '../../database/Database';
+import type {SettingsStore} from '../settings/SettingsStore';
+import type {ApiClient} from '../sync/ApiClient';
+import type {SyncNotifier} from '../sync/SyncNotifier';
+import {deleteAccountJobs} from '../sync/uploadJobQueries';
+import {
+  assignGuestTrips,
+  countGuestTrips,
+  deleteKnownAccount,
+  findKnownAccountId,
+  saveKnownAccount,
+  unassignTrips,
+} from './accountQueries';
+import type {AccountStore} from './AccountStore';
+
+/** Deleting an account also deletes its files. */
+const DELETION_TIMEOUT_MS = 60_000;
+
+/** Leaving the account during a trip would strand that trip's uploads. */
+export class TripActiveError extends Error {
+  constructor() {
+    super('The account cannot change while a trip is active');
+  }
+}
+
+interface AccountManagerDependencies {
+  database: Database;
+  api: ApiClient;
+  account: AccountStore;
+  settings: Pick<SettingsStore, 'values'>;
+  syncNotifier: SyncNotifier;
+  isTripActive: () => boolean;
+}
+
+/** Signs in and out, deletes the account, and moves trips between a guest and an account. */
+export class AccountManager {
+  constructor(private readonly dependencies: AccountManagerDependencies) {}
+
+  /** Observable. */
+  get canLeaveAccount(): boolean {
+    return !this.dependencies.isTripActive();
+  }
+
+  async requestSignInCode(email: string, language: Language): Promise<void> {
+    const {api} = this.dependencies;
+    this.assertCanSignIn(email);
+    await api.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language}});
+  }
+
+  async signIn(email: string, code: string): Promise<void> {
+    const {api, account, database, settings} = this.dependencies;
+    this.assertCanSignIn(email);
+    const session = await api.callEndpoint(accountEndpoints.verifySignInCode, {
+      body: {email, code, vehicleType: settings.values.vehicleType},
+    });
+    await database.runTransaction(async transaction => {
+      // A new id for a known email means that the earlier account was deleted from elsewhere.
+      const knownAccountId = await findKnownAccountId(transaction, session.account.email);
+      if (knownAccountId !== null && knownAccountId !== session.account.id) {
+        await this.releaseLocalData(transaction, knownAccountId);
+      }
+      await saveKnownAccount(transaction, session.account.email, session.account.id);
+    });
+    await account.startSession(session);
+  }
+
+  /** Works offline. The account's trips and queued uploads stay, hidden until it signs in again. */
+  async signOut(): Promise<void> {
+    const {api, account} = this.dependencies;
+    this.assertCanLeaveAccount();
+    // Offline, the server keeps a token that no phone holds any more.
+    api.callEndpoint(accountEndpoints.signOut, {}).catch(() => undefined);
+    await account.endSession();
+  }
+
+  /** Nothing changes on the phone unless the server confirms the deletion. */
+  async deleteAccount(): Promise<void> {
+    const {api, account, database} = this.dependencies;
+    const accountId = this.requireAccountId();
+    this.assertCanLeaveAccount();
+    await api.callEndpoint(accountEndpoints.deleteAccount, {timeoutMs: DELETION_TIMEOUT_MS});
+    await database.runTransaction(transaction => this.releaseLocalData(transaction, accountId));
+    await account.endSession();
+  }
+
+  countGuestTrips(): Promise<number> {
+    return countGuestTrips(this.dependencies.database);
+  }
+
+  /** Gives every guest trip to the current account, and queues the uploads of its records. */
+  async adoptGuestTrips(): Promise<void> {
+    const {database, syncNotifier} = this.dependencies;
+    const accountId = this.requireAccountId();
+    await database.runTransaction(async transaction => {
+      const tripIds = await assignGuestTrips(transaction, accountId);
+      await syncNotifier.notifyListeners('guestTripsAdopted', {transaction, accountId, tripIds});
+    });
+  }
+
+  private async releaseLocalData(transaction: QueryExecutor, accountId: string): Promise<void> {
+    await this.dependencies.syncNotifier.notifyListeners('accountDeleted', {
+      transaction,
+      accountId,
+    });
+    await deleteAccountJobs(transaction, accountId);
+    await unassignTrips(transaction, accountId);
+    await deleteKnownAccount(transaction, accountId);
+  }
+
+  private requireAccountId(): string {
+    const {accountId} = this.dependencies.account;
+    if (accountId === null) {
+      throw new Error('The operation requires an account');
+    }
+    return accountId;
+  }
+
+  /** After a revocation, signing in with another email leaves the current account. */
+  private assertCanSignIn(email: string): void {
+    const currentEmail = this.dependencies.account.email;
+    if (currentEmail !== null && currentEmail !== email) {
+      this.assertCanLeaveAccount();
+    }
+  }
+
+  private assertCanLeaveAccount(): void {
+    if (!this.canLeaveAccount) {
+      throw new TripActiveError();
+    }
+  }
+}
