@@ -41,7 +41,7 @@ export function readInputFile(filePath: string): Buffer {
   return convertToInputError(() => readFileSync(filePath));
 }
 
-function convertToInputError<Result>(operation: () => Result): Result {
+export function convertToInputError<Result>(operation: () => Result): Result {
   try {
     return operation();
   } catch (cause) {
