@@ -1,7 +1,11 @@
 import {InputError, type ReplayCommand} from './command';
+import {motionCommand} from './motionCommand';
 import {trackCommand} from './trackCommand';
 
-const COMMANDS = new Map<string, ReplayCommand>([['track', trackCommand]]);
+const COMMANDS = new Map<string, ReplayCommand>([
+  ['track', trackCommand],
+  ['motion', motionCommand],
+]);
 
 function formatUsage(): string {
   const lines = [...COMMANDS].map(([name, {usage}]) => `  npm run -s replay -- ${name} ${usage}`);

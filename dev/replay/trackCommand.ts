@@ -3,9 +3,10 @@ import {VEHICLE_TYPES} from '@dashcam/core/vehicleType';
 
 import {InputError, type ReplayCommand} from './command';
 import {parseArguments, parseChoice, readInputFile} from './parseArguments';
+import {detectTrackEvents} from './replayEvents';
 import {filterRecordedFixes, parseTrackCsv} from './replayTrack';
 
-/** Runs a CSV of GPS fixes through the app's filter and statistics. */
+/** Runs a CSV of GPS fixes through the app's filter, statistics and sudden-stop detector. */
 export const trackCommand: ReplayCommand = {
   usage: `FILE [--vehicle ${VEHICLE_TYPES.join('|')}]`,
   run(args) {
@@ -27,6 +28,7 @@ export const trackCommand: ReplayCommand = {
       startedAt: points[0].timestamp,
       pointCount: points.length,
       rejectedFixCount: fixes.length - points.length,
+      events: detectTrackEvents(fixes),
     };
   },
 };

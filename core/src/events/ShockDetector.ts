@@ -4,7 +4,9 @@ import type {AccelerationSample} from './accelerationSample';
 import type {EventTrigger} from './eventTrigger';
 import {getPerpendicularLength, type Vector} from './vector';
 
-export type EventSensitivity = 'low' | 'medium' | 'high';
+export const EVENT_SENSITIVITIES = ['low', 'medium', 'high'] as const;
+
+export type EventSensitivity = (typeof EVENT_SENSITIVITIES)[number];
 
 const THRESHOLDS_G: Record<EventSensitivity, number> = {high: 2.5, medium: 3.5, low: 4.5};
 
@@ -27,6 +29,8 @@ const MAX_SHOCK_DURATION_MS = 500;
 const FREE_FALL_G = 0.4;
 const FREE_FALL_DURATION_MS = 150;
 const FREE_FALL_LOOKBACK_MS = 1500;
+/** A fall from handlebar height, which no bump gives: its landing counts on a rough ride too. */
+const LONG_FREE_FALL_DURATION_MS = 400;
 
 /** Threshold crossings that follow each other closely, while their confirmation is measured. */
 interface Shock {
@@ -89,13 +93,16 @@ export class ShockDetector {
   private startShock(startMs: number): Shock {
     const gravityEndMs = startMs - LEAD_MS;
     const isAfterFreeFall = startMs - this.freeFallEndMs <= FREE_FALL_LOOKBACK_MS;
+    const isAfterLongFreeFall =
+      isAfterFreeFall && this.freeFallEndMs - this.freeFallStartMs >= LONG_FREE_FALL_DURATION_MS;
     return {
       startMs,
       lastCrossingMs: startMs,
       peakG: 0,
       gravity: this.history.integrateAcceleration(gravityEndMs - GRAVITY_WINDOW_MS, gravityEndMs),
       isAfterFreeFall,
-      isOnRoughRide: this.wasRideRough(isAfterFreeFall ? this.freeFallStartMs : startMs),
+      isOnRoughRide:
+        !isAfterLongFreeFall && this.wasRideRough(isAfterFreeFall ? this.freeFallStartMs : startMs),
       isConfirmed: false,
     };
   }

@@ -17,7 +17,9 @@ export function getAngleRad(first: Vector, second: Vector): number {
     z: first.x * second.y - first.y * second.x,
   };
   const dotProduct = first.x * second.x + first.y * second.y + first.z * second.z;
-  return Math.atan2(getLength(crossProduct), dotProduct);
+  const crossLength = getLength(crossProduct);
+  // A zero vector can give a dot product of -0, for which `atan2` returns π.
+  return crossLength === 0 && dotProduct === 0 ? 0 : Math.atan2(crossLength, dotProduct);
 }
 
 function getLength({x, y, z}: Vector): number {
