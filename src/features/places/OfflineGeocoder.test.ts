@@ -11,7 +11,11 @@ it.each([
 });
 
 it('finds a city in the neighbouring latitude band', () => {
-  expect(geocoder.lookup(-0.005, -51.066)).toBe('Macapá');
+  expect(geocoder.lookup(-0.005, -51.066)).toContain('Macapá');
+});
+
+it('names a Brazilian district together with its municipality', () => {
+  expect(geocoder.lookup(-23.474, -46.611)).toBe('Tucuruvi, São Paulo');
 });
 
 it('returns null when no city is within 50 km', () => {
