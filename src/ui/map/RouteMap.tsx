@@ -1,0 +1,106 @@
+import {type ColorScheme, MAP_COLORS} from '@dashcam/core/design/colors';
+import {createPositionMark, type MapMark} from '@dashcam/core/design/mapOverlays';
+import {type PropsWithChildren, type ReactElement, useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {getAvatarAppearance} from '../Avatar';
+import {Text} from '../Text';
+import {ColorSchemeContext} from '../theme/theme';
+import {SPACING} from '../theme/tokens';
+import {useIsTouchLocked} from '../touchLock';
+import {useReduceMotion} from '../useReduceMotion';
+import {BaseMap} from './BaseMap';
+import {GlidingMarker} from './GlidingMarker';
+import {useMapPlatform} from './mapPlatform';
+import {RouteCanvas} from './RouteCanvas';
+import {type MapCameraProps, useMapCamera} from './useMapCamera';
+import {useMapStatus} from './useMapStatus';
+import {type RouteSceneProps, useRouteScene} from './useRouteScene';
+import {projectToScreen, type Size} from './viewport';
+
+/** One GPS interval, so that a following camera never stands still between fixes. */
+const FOLLOW_ANIMATION_MS = 1000;
+
+interface RouteMapProps extends PropsWithChildren, RouteSceneProps, MapCameraProps {
+  /** Shows the marker as this person's avatar. */
+  markerName?: string;
+  isInteractive?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Routes, marks and a position on the base map, or on a blank canvas until that has loaded. */
+export function RouteMap(props: RouteMapProps): ReactElement {
+  const {isCompact = false, padding, style, children} = props;
+  const {t} = useTranslation();
+  const {mapTileSource, network} = useMapPlatform();
+  const colorScheme = useContext(ColorSchemeContext);
+  const isTouchLocked = useIsTouchLocked();
+  const isMotionReduced = useReduceMotion();
+  const [size, setSize] = useState<Size | null>(null);
+  const scene = useRouteScene(props);
+  const camera = useMapCamera(props, size);
+  const [status, setStatus] = useMapStatus(network, camera !== null);
+
+  const isBaseMapShown = status === 'loaded' && camera !== null;
+  const positionMark = createMarkerMark(props, colorScheme);
+  // After a pan only the map knows where a position lies on screen, so it draws the marker itself.
+  const isMarkerInMap = isBaseMapShown && props.isInteractive === true;
+  const attributionOffset = {right: (padding?.right ?? 0) + SPACING.md, bottom: (padding?.bottom ?? 0) + SPACING.xs};
+
+  return (
+    <View
+      testID="route-map"
+      onLayout={({nativeEvent: {layout}}) => {
+        // A screen that is hidden behind another may be laid out with no size.
+        if (layout.width > 0) {
+          setSize({width: layout.width, height: layout.height});
+        }
+      }}
+      style={[styles.container, {backgroundColor: MAP_COLORS[colorScheme].land}, style]}
+    >
+      <View accessible role="img" aria-label={t('common.map.label')} style={StyleSheet.absoluteFill}>
+        {camera && status !== 'unavailable' && (
+          <BaseMap
+            scene={scene}
+            positionMark={isMarkerInMap ? positionMark : null}
+            hasLabels={!isCompact}
+            camera={camera}
+            cameraAnimationMs={props.camera === 'follow' && !isMotionReduced ? FOLLOW_ANIMATION_MS : 0}
+            isInteractive={isMarkerInMap && !isTouchLocked}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('unavailable')}
+          />
+        )}
+        {size && !isBaseMapShown && <RouteCanvas scene={scene} camera={camera} size={size} />}
+        {size && camera && positionMark && !isMarkerInMap && (
+          <GlidingMarker mark={positionMark} {...projectToScreen(positionMark, camera, size)} />
+        )}
+      </View>
+      {camera && status !== 'loading' && !isCompact && (
+        <Text variant="label" color="textTertiary" allowFontScaling={false} numberOfLines={1} style={[styles.attribution, attributionOffset]}>
+          {isBaseMapShown ? mapTileSource.attribution : t('common.map.unavailable')}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+function createMarkerMark({marker, markerName, camera, isCompact}: RouteMapProps, colorScheme: ColorScheme): MapMark | null {
+  if (!marker) {
+    return null;
+  }
+  const mark = createPositionMark(marker, colorScheme);
+  const halo = camera === 'follow' && !isCompact && {haloRadius: 34};
+  if (markerName === undefined) {
+    return {...mark, ...halo};
+  }
+  const {initial, color} = getAvatarAppearance(markerName);
+  return {...mark, ...halo, radius: 16, color, text: initial};
+}
+
+const styles = StyleSheet.create({
+  container: {overflow: 'hidden'},
+  attribution: {position: 'absolute', fontSize: 9, pointerEvents: 'none'},
+});
