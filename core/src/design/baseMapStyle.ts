@@ -1,4 +1,8 @@
-import type {ExpressionSpecification, LayerSpecification, StyleSpecification} from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
 import {type ColorScheme, MAP_COLORS} from './colors';
 
@@ -24,7 +28,11 @@ const ROAD_LEVELS = [
 ] as const;
 
 /** A quiet MapLibre style on which the route is the strongest mark. */
-export function createBaseMapStyle(tileSource: MapTileSource, colorScheme: ColorScheme, {hasLabels}: {hasLabels: boolean}): StyleSpecification {
+export function createBaseMapStyle(
+  tileSource: MapTileSource,
+  colorScheme: ColorScheme,
+  {hasLabels}: {hasLabels: boolean},
+): StyleSpecification {
   const colors = MAP_COLORS[colorScheme];
   return {
     version: 8,
@@ -47,10 +55,28 @@ function createAreaLayers(colors: MapColors): LayerSpecification[] {
   return [
     {id: 'land', type: 'background', paint: {'background-color': colors.land}},
     {...fill, id: 'park', 'source-layer': 'park', paint: {'fill-color': colors.park}},
-    {...fill, id: 'vegetation', 'source-layer': 'landcover', filter: matchClass(['grass', 'wood']), paint: {'fill-color': colors.park}},
+    {
+      ...fill,
+      id: 'vegetation',
+      'source-layer': 'landcover',
+      filter: matchClass(['grass', 'wood']),
+      paint: {'fill-color': colors.park},
+    },
     {...fill, id: 'water', 'source-layer': 'water', paint: {'fill-color': colors.water}},
-    {id: 'waterway', type: 'line', source: SOURCE, 'source-layer': 'waterway', paint: {'line-color': colors.water, 'line-width': 1.5}},
-    {...fill, id: 'building', 'source-layer': 'building', minzoom: 15.5, paint: {'fill-color': colors.building}},
+    {
+      id: 'waterway',
+      type: 'line',
+      source: SOURCE,
+      'source-layer': 'waterway',
+      paint: {'line-color': colors.water, 'line-width': 1.5},
+    },
+    {
+      ...fill,
+      id: 'building',
+      'source-layer': 'building',
+      minzoom: 15.5,
+      paint: {'fill-color': colors.building},
+    },
   ];
 }
 
@@ -78,9 +104,26 @@ function createLabelLayers(colors: MapColors, fontName: string): LayerSpecificat
   } as const;
   const text = {'text-field': '{name}', 'text-font': [fontName]};
   return [
-    {...label, id: 'street-name', 'source-layer': 'transportation_name', minzoom: 13.5,
-      layout: {...text, 'text-size': 10, 'text-padding': 14, 'symbol-placement': 'line', 'symbol-spacing': 420}},
-    {...label, id: 'place-name', 'source-layer': 'place', maxzoom: 13.5, filter: matchClass(['city', 'town', 'village', 'suburb']),
-      layout: {...text, 'text-size': 12, 'text-padding': 16}},
+    {
+      ...label,
+      id: 'street-name',
+      'source-layer': 'transportation_name',
+      minzoom: 13.5,
+      layout: {
+        ...text,
+        'text-size': 10,
+        'text-padding': 14,
+        'symbol-placement': 'line',
+        'symbol-spacing': 420,
+      },
+    },
+    {
+      ...label,
+      id: 'place-name',
+      'source-layer': 'place',
+      maxzoom: 13.5,
+      filter: matchClass(['city', 'town', 'village', 'suburb']),
+      layout: {...text, 'text-size': 12, 'text-padding': 16},
+    },
   ];
 }

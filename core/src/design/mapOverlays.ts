@@ -50,71 +50,170 @@ export function getRouteStroke(colorScheme: ColorScheme, width = 5): RouteStroke
 }
 
 /** A ring at the start of each of `startedRoutes`, and a dot at the end of each of `endedRoutes`. */
-export function createEndpointMarks(startedRoutes: readonly Route[], endedRoutes: readonly Route[], colorScheme: ColorScheme): MapMark[] {
+export function createEndpointMarks(
+  startedRoutes: readonly Route[],
+  endedRoutes: readonly Route[],
+  colorScheme: ColorScheme,
+): MapMark[] {
   const {textPrimary} = COLORS[colorScheme];
   const {routeOutline} = MAP_COLORS[colorScheme];
   const starts = startedRoutes.flatMap(route => route.slice(0, 1));
   const ends = endedRoutes.flatMap(route => route.slice(-1));
   return [
-    ...starts.map(({latitude, longitude}) => ({latitude, longitude, radius: 4, color: routeOutline, strokeWidth: 3, strokeColor: textPrimary})),
-    ...ends.map(({latitude, longitude}) => ({latitude, longitude, radius: 5, color: textPrimary, strokeWidth: 2, strokeColor: routeOutline})),
+    ...starts.map(({latitude, longitude}) => ({
+      latitude,
+      longitude,
+      radius: 4,
+      color: routeOutline,
+      strokeWidth: 3,
+      strokeColor: textPrimary,
+    })),
+    ...ends.map(({latitude, longitude}) => ({
+      latitude,
+      longitude,
+      radius: 5,
+      color: textPrimary,
+      strokeWidth: 2,
+      strokeColor: routeOutline,
+    })),
   ];
 }
 
-export function createEventMark({latitude, longitude}: Coordinates, colorScheme: ColorScheme): MapMark {
+export function createEventMark(
+  {latitude, longitude}: Coordinates,
+  colorScheme: ColorScheme,
+): MapMark {
   const {warningFill, onWarningFill} = COLORS[colorScheme];
   const strokeColor = MAP_COLORS[colorScheme].routeOutline;
-  return {latitude, longitude, radius: 11, color: warningFill, strokeWidth: 2, strokeColor, text: '!', textColor: onWarningFill};
+  return {
+    latitude,
+    longitude,
+    radius: 11,
+    color: warningFill,
+    strokeWidth: 2,
+    strokeColor,
+    text: '!',
+    textColor: onWarningFill,
+  };
 }
 
-export function createPositionMark({latitude, longitude}: Coordinates, colorScheme: ColorScheme): MapMark {
+export function createPositionMark(
+  {latitude, longitude}: Coordinates,
+  colorScheme: ColorScheme,
+): MapMark {
   const {marker, onFill} = COLORS[colorScheme];
-  return {latitude, longitude, radius: 7, color: marker, strokeWidth: 3, strokeColor: onFill, textColor: onFill};
+  return {
+    latitude,
+    longitude,
+    radius: 7,
+    color: marker,
+    strokeWidth: 3,
+    strokeColor: onFill,
+    textColor: onFill,
+  };
 }
 
 export function createRouteOverlay(id: string, lines: RouteLines, stroke: RouteStroke): MapOverlay {
   const features = [
     createLineFeature(lines.outlines, {kind: 'outline'}),
     createLineFeature(lines.gaps, {kind: 'gap'}),
-    ...[...lines.linesByColor].map(([color, coloredLines]) => createLineFeature(coloredLines, {kind: 'speed', color})),
+    ...[...lines.linesByColor].map(([color, coloredLines]) =>
+      createLineFeature(coloredLines, {kind: 'speed', color}),
+    ),
   ].flat();
   const line = {type: 'line', source: id} as const;
   return {
     id,
     data: {type: 'FeatureCollection', features},
     layers: [
-      {...line, id: `${id}-gap`, filter: ['==', ['get', 'kind'], 'gap'],
-        paint: {'line-color': stroke.gapColor, 'line-width': stroke.gapWidth, 'line-dasharray': stroke.gapDashes}},
-      {...line, id: `${id}-outline`, filter: ['==', ['get', 'kind'], 'outline'], layout: {'line-join': 'round'},
-        paint: {'line-color': stroke.outlineColor, 'line-width': stroke.outlineWidth}},
-      {...line, id: `${id}-speed`, filter: ['==', ['get', 'kind'], 'speed'], layout: {'line-join': 'round', 'line-cap': 'round'},
-        paint: {'line-color': ['get', 'color'], 'line-width': stroke.width}},
+      {
+        ...line,
+        id: `${id}-gap`,
+        filter: ['==', ['get', 'kind'], 'gap'],
+        paint: {
+          'line-color': stroke.gapColor,
+          'line-width': stroke.gapWidth,
+          'line-dasharray': stroke.gapDashes,
+        },
+      },
+      {
+        ...line,
+        id: `${id}-outline`,
+        filter: ['==', ['get', 'kind'], 'outline'],
+        layout: {'line-join': 'round'},
+        paint: {'line-color': stroke.outlineColor, 'line-width': stroke.outlineWidth},
+      },
+      {
+        ...line,
+        id: `${id}-speed`,
+        filter: ['==', ['get', 'kind'], 'speed'],
+        layout: {'line-join': 'round', 'line-cap': 'round'},
+        paint: {'line-color': ['get', 'color'], 'line-width': stroke.width},
+      },
     ],
   };
 }
 
-export function createMarkOverlay(id: string, marks: readonly MapMark[], fontName: string): MapOverlay {
+export function createMarkOverlay(
+  id: string,
+  marks: readonly MapMark[],
+  fontName: string,
+): MapOverlay {
   const features = marks.map(({latitude, longitude, ...properties}): Feature => ({
-      type: 'Feature',
-      geometry: {type: 'Point', coordinates: [longitude, latitude]},
-      properties,
-    }));
+    type: 'Feature',
+    geometry: {type: 'Point', coordinates: [longitude, latitude]},
+    properties,
+  }));
   return {
     id,
     data: {type: 'FeatureCollection', features},
     layers: [
-      {id: `${id}-halo`, type: 'circle', source: id, filter: ['has', 'haloRadius'],
-        paint: {'circle-radius': ['get', 'haloRadius'], 'circle-color': ['get', 'color'], 'circle-opacity': MARK_HALO_OPACITY}},
-      {id: `${id}-circle`, type: 'circle', source: id,
-        paint: {'circle-radius': ['get', 'radius'], 'circle-color': ['get', 'color'], 'circle-stroke-width': ['get', 'strokeWidth'], 'circle-stroke-color': ['get', 'strokeColor']}},
-      {id: `${id}-text`, type: 'symbol', source: id, filter: ['has', 'text'],
-        layout: {'text-field': ['get', 'text'], 'text-font': [fontName], 'text-size': MARK_TEXT_SIZE, 'text-allow-overlap': true},
-        paint: {'text-color': ['get', 'textColor'], 'text-halo-color': ['get', 'textColor'], 'text-halo-width': 0.4}},
+      {
+        id: `${id}-halo`,
+        type: 'circle',
+        source: id,
+        filter: ['has', 'haloRadius'],
+        paint: {
+          'circle-radius': ['get', 'haloRadius'],
+          'circle-color': ['get', 'color'],
+          'circle-opacity': MARK_HALO_OPACITY,
+        },
+      },
+      {
+        id: `${id}-circle`,
+        type: 'circle',
+        source: id,
+        paint: {
+          'circle-radius': ['get', 'radius'],
+          'circle-color': ['get', 'color'],
+          'circle-stroke-width': ['get', 'strokeWidth'],
+          'circle-stroke-color': ['get', 'strokeColor'],
+        },
+      },
+      {
+        id: `${id}-text`,
+        type: 'symbol',
+        source: id,
+        filter: ['has', 'text'],
+        layout: {
+          'text-field': ['get', 'text'],
+          'text-font': [fontName],
+          'text-size': MARK_TEXT_SIZE,
+          'text-allow-overlap': true,
+        },
+        paint: {
+          'text-color': ['get', 'textColor'],
+          'text-halo-color': ['get', 'textColor'],
+          'text-halo-width': 0.4,
+        },
+      },
     ],
   };
 }
 
 /** Returns no feature for no `lines`, since an empty geometry is not valid GeoJSON. */
 function createLineFeature(lines: LinePosition[][], properties: Feature['properties']): Feature[] {
-  return lines.length === 0 ? [] : [{type: 'Feature', geometry: {type: 'MultiLineString', coordinates: lines}, properties}];
+  return lines.length === 0
+    ? []
+    : [{type: 'Feature', geometry: {type: 'MultiLineString', coordinates: lines}, properties}];
 }

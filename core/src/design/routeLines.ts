@@ -16,7 +16,14 @@ export interface RouteLines {
 }
 
 /** The speed at which the ramp reaches its last colour. */
-const RAMP_TOP_SPEEDS_MPS: Record<VehicleType, number> = {car: 25, motorcycle: 25, truck: 22, bicycle: 11, boat: 10, flight: 17};
+const RAMP_TOP_SPEEDS_MPS: Record<VehicleType, number> = {
+  car: 25,
+  motorcycle: 25,
+  truck: 22,
+  bicycle: 11,
+  boat: 10,
+  flight: 17,
+};
 
 /** Enough steps to read as a gradient, and few enough to draw each colour as one path. */
 const COLOR_STEP_COUNT = 16;

@@ -1,5 +1,9 @@
 import {createBaseMapStyle} from '@dashcam/core/design/baseMapStyle';
-import {createMarkOverlay, createRouteOverlay, type MapMark} from '@dashcam/core/design/mapOverlays';
+import {
+  createMarkOverlay,
+  createRouteOverlay,
+  type MapMark,
+} from '@dashcam/core/design/mapOverlays';
 import {type ReactElement, useContext, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -15,18 +19,36 @@ interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'overlays' | 'sty
 }
 
 /** The platform's map with the scene as overlays, each rebuilt only when its own part changes. */
-export function BaseMap({scene: {settledLines, recentLines, marks, stroke}, positionMark, hasLabels, ...mapViewProps}: BaseMapProps): ReactElement {
+export function BaseMap({
+  scene: {settledLines, recentLines, marks, stroke},
+  positionMark,
+  hasLabels,
+  ...mapViewProps
+}: BaseMapProps): ReactElement {
   const {MapView, mapTileSource} = useMapPlatform();
   const {fontName} = mapTileSource;
   const colorScheme = useContext(ColorSchemeContext);
 
-  const mapStyle = useMemo(() => createBaseMapStyle(mapTileSource, colorScheme, {hasLabels}), [colorScheme, hasLabels, mapTileSource]);
+  const mapStyle = useMemo(
+    () => createBaseMapStyle(mapTileSource, colorScheme, {hasLabels}),
+    [colorScheme, hasLabels, mapTileSource],
+  );
   const overlays = [
     useMemo(() => createRouteOverlay('settled', settledLines, stroke), [settledLines, stroke]),
     useMemo(() => createRouteOverlay('recent', recentLines, stroke), [recentLines, stroke]),
     useMemo(() => createMarkOverlay('marks', marks, fontName), [fontName, marks]),
-    useMemo(() => createMarkOverlay('position', positionMark ? [positionMark] : [], fontName), [fontName, positionMark]),
+    useMemo(
+      () => createMarkOverlay('position', positionMark ? [positionMark] : [], fontName),
+      [fontName, positionMark],
+    ),
   ];
 
-  return <MapView mapStyle={mapStyle} overlays={overlays} style={StyleSheet.absoluteFill} {...mapViewProps} />;
+  return (
+    <MapView
+      mapStyle={mapStyle}
+      overlays={overlays}
+      style={StyleSheet.absoluteFill}
+      {...mapViewProps}
+    />
+  );
 }

@@ -9,11 +9,19 @@ import type {ScreenPoint} from './viewport';
 export function MarkShape({mark, x, y}: ScreenPoint & {mark: MapMark}): ReactElement {
   return (
     <G transform={`translate(${x} ${y})`}>
-      {mark.haloRadius !== undefined && <Circle r={mark.haloRadius} fill={mark.color} fillOpacity={MARK_HALO_OPACITY} />}
+      {mark.haloRadius !== undefined && (
+        <Circle r={mark.haloRadius} fill={mark.color} fillOpacity={MARK_HALO_OPACITY} />
+      )}
       <Circle r={mark.radius + mark.strokeWidth} fill={mark.strokeColor} />
       <Circle r={mark.radius} fill={mark.color} />
       {mark.text !== undefined && (
-        <Text y={MARK_TEXT_SIZE * 0.36} fill={mark.textColor} fontFamily={TYPOGRAPHY.heading.fontFamily} fontSize={MARK_TEXT_SIZE} textAnchor="middle">
+        <Text
+          y={MARK_TEXT_SIZE * 0.36}
+          fill={mark.textColor}
+          fontFamily={TYPOGRAPHY.heading.fontFamily}
+          fontSize={MARK_TEXT_SIZE}
+          textAnchor="middle"
+        >
           {mark.text}
         </Text>
       )}

@@ -31,17 +31,38 @@ export function RouteCanvas({scene, camera, size}: RouteCanvasProps): ReactEleme
     <View testID="route-canvas" style={[StyleSheet.absoluteFill, {backgroundColor: colors.land}]}>
       <Svg {...size}>
         <Defs>
-          <Pattern id={patternId} width={GRID_SPACING} height={GRID_SPACING} patternUnits="userSpaceOnUse">
+          <Pattern
+            id={patternId}
+            width={GRID_SPACING}
+            height={GRID_SPACING}
+            patternUnits="userSpaceOnUse"
+          >
             <Circle cx={2} cy={2} r={1.1} fill={colors.grid} />
           </Pattern>
         </Defs>
         <G transform={`translate(${ground.x % GRID_SPACING} ${ground.y % GRID_SPACING})`}>
-          <Rect x={-GRID_SPACING} y={-GRID_SPACING} width={size.width + 2 * GRID_SPACING} height={size.height + 2 * GRID_SPACING} fill={`url(#${patternId})`} />
+          <Rect
+            x={-GRID_SPACING}
+            y={-GRID_SPACING}
+            width={size.width + 2 * GRID_SPACING}
+            height={size.height + 2 * GRID_SPACING}
+            fill={`url(#${patternId})`}
+          />
         </G>
         {camera && (
           <>
-            <PositionedLines lines={scene.settledLines} stroke={scene.stroke} camera={camera} size={size} />
-            <PositionedLines lines={scene.recentLines} stroke={scene.stroke} camera={camera} size={size} />
+            <PositionedLines
+              lines={scene.settledLines}
+              stroke={scene.stroke}
+              camera={camera}
+              size={size}
+            />
+            <PositionedLines
+              lines={scene.recentLines}
+              stroke={scene.stroke}
+              camera={camera}
+              size={size}
+            />
             {scene.marks.map((mark, index) => (
               <MarkShape key={index} mark={mark} {...projectToScreen(mark, camera, size)} />
             ))}
@@ -58,7 +79,12 @@ interface LinesProps {
 }
 
 /** Paths are relative to their first position, so a moving camera changes only this translation. */
-function PositionedLines({lines, stroke, camera, size}: LinesProps & {camera: MapCamera; size: Size}): ReactElement | null {
+function PositionedLines({
+  lines,
+  stroke,
+  camera,
+  size,
+}: LinesProps & {camera: MapCamera; size: Size}): ReactElement | null {
   const origin = lines.outlines[0]?.[0] ?? lines.gaps[0]?.[0];
   if (!origin) {
     return null;
@@ -71,7 +97,12 @@ function PositionedLines({lines, stroke, camera, size}: LinesProps & {camera: Ma
   );
 }
 
-const LinePaths = memo(function LinePaths({lines, stroke, origin, zoom}: LinesProps & {origin: LinePosition; zoom: number}): ReactElement {
+const LinePaths = memo(function LinePaths({
+  lines,
+  stroke,
+  origin,
+  zoom,
+}: LinesProps & {origin: LinePosition; zoom: number}): ReactElement {
   const originPoint = projectToMercator(toCoordinates(origin));
   const worldSize = getWorldSize(zoom);
 
@@ -86,10 +117,25 @@ const LinePaths = memo(function LinePaths({lines, stroke, origin, zoom}: LinesPr
 
   return (
     <G fill="none" strokeLinejoin="round">
-      <Path d={formatPath(lines.gaps)} stroke={stroke.gapColor} strokeWidth={stroke.gapWidth} strokeDasharray={stroke.gapDashes.map(length => length * stroke.gapWidth)} />
-      <Path d={formatPath(lines.outlines)} stroke={stroke.outlineColor} strokeWidth={stroke.outlineWidth} />
+      <Path
+        d={formatPath(lines.gaps)}
+        stroke={stroke.gapColor}
+        strokeWidth={stroke.gapWidth}
+        strokeDasharray={stroke.gapDashes.map(length => length * stroke.gapWidth)}
+      />
+      <Path
+        d={formatPath(lines.outlines)}
+        stroke={stroke.outlineColor}
+        strokeWidth={stroke.outlineWidth}
+      />
       {[...lines.linesByColor].map(([color, coloredLines]) => (
-        <Path key={color} d={formatPath(coloredLines)} stroke={color} strokeWidth={stroke.width} strokeLinecap="round" />
+        <Path
+          key={color}
+          d={formatPath(coloredLines)}
+          stroke={color}
+          strokeWidth={stroke.width}
+          strokeLinecap="round"
+        />
       ))}
     </G>
   );

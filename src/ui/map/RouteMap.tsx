@@ -46,7 +46,10 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const positionMark = createMarkerMark(props, colorScheme);
   // After a pan only the map knows where a position lies on screen, so it draws the marker itself.
   const isMarkerInMap = isBaseMapShown && props.isInteractive === true;
-  const attributionOffset = {right: (padding?.right ?? 0) + SPACING.md, bottom: (padding?.bottom ?? 0) + SPACING.xs};
+  const attributionOffset = {
+    right: (padding?.right ?? 0) + SPACING.md,
+    bottom: (padding?.bottom ?? 0) + SPACING.xs,
+  };
 
   return (
     <View
@@ -59,14 +62,21 @@ export function RouteMap(props: RouteMapProps): ReactElement {
       }}
       style={[styles.container, {backgroundColor: MAP_COLORS[colorScheme].land}, style]}
     >
-      <View accessible role="img" aria-label={t('common.map.label')} style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('common.map.label')}
+        style={StyleSheet.absoluteFill}
+      >
         {camera && status !== 'unavailable' && (
           <BaseMap
             scene={scene}
             positionMark={isMarkerInMap ? positionMark : null}
             hasLabels={!isCompact}
             camera={camera}
-            cameraAnimationMs={props.camera === 'follow' && !isMotionReduced ? FOLLOW_ANIMATION_MS : 0}
+            cameraAnimationMs={
+              props.camera === 'follow' && !isMotionReduced ? FOLLOW_ANIMATION_MS : 0
+            }
             isInteractive={isMarkerInMap && !isTouchLocked}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('unavailable')}
@@ -78,7 +88,13 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         )}
       </View>
       {camera && status !== 'loading' && !isCompact && (
-        <Text variant="label" color="textTertiary" allowFontScaling={false} numberOfLines={1} style={[styles.attribution, attributionOffset]}>
+        <Text
+          variant="label"
+          color="textTertiary"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.attribution, attributionOffset]}
+        >
           {isBaseMapShown ? mapTileSource.attribution : t('common.map.unavailable')}
         </Text>
       )}
@@ -87,7 +103,10 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   );
 }
 
-function createMarkerMark({marker, markerName, camera, isCompact}: RouteMapProps, colorScheme: ColorScheme): MapMark | null {
+function createMarkerMark(
+  {marker, markerName, camera, isCompact}: RouteMapProps,
+  colorScheme: ColorScheme,
+): MapMark | null {
   if (!marker) {
     return null;
   }

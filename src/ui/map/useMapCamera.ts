@@ -22,7 +22,10 @@ export interface MapCameraProps {
  * Keeps its identity until the view has to move, so that a render never undoes the user's pan.
  * Each mode falls back to the other when it has nothing to show; `null` when neither has.
  */
-export function useMapCamera({camera: mode, routes, liveRoute, marker, zoom: followZoom = 15, padding = {}}: MapCameraProps, size: Size | null): MapCamera | null {
+export function useMapCamera(
+  {camera: mode, routes, liveRoute, marker, zoom: followZoom = 15, padding = {}}: MapCameraProps,
+  size: Size | null,
+): MapCamera | null {
   const bounds = useMemo(() => getBounds(routes?.flat() ?? []), [routes]);
   const target = marker ?? liveRoute?.recent.at(-1);
 
@@ -36,7 +39,10 @@ export function useMapCamera({camera: mode, routes, liveRoute, marker, zoom: fol
   const {latitude, longitude} = camera?.center ?? {};
   const zoom = camera?.zoom;
   return useMemo(
-    () => latitude === undefined || longitude === undefined || zoom === undefined ? null : {center: {latitude, longitude}, zoom},
+    () =>
+      latitude === undefined || longitude === undefined || zoom === undefined
+        ? null
+        : {center: {latitude, longitude}, zoom},
     [latitude, longitude, zoom],
   );
 }

@@ -11,7 +11,10 @@ const RETRY_DELAY_MS = 60_000;
  * Gives up on a base map that does not load, and tries again later or when the network returns.
  * Loading begins once there is a camera.
  */
-export function useMapStatus(network: NetworkMonitor, hasCamera: boolean): [MapStatus, (status: MapStatus) => void] {
+export function useMapStatus(
+  network: NetworkMonitor,
+  hasCamera: boolean,
+): [MapStatus, (status: MapStatus) => void] {
   const [status, setStatus] = useState<MapStatus>('loading');
 
   useEffect(() => {

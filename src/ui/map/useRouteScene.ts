@@ -1,4 +1,10 @@
-import {createEndpointMarks, createEventMark, getRouteStroke, type MapMark, type RouteStroke} from '@dashcam/core/design/mapOverlays';
+import {
+  createEndpointMarks,
+  createEventMark,
+  getRouteStroke,
+  type MapMark,
+  type RouteStroke,
+} from '@dashcam/core/design/mapOverlays';
 import {createRouteLines, type RouteLines} from '@dashcam/core/design/routeLines';
 import type {LiveRoute, Route} from '@dashcam/core/tracks/route';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
@@ -26,13 +32,25 @@ export interface RouteScene {
   stroke: RouteStroke;
 }
 
-export function useRouteScene({routes, liveRoute, vehicleType = 'car', events, isCompact}: RouteSceneProps): RouteScene {
+export function useRouteScene({
+  routes,
+  liveRoute,
+  vehicleType = 'car',
+  events,
+  isCompact,
+}: RouteSceneProps): RouteScene {
   const colorScheme = useContext(ColorSchemeContext);
   const {settled, recent} = liveRoute ?? {};
   const liveStart = settled?.[0] ?? recent?.[0];
 
-  const settledLines = useMemo(() => createRouteLines([...(routes ?? []), settled ?? []], vehicleType), [routes, settled, vehicleType]);
-  const recentLines = useMemo(() => createRouteLines([recent ?? []], vehicleType), [recent, vehicleType]);
+  const settledLines = useMemo(
+    () => createRouteLines([...(routes ?? []), settled ?? []], vehicleType),
+    [routes, settled, vehicleType],
+  );
+  const recentLines = useMemo(
+    () => createRouteLines([recent ?? []], vehicleType),
+    [recent, vehicleType],
+  );
   const marks = useMemo(() => {
     if (isCompact) {
       return [];
@@ -44,7 +62,10 @@ export function useRouteScene({routes, liveRoute, vehicleType = 'car', events, i
       ...(events ?? []).map(event => createEventMark(event, colorScheme)),
     ];
   }, [colorScheme, events, isCompact, liveStart, routes]);
-  const stroke = useMemo(() => getRouteStroke(colorScheme, isCompact ? 3.5 : undefined), [colorScheme, isCompact]);
+  const stroke = useMemo(
+    () => getRouteStroke(colorScheme, isCompact ? 3.5 : undefined),
+    [colorScheme, isCompact],
+  );
 
   return {settledLines, recentLines, marks, stroke};
 }

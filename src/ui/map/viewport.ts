@@ -1,5 +1,9 @@
 import {unwrapLongitude} from '@dashcam/core/tracks/geodesy';
-import {type Bounds, projectToMercator, unprojectFromMercator} from '@dashcam/core/tracks/mapProjection';
+import {
+  type Bounds,
+  projectToMercator,
+  unprojectFromMercator,
+} from '@dashcam/core/tracks/mapProjection';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 
 import type {MapCamera} from '../../platform/mapView';
@@ -32,10 +36,17 @@ export function getWorldSize(zoom: number): number {
 }
 
 /** Puts `target` in the middle of the area that `padding` leaves. */
-export function createFollowCamera(target: Coordinates, zoom: number, {top = 0, right = 0, bottom = 0, left = 0}: Padding): MapCamera {
+export function createFollowCamera(
+  target: Coordinates,
+  zoom: number,
+  {top = 0, right = 0, bottom = 0, left = 0}: Padding,
+): MapCamera {
   const {x, y} = projectToMercator(target);
   const worldSize = getWorldSize(zoom);
-  const center = unprojectFromMercator({x: x + (right - left) / 2 / worldSize, y: y + (bottom - top) / 2 / worldSize});
+  const center = unprojectFromMercator({
+    x: x + (right - left) / 2 / worldSize,
+    y: y + (bottom - top) / 2 / worldSize,
+  });
   return {center, zoom};
 }
 
@@ -48,14 +59,27 @@ export function createFitCamera(bounds: Bounds, size: Size, padding: Padding): M
     Math.max(size.height - top - bottom, 1) / (southEast.y - northWest.y),
   );
   const zoom = Math.log2((worldSize * FIT_FILL_RATIO) / getWorldSize(0));
-  const middle = unprojectFromMercator({x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2});
+  const middle = unprojectFromMercator({
+    x: (northWest.x + southEast.x) / 2,
+    y: (northWest.y + southEast.y) / 2,
+  });
   return createFollowCamera(middle, Math.max(0, Math.min(zoom, MAX_FIT_ZOOM)), padding);
 }
 
 /** Takes the short way from the camera's centre, also across the antimeridian. */
-export function projectToScreen({latitude, longitude}: Coordinates, {center, zoom}: MapCamera, size: Size): ScreenPoint {
-  const point = projectToMercator({latitude, longitude: unwrapLongitude(longitude, center.longitude)});
+export function projectToScreen(
+  {latitude, longitude}: Coordinates,
+  {center, zoom}: MapCamera,
+  size: Size,
+): ScreenPoint {
+  const point = projectToMercator({
+    latitude,
+    longitude: unwrapLongitude(longitude, center.longitude),
+  });
   const origin = projectToMercator(center);
   const worldSize = getWorldSize(zoom);
-  return {x: (point.x - origin.x) * worldSize + size.width / 2, y: (point.y - origin.y) * worldSize + size.height / 2};
+  return {
+    x: (point.x - origin.x) * worldSize + size.width / 2,
+    y: (point.y - origin.y) * worldSize + size.height / 2,
+  };
 }
