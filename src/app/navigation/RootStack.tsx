@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {SignInScreen} from '../../features/account/SignInScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
 import {useIsTouchLocked} from '../../ui/touchLock';
 import {Tabs} from './Tabs';
@@ -9,6 +10,7 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     Settings: SettingsScreen,
+    SignIn: SignInScreen,
   },
 }).with(function RootNavigator({Navigator}) {
   const isTouchLocked = useIsTouchLocked();

@@ -68,7 +68,7 @@ export class UploadQueue {
         account.canUpload,
       ],
       () => {
-        this.abortJobs(job => !this.isAllowed(job));
+        this.abortJobs(job => !this.canRunJob(job));
         this.restartCycle();
       },
       // The first run also clears due times, which belong to an earlier process's monotonic clock.
@@ -125,34 +125,35 @@ export class UploadQueue {
 
   /** Resolves to true when no job of `kind` is left to send, and to false once one cannot be sent. */
   async flushJobs(kind: UploadKind): Promise<boolean> {
-    const {accountId} = this.dependencies.account;
     this.restartCycle();
     for (;;) {
       const {revision} = this;
       const statuses = [...(await this.readJobStatuses(kind)).values()];
       const unsentStatuses = statuses.filter(status => status.state !== 'rejected');
-      if (accountId === null || unsentStatuses.length === 0) {
+      if (unsentStatuses.length === 0) {
         return true;
       }
       // One failure is retried after 2 s, which is worth the wait.
-      if (!this.isAllowed({accountId, kind}) || unsentStatuses.some(s => s.failureCount > 1)) {
+      if (!this.canRunKind(kind) || unsentStatuses.some(status => status.failureCount > 1)) {
         return false;
       }
       await when(() => this.revision !== revision);
     }
   }
 
-  private isAllowed({accountId, kind}: Pick<UploadJob, 'accountId' | 'kind'>): boolean {
+  /** Observable. Whether the account and the connection let jobs of `kind` run now. */
+  canRunKind(kind: UploadKind): boolean {
     const {account, network, settings} = this.dependencies;
     const needsUnmetered =
       this.handlers.get(kind)?.network === 'unmetered' && settings.values.isWifiOnly;
-    return (
-      accountId === account.accountId &&
-      (isDeletionKind(kind) ? account.hasSession : account.canUpload) &&
-      (needsUnmetered
-        ? network.connectionType === 'unmetered'
-        : network.connectionType !== 'offline')
-    );
+    const hasConnection = needsUnmetered
+      ? network.connectionType === 'unmetered'
+      : network.connectionType !== 'offline';
+    return hasConnection && (isDeletionKind(kind) ? account.hasSession : account.canUpload);
+  }
+
+  private canRunJob(job: UploadJob): boolean {
+    return job.accountId === this.dependencies.account.accountId && this.canRunKind(job.kind);
   }
 
   private abortJobs(shouldAbort: (job: UploadJob) => boolean): void {
@@ -203,7 +204,7 @@ export class UploadQueue {
       }
       const handler = this.handlers.get(kind);
       const job = handler && (await queries.selectNextJob(database, accountId, kind));
-      if (!job || !this.isAllowed(job)) {
+      if (!job || !this.canRunJob(job)) {
         continue;
       }
       const resumeMonotonicMs = this.resumeMonotonicMsByKind.get(kind) ?? 0;

@@ -52,12 +52,31 @@ export async function selectJobStatuses(
   return new Map(rows.map(({entityId, ...status}) => [entityId, status]));
 }
 
-export function countJobs(database: QueryExecutor, accountId: string): Promise<UploadJobCount[]> {
+/** Leaves out the records that the server does not keep: outside the plan, deleted or expired. */
+const OUTSTANDING_CONDITION = `account_id = ? AND coalesce(error_code, '') NOT IN
+  ('plan_required', 'record_deleted', 'record_expired')`;
+
+export function countJobs(
+  database: QueryExecutor,
+  accountId: string | null,
+): Promise<UploadJobCount[]> {
   return database.executeQuery<UploadJobCount>(
-    `SELECT kind, state, count(*) AS jobCount FROM upload_jobs WHERE account_id = ?
+    `SELECT kind, state, count(*) AS jobCount FROM upload_jobs WHERE ${OUTSTANDING_CONDITION}
      GROUP BY kind, state`,
     [accountId],
   );
+}
+
+export async function countUnsentEvents(
+  database: QueryExecutor,
+  accountId: string | null,
+): Promise<number> {
+  const [row] = await database.executeQuery<{eventCount: number}>(
+    `SELECT count(DISTINCT entity_id) AS eventCount FROM upload_jobs
+     WHERE ${OUTSTANDING_CONDITION} AND kind IN ('event_record', 'event_clip')`,
+    [accountId],
+  );
+  return row?.eventCount ?? 0;
 }
 
 export async function updateJobStatus(

@@ -1,9 +1,11 @@
+import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {settings} from './settings';
 
 export const en = {
+  account,
   common,
   home,
   onboarding,

@@ -1,11 +1,13 @@
 import type {en} from '../en';
 import type {Translation} from '../translation';
+import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {settings} from './settings';
 
 export const ptBR: Translation<typeof en> = {
+  account,
   common,
   home,
   onboarding,

@@ -1,0 +1,115 @@
+import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
+
+import type {Database} from '../../database/Database';
+import type {Unsubscribe} from '../../platform/subscription';
+import type {CloudRestore} from '../sync/CloudRestore';
+import type {NetworkStore} from '../sync/NetworkStore';
+import {countJobs, countUnsentEvents, type UploadJobCount} from '../sync/uploadJobQueries';
+import type {UploadQueue} from '../sync/UploadQueue';
+import {countGuestTrips} from './accountQueries';
+import type {AccountStore} from './AccountStore';
+
+/** Each has a message under `account.backup`. */
+export type BackupState =
+  | 'paused'
+  | 'offline'
+  | 'uploading'
+  | 'failed'
+  | 'restoring'
+  | 'restore_failed'
+  | 'waiting_for_wifi'
+  | 'complete';
+
+interface BackupCounts {
+  jobCounts: UploadJobCount[];
+  unsentEventCount: number;
+  guestTripCount: number;
+}
+
+interface BackupStatusDependencies {
+  database: Database;
+  account: Pick<AccountStore, 'accountId' | 'canUpload'>;
+  network: Pick<NetworkStore, 'isOnline'>;
+  uploadQueue: UploadQueue;
+  cloudRestore: CloudRestore;
+}
+
+/** Sums up the current account's backup. Counting reads the whole backlog, so it runs on demand. */
+export class BackupStatusStore {
+  /** `null` until the first read. */
+  counts: BackupCounts | null = null;
+
+  private isReadQueued = false;
+
+  constructor(private readonly dependencies: BackupStatusDependencies) {
+    makeAutoObservable<this, 'dependencies' | 'isReadQueued'>(this, {
+      dependencies: false,
+      isReadQueued: false,
+      counts: observableRef,
+    });
+  }
+
+  get itemCount(): number {
+    return (this.counts?.jobCounts ?? []).reduce((sum, {jobCount}) => sum + jobCount, 0);
+  }
+
+  get state(): BackupState {
+    const {account, cloudRestore, network, uploadQueue} = this.dependencies;
+    const jobCounts = this.counts?.jobCounts ?? [];
+    if (!account.canUpload) {
+      return 'paused';
+    }
+    if (!network.isOnline) {
+      return this.itemCount > 0 ? 'offline' : 'complete';
+    }
+    if (jobCounts.some(({kind, state}) => state === 'pending' && uploadQueue.canRunKind(kind))) {
+      return 'uploading';
+    }
+    if (jobCounts.some(({state}) => state !== 'pending')) {
+      return 'failed';
+    }
+    if (cloudRestore.state !== 'idle') {
+      return cloudRestore.state === 'restoring' ? 'restoring' : 'restore_failed';
+    }
+    return this.itemCount > 0 ? 'waiting_for_wifi' : 'complete';
+  }
+
+  /** Keeps `counts` current until the returned function is called. */
+  observeCounts(): Unsubscribe {
+    const {account, uploadQueue} = this.dependencies;
+    return reaction(
+      () => [account.accountId, uploadQueue.revision],
+      () => this.readCounts(),
+      {fireImmediately: true},
+    );
+  }
+
+  retryBackup(): void {
+    this.dependencies.uploadQueue.retryAllJobs();
+    void this.dependencies.cloudRestore.restoreAll();
+  }
+
+  /** A transaction that enqueues a thousand jobs causes one read. */
+  private readCounts(): void {
+    const {account, database} = this.dependencies;
+    if (this.isReadQueued) {
+      return;
+    }
+    this.isReadQueued = true;
+    database
+      .runTransaction(async transaction => {
+        this.isReadQueued = false;
+        const {accountId} = account;
+        const counts = {
+          jobCounts: await countJobs(transaction, accountId),
+          unsentEventCount: await countUnsentEvents(transaction, accountId),
+          guestTripCount: await countGuestTrips(transaction),
+        };
+        runInAction(() => (this.counts = counts));
+      })
+      .catch((error: unknown) => {
+        this.isReadQueued = false;
+        console.warn('Counting upload jobs failed', error);
+      });
+  }
+}

@@ -1,0 +1,77 @@
+import {API_LIMITS} from '@dashcam/core/api/limits';
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useFormatters} from '../../i18n/useFormatters';
+import {Button} from '../../ui/Button';
+import {Screen} from '../../ui/Screen';
+import {Stack} from '../../ui/Stack';
+import {Text} from '../../ui/Text';
+import {TextField} from '../../ui/TextField';
+import {FailureBanner} from './FailureBanner';
+import type {SignInStore} from './SignInStore';
+
+export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const {failure, pendingRequest, resendDelayS} = store;
+  const isFieldFailure =
+    failure === 'incomplete_code' || failure === 'invalid_code' || failure === 'code_expired';
+  const requestFailure = isFieldFailure ? null : failure;
+  const resendLabel =
+    resendDelayS > 0
+      ? t('account.codeStep.resendIn', {time: formatters.formatElapsedTime(resendDelayS)})
+      : t('account.codeStep.resend');
+  return (
+    <Screen
+      title={t('account.signIn')}
+      footer={
+        <Button
+          label={t(requestFailure ? 'common.retry' : 'account.signIn')}
+          isLoading={pendingRequest === 'verify_code'}
+          onPress={() => void store.verifyCode()}
+        />
+      }
+    >
+      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
+      <Stack gap="sm">
+        <Text variant="title">{t('account.codeStep.title')}</Text>
+        <Stack>
+          <Text color="textSecondary">{t('account.codeStep.message')}</Text>
+          <Text variant="bodyStrong">{store.email}</Text>
+        </Stack>
+      </Stack>
+      {/* No maxLength: it would cut a pasted "123 456" before the store removes the space. */}
+      <TextField
+        isCode
+        label={t('account.codeStep.label')}
+        placeholder={'•'.repeat(API_LIMITS.signInCodeLength)}
+        hint={t('account.codeStep.hint', {minutes: API_LIMITS.signInCodeLifetimeMs / 60_000})}
+        error={isFieldFailure ? t(`account.failures.${failure}`) : null}
+        value={store.code}
+        onChangeText={text => void store.setCode(text)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <Stack gap="xs">
+        <Button
+          variant="secondaryAccent"
+          size="small"
+          label={resendLabel}
+          isDisabled={resendDelayS > 0}
+          isLoading={pendingRequest === 'send_code'}
+          onPress={() => void store.sendCode()}
+        />
+        <Button
+          variant="text"
+          size="small"
+          label={t('account.codeStep.editEmail')}
+          isDisabled={pendingRequest !== null}
+          onPress={() => store.editEmail()}
+        />
+      </Stack>
+    </Screen>
+  );
+});
