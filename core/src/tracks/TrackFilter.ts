@@ -1,12 +1,13 @@
 import type {VehicleType} from '../vehicleType';
 import {normalizeFix} from './normalizeFix';
 import {TRACK_POINT_RANGES, type TrackPoint} from './trackPoint';
-import {getAccuracyM, measureStep, type TrackStep} from './trackStep';
+import {isPrecise, measureStep, type TrackStep} from './trackStep';
 
 /** One limit serves all surface vehicles, so that a wrong vehicle setting loses no route. */
 const MAX_SURFACE_SPEED_MPS = 100;
 const MAX_ACCELERATION_MPS2 = 6;
-const MAX_PRECISE_ACCURACY_M = 50;
+/** Some receivers round their timestamps to whole seconds. */
+const TIMESTAMP_ERROR_S = 0.5;
 /** Coarse fixes are used once no precise one has come for this long. */
 const PRECISE_FIX_TIMEOUT_MS = 60_000;
 const FIRST_PRECISE_FIX_TIMEOUT_MS = 15_000;
@@ -16,8 +17,10 @@ const START_TOLERANCE_MS = 2000;
 const CACHED_FIX_PERIOD_MS = 30_000;
 /** A fix further than this from the previous one needs confirmation. */
 const MAX_CONTINUOUS_INTERVAL_MS = 60_000;
-/** This many consistent fixes overrule any route that contradicts them. */
-const MAX_CONFIRMATION_COUNT = 60;
+/** A jump that lasts this long becomes the route, once the vehicle could have travelled there. */
+const JUMP_CONFIRMATION_MS = 15_000;
+/** A jump that lasts this long overrules any route that contradicts it. */
+const MAX_JUMP_CONFIRMATION_MS = 120_000;
 const MIN_FALSE_ZERO_SPEED_MPS = 2;
 
 /** `unconfirmed` and `impossible_jump` fixes are returned later if the next ones bear them out. */
@@ -37,12 +40,12 @@ export interface FilterResult {
   rejectionReason: RejectionReason | null;
 }
 
-/** The end of a sequence of fixes in which each is reachable from the one before. */
+/** A sequence of fixes in which each is reachable from the one before. */
 interface Run {
+  startedAt: number;
   lastPoint: TrackPoint;
   /** Speed over the last step, from positions; `null` for a run of one fix. */
   stepSpeedMps: number | null;
-  pointCount: number;
 }
 
 /** Turns one trip's raw fixes into points of ascending time that `encodeTrackChunk` accepts. */
@@ -51,6 +54,7 @@ export class TrackFilter {
   private acceptedRun: Run | null = null;
   private heldRun: Run | null = null;
   private heldPoints: TrackPoint[] = [];
+  private isHoldingJump = false;
   private coarseFixesAllowedAt: number | null = null;
 
   /** @param startedAt The device's time at the start of the trip. */
@@ -75,12 +79,7 @@ export class TrackFilter {
     if (point.speedMps !== null && point.speedMps > this.maxSpeedMps) {
       point.speedMps = null;
     }
-    const {acceptedRun} = this;
-    const isRecent =
-      acceptedRun !== null &&
-      point.timestamp - acceptedRun.lastPoint.timestamp <= MAX_CONTINUOUS_INTERVAL_MS;
-    const extendedRun = isRecent ? this.extendRun(acceptedRun, point) : null;
-    return extendedRun ? this.acceptRun(extendedRun, [extendedRun.lastPoint]) : this.holdFix(point);
+    return this.continueHeldRun(point) ?? this.continueRoute(point) ?? this.holdFix(point);
   }
 
   private checkTime({timestamp}: TrackPoint, receivedAt: number): RejectionReason | null {
@@ -98,7 +97,7 @@ export class TrackFilter {
   }
 
   private checkAccuracy(point: TrackPoint): RejectionReason | null {
-    if (getAccuracyM(point) <= MAX_PRECISE_ACCURACY_M) {
+    if (isPrecise(point)) {
       this.coarseFixesAllowedAt = point.timestamp + PRECISE_FIX_TIMEOUT_MS;
       return null;
     }
@@ -119,45 +118,67 @@ export class TrackFilter {
       knownSpeedMps + (MAX_ACCELERATION_MPS2 * step.durationS) / 2,
     );
     // A reported accuracy is a 68% radius; twice that covers nearly every honest fix.
-    const reachableM = reachableSpeedMps * step.durationS + 2 * step.uncertaintyM;
+    const reachableM =
+      reachableSpeedMps * (step.durationS + TIMESTAMP_ERROR_S) + 2 * step.uncertaintyM;
     if (step.durationS <= 0 || step.distanceM > reachableM) {
       return null;
     }
     return {
+      startedAt: run.startedAt,
       lastPoint: hasFalseZeroSpeed(run, point, step) ? {...point, speedMps: null} : point,
       stepSpeedMps: step.distanceM / step.durationS,
-      pointCount: run.pointCount + 1,
     };
   }
 
-  /** Holds a fix that does not continue the route, until enough later fixes agree with it. */
-  private holdFix(point: TrackPoint): FilterResult {
-    const {acceptedRun} = this;
-    let heldRun = this.heldRun && this.extendRun(this.heldRun, point);
-    if (heldRun === null || this.isHoldingCachedFix(point)) {
-      heldRun = {lastPoint: point, stepSpeedMps: null, pointCount: 1};
-      this.heldPoints = [];
+  /** Returns `null` unless `point` agrees with the held fixes better than with the route. */
+  private continueHeldRun(point: TrackPoint): FilterResult | null {
+    const {acceptedRun, heldRun} = this;
+    const run = heldRun && this.extendRun(heldRun, point);
+    if (heldRun === null || run === null || this.isCachedFix(heldRun.lastPoint, point)) {
+      return null;
     }
-    this.heldRun = heldRun;
-    this.heldPoints.push(heldRun.lastPoint);
-
-    const isJump =
-      acceptedRun !== null && this.extendRun(acceptedRun, this.heldPoints[0] ?? point) === null;
-    const requiredCount = isJump ? Math.min(acceptedRun.pointCount + 1, MAX_CONFIRMATION_COUNT) : 2;
-    if (heldRun.pointCount >= requiredCount) {
-      const earlierCount = isJump ? 0 : (acceptedRun?.pointCount ?? 0);
-      const pointCount = earlierCount + heldRun.pointCount;
-      return this.acceptRun({...heldRun, pointCount}, this.heldPoints);
+    const isReachable = acceptedRun !== null && this.extendRun(acceptedRun, point) !== null;
+    if (this.isHoldingJump && isReachable && this.heldPoints.length === 1) {
+      return null;
     }
-    return {points: [], rejectionReason: isJump ? 'impossible_jump' : 'unconfirmed'};
+    this.heldRun = run;
+    this.heldPoints.push(run.lastPoint);
+    if (acceptedRun === null || !this.isHoldingJump) {
+      return this.acceptRun({...run, startedAt: (acceptedRun ?? run).startedAt}, this.heldPoints);
+    }
+    const heldMs = point.timestamp - run.startedAt;
+    if (heldMs >= JUMP_CONFIRMATION_MS && isReachable) {
+      // Without the held fixes, the route takes a possible step to the new position.
+      return this.acceptRun({...run, startedAt: acceptedRun.startedAt}, [run.lastPoint]);
+    }
+    const acceptedMs = acceptedRun.lastPoint.timestamp - acceptedRun.startedAt;
+    return heldMs > Math.min(acceptedMs, MAX_JUMP_CONFIRMATION_MS)
+      ? this.acceptRun(run, this.heldPoints)
+      : {points: [], rejectionReason: 'impossible_jump'};
   }
 
-  /** True when the held fix predates the trip and `nextPoint` comes long after it. */
-  private isHoldingCachedFix(nextPoint: TrackPoint): boolean {
-    const heldTimestamp = this.heldRun?.lastPoint.timestamp ?? Infinity;
+  private continueRoute(point: TrackPoint): FilterResult | null {
+    const {acceptedRun} = this;
+    const isRecent =
+      acceptedRun !== null &&
+      point.timestamp - acceptedRun.lastPoint.timestamp <= MAX_CONTINUOUS_INTERVAL_MS;
+    const run = isRecent ? this.extendRun(acceptedRun, point) : null;
+    return run && this.acceptRun(run, [run.lastPoint]);
+  }
+
+  /** Starts a held run with a fix that continues nothing. */
+  private holdFix(point: TrackPoint): FilterResult {
+    this.heldRun = {startedAt: point.timestamp, lastPoint: point, stepSpeedMps: null};
+    this.heldPoints = [point];
+    this.isHoldingJump = this.acceptedRun !== null && !this.extendRun(this.acceptedRun, point);
+    return {points: [], rejectionReason: this.isHoldingJump ? 'impossible_jump' : 'unconfirmed'};
+  }
+
+  /** True when `point` predates the trip and `nextPoint` comes long after it. */
+  private isCachedFix(point: TrackPoint, nextPoint: TrackPoint): boolean {
     return (
-      heldTimestamp < this.startedAt - START_TOLERANCE_MS &&
-      nextPoint.timestamp - heldTimestamp > MAX_CONTINUOUS_INTERVAL_MS
+      point.timestamp < this.startedAt - START_TOLERANCE_MS &&
+      nextPoint.timestamp - point.timestamp > MAX_CONTINUOUS_INTERVAL_MS
     );
   }
 

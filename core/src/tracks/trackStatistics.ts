@@ -1,5 +1,14 @@
+import {ElevationGainCounter} from './ElevationGainCounter';
+import {MIN_MOVING_SPEED_MPS, Odometer} from './Odometer';
+import {TopSpeedTracker} from './TopSpeedTracker';
 import type {TrackPoint} from './trackPoint';
-import {isDiscontinuity, measureStep} from './trackStep';
+import {isDiscontinuity, isPrecise, measureStep, type TrackStep} from './trackStep';
+
+/** Points searched for one far enough back to estimate a speed from. */
+const SPEED_ESTIMATE_POINT_COUNT = 10;
+/** Between closer points, the speed cannot have risen much and fallen again. */
+const MAX_JUMP_INTERVAL_S = 3;
+const MIN_JUMP_EXCESS_M = 20;
 
 export interface TrackStatistics {
   distanceM: number;
@@ -10,37 +19,87 @@ export interface TrackStatistics {
 
 /** Keeps a filtered track's statistics current, in constant time and memory for each point. */
 export class TrackStatisticsAccumulator {
-  private anchor: TrackPoint | null = null;
-  private baseAltitudeM: number | null = null;
-  private speedMps: number | null = null;
-  private readonly totals = {distanceM: 0, elevationGainM: 0, maxSpeedMps: 0, movingTimeS: 0};
+  private readonly odometer = new Odometer();
+  private readonly elevationGainCounter = new ElevationGainCounter();
+  private readonly topSpeedTracker = new TopSpeedTracker();
+  /** Newest first. */
+  private recentPoints: TrackPoint[] = [];
+  private currentSpeedMps: number | null = null;
+  private movingTimeS = 0;
 
   addPoint(point: TrackPoint): void {
-    const step = measureStep((this.anchor ??= point), point);
-    this.speedMps = point.speedMps ?? (step.durationS > 0 ? step.distanceM / step.durationS : null);
-    this.totals.maxSpeedMps = Math.max(this.totals.maxSpeedMps, point.speedMps ?? 0);
-    if ((point.speedMps ?? 0) > 1 || step.distanceM > 2 * step.uncertaintyM) {
-      this.totals.distanceM += isDiscontinuity(step) ? 0 : step.distanceM;
-      this.totals.movingTimeS += step.durationS;
-      this.anchor = point;
+    const previous = this.recentPoints[0] ?? point;
+    const step = measureStep(previous, point);
+    const jumpDistanceM = getJumpDistanceM(previous, point, step);
+    if (jumpDistanceM === null) {
+      this.odometer.addPoint(point);
+    } else {
+      this.odometer.skipTo(point, jumpDistanceM);
+      this.recentPoints = [];
+    }
+    const {isMoving} = this.odometer;
+    const stepSpeedMps = isMoving && jumpDistanceM === null ? getStepSpeedMps(point, step) : 0;
+
+    this.currentSpeedMps = point.speedMps ?? this.estimateSpeedMps(point);
+    this.topSpeedTracker.addSample({
+      timestamp: point.timestamp,
+      speedMps: point.speedMps ?? stepSpeedMps,
+      isReported: point.speedMps !== null,
+    });
+    if (Math.min(stepSpeedMps, this.currentSpeedMps ?? 0) >= MIN_MOVING_SPEED_MPS) {
+      this.movingTimeS += step.durationS;
     }
     if (point.altitudeM !== null) {
-      const riseM = point.altitudeM - (this.baseAltitudeM ??= point.altitudeM);
-      if (Math.abs(riseM) >= 3) {
-        this.totals.elevationGainM += Math.max(0, riseM);
-        this.baseAltitudeM = point.altitudeM;
-      }
+      // Coarse positions cannot show that the vehicle stands.
+      const isStanding = !isMoving && isPrecise(point);
+      this.elevationGainCounter.addAltitude(point.timestamp, point.altitudeM, isStanding);
+    }
+    if (this.recentPoints.unshift(point) > SPEED_ESTIMATE_POINT_COUNT) {
+      this.recentPoints.pop();
     }
   }
 
   getStatistics(): TrackStatistics {
-    return {...this.totals};
+    return {
+      distanceM: this.odometer.getDistanceM(),
+      elevationGainM: this.elevationGainCounter.gainM,
+      maxSpeedMps: this.topSpeedTracker.maxSpeedMps,
+      movingTimeS: this.movingTimeS,
+    };
   }
 
   /** The last point's reported speed or, without one, an estimate from the recent positions. */
   getCurrentSpeedMps(): number | null {
-    return this.speedMps;
+    return this.currentSpeedMps;
   }
+
+  /** Uses the shortest interval over which the movement stands out from the position error. */
+  private estimateSpeedMps(point: TrackPoint): number | null {
+    let step: TrackStep | null = null;
+    for (const earlierPoint of this.recentPoints) {
+      step = measureStep(earlierPoint, point);
+      if (step.distanceM > 2 * step.uncertaintyM) {
+        return step.distanceM / step.durationS;
+      }
+    }
+    return step && (this.odometer.isMoving ? step.distanceM / step.durationS : 0);
+  }
+}
+
+/** When the position jumped, the distance really travelled meanwhile; otherwise `null`. */
+function getJumpDistanceM(from: TrackPoint, to: TrackPoint, step: TrackStep): number | null {
+  if (from.speedMps !== null && to.speedMps !== null && step.durationS <= MAX_JUMP_INTERVAL_S) {
+    const expectedM = ((from.speedMps + to.speedMps) / 2) * step.durationS;
+    const maxExcessM = Math.max(MIN_JUMP_EXCESS_M, 2 * step.uncertaintyM) + expectedM;
+    return step.distanceM - expectedM > maxExcessM ? expectedM : null;
+  }
+  return isDiscontinuity(step) ? 0 : null;
+}
+
+/** Between coarse points, only the movement beyond their error counts. */
+function getStepSpeedMps(point: TrackPoint, step: TrackStep): number {
+  const distanceM = step.distanceM - (isPrecise(point) ? 0 : step.uncertaintyM);
+  return distanceM > 0 ? distanceM / step.durationS : 0;
 }
 
 /** Statistics of one trip's filtered points. Never pass the points of several trips together. */

@@ -3,6 +3,8 @@ import {TRACK_POINT_RANGES, type TrackPoint} from './trackPoint';
 
 /** A typical GPS error under open sky, for receivers that report none. */
 const ASSUMED_ACCURACY_M = 5;
+/** Satellite fixes stay below this among tall buildings; network positions start at it. */
+const MIN_COARSE_ACCURACY_M = 100;
 const MIN_GAP_DURATION_S = 20;
 const MIN_GAP_DISTANCE_M = 100;
 
@@ -14,8 +16,13 @@ export interface TrackStep {
   uncertaintyM: number;
 }
 
-export function getAccuracyM(point: TrackPoint): number {
+function getAccuracyM(point: TrackPoint): number {
   return point.accuracyM ?? ASSUMED_ACCURACY_M;
+}
+
+/** False for positions from mobile networks, or from dead reckoning in a tunnel. */
+export function isPrecise(point: TrackPoint): boolean {
+  return getAccuracyM(point) < MIN_COARSE_ACCURACY_M;
 }
 
 export function measureStep(from: TrackPoint, to: TrackPoint): TrackStep {
