@@ -1,0 +1,85 @@
+import type {CameraRole} from '@dashcam/core/cameraRole';
+import type {
+  CameraSession as VisionCameraSession,
+  InterruptionReason,
+  ListenerSubscription,
+  Recorder,
+} from 'react-native-vision-camera';
+
+import type {CameraSession, CameraSessionEvent, VideoRecorder} from '../../platform/camera';
+import {getAbsolutePath, getStorageFile} from '../files/storagePaths';
+import type {CameraStream} from './cameraStream';
+import {NativeVideoRecorder} from './NativeVideoRecorder';
+import type {PreviewOutputStore} from './PreviewOutputStore';
+
+export class NativeCameraSession implements CameraSession {
+  private readonly activeRecorders = new Set<Recorder>();
+  private subscriptions: ListenerSubscription[] = [];
+  private isClosed = false;
+
+  constructor(
+    private readonly session: VisionCameraSession,
+    private readonly streams: CameraStream[],
+    private readonly previews: PreviewOutputStore,
+  ) {}
+
+  async start(onEvent: (event: CameraSessionEvent) => void): Promise<void> {
+    const {session, streams} = this;
+    this.subscriptions = [
+      session.addOnErrorListener(error => onEvent({type: 'error', error})),
+      session.addOnInterruptionStartedListener(reason => onEvent(toInterruptionEvent(reason))),
+      session.addOnInterruptionEndedListener(() => onEvent({type: 'resumed'})),
+    ];
+    await session.configure(
+      streams.map(stream => stream.connection),
+      {allowBackgroundAudioPlayback: true, allowHapticsAndSystemSoundsPlayback: true},
+    );
+    // iOS defaults to HEVC and accepts a codec only on a connected output. Android ignores this.
+    await Promise.all(streams.map(stream => stream.videoOutput.setOutputSettings({codec: 'h264'})));
+    this.previews.setOutputs(
+      Object.fromEntries(streams.map(stream => [stream.role, stream.previewOutput])),
+    );
+    await session.start();
+  }
+
+  async createRecorder(
+    camera: CameraRole,
+    path: string,
+    maxDurationS: number,
+  ): Promise<VideoRecorder> {
+    const stream = this.streams.find(({role}) => role === camera);
+    if (stream === undefined) {
+      throw new Error(`camera (${camera}) is not part of the open session`);
+    }
+    const recorder = await stream.videoOutput.createRecorder({
+      filePath: getAbsolutePath(getStorageFile(path)),
+      maxDuration: maxDurationS,
+    });
+    return new NativeVideoRecorder(recorder, this.activeRecorders);
+  }
+
+  async close(): Promise<void> {
+    if (this.isClosed) {
+      return;
+    }
+    this.isClosed = true;
+    this.subscriptions.forEach(subscription => subscription.remove());
+    this.previews.setOutputs({});
+    try {
+      await this.session.stop();
+    } finally {
+      this.session.dispose();
+    }
+  }
+}
+
+function toInterruptionEvent(reason: InterruptionReason): CameraSessionEvent {
+  switch (reason) {
+    case 'audio-device-in-use-by-another-client':
+      return {type: 'interrupted', reason: 'audio_in_use'};
+    case 'video-device-not-available-due-to-system-pressure':
+      return {type: 'interrupted', reason: 'overheated'};
+    default:
+      return {type: 'interrupted', reason: 'unavailable'};
+  }
+}
