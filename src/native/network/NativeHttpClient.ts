@@ -70,7 +70,10 @@ export class NativeHttpClient implements HttpClient {
 /** Expo's `fetch` passes bytes directly and needs no timer, so it works in Android's background. */
 async function fetchResponse({url, body, ...options}: HttpRequest): Promise<HttpResponse> {
   const response = await fetch(url, {
-...options, body: body as string | Uint8Array<ArrayBuffer> | undefined, credentials: 'omit'});
+    ...options,
+    body: body as string | Uint8Array<ArrayBuffer> | undefined,
+    credentials: 'omit',
+  });
   const headerEntries: [string, string][] = [];
   response.headers.forEach((value: string, name: string) => headerEntries.push([name, value]));
   return {

@@ -1,6 +1,6 @@
+import {getForegroundPermissionsAsync} from 'expo-location';
 import {Platform} from 'react-native';
 import {
-  checkLocationAccuracy,
   checkMultiple,
   checkNotifications,
   openSettings,
@@ -53,10 +53,13 @@ async function queryStatus(
     return queryNotificationStatus(operation);
   }
   const queryMultiple = operation === 'check' ? checkMultiple : requestMultiple;
-  const status = combineStatuses(Object.values(await queryMultiple(SYSTEM_PERMISSIONS[permission])));
+  const status = combineStatuses(
+    Object.values(await queryMultiple(SYSTEM_PERMISSIONS[permission])),
+  );
   if (Platform.OS === 'ios' && permission === 'location' && status === 'granted') {
     // Approximate location is kilometres off, and only the system settings make it precise.
-    return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'blocked';
+    const {ios} = await getForegroundPermissionsAsync();
+    return ios?.accuracy === 'reduced' ? 'blocked' : 'granted';
   }
   return status;
 }

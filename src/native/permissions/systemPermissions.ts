@@ -16,7 +16,9 @@ export const IOS_PERMISSIONS: Record<DevicePermissionName, Permission[]> = {
   bluetooth: ['ios.permission.BLUETOOTH'],
 };
 
-export function getAndroidPermissions(apiLevel: number): Record<DevicePermissionName, Permission[]> {
+export function getAndroidPermissions(
+  apiLevel: number,
+): Record<DevicePermissionName, Permission[]> {
   // Android 12 ignores a request for fine location that does not include coarse location.
   const location: Permission[] = [
     'android.permission.ACCESS_FINE_LOCATION',

@@ -43,7 +43,8 @@ export function NativeMapView({
       // The caller shows `MapTileSource.attribution`.
       attribution={false}
       onDidFinishLoadingMap={() => onLoad()}
-      onDidFailLoadingMap={() => onError()}>
+      onDidFailLoadingMap={() => onError()}
+    >
       <Camera
         initialViewState={initialViewState}
         center={center}

@@ -1,0 +1,3 @@
+source 'https://rubygems.org'
+
+gem 'cocoapods', '~> 1.16'
