@@ -12,7 +12,7 @@ import {nativeAccelerometer} from './nativeAccelerometer';
 import {nativeAppLifecycle} from './nativeAppLifecycle';
 import {nativeBatteryMonitor} from './nativeBatteryMonitor';
 import {nativeClock} from './nativeClock';
-import {nativeDevice} from './nativeDevice';
+import {createNativeDevice} from './createNativeDevice';
 import {nativeSecureStore} from './nativeSecureStore';
 import {nativeShareSheet} from './nativeShareSheet';
 import {NativeHttpClient} from './network/NativeHttpClient';
@@ -37,7 +37,7 @@ export function createNativePlatform(): Platform {
     battery: nativeBatteryMonitor,
     camera: new NativeCameraProvider(previews),
     clock: nativeClock,
-    device: nativeDevice,
+    device: createNativeDevice(nativeAppLifecycle),
     fileSystem: new NativeFileSystem(),
     httpClient: new NativeHttpClient(),
     location: new NativeLocationProvider(),

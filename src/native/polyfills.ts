@@ -3,6 +3,4 @@ import 'expo';
 // mediabunny and Expo's `fetch` use web streams, which only Expo's own bundler would add.
 import 'web-streams-polyfill/polyfill';
 // i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
+import 'intl-pluralrules';
