@@ -40,6 +40,7 @@ export const recordingMigration: Migration = {
       data BLOB NOT NULL,
       PRIMARY KEY (trip_id, sequence_number)
     )`,
+    'CREATE INDEX track_chunks_by_end ON track_chunks (trip_id, to_timestamp)',
 
     `CREATE TABLE video_segments (
       id TEXT PRIMARY KEY,
@@ -55,7 +56,9 @@ export const recordingMigration: Migration = {
     ) WITHOUT ROWID`,
     'CREATE INDEX video_segments_by_trip ON video_segments (trip_id, started_at)',
     `CREATE INDEX deletable_video_segments ON video_segments (started_at)
-      WHERE is_protected = 0 AND state IN ('complete', 'damaged')`,
+      WHERE is_protected = 0 AND local_path IS NOT NULL`,
+    `CREATE INDEX unfinished_video_segments ON video_segments (started_at)
+      WHERE state IN ('prepared', 'writing')`,
 
     `CREATE TABLE segment_pins (
       id TEXT PRIMARY KEY,

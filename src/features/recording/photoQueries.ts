@@ -21,3 +21,14 @@ export async function insertPhoto(database: QueryExecutor, photo: DayPhoto): Pro
     ],
   );
 }
+
+export async function readLastPhotoTimestamp(
+  database: QueryExecutor,
+  tripId: string,
+): Promise<number | null> {
+  const [row] = await database.executeQuery<{timestamp: number | null}>(
+    'SELECT MAX(timestamp) AS timestamp FROM day_photos WHERE trip_id = ?',
+    [tripId],
+  );
+  return row?.timestamp ?? null;
+}

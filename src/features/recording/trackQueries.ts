@@ -69,7 +69,18 @@ export function listTrackChunks(
 ): Promise<TrackChunk[]> {
   return database.executeQuery<TrackChunk>(
     `SELECT ${CHUNK_COLUMNS} FROM track_chunks
-    WHERE trip_id = ? AND to_timestamp >= ? AND from_timestamp <= ? ORDER BY sequence_number`,
+    WHERE trip_id = ? AND to_timestamp >= ? AND from_timestamp <= ? ORDER BY to_timestamp`,
     [tripId, fromTimestamp, toTimestamp],
   );
+}
+
+export async function readNextSequenceNumber(
+  database: QueryExecutor,
+  tripId: string,
+): Promise<number> {
+  const [row] = await database.executeQuery<{lastNumber: number | null}>(
+    'SELECT MAX(sequence_number) AS lastNumber FROM track_chunks WHERE trip_id = ?',
+    [tripId],
+  );
+  return (row?.lastNumber ?? -1) + 1;
 }

@@ -1,0 +1,71 @@
+import type {Database} from '../../database/Database';
+import type {Clock} from '../../platform/clock';
+import type {TrackingNotification} from '../../platform/location';
+import type {Platform} from '../../platform/platform';
+import type {SettingsStore} from '../settings/SettingsStore';
+import {StorageStore} from '../storage/StorageStore';
+import {DualCameraAccess} from './camera/DualCameraAccess';
+import type {Trip, VideoSegment} from './entities';
+import {logFailure} from './logFailure';
+import {PhotoExtractor} from './PhotoExtractor';
+import type {RecordingNotifier} from './RecordingNotifier';
+import {withTimeout} from './timing';
+import {TouchLock} from './TouchLock';
+import {TripRecorder} from './TripRecorder';
+import {TripRecovery} from './TripRecovery';
+import {TripReportStore} from './TripReportStore';
+
+const PHOTO_TIMEOUT_MS = 10_000;
+
+export interface RecordingServices {
+  recorder: TripRecorder;
+  recovery: TripRecovery;
+  storage: StorageStore;
+  touchLock: TouchLock;
+  tripReports: TripReportStore;
+}
+
+interface Dependencies {
+  platform: Platform;
+  database: Database;
+  settings: SettingsStore;
+  recordingNotifier: RecordingNotifier;
+  /** Also fire while Android suspends timers. */
+  backgroundTimers: Pick<Clock, 'setTimeout'>;
+  getAccountId: () => string | null;
+  /** An observable expression. */
+  hasProPlan: () => boolean;
+  getTrackingNotification: () => TrackingNotification;
+}
+
+export function createRecordingServices({
+  platform,
+  recordingNotifier: notifier,
+  ...services
+}: Dependencies): RecordingServices {
+  const base = {...platform, ...services, notifier};
+  const storage = new StorageStore(base);
+  const touchLock = new TouchLock(platform.clock);
+  const tripReports = new TripReportStore();
+  const dualCamera = new DualCameraAccess(base);
+  const photoExtractor = new PhotoExtractor(base);
+  void logFailure('Detecting dual camera', dualCamera.detectSupport());
+
+  async function publishSegment(trip: Trip, segment: VideoSegment): Promise<void> {
+    await notifier.notifyListeners('segmentFinished', {trip, segment});
+    const extraction = photoExtractor.extractPhoto(trip, segment);
+    await logFailure(
+      'Saving a day photo',
+      withTimeout(platform.clock, extraction, PHOTO_TIMEOUT_MS, 'extractPhoto'),
+    );
+  }
+
+  const dependencies = {...base, storage, touchLock, tripReports, dualCamera, publishSegment};
+  return {
+    recorder: new TripRecorder(dependencies),
+    recovery: new TripRecovery(dependencies),
+    storage,
+    touchLock,
+    tripReports,
+  };
+}

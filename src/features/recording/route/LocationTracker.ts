@@ -1,0 +1,49 @@
+import {makeObservable, observable, runInAction} from 'mobx';
+
+import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
+import {logFailure} from '../logFailure';
+
+interface Dependencies {
+  location: Pick<LocationProvider, 'isServiceEnabled' | 'startTracking' | 'stopTracking'>;
+  getTrackingNotification: () => TrackingNotification;
+  onFixes: (fixes: LocationFix[]) => Promise<void>;
+}
+
+/** Keeps the OS's location updates running for one trip. Video goes on while they are not. */
+export class LocationTracker {
+  isUnavailable = false;
+  private isTracking = false;
+  private isStopped = false;
+  private lastAttempt: Promise<void> = Promise.resolve();
+
+  constructor(private readonly dependencies: Dependencies) {
+    makeObservable(this, {isUnavailable: observable});
+  }
+
+  /** Starts the updates unless they are running. Call it in the foreground. Never rejects. */
+  ensureTracking(): Promise<void> {
+    this.lastAttempt = this.lastAttempt.then(async () => {
+      await logFailure('Starting location updates', this.startTracking());
+      runInAction(() => {
+        this.isUnavailable = !this.isTracking;
+      });
+    });
+    return this.lastAttempt;
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    await this.lastAttempt;
+    await logFailure('Stopping location updates', this.dependencies.location.stopTracking());
+  }
+
+  private async startTracking(): Promise<void> {
+    const {location, getTrackingNotification, onFixes} = this.dependencies;
+    if (!(await location.isServiceEnabled())) {
+      this.isTracking = false;
+    } else if (!this.isTracking && !this.isStopped) {
+      await location.startTracking(getTrackingNotification(), onFixes);
+      this.isTracking = true;
+    }
+  }
+}

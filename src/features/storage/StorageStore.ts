@@ -1,0 +1,149 @@
+import {makeAutoObservable, observableRef, runInAction} from 'mobx';
+
+import type {Database} from '../../database/Database';
+import type {FileSystem} from '../../platform/fileSystem';
+import type {TripRange} from '../recording/entities';
+import type {SettingsStore} from '../settings/SettingsStore';
+import {
+  BYTES_PER_GB,
+  getExcessPhotoBytes,
+  getRemainingBytes,
+  getStorageStatus,
+  getUsedBytes,
+  type StorageSnapshot,
+  type StorageStatus,
+  type StorageUsage,
+  VIDEO_BITRATE_BPS,
+} from './storageBudget';
+import {
+  clearPhotoFile,
+  clearSegmentFile,
+  findOldestDeletableSegment,
+  findOldestLocalPhoto,
+  readStorageTotals,
+} from './storageQueries';
+
+interface Dependencies {
+  database: Database;
+  fileSystem: Pick<FileSystem, 'deleteFile' | 'getFreeBytes'>;
+  settings: Pick<SettingsStore, 'values'>;
+}
+
+/** What the recordings take, and the loop deletion that keeps them within the limits. */
+export class StorageStore {
+  private totals = {loopVideoBytes: 0, protectedVideoBytes: 0, photoBytes: 0};
+  private eventClipBytes = 0;
+  private freeBytes = Infinity;
+  private lastReclaim: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies' | 'totals' | 'lastReclaim'>(this, {
+      dependencies: false,
+      lastReclaim: false,
+      totals: observableRef,
+    });
+  }
+
+  get usage(): StorageUsage {
+    return {...this.totals, eventClipBytes: this.eventClipBytes};
+  }
+
+  get usedBytes(): number {
+    return getUsedBytes(this.usage);
+  }
+
+  get capBytes(): number {
+    return this.dependencies.settings.values.storageCapGb * BYTES_PER_GB;
+  }
+
+  /** What can be recorded before the loop starts to overwrite. */
+  get remainingBytes(): number {
+    return Math.max(0, getRemainingBytes(this.snapshot));
+  }
+
+  /** `remainingBytes` as road video at the chosen quality. */
+  get remainingRecordingS(): number {
+    const bitrateBps = VIDEO_BITRATE_BPS[this.dependencies.settings.values.videoQuality];
+    return (this.remainingBytes * 8) / bitrateBps;
+  }
+
+  get status(): StorageStatus {
+    return getStorageStatus(this.snapshot);
+  }
+
+  private get snapshot(): StorageSnapshot {
+    return {usage: this.usage, capBytes: this.capBytes, freeBytes: this.freeBytes};
+  }
+
+  /** Event clips count toward the cap and are never deleted here. */
+  setEventClipBytes(totalBytes: number): void {
+    this.eventClipBytes = totalBytes;
+  }
+
+  async refreshUsage(): Promise<void> {
+    const totals = await readStorageTotals(this.dependencies.database);
+    const freeBytes = await this.dependencies.fileSystem.getFreeBytes();
+    runInAction(() => {
+      this.totals = totals;
+      this.freeBytes = freeBytes;
+    });
+  }
+
+  /** Deletes the oldest photos and segments that exceed the limits, except those of `preRoll`. */
+  reclaimSpace(preRoll: TripRange | null): Promise<void> {
+    // Concurrent runs would each delete the whole excess.
+    const reclaim = this.lastReclaim.then(async () => {
+      await this.deleteExcess(getExcessPhotoBytes, () => this.deleteOldestPhoto());
+      await this.deleteExcess(
+        snapshot => -getRemainingBytes(snapshot),
+        () => this.deleteOldestSegment(preRoll),
+      );
+      await this.refreshUsage();
+    });
+    this.lastReclaim = reclaim.catch(() => undefined);
+    return reclaim;
+  }
+
+  /** `deleteOldest` returns the size of the deleted file, or `null` when none is left. */
+  private async deleteExcess(
+    getExcessBytes: (snapshot: StorageSnapshot) => number,
+    deleteOldest: () => Promise<number | null>,
+  ): Promise<void> {
+    await this.refreshUsage();
+    let excessBytes = getExcessBytes(this.snapshot);
+    while (excessBytes > 0) {
+      const deletedBytes = await deleteOldest();
+      if (deletedBytes === null) {
+        return;
+      }
+      excessBytes -= deletedBytes;
+    }
+  }
+
+  /**
+   * The transaction keeps the segment from being protected or pinned after it was selected. The
+   * file goes first, because on a full disk the row can be written only afterwards.
+   */
+  private deleteOldestSegment(preRoll: TripRange | null): Promise<number | null> {
+    return this.dependencies.database.runTransaction(async transaction => {
+      const segment = await findOldestDeletableSegment(transaction, preRoll);
+      if (!segment) {
+        return null;
+      }
+      await this.dependencies.fileSystem.deleteFile(segment.localPath);
+      await clearSegmentFile(transaction, segment.id, 'overwritten');
+      return segment.sizeBytes;
+    });
+  }
+
+  private async deleteOldestPhoto(): Promise<number | null> {
+    const {database, fileSystem} = this.dependencies;
+    const photo = await findOldestLocalPhoto(database);
+    if (!photo) {
+      return null;
+    }
+    await fileSystem.deleteFile(photo.localPath);
+    await clearPhotoFile(database, photo.id);
+    return photo.sizeBytes;
+  }
+}
