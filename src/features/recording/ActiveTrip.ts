@@ -6,11 +6,12 @@ import type {Clock} from '../../platform/clock';
 import type {TrackingNotification} from '../../platform/location';
 import type {Platform} from '../../platform/platform';
 import type {Unsubscribe} from '../../platform/subscription';
+import type {PermissionsStore} from '../permissions/PermissionsStore';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {StorageStore} from '../storage/StorageStore';
 import type {DualCameraAccess} from './camera/DualCameraAccess';
 import {TripVideo, type VideoWarning} from './camera/TripVideo';
-import {DeviceStatus} from './DeviceStatus';
+import {BatteryGuard} from './camera/BatteryGuard';
 import type {Trip, VideoSegment} from './entities';
 import {logFailure} from './logFailure';
 import type {RecordingNotifier} from './RecordingNotifier';
@@ -18,7 +19,8 @@ import {BackgroundGapMeter} from './route/BackgroundGapMeter';
 import {LocationTracker} from './route/LocationTracker';
 import {RouteLogger} from './route/RouteLogger';
 import {Telemetry} from './route/Telemetry';
-import {startInterval, writeWithRetry} from './timing';
+import {startInterval} from '../../concurrency/startInterval';
+import {writeWithRetry} from './writeWithRetry';
 import type {TouchLock} from './TouchLock';
 import type {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
@@ -33,19 +35,13 @@ export type TripWarning = VideoWarning | 'camera_paused' | 'location_off' | 'rou
 
 export interface ActiveTripDependencies extends Pick<
   Platform,
-  | 'appLifecycle'
-  | 'battery'
-  | 'camera'
-  | 'clock'
-  | 'device'
-  | 'fileSystem'
-  | 'location'
-  | 'permissions'
+  'appLifecycle' | 'battery' | 'camera' | 'clock' | 'device' | 'fileSystem' | 'location'
 > {
   backgroundTimers: Pick<Clock, 'setTimeout'>;
   database: Database;
   dualCamera: DualCameraAccess;
   notifier: RecordingNotifier;
+  permissions: PermissionsStore;
   settings: Pick<SettingsStore, 'values'>;
   storage: StorageStore;
   touchLock: TouchLock;
@@ -59,7 +55,7 @@ export class ActiveTrip {
   readonly video: TripVideo;
   private isForeground = true;
   private isPauseBannerVisible = false;
-  private readonly deviceStatus: DeviceStatus;
+  private readonly batteryGuard: BatteryGuard;
   private readonly gapMeter = new BackgroundGapMeter();
   private readonly routeLogger: RouteLogger;
   private readonly locationTracker: LocationTracker;
@@ -73,7 +69,7 @@ export class ActiveTrip {
     orientation: VideoOrientation,
   ) {
     this.telemetry = new Telemetry(dependencies.clock);
-    this.deviceStatus = new DeviceStatus(dependencies);
+    this.batteryGuard = new BatteryGuard(dependencies.battery);
     makeObservable<this, 'isForeground' | 'isPauseBannerVisible' | 'setForeground'>(this, {
       isForeground: observable,
       isPauseBannerVisible: observable,
@@ -97,7 +93,7 @@ export class ActiveTrip {
       tripClock,
       orientation,
       tripId: initialTrip.id,
-      deviceStatus: this.deviceStatus,
+      batteryGuard: this.batteryGuard,
       isForeground: () => this.isForeground,
       onSegmentFinished: async segment => {
         await dependencies.publishSegment(this.trip, segment);
@@ -127,11 +123,11 @@ export class ActiveTrip {
     const {appLifecycle, battery, clock, device} = this.dependencies;
     this.subscriptions = [
       appLifecycle.subscribe(isForeground => this.setForeground(isForeground)),
-      battery.subscribe(status => this.deviceStatus.updateBattery(status)),
+      battery.subscribe(status => this.batteryGuard.updateStatus(status)),
       startInterval(clock, () => void this.checkConditions(), CONDITION_CHECK_INTERVAL_MS),
     ];
     this.setForeground(appLifecycle.isForeground());
-    await logFailure('Reading the device status', this.deviceStatus.refreshStatus());
+    await this.batteryGuard.refreshStatus();
     this.video.controller.start();
     this.subscriptions.push(
       reaction(
@@ -189,9 +185,9 @@ export class ActiveTrip {
     }, PAUSE_BANNER_DURATION_MS);
   }
 
-  /** Polls what changes without an event: permissions, battery, free space and location services. */
+  /** Polls what changes without an event: battery, free space and location services. */
   private async checkConditions(): Promise<void> {
-    await logFailure('Reading the device status', this.deviceStatus.refreshStatus());
+    await this.batteryGuard.refreshStatus();
     await this.reclaimSpace();
     await this.routeLogger.flushPoints();
     if (this.isForeground) {

@@ -2,10 +2,11 @@ import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {DateTime} from 'luxon';
 import {computed, makeObservable, observable, observableRef, runInAction} from 'mobx';
 
+import {SerialQueue} from '../../concurrency/SerialQueue';
 import {ActiveTrip, type ActiveTripDependencies} from './ActiveTrip';
 import type {Trip} from './entities';
 import {logFailure} from './logFailure';
-import {withTimeout} from './timing';
+import {withTimeout} from '../../concurrency/withTimeout';
 import {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';
@@ -22,7 +23,7 @@ export class TripRecorder {
   activeTrip: ActiveTrip | null = null;
   isStopping = false;
   /** Starts and stops run one at a time, so a double tap makes one trip. */
-  private lastTransition: Promise<unknown> = Promise.resolve();
+  private readonly transitions = new SerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {
     makeObservable(this, {
@@ -56,7 +57,7 @@ export class TripRecorder {
 
   /** Rejects only when the trip's row cannot be written. Does nothing during a trip. */
   startTrip(): Promise<void> {
-    return this.enqueueTransition(async () => {
+    return this.transitions.enqueueOperation(async () => {
       if (!this.activeTrip) {
         await this.beginTrip();
       }
@@ -64,7 +65,7 @@ export class TripRecorder {
   }
 
   stopTrip(): Promise<void> {
-    return this.enqueueTransition(async () => {
+    return this.transitions.enqueueOperation(async () => {
       if (this.activeTrip) {
         await this.endTrip(this.activeTrip);
       }
@@ -80,12 +81,14 @@ export class TripRecorder {
   }
 
   private async beginTrip(): Promise<void> {
-    const {camera, clock, database, device, notifier, storage, tripReports} = this.dependencies;
+    const {camera, clock, database, device, notifier, permissions, storage, tripReports} =
+      this.dependencies;
     const [orientation] = await Promise.all([
       withTimeout(clock, camera.getOrientation(), ORIENTATION_TIMEOUT_MS, 'getOrientation').catch(
         () => 'up' as const,
       ),
       logFailure('Loop deletion', storage.reclaimSpace(null)),
+      permissions.refreshStatuses(),
     ]);
     const tripClock = new TripClock(clock);
     const trip = this.createTrip(tripClock.getTimestamp());
@@ -136,11 +139,5 @@ export class TripRecorder {
       maxSpeedMps: 0,
       elevationGainM: 0,
     };
-  }
-
-  private enqueueTransition(transition: () => Promise<void>): Promise<void> {
-    const result = this.lastTransition.then(transition);
-    this.lastTransition = result.catch(() => undefined);
-    return result;
   }
 }

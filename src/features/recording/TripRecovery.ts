@@ -17,7 +17,7 @@ import {listSegmentsInRange, selectSegments} from './segmentQueries';
 import {listTailPoints} from './trackQueries';
 import {findTrip, listUnfinishedTrips, saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';
-import {writeWithRetry} from './timing';
+import {writeWithRetry} from './writeWithRetry';
 
 interface Dependencies {
   clock: Pick<Clock, 'setTimeout'>;

@@ -1,7 +1,9 @@
 import type {Database} from '../../database/Database';
+import type {Localization} from '../../i18n/Localization';
 import type {Clock} from '../../platform/clock';
 import type {TrackingNotification} from '../../platform/location';
 import type {Platform} from '../../platform/platform';
+import type {PermissionsStore} from '../permissions/PermissionsStore';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {StorageStore} from '../storage/StorageStore';
 import {DualCameraAccess} from './camera/DualCameraAccess';
@@ -9,7 +11,7 @@ import type {Trip, VideoSegment} from './entities';
 import {logFailure} from './logFailure';
 import {PhotoExtractor} from './PhotoExtractor';
 import type {RecordingNotifier} from './RecordingNotifier';
-import {withTimeout} from './timing';
+import {withTimeout} from '../../concurrency/withTimeout';
 import {TouchLock} from './TouchLock';
 import {TripRecorder} from './TripRecorder';
 import {TripRecovery} from './TripRecovery';
@@ -29,13 +31,14 @@ interface Dependencies {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
+  localization: Pick<Localization, 't'>;
+  permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
   /** Also fire while Android suspends timers. */
   backgroundTimers: Pick<Clock, 'setTimeout'>;
   getAccountId: () => string | null;
   /** An observable expression. */
   hasProPlan: () => boolean;
-  getTrackingNotification: () => TrackingNotification;
 }
 
 export function createRecordingServices({
@@ -60,7 +63,25 @@ export function createRecordingServices({
     );
   }
 
-  const dependencies = {...base, storage, touchLock, tripReports, dualCamera, publishSegment};
+  function getTrackingNotification(): TrackingNotification {
+    const {t} = services.localization;
+    return {
+      title: t('recording.notification.title'),
+      body: platform.device.hasBackgroundAccelerometer
+        ? t('recording.notification.body')
+        : t('recording.notification.bodyWithoutAccelerometer'),
+    };
+  }
+
+  const dependencies = {
+    ...base,
+    storage,
+    touchLock,
+    tripReports,
+    dualCamera,
+    publishSegment,
+    getTrackingNotification,
+  };
   return {
     recorder: new TripRecorder(dependencies),
     recovery: new TripRecovery(dependencies),

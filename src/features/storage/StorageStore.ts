@@ -1,11 +1,12 @@
+import {BYTES_PER_GB} from '@dashcam/core/units';
 import {makeAutoObservable, observableRef, runInAction} from 'mobx';
 
+import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database} from '../../database/Database';
 import type {FileSystem} from '../../platform/fileSystem';
 import type {TripRange} from '../recording/entities';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {
-  BYTES_PER_GB,
   getExcessPhotoBytes,
   getRemainingBytes,
   getStorageStatus,
@@ -34,12 +35,13 @@ export class StorageStore {
   private totals = {loopVideoBytes: 0, protectedVideoBytes: 0, photoBytes: 0};
   private eventClipBytes = 0;
   private freeBytes = Infinity;
-  private lastReclaim: Promise<unknown> = Promise.resolve();
+  /** Concurrent runs would each delete the whole excess. */
+  private readonly reclaimQueue = new SerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'totals' | 'lastReclaim'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'totals' | 'reclaimQueue'>(this, {
       dependencies: false,
-      lastReclaim: false,
+      reclaimQueue: false,
       totals: observableRef,
     });
   }
@@ -91,8 +93,7 @@ export class StorageStore {
 
   /** Deletes the oldest photos and segments that exceed the limits, except those of `preRoll`. */
   reclaimSpace(preRoll: TripRange | null): Promise<void> {
-    // Concurrent runs would each delete the whole excess.
-    const reclaim = this.lastReclaim.then(async () => {
+    return this.reclaimQueue.enqueueOperation(async () => {
       await this.deleteExcess(getExcessPhotoBytes, () => this.deleteOldestPhoto());
       await this.deleteExcess(
         snapshot => -getRemainingBytes(snapshot),
@@ -100,8 +101,6 @@ export class StorageStore {
       );
       await this.refreshUsage();
     });
-    this.lastReclaim = reclaim.catch(() => undefined);
-    return reclaim;
   }
 
   /** `deleteOldest` returns the size of the deleted file, or `null` when none is left. */

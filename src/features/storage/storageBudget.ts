@@ -1,6 +1,6 @@
-import type {VideoQuality} from '../../platform/camera';
+import {BYTES_PER_GB} from '@dashcam/core/units';
 
-export const BYTES_PER_GB = 1_000_000_000;
+import type {VideoQuality} from '../../platform/camera';
 
 export const SEGMENT_DURATION_S = 60;
 
@@ -32,7 +32,7 @@ export interface StorageSnapshot {
 /** `all_protected` lowers the quality to 720p; `device_full` stops the video. */
 export type StorageStatus = 'ok' | 'all_protected' | 'device_full';
 
-export function getSegmentBytes(quality: VideoQuality): number {
+function getSegmentBytes(quality: VideoQuality): number {
   return (VIDEO_BITRATE_BPS[quality] / 8) * SEGMENT_DURATION_S;
 }
 

@@ -1,5 +1,6 @@
 import {action, compareStructural, makeObservable, observableRef, reaction} from 'mobx';
 
+import {SerialQueue} from '../../../concurrency/SerialQueue';
 import type {CameraConfiguration} from '../../../platform/camera';
 import type {Unsubscribe} from '../../../platform/subscription';
 import {CaptureRun, type CaptureRunDependencies} from './CaptureRun';
@@ -17,7 +18,7 @@ export class CameraController {
   writingConfiguration: CameraConfiguration | null = null;
   private run: CaptureRun | null = null;
   private isStopped = false;
-  private lastUpdate: Promise<void> = Promise.resolve();
+  private readonly updates = new SerialQueue();
   private stopReaction: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -60,8 +61,7 @@ export class CameraController {
   }
 
   private queueUpdate(): Promise<void> {
-    this.lastUpdate = this.lastUpdate.then(() => this.updateRun());
-    return this.lastUpdate;
+    return this.updates.enqueueOperation(() => this.updateRun());
   }
 
   private async updateRun(): Promise<void> {

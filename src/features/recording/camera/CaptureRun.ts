@@ -7,7 +7,7 @@ import type {
   CameraSessionEvent,
 } from '../../../platform/camera';
 import {logFailure} from '../logFailure';
-import {withTimeout} from '../timing';
+import {withTimeout} from '../../../concurrency/withTimeout';
 import type {CameraFaults} from './CameraFaults';
 import {SegmentLoop, type SegmentLoopDependencies} from './SegmentLoop';
 

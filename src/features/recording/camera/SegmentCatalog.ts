@@ -1,5 +1,6 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 
+import {SerialQueue} from '../../../concurrency/SerialQueue';
 import type {Database} from '../../../database/Database';
 import type {CameraProvider} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
@@ -10,7 +11,7 @@ import type {VideoSegment} from '../entities';
 import {finalizeSegment, type OpenSegment} from '../finalizeSegment';
 import {logFailure} from '../logFailure';
 import {saveSegment} from '../segmentQueries';
-import {writeWithRetry} from '../timing';
+import {writeWithRetry} from '../writeWithRetry';
 import type {TripClock} from '../TripClock';
 
 export interface SegmentCatalogDependencies {
@@ -26,7 +27,7 @@ export interface SegmentCatalogDependencies {
 
 /** Keeps the rows of a trip's segments in step with their files, without delaying a rollover. */
 export class SegmentCatalog {
-  private lastFinalization: Promise<unknown> = Promise.resolve();
+  private readonly finalizations = new SerialQueue();
 
   constructor(private readonly dependencies: SegmentCatalogDependencies) {}
 
@@ -61,7 +62,7 @@ export class SegmentCatalog {
   /** Queues the finalization of a segment whose file is closed or was never started. */
   finishSegment(openSegment: OpenSegment): void {
     const {clock, database, fileSystem, onSegmentFinished} = this.dependencies;
-    this.lastFinalization = this.lastFinalization.then(() =>
+    void this.finalizations.enqueueOperation(() =>
       writeWithRetry(clock, async () => {
         const segment = await finalizeSegment(database, fileSystem, openSegment);
         if (segment) {
@@ -71,7 +72,7 @@ export class SegmentCatalog {
     );
   }
 
-  async waitForFinalizations(): Promise<void> {
-    await this.lastFinalization;
+  waitForFinalizations(): Promise<void> {
+    return this.finalizations.enqueueOperation(() => Promise.resolve());
   }
 }

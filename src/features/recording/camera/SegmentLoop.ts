@@ -4,7 +4,7 @@ import type {CameraSession} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
 import type {FileSystem} from '../../../platform/fileSystem';
 import {SEGMENT_DURATION_S} from '../../storage/storageBudget';
-import {withTimeout} from '../timing';
+import {withTimeout} from '../../../concurrency/withTimeout';
 import type {RolloverHold} from './RolloverHold';
 import type {SegmentCatalog} from './SegmentCatalog';
 import {SegmentWriter} from './SegmentWriter';

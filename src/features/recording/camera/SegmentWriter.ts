@@ -3,7 +3,8 @@ import type {Clock} from '../../../platform/clock';
 import type {FileSystem} from '../../../platform/fileSystem';
 import type {OpenSegment} from '../finalizeSegment';
 import {logFailure} from '../logFailure';
-import {startInterval, withTimeout} from '../timing';
+import {startInterval} from '../../../concurrency/startInterval';
+import {withTimeout} from '../../../concurrency/withTimeout';
 
 const START_TIMEOUT_MS = 5_000;
 const STOP_TIMEOUT_MS = 5_000;

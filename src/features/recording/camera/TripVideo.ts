@@ -2,9 +2,10 @@ import {computed, makeObservable} from 'mobx';
 
 import type {CameraConfiguration, CameraProvider, VideoOrientation} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
+import type {PermissionsStore} from '../../permissions/PermissionsStore';
 import type {SettingsStore} from '../../settings/SettingsStore';
 import type {StorageStore} from '../../storage/StorageStore';
-import type {DeviceStatus} from '../DeviceStatus';
+import type {BatteryGuard} from './BatteryGuard';
 import {CameraController} from './CameraController';
 import {CameraFaults} from './CameraFaults';
 import {
@@ -32,7 +33,8 @@ interface Dependencies extends SegmentCatalogDependencies {
   camera: CameraProvider;
   /** Also fire while Android suspends timers. */
   backgroundTimers: Pick<Clock, 'setTimeout'>;
-  deviceStatus: DeviceStatus;
+  batteryGuard: Pick<BatteryGuard, 'isBatteryLow'>;
+  permissions: Pick<PermissionsStore, 'isGranted'>;
   dualCamera: Pick<DualCameraAccess, 'isEnabled'>;
   settings: Pick<SettingsStore, 'values'>;
   storage: Pick<StorageStore, 'status'>;
@@ -96,15 +98,16 @@ export class TripVideo {
   }
 
   private get conditions(): CameraConditions {
-    const {deviceStatus, dualCamera, orientation, settings, storage} = this.dependencies;
+    const {batteryGuard, dualCamera, orientation, permissions, settings, storage} =
+      this.dependencies;
     return {
-      isCameraGranted: deviceStatus.isCameraGranted,
-      isBatteryLow: deviceStatus.isBatteryLow,
+      isCameraGranted: permissions.isGranted('camera'),
+      isBatteryLow: batteryGuard.isBatteryLow,
       storageStatus: storage.status,
       heatStep: this.faults.heatStep,
       canRecordAudio:
         settings.values.isMicrophoneEnabled &&
-        deviceStatus.isMicrophoneGranted &&
+        permissions.isGranted('microphone') &&
         !this.faults.isAudioInterrupted,
       canRecordCabin: dualCamera.isEnabled && !this.faults.hasCabinFailed,
       preferredQuality: settings.values.videoQuality,

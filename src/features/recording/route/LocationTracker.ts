@@ -1,5 +1,6 @@
 import {makeObservable, observable, runInAction} from 'mobx';
 
+import {SerialQueue} from '../../../concurrency/SerialQueue';
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
 import {logFailure} from '../logFailure';
 
@@ -14,7 +15,7 @@ export class LocationTracker {
   isUnavailable = false;
   private isTracking = false;
   private isStopped = false;
-  private lastAttempt: Promise<void> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {
     makeObservable(this, {isUnavailable: observable});
@@ -22,19 +23,18 @@ export class LocationTracker {
 
   /** Starts the updates unless they are running. Call it in the foreground. Never rejects. */
   ensureTracking(): Promise<void> {
-    this.lastAttempt = this.lastAttempt.then(async () => {
+    return this.queue.enqueueOperation(async () => {
       await logFailure('Starting location updates', this.startTracking());
       runInAction(() => {
         this.isUnavailable = !this.isTracking;
       });
     });
-    return this.lastAttempt;
   }
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    await this.lastAttempt;
-    await logFailure('Stopping location updates', this.dependencies.location.stopTracking());
+    const stopping = this.queue.enqueueOperation(() => this.dependencies.location.stopTracking());
+    await logFailure('Stopping location updates', stopping);
   }
 
   private async startTracking(): Promise<void> {

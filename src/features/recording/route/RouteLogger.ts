@@ -3,6 +3,7 @@ import {TrackFilter} from '@dashcam/core/tracks/TrackFilter';
 import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {makeObservable, observable, runInAction} from 'mobx';
 
+import {SerialQueue} from '../../../concurrency/SerialQueue';
 import type {LocationFix} from '../../../platform/location';
 import {logFailure} from '../logFailure';
 import type {TouchLock} from '../TouchLock';
@@ -25,7 +26,7 @@ export class RouteLogger {
   hasUnsavedPoints = false;
   private readonly filter: TrackFilter;
   private readonly writer: TrackWriter;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
   private isClosed = false;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -40,7 +41,7 @@ export class RouteLogger {
     if (this.isClosed) {
       return;
     }
-    const processing = this.enqueueOperation(async () => {
+    const processing = this.queue.enqueueOperation(async () => {
       for (const fix of await this.convertFixes(fixes)) {
         await this.processFix(fix);
       }
@@ -50,18 +51,18 @@ export class RouteLogger {
 
   /** Retries failed writes and seals an overdue chunk, for times when no fix arrives. */
   flushPoints(): Promise<void> {
-    return this.enqueueOperation(() => this.writePoints());
+    return this.queue.enqueueOperation(() => this.writePoints());
   }
 
   /** Ignores further fixes, and resolves when those already received are processed. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.lastOperation;
+    await this.flushPoints();
   }
 
   /** Moves every point into a chunk. Rejects when the database does, and may be called again. */
   sealRoute(): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.queue.enqueueOperation(async () => {
       await this.writer.writePoints();
       await this.writer.sealTail();
     });
@@ -113,11 +114,5 @@ export class RouteLogger {
     runInAction(() => {
       this.hasUnsavedPoints = hasFailed;
     });
-  }
-
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }
