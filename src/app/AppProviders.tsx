@@ -16,7 +16,7 @@ export const AppProviders = observer(function AppProviders({
     <ServicesContext value={services}>
       <LocalizationProvider localization={services.localization}>
         <MapPlatformContext value={services.platform}>
-          <TouchLockContext value={false}>{children}</TouchLockContext>
+          <TouchLockContext value={services.touchLock.isLocked}>{children}</TouchLockContext>
         </MapPlatformContext>
       </LocalizationProvider>
     </ServicesContext>

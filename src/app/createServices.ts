@@ -1,8 +1,14 @@
+import {hasFeature} from '@dashcam/core/plans/entitlement';
+
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {PermissionsStore} from '../features/permissions/PermissionsStore';
+import {
+  createRecordingServices,
+  type RecordingServices,
+} from '../features/recording/createRecordingServices';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
 import {
@@ -15,7 +21,7 @@ import type {Platform} from '../platform/platform';
 import {NoticeQueue} from '../ui/notices/NoticeQueue';
 
 /** The stores and long-lived objects that screens use. */
-export interface Services extends SyncServices {
+export interface Services extends SyncServices, RecordingServices {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
@@ -40,12 +46,27 @@ export async function createServices(platform: Platform): Promise<Services> {
     database,
     settings,
     recordingNotifier,
-    isTripActive: () => false,
+    isTripActive: () => recordingServices.recorder.isTripActive,
+  });
+  const recordingServices: RecordingServices = createRecordingServices({
+    platform,
+    database,
+    settings,
+    localization,
+    notices,
+    permissions,
+    recordingNotifier,
+    backgroundTimers: syncServices.timers,
+    getAccountId: () => syncServices.account.accountId,
+    hasProPlan: () => hasFeature(syncServices.account.entitlement.tier, 'dualCamera'),
   });
 
+  // Recovery notifies listeners, so every feature is built before it.
+  await recordingServices.recovery.recoverTrips();
   startSync(platform, syncServices);
   return {
     ...syncServices,
+    ...recordingServices,
     platform,
     database,
     settings,

@@ -3,6 +3,7 @@ import type {Localization} from '../../i18n/Localization';
 import type {Clock} from '../../platform/clock';
 import type {TrackingNotification} from '../../platform/location';
 import type {Platform} from '../../platform/platform';
+import type {NoticeQueue} from '../../ui/notices/NoticeQueue';
 import type {PermissionsStore} from '../permissions/PermissionsStore';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {StorageStore} from '../storage/StorageStore';
@@ -31,7 +32,8 @@ interface Dependencies {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
-  localization: Pick<Localization, 't'>;
+  localization: Localization;
+  notices: NoticeQueue;
   permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
   /** Also fire while Android suspends timers. */
@@ -49,7 +51,7 @@ export function createRecordingServices({
   const base = {...platform, ...services, notifier};
   const storage = new StorageStore(base);
   const touchLock = new TouchLock(platform.clock);
-  const tripReports = new TripReportStore();
+  const tripReports = new TripReportStore(services);
   const dualCamera = new DualCameraAccess(base);
   const photoExtractor = new PhotoExtractor(base);
   void logFailure('Detecting dual camera', dualCamera.detectSupport());

@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
+import {recording} from './recording';
 import {settings} from './settings';
 
 export const en = {
@@ -9,5 +10,6 @@ export const en = {
   common,
   home,
   onboarding,
+  recording,
   settings,
 };

@@ -4,6 +4,7 @@ import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
+import {recording} from './recording';
 import {settings} from './settings';
 
 export const ptBR: Translation<typeof en> = {
@@ -11,5 +12,6 @@ export const ptBR: Translation<typeof en> = {
   common,
   home,
   onboarding,
+  recording,
   settings,
 };
