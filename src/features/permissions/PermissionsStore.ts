@@ -14,8 +14,11 @@ interface PermissionsDependencies {
   appLifecycle: AppLifecycle;
 }
 
+/** In the order of their prompts. Background location follows its own disclosure. */
+export const FOREGROUND_PERMISSIONS = ['location', 'camera', 'microphone', 'notifications', 'bluetooth'] as const;
+
 /** What keeps the app from receiving positions. */
-export type LocationBlocker = 'permission_requestable' | 'permission_blocked' | 'service_disabled';
+type LocationBlocker = 'permission_requestable' | 'permission_blocked' | 'service_disabled';
 
 /** The permission statuses, read again whenever the app returns from the system settings. */
 export class PermissionsStore {
@@ -66,10 +69,29 @@ export class PermissionsStore {
     ]);
   }
 
-  /** Shows the system prompt, if the system still offers one. */
+  /** Android offers background location only after foreground location. */
+  get canRequestBackgroundLocation(): boolean {
+    return this.isGranted('location') && this.statuses.backgroundLocation === 'requestable';
+  }
+
+  /** Shows the system prompt, if the system still offers one. A failed prompt grants nothing. */
   async requestPermission(permission: PermissionName): Promise<void> {
-    if (this.statuses[permission] === 'requestable') {
-      this.setStatus(permission, await this.dependencies.permissions.requestPermission(permission));
+    if (this.statuses[permission] !== 'requestable') {
+      return;
+    }
+    try {
+      await this.dependencies.permissions.requestPermission(permission);
+    } catch (error) {
+      console.warn(`requestPermission(${permission}) failed`, error);
+    }
+    // One answer can change two statuses: location and background location.
+    await this.refreshStatuses();
+  }
+
+  /** One at a time, because the systems drop a prompt while another is open. */
+  async requestForegroundPermissions(): Promise<void> {
+    for (const permission of FOREGROUND_PERMISSIONS) {
+      await this.requestPermission(permission);
     }
   }
 
@@ -87,11 +109,7 @@ export class PermissionsStore {
   }
 
   private async refreshStatus(permission: PermissionName): Promise<void> {
-    const status = await this.dependencies.permissions.getStatus(permission);
-    // Android reports `blocked` only as the result of a request, and `requestable` afterwards.
-    if (status !== 'requestable' || this.statuses[permission] !== 'blocked') {
-      this.setStatus(permission, status);
-    }
+    this.setStatus(permission, await this.dependencies.permissions.getStatus(permission));
   }
 
   private async refreshLocationService(): Promise<void> {

@@ -1,3 +1,29 @@
 export const home = {
   tab: 'Home',
+  ready: 'Ready to record',
+  start: 'Start',
+  startFailed: {title: 'The trip could not start', message: 'Check that location is on and that the phone has free storage, then try again.'},
+  tripActive: 'Trip in progress',
+  returnToTrip: 'Back to trip',
+  routeOnly: 'Route only',
+  gpsSearching: 'Finding GPS',
+  gpsAccuracy: 'GPS ±{{accuracy}}',
+  gpsReady: 'GPS ready',
+  storage: {
+    label: 'Storage used',
+    remaining: '{{size}} left',
+    remainingTime: 'about {{duration}} before looping',
+    looping: 'new video replaces the oldest',
+  },
+  hints: {
+    cameraOff: {title: 'Camera is off', message: 'Trips log the route without video.'},
+    all_protected: {title: 'Storage is full of protected video', message: 'Recording drops to 720p. Raise the cap or delete some.'},
+    device_full: {title: 'This phone is full', message: 'Trips log the route without video until you free up space.'},
+  },
+  locationOff: {
+    title: 'Location is off',
+    permission: 'Your route, your speed and the place of a crash all come from GPS. Allow precise location to start recording.',
+    service: 'Your route, your speed and the place of a crash all come from GPS. Turn on location in your phone’s settings to start recording.',
+    allow: 'Allow location',
+  },
 } as const;

@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Stack';
+
+export function HomeHeader(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <Row isFlexible />
+      <IconButton icon={SettingsIcon} accessibilityLabel={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {useServices} from '../../app/servicesContext';
+import {Card} from '../../ui/Card';
+import {Row, Stack} from '../../ui/Stack';
+import {Text} from '../../ui/Text';
+import {GpsChip} from './GpsChip';
+import {RecordingHint} from './RecordingHint';
+import {StartButton} from './StartButton';
+import {StorageSummary} from './StorageSummary';
+
+/** Its details scroll when the text is large, so that Start always stays on screen. */
+export const StartCard = observer(function StartCard(): ReactElement {
+  const {t} = useTranslation();
+  const {currentPosition, geocoder, permissions, recorder, settings, storage} = useServices();
+  const {position} = currentPosition;
+  const hasVideo = permissions.isGranted('camera') && storage.status !== 'device_full';
+  const details = [
+    position && geocoder.lookup(position.latitude, position.longitude),
+    t(`common.vehicles.${recorder.trip?.vehicleType ?? settings.values.vehicleType}`),
+    hasVideo ? settings.values.videoQuality : t('home.routeOnly'),
+  ];
+  return (
+    <Card variant="floating" style={styles.card}>
+      <ScrollView alwaysBounceVertical={false}>
+        <Stack gap="md">
+          <Stack>
+            <Row justify="space-between" isWrapping>
+              <Text variant="heading">{t(recorder.isTripActive ? 'home.tripActive' : 'home.ready')}</Text>
+              <GpsChip />
+            </Row>
+            <Text variant="caption" color="textSecondary">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <StorageSummary />
+          <RecordingHint />
+        </Stack>
+      </ScrollView>
+      <StartButton />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({card: {flexShrink: 1}});

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Video from 'lucide-react-native/icons/video';
+import Zap from 'lucide-react-native/icons/zap';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../ui/Button';
+import {ListCard} from '../../ui/Card';
+import {ListRow} from '../../ui/ListRow';
+import {Screen} from '../../ui/Screen';
+import {Text} from '../../ui/Text';
+import {WelcomeIllustration} from './WelcomeIllustration';
+
+const BENEFITS = [
+  {name: 'record', icon: Video, tone: 'accent'},
+  {name: 'events', icon: Zap, tone: 'warning'},
+  {name: 'privacy', icon: ShieldCheck, tone: 'success'},
+] as const;
+
+export function WelcomeScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen footer={<Button label={t('onboarding.welcome.action')} onPress={() => navigation.navigate('PermissionsStep')} />}>
+      <WelcomeIllustration />
+      <Text variant="title">{t('onboarding.welcome.title')}</Text>
+      <ListCard>
+        {BENEFITS.map(({name, icon, tone}) => (
+          <ListRow key={name} icon={icon} iconTone={tone} title={t(`onboarding.welcome.${name}Title`)} subtitle={t(`onboarding.welcome.${name}Message`)} />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

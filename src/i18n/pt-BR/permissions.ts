@@ -1,0 +1,19 @@
+import type {permissions as en} from '../en/permissions';
+import type {Translation} from '../translation';
+
+export const permissions: Translation<typeof en> = {
+  title: 'Permissões',
+  allow: 'Permitir',
+  allowNamed: 'Permitir: {{name}}',
+  allowed: 'Permitido',
+  camera: {name: 'Câmera', reason: 'Filma a via durante a viagem.'},
+  microphone: {name: 'Microfone', reason: 'Grava o som dos seus vídeos.'},
+  location: {name: 'Localização precisa', reason: 'Registra rota, velocidade e altitude.'},
+  notifications: {name: 'Notificações', reason: 'Mostra que a viagem segue sendo registrada.'},
+  bluetooth: {name: 'Bluetooth', reason: 'Lê o motor por um adaptador OBD-II.'},
+  backgroundLocation: {
+    name: 'Localização o tempo todo',
+    reason: 'O Dashcam GPS coleta dados de localização para registrar sua rota durante a viagem, mesmo quando o app está fechado ou não está em uso.',
+    limit: 'A coleta para quando você encerra a viagem e nunca é usada para anúncios.',
+  },
+};
