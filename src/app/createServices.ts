@@ -2,6 +2,7 @@ import {hasFeature} from '@dashcam/core/plans/entitlement';
 
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
+import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {PermissionsStore} from '../features/permissions/PermissionsStore';
@@ -30,6 +31,7 @@ export interface Services extends SyncServices, RecordingServices {
   permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
   geocoder: Geocoder;
+  currentPosition: CurrentPositionStore;
 }
 
 /** The composition root: builds every service and hands each the dependencies that it names. */
@@ -75,5 +77,6 @@ export async function createServices(platform: Platform): Promise<Services> {
     permissions,
     recordingNotifier,
     geocoder,
+    currentPosition: new CurrentPositionStore(platform.location),
   };
 }

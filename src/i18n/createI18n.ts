@@ -1,8 +1,3 @@
-// Hermes has no Intl.PluralRules. Forcing the polyfill runs the same rules in every engine.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
-
 import type {Language} from '@dashcam/core/language';
 import {createInstance, type i18n as I18n} from 'i18next';
 

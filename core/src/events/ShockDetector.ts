@@ -8,7 +8,7 @@ export const EVENT_SENSITIVITIES = ['low', 'medium', 'high'] as const;
 
 export type EventSensitivity = (typeof EVENT_SENSITIVITIES)[number];
 
-const THRESHOLDS_G: Record<EventSensitivity, number> = {high: 2.5, medium: 3.5, low: 4.5};
+export const THRESHOLDS_G: Record<EventSensitivity, number> = {high: 2.5, medium: 3.5, low: 4.5};
 
 const SATURATION_G = 4;
 const SATURATION_TOLERANCE_G = 0.1;

@@ -1,4 +1,9 @@
-import {createStaticNavigation, DefaultTheme} from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
@@ -10,13 +15,27 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation(): ReactElement {
   const {background} = useColors();
-  useBackButtonLock();
-  return <Navigation theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background}}} />;
+  const navigationRef = useNavigationContainerRef();
+  const isTouchLocked = useIsTouchLocked();
+  useBackButtonLock(isTouchLocked);
+
+  // The root of a running trip is the Dashboard, whose hold-to-stop must stay within reach.
+  useEffect(() => {
+    if (isTouchLocked && navigationRef.isReady() && navigationRef.canGoBack()) {
+      navigationRef.dispatch(StackActions.popToTop());
+    }
+  }, [isTouchLocked, navigationRef]);
+
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background}}}
+    />
+  );
 }
 
 /** The newest listener runs first, so this one consumes the press before the navigator sees it. */
-function useBackButtonLock(): void {
-  const isTouchLocked = useIsTouchLocked();
+function useBackButtonLock(isTouchLocked: boolean): void {
   useEffect(() => {
     if (isTouchLocked && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);

@@ -1,15 +1,27 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen} from '../../features/account/SignInScreen';
+import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
+import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
+import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
 import {useIsTouchLocked} from '../../ui/touchLock';
+import {useIsIdle, useIsOnboarding} from './appPhase';
 import {Tabs} from './Tabs';
 
-/** A screen declares its parameters with `StaticScreenProps`, and draws its own header. */
+/**
+ * The first screen whose `if` holds is the root. A screen declares its parameters with
+ * `StaticScreenProps`, and draws its own header.
+ */
 export const RootStack = createNativeStackNavigator({
+  groups: {
+    Onboarding: {if: useIsOnboarding, screens: ONBOARDING_SCREENS},
+  },
   screens: {
-    Tabs,
+    Tabs: {if: useIsIdle, screen: Tabs},
     Settings: SettingsScreen,
+    Permissions: PermissionsScreen,
+    BackgroundLogging: BackgroundLoggingScreen,
     SignIn: SignInScreen,
   },
 }).with(function RootNavigator({Navigator}) {

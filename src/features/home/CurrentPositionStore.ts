@@ -10,7 +10,9 @@ export class CurrentPositionStore {
   /** The newest fix since watching began. */
   liveFix: LocationFix | null = null;
 
-  constructor(private readonly location: Pick<LocationProvider, 'getLastKnownFix' | 'watchPosition'>) {
+  constructor(
+    private readonly location: Pick<LocationProvider, 'getLastKnownFix' | 'watchPosition'>,
+  ) {
     makeObservable<this, 'setLiveFix' | 'setCachedFix'>(this, {
       position: observableRef,
       liveFix: observableRef,

@@ -21,6 +21,10 @@ export const GpsChip = observer(function GpsChip(): ReactElement {
     return <Chip icon={LocateFixed} tone="success" label={t('home.gpsReady')} />;
   }
   return (
-    <Chip icon={LocateFixed} tone={liveFix.accuracyM <= MAX_GOOD_ACCURACY_M ? 'success' : 'warning'} label={t('home.gpsAccuracy', {accuracy: formatters.formatAltitude(liveFix.accuracyM).text})} />
+    <Chip
+      icon={LocateFixed}
+      tone={liveFix.accuracyM <= MAX_GOOD_ACCURACY_M ? 'success' : 'warning'}
+      label={t('home.gpsAccuracy', {accuracy: formatters.formatAltitude(liveFix.accuracyM).text})}
+    />
   );
 });

@@ -5,14 +5,21 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Stack';
+import {PlanBadge} from '../account/PlanBadge';
 
 export function HomeHeader(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <Row>
-      <Row isFlexible />
-      <IconButton icon={SettingsIcon} accessibilityLabel={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+      <Row isFlexible>
+        <PlanBadge />
+      </Row>
+      <IconButton
+        icon={SettingsIcon}
+        accessibilityLabel={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </Row>
   );
 }

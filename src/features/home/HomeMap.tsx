@@ -27,10 +27,18 @@ export const HomeMap = observer(function HomeMap(): ReactElement {
   const safeArea = {marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right};
 
   return (
-    <RouteMap camera="follow" marker={currentPosition.position} padding={mapPadding} style={styles.map}>
+    <RouteMap
+      camera="follow"
+      marker={currentPosition.position}
+      padding={mapPadding}
+      style={styles.map}
+    >
       <View style={[styles.controls, safeArea]}>
         <HomeHeader />
-        <View onLayout={event => setCardHeight(event.nativeEvent.layout.height)} style={[styles.card, isLandscape && styles.landscapeCard]}>
+        <View
+          onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+          style={[styles.card, isLandscape && styles.landscapeCard]}
+        >
           <StartCard />
         </View>
       </View>
@@ -40,7 +48,13 @@ export const HomeMap = observer(function HomeMap(): ReactElement {
 
 const styles = StyleSheet.create({
   map: {flex: 1},
-  controls: {flex: 1, justifyContent: 'space-between', gap: SPACING.sm, padding: MARGIN, paddingTop: SPACING.sm},
+  controls: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: MARGIN,
+    paddingTop: SPACING.sm,
+  },
   card: {flexShrink: 1},
   landscapeCard: {width: LANDSCAPE_CARD_WIDTH},
 });

@@ -28,13 +28,26 @@ export const LocationExplainer = observer(function LocationExplainer(): ReactEle
 
   const action =
     permissions.locationBlocker === 'permission_requestable' ? (
-      <Button icon={MapPin} label={t('home.locationOff.allow')} onPress={() => void permissions.requestPermission('location')} />
+      <Button
+        icon={MapPin}
+        label={t('home.locationOff.allow')}
+        onPress={() => void permissions.requestPermission('location')}
+      />
     ) : (
-      <Button icon={SettingsIcon} label={t('common.openSystemSettings')} onPress={() => void permissions.openSystemSettings()} />
+      <Button
+        icon={SettingsIcon}
+        label={t('common.openSystemSettings')}
+        onPress={() => void permissions.openSystemSettings()}
+      />
     );
   return (
     <Screen isTab header={<HomeHeader />} footer={action}>
-      <Explainer icon={MapPinOff} titleVariant="title" title={t('home.locationOff.title')} message={t(isServiceDisabled ? 'home.locationOff.service' : 'home.locationOff.permission')} />
+      <Explainer
+        icon={MapPinOff}
+        titleVariant="title"
+        title={t('home.locationOff.title')}
+        message={t(isServiceDisabled ? 'home.locationOff.service' : 'home.locationOff.permission')}
+      />
     </Screen>
   );
 });

@@ -13,12 +13,26 @@ export const RecordingHint = observer(function RecordingHint(): ReactElement | n
   const {permissions, storage} = useServices();
   if (!permissions.isGranted('camera')) {
     return (
-      <Banner icon={VideoOff} title={t('home.hints.cameraOff.title')} message={t('home.hints.cameraOff.message')} action={{label: t('permissions.allow'), onPress: () => void permissions.resolvePermission('camera')}} />
+      <Banner
+        icon={VideoOff}
+        title={t('home.hints.cameraOff.title')}
+        message={t('home.hints.cameraOff.message')}
+        action={{
+          label: t('permissions.allow'),
+          onPress: () => void permissions.resolvePermission('camera'),
+        }}
+      />
     );
   }
   const {status} = storage;
   if (status === 'ok') {
     return null;
   }
-  return <Banner icon={HardDrive} title={t(`home.hints.${status}.title`)} message={t(`home.hints.${status}.message`)} />;
+  return (
+    <Banner
+      icon={HardDrive}
+      title={t(`home.hints.${status}.title`)}
+      message={t(`home.hints.${status}.message`)}
+    />
+  );
 });

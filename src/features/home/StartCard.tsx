@@ -15,12 +15,12 @@ import {StorageSummary} from './StorageSummary';
 /** Its details scroll when the text is large, so that Start always stays on screen. */
 export const StartCard = observer(function StartCard(): ReactElement {
   const {t} = useTranslation();
-  const {currentPosition, geocoder, permissions, recorder, settings, storage} = useServices();
+  const {currentPosition, geocoder, permissions, settings, storage} = useServices();
   const {position} = currentPosition;
   const hasVideo = permissions.isGranted('camera') && storage.status !== 'device_full';
   const details = [
     position && geocoder.lookup(position.latitude, position.longitude),
-    t(`common.vehicles.${recorder.trip?.vehicleType ?? settings.values.vehicleType}`),
+    t(`common.vehicles.${settings.values.vehicleType}`),
     hasVideo ? settings.values.videoQuality : t('home.routeOnly'),
   ];
   return (
@@ -29,7 +29,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
         <Stack gap="md">
           <Stack>
             <Row justify="space-between" isWrapping>
-              <Text variant="heading">{t(recorder.isTripActive ? 'home.tripActive' : 'home.ready')}</Text>
+              <Text variant="heading">{t('home.ready')}</Text>
               <GpsChip />
             </Row>
             <Text variant="caption" color="textSecondary">

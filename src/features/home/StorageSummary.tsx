@@ -8,6 +8,7 @@ import {useFormatters} from '../../i18n/useFormatters';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {logFailure} from '../recording/logFailure';
 
 /** With less than one segment left, recording is already looping. */
 const MIN_SHOWN_DURATION_S = 60;
@@ -18,7 +19,7 @@ export const StorageSummary = observer(function StorageSummary(): ReactElement {
   const {storage} = useServices();
   useFocusEffect(
     useCallback(() => {
-      storage.refreshUsage().catch((error: unknown) => console.warn('refreshUsage failed', error));
+      void logFailure('refreshUsage', storage.refreshUsage());
     }, [storage]),
   );
 
@@ -28,13 +29,18 @@ export const StorageSummary = observer(function StorageSummary(): ReactElement {
   const outlook =
     remainingRecordingS < MIN_SHOWN_DURATION_S
       ? t('home.storage.looping')
-      : t('home.storage.remainingTime', {duration: formatters.formatDuration(remainingRecordingS).text});
+      : t('home.storage.remainingTime', {
+          duration: formatters.formatDuration(remainingRecordingS).text,
+        });
 
   return (
     <Stack gap="sm">
       <ProgressBar
         accessibilityLabel={t('home.storage.label')}
-        parts={[{fraction: protectedBytes / totalBytes, color: 'warningFill'}, {fraction: (usedBytes - protectedBytes) / totalBytes}]}
+        parts={[
+          {fraction: protectedBytes / totalBytes, color: 'warningFill'},
+          {fraction: (usedBytes - protectedBytes) / totalBytes},
+        ]}
       />
       <Row justify="space-between" gap="xs" isWrapping>
         <Text variant="caption" color="textSecondary">

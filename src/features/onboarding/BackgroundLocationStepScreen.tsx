@@ -23,8 +23,17 @@ export function BackgroundLocationStepScreen(): ReactElement {
       step={1}
       footer={
         <>
-          <Button label={t('common.continue')} onPress={() => void permissions.requestPermission('backgroundLocation').then(openNextStep)} />
-          <Button label={t('onboarding.backgroundLocation.skip')} variant="secondary" onPress={openNextStep} />
+          <Button
+            label={t('common.continue')}
+            onPress={() =>
+              void permissions.requestPermission('backgroundLocation').then(openNextStep)
+            }
+          />
+          <Button
+            label={t('onboarding.backgroundLocation.skip')}
+            variant="secondary"
+            onPress={openNextStep}
+          />
         </>
       }
     >

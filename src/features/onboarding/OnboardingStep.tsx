@@ -17,11 +17,22 @@ interface OnboardingStepProps extends PropsWithChildren {
   footer: ReactNode;
 }
 
-export function OnboardingStep({step, title, message, footer, children}: OnboardingStepProps): ReactElement {
+export function OnboardingStep({
+  step,
+  title,
+  message,
+  footer,
+  children,
+}: OnboardingStepProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const progress = (
-    <Row accessible role="progressbar" aria-label={t('onboarding.progress', {step, stepCount: STEP_NUMBERS.length})} style={styles.progress}>
+    <Row
+      accessible
+      role="progressbar"
+      aria-label={t('onboarding.progress', {step, stepCount: STEP_NUMBERS.length})}
+      style={styles.progress}
+    >
       {STEP_NUMBERS.map(stepNumber => (
         <View key={stepNumber} style={[styles.bar, stepNumber <= step && styles.reachedBar]} />
       ))}

@@ -19,7 +19,9 @@ export function PermissionsStepScreen(): ReactElement {
     setIsRequesting(true);
     await permissions.requestForegroundPermissions();
     setIsRequesting(false);
-    navigation.navigate(permissions.canRequestBackgroundLocation ? 'BackgroundLocationStep' : 'VehicleStep');
+    navigation.navigate(
+      permissions.canRequestBackgroundLocation ? 'BackgroundLocationStep' : 'VehicleStep',
+    );
   }
 
   return (
@@ -27,7 +29,13 @@ export function PermissionsStepScreen(): ReactElement {
       step={1}
       title={t('onboarding.permissions.title')}
       message={t('onboarding.permissions.message')}
-      footer={<Button label={t('common.continue')} isLoading={isRequesting} onPress={() => void requestPermissions()} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isLoading={isRequesting}
+          onPress={() => void requestPermissions()}
+        />
+      }
     >
       <ListCard>
         {FOREGROUND_PERMISSIONS.map(permission => (

@@ -21,11 +21,24 @@ export const VehicleStepScreen = observer(function VehicleStepScreen(): ReactEle
       step={2}
       title={t('onboarding.vehicle.title')}
       message={t('onboarding.vehicle.message')}
-      footer={<Button label={t('common.continue')} onPress={() => navigation.navigate('AccountStep')} />}
+      footer={
+        <Button label={t('common.continue')} onPress={() => navigation.navigate('AccountStep')} />
+      }
     >
-      <Row role="radiogroup" aria-label={t('settings.recording.vehicle')} gap="md" align="stretch" isWrapping>
+      <Row
+        role="radiogroup"
+        aria-label={t('settings.recording.vehicle')}
+        gap="md"
+        align="stretch"
+        isWrapping
+      >
         {VEHICLE_TYPES.map(vehicleType => (
-          <VehicleTile key={vehicleType} vehicleType={vehicleType} isSelected={vehicleType === settings.values.vehicleType} onSelect={() => saveSettings({vehicleType})} />
+          <VehicleTile
+            key={vehicleType}
+            vehicleType={vehicleType}
+            isSelected={vehicleType === settings.values.vehicleType}
+            onSelect={() => saveSettings({vehicleType})}
+          />
         ))}
       </Row>
     </OnboardingStep>

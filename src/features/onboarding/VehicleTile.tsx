@@ -21,10 +21,20 @@ export function VehicleTile({vehicleType, isSelected, onSelect}: VehicleTileProp
   const {t} = useTranslation();
   const styles = useStyles();
   const speedUnit = useFormatters().getUnits().speed.symbol;
-  const isMotorVehicle = vehicleType === 'car' || vehicleType === 'motorcycle' || vehicleType === 'truck';
+  const isMotorVehicle =
+    vehicleType === 'car' || vehicleType === 'motorcycle' || vehicleType === 'truck';
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={[styles.tile, isSelected && styles.selectedTile]}>
-      <Icon icon={VEHICLE_ICONS[vehicleType]} color={isSelected ? 'accentText' : 'textSecondary'} size={32} />
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
+      <Icon
+        icon={VEHICLE_ICONS[vehicleType]}
+        color={isSelected ? 'accentText' : 'textSecondary'}
+        size={32}
+      />
       <Stack>
         <Text variant="bodyStrong">{t(`common.vehicles.${vehicleType}`)}</Text>
         <Text variant="caption" color="textSecondary">
@@ -36,6 +46,15 @@ export function VehicleTile({vehicleType, isSelected, onSelect}: VehicleTileProp
 }
 
 const useStyles = createStyles(colors => ({
-  tile: {flexGrow: 1, flexBasis: '40%', gap: SPACING.lg, padding: 14, borderWidth: 2, borderColor: colors.surface, borderRadius: RADII.card, backgroundColor: colors.surface},
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: SPACING.lg,
+    padding: 14,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
   selectedTile: {borderColor: colors.accentText, backgroundColor: colors.accentTint},
 }));

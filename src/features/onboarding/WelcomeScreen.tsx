@@ -22,12 +22,25 @@ export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen footer={<Button label={t('onboarding.welcome.action')} onPress={() => navigation.navigate('PermissionsStep')} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('onboarding.welcome.action')}
+          onPress={() => navigation.navigate('PermissionsStep')}
+        />
+      }
+    >
       <WelcomeIllustration />
       <Text variant="title">{t('onboarding.welcome.title')}</Text>
       <ListCard>
         {BENEFITS.map(({name, icon, tone}) => (
-          <ListRow key={name} icon={icon} iconTone={tone} title={t(`onboarding.welcome.${name}Title`)} subtitle={t(`onboarding.welcome.${name}Message`)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            iconTone={tone}
+            title={t(`onboarding.welcome.${name}Title`)}
+            subtitle={t(`onboarding.welcome.${name}Message`)}
+          />
         ))}
       </ListCard>
     </Screen>

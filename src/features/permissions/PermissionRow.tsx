@@ -18,7 +18,13 @@ import {Icon} from '../../ui/Icon';
 import {ListRow} from '../../ui/ListRow';
 
 const PERMISSION_ICONS: Record<PermissionName, LucideIcon> = {
-  location: MapPin, backgroundLocation: RouteIcon, camera: Video, microphone: Mic, notifications: Bell, bluetooth: Bluetooth};
+  location: MapPin,
+  backgroundLocation: RouteIcon,
+  camera: Video,
+  microphone: Mic,
+  notifications: Bell,
+  bluetooth: Bluetooth,
+};
 
 interface PermissionRowProps {
   permission: PermissionName;
@@ -26,7 +32,10 @@ interface PermissionRowProps {
 }
 
 /** A permission with the reason for it, and whether it is granted. */
-export const PermissionRow = observer(function PermissionRow({permission, hasAllowButton}: PermissionRowProps): ReactElement {
+export const PermissionRow = observer(function PermissionRow({
+  permission,
+  hasAllowButton,
+}: PermissionRowProps): ReactElement {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const name = t(`permissions.${permission}.name`);
@@ -37,9 +46,21 @@ export const PermissionRow = observer(function PermissionRow({permission, hasAll
     </View>
   );
   const allowButton = hasAllowButton && (
-    <Button size="small" variant="text" label={t('permissions.allow')} accessibilityLabel={t('permissions.allowNamed', {name})} onPress={() => void permissions.resolvePermission(permission)} />
+    <Button
+      size="small"
+      variant="text"
+      label={t('permissions.allow')}
+      accessibilityLabel={t('permissions.allowNamed', {name})}
+      onPress={() => void permissions.resolvePermission(permission)}
+    />
   );
   return (
-    <ListRow icon={PERMISSION_ICONS[permission]} iconTone="accent" title={name} subtitle={t(`permissions.${permission}.reason`)} trailing={isGranted ? grantedMark : allowButton} />
+    <ListRow
+      icon={PERMISSION_ICONS[permission]}
+      iconTone="accent"
+      title={name}
+      subtitle={t(`permissions.${permission}.reason`)}
+      trailing={isGranted ? grantedMark : allowButton}
+    />
   );
 });

@@ -15,7 +15,13 @@ interface PermissionsDependencies {
 }
 
 /** In the order of their prompts. Background location follows its own disclosure. */
-export const FOREGROUND_PERMISSIONS = ['location', 'camera', 'microphone', 'notifications', 'bluetooth'] as const;
+export const FOREGROUND_PERMISSIONS = [
+  'location',
+  'camera',
+  'microphone',
+  'notifications',
+  'bluetooth',
+] as const;
 
 /** What keeps the app from receiving positions. */
 type LocationBlocker = 'permission_requestable' | 'permission_blocked' | 'service_disabled';

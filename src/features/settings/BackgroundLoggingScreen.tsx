@@ -21,13 +21,22 @@ export function BackgroundLoggingScreen(): ReactElement {
   return (
     <Screen
       title={t('settings.backgroundLogging.title')}
-      footer={<Button icon={SettingsIcon} label={t('common.openSystemSettings')} onPress={() => void permissions.openSystemSettings()} />}
+      footer={
+        <Button
+          icon={SettingsIcon}
+          label={t('common.openSystemSettings')}
+          onPress={() => void permissions.openSystemSettings()}
+        />
+      }
     >
       <Text color="textSecondary">{t('settings.backgroundLogging.message')}</Text>
       <ListCard>
         <PermissionRow permission="backgroundLocation" hasAllowButton />
       </ListCard>
-      <Section title={t('settings.backgroundLogging.stepsTitle')} footnote={t('settings.backgroundLogging.footnote')}>
+      <Section
+        title={t('settings.backgroundLogging.stepsTitle')}
+        footnote={t('settings.backgroundLogging.footnote')}
+      >
         <Card>
           {steps.map((step, index) => (
             <Row key={step} gap="md" align="flex-start">

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Screen} from '../../ui/Screen';
+import {AccountSection} from '../account/AccountSection';
 import {GeneralSection} from './sections/GeneralSection';
 import {RecordingSection} from './sections/RecordingSection';
 import {SensitivitySection} from './sections/SensitivitySection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <SensitivitySection />
       <StorageSection />
       <GeneralSection />
+      <AccountSection />
     </Screen>
   );
 }

@@ -2,7 +2,19 @@
 type PhoneFamily = 'apple' | 'xiaomi' | 'vivo' | 'oppo' | 'samsung' | 'huawei' | 'android';
 
 const FAMILIES_BY_MANUFACTURER: Partial<Record<string, PhoneFamily>> = {
-  apple: 'apple', xiaomi: 'xiaomi', redmi: 'xiaomi', poco: 'xiaomi', vivo: 'vivo', iqoo: 'vivo', oppo: 'oppo', realme: 'oppo', oneplus: 'oppo', samsung: 'samsung', huawei: 'huawei', honor: 'huawei'};
+  apple: 'apple',
+  xiaomi: 'xiaomi',
+  redmi: 'xiaomi',
+  poco: 'xiaomi',
+  vivo: 'vivo',
+  iqoo: 'vivo',
+  oppo: 'oppo',
+  realme: 'oppo',
+  oneplus: 'oppo',
+  samsung: 'samsung',
+  huawei: 'huawei',
+  honor: 'huawei',
+};
 
 export function getPhoneFamily(manufacturer: string): PhoneFamily {
   return FAMILIES_BY_MANUFACTURER[manufacturer] ?? 'android';

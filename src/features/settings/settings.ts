@@ -1,10 +1,9 @@
+import {EVENT_SENSITIVITIES} from '@dashcam/core/events/ShockDetector';
 import {UNIT_SYSTEMS} from '@dashcam/core/units';
 import {VEHICLE_TYPES} from '@dashcam/core/vehicleType';
 import {z} from 'zod';
 
 export const VIDEO_QUALITIES = ['1080p', '720p'] as const;
-
-export const EVENT_SENSITIVITIES = ['low', 'medium', 'high'] as const;
 
 /** Each field falls back to its default alone, so one invalid value never resets the others. */
 export const settingsSchema = z.object({

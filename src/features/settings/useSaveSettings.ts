@@ -8,8 +8,14 @@ export function useSaveSettings(): (changes: Partial<Settings>) => void {
   const {t} = useTranslation();
   const {settings, notices} = useServices();
   return changes => {
-    settings.updateSettings(changes).catch(() =>
-      notices.showNotice({tone: 'error', title: t('settings.saveFailed.title'), message: t('settings.saveFailed.message')}),
-    );
+    settings
+      .updateSettings(changes)
+      .catch(() =>
+        notices.showNotice({
+          tone: 'error',
+          title: t('settings.saveFailed.title'),
+          message: t('settings.saveFailed.message'),
+        }),
+      );
   };
 }

@@ -7,6 +7,9 @@ export function getVideoBytesPerHour(videoQuality: Settings['videoQuality']): nu
   return (VIDEO_BITRATE_BPS[videoQuality] / 8) * HOUR_S;
 }
 
-export function getVideoDurationS(sizeBytes: number, videoQuality: Settings['videoQuality']): number {
+export function getVideoDurationS(
+  sizeBytes: number,
+  videoQuality: Settings['videoQuality'],
+): number {
   return (sizeBytes / getVideoBytesPerHour(videoQuality)) * HOUR_S;
 }

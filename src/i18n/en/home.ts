@@ -2,9 +2,10 @@ export const home = {
   tab: 'Home',
   ready: 'Ready to record',
   start: 'Start',
-  startFailed: {title: 'The trip could not start', message: 'Check that location is on and that the phone has free storage, then try again.'},
-  tripActive: 'Trip in progress',
-  returnToTrip: 'Back to trip',
+  startFailed: {
+    title: 'The trip could not start',
+    message: 'Check that location is on and that the phone has free storage, then try again.',
+  },
   routeOnly: 'Route only',
   gpsSearching: 'Finding GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',
@@ -17,13 +18,21 @@ export const home = {
   },
   hints: {
     cameraOff: {title: 'Camera is off', message: 'Trips log the route without video.'},
-    all_protected: {title: 'Storage is full of protected video', message: 'Recording drops to 720p. Raise the cap or delete some.'},
-    device_full: {title: 'This phone is full', message: 'Trips log the route without video until you free up space.'},
+    all_protected: {
+      title: 'Storage is full of protected video',
+      message: 'Recording drops to 720p. Raise the cap or delete some.',
+    },
+    device_full: {
+      title: 'This phone is full',
+      message: 'Trips log the route without video until you free up space.',
+    },
   },
   locationOff: {
     title: 'Location is off',
-    permission: 'Your route, your speed and the place of a crash all come from GPS. Allow precise location to start recording.',
-    service: 'Your route, your speed and the place of a crash all come from GPS. Turn on location in your phone’s settings to start recording.',
+    permission:
+      'Your route, your speed and the place of a crash all come from GPS. Allow precise location to start recording.',
+    service:
+      'Your route, your speed and the place of a crash all come from GPS. Turn on location in your phone’s settings to start recording.',
     allow: 'Allow location',
   },
 } as const;

@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
+import {permissions} from './permissions';
 import {recording} from './recording';
 import {settings} from './settings';
 
@@ -10,6 +11,7 @@ export const en = {
   common,
   home,
   onboarding,
+  permissions,
   recording,
   settings,
 };

@@ -27,7 +27,9 @@ export const onboarding = {
   },
   account: {
     title: 'You’re ready to record',
-    message: 'Without an account, everything stays on this phone. A free account backs up your route and important moments.',
+    message:
+      'Without an account, everything stays on this phone. A free account backs up your route and important moments.',
+    signedInMessage: 'Your route and important moments are backed up to your account.',
     continueAsGuest: 'Continue without account',
     emergencyTitle: 'This app does not call emergency services',
     emergencyMessage: 'It keeps the evidence. After a crash, call for help yourself.',

@@ -10,7 +10,8 @@ export const permissions = {
   bluetooth: {name: 'Bluetooth', reason: 'Reads the engine through an OBD-II adapter.'},
   backgroundLocation: {
     name: 'Location all the time',
-    reason: 'Dashcam GPS collects location data to log your route during a trip, even when the app is closed or not in use.',
+    reason:
+      'Dashcam GPS collects location data to log your route during a trip, even when the app is closed or not in use.',
     limit: 'It stops when you end the trip, and is never used for ads.',
   },
 } as const;

@@ -5,9 +5,10 @@ export const home: Translation<typeof en> = {
   tab: 'Início',
   ready: 'Pronto para gravar',
   start: 'Iniciar',
-  startFailed: {title: 'Não foi possível iniciar a viagem', message: 'Veja se a localização está ligada e se há espaço no celular, e tente de novo.'},
-  tripActive: 'Viagem em andamento',
-  returnToTrip: 'Voltar à viagem',
+  startFailed: {
+    title: 'Não foi possível iniciar a viagem',
+    message: 'Veja se a localização está ligada e se há espaço no celular, e tente de novo.',
+  },
   routeOnly: 'Só rota',
   gpsSearching: 'Buscando GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',
@@ -20,13 +21,21 @@ export const home: Translation<typeof en> = {
   },
   hints: {
     cameraOff: {title: 'Câmera desativada', message: 'As viagens registram a rota sem vídeo.'},
-    all_protected: {title: 'Espaço cheio de vídeos protegidos', message: 'A gravação cai para 720p. Aumente o limite ou exclua alguns.'},
-    device_full: {title: 'O celular está cheio', message: 'As viagens registram a rota sem vídeo até você liberar espaço.'},
+    all_protected: {
+      title: 'Espaço cheio de vídeos protegidos',
+      message: 'A gravação cai para 720p. Aumente o limite ou exclua alguns.',
+    },
+    device_full: {
+      title: 'O celular está cheio',
+      message: 'As viagens registram a rota sem vídeo até você liberar espaço.',
+    },
   },
   locationOff: {
     title: 'Localização desativada',
-    permission: 'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Permita a localização precisa para começar a gravar.',
-    service: 'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Ligue a localização nos ajustes do celular para começar a gravar.',
+    permission:
+      'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Permita a localização precisa para começar a gravar.',
+    service:
+      'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Ligue a localização nos ajustes do celular para começar a gravar.',
     allow: 'Permitir localização',
   },
 };

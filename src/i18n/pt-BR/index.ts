@@ -4,6 +4,7 @@ import {account} from './account';
 import {common} from './common';
 import {home} from './home';
 import {onboarding} from './onboarding';
+import {permissions} from './permissions';
 import {recording} from './recording';
 import {settings} from './settings';
 
@@ -12,6 +13,7 @@ export const ptBR: Translation<typeof en> = {
   common,
   home,
   onboarding,
+  permissions,
   recording,
   settings,
 };

@@ -30,7 +30,9 @@ export const onboarding: Translation<typeof en> = {
   },
   account: {
     title: 'Tudo pronto para gravar',
-    message: 'Sem conta, tudo fica neste celular. Com uma conta grátis, sua rota e seus momentos importantes ficam salvos na nuvem.',
+    message:
+      'Sem conta, tudo fica neste celular. Com uma conta grátis, sua rota e seus momentos importantes ficam salvos na nuvem.',
+    signedInMessage: 'Sua rota e seus momentos importantes ficam salvos na sua conta.',
     continueAsGuest: 'Continuar sem conta',
     emergencyTitle: 'Este app não aciona serviços de emergência',
     emergencyMessage: 'Ele guarda as provas. Em um acidente, ligue para 192 ou 193.',

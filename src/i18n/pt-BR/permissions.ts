@@ -13,7 +13,8 @@ export const permissions: Translation<typeof en> = {
   bluetooth: {name: 'Bluetooth', reason: 'Lê o motor por um adaptador OBD-II.'},
   backgroundLocation: {
     name: 'Localização o tempo todo',
-    reason: 'O Dashcam GPS coleta dados de localização para registrar sua rota durante a viagem, mesmo quando o app está fechado ou não está em uso.',
+    reason:
+      'O Dashcam GPS coleta dados de localização para registrar sua rota durante a viagem, mesmo quando o app está fechado ou não está em uso.',
     limit: 'A coleta para quando você encerra a viagem e nunca é usada para anúncios.',
   },
 };

@@ -29,7 +29,11 @@ export const GeneralSection = observer(function GeneralSection(): ReactElement {
   });
   // Each language is named in itself, so that its speakers find it whatever is selected.
   const languageOptions: PickerOption<Settings['language']>[] = [
-    {value: 'system', label: t('settings.general.systemLanguage'), description: t('settings.general.systemLanguageDescription')},
+    {
+      value: 'system',
+      label: t('settings.general.systemLanguage'),
+      description: t('settings.general.systemLanguageDescription'),
+    },
     {value: 'en', label: 'English'},
     {value: 'pt-BR', label: 'Português'},
   ];
@@ -37,10 +41,31 @@ export const GeneralSection = observer(function GeneralSection(): ReactElement {
   return (
     <Section title={t('settings.general.title')}>
       <ListCard>
-        <PickerRow icon={Ruler} title={t('settings.general.units')} message={t('settings.general.unitsMessage')} options={unitOptions} value={unitSystem} onChange={value => saveSettings({unitSystem: value})} />
-        <PickerRow icon={Languages} title={t('settings.general.language')} options={languageOptions} value={language} onChange={value => saveSettings({language: value})} />
-        <ListRow icon={ShieldCheck} title={t('permissions.title')} onPress={() => navigation.navigate('Permissions')} />
-        <ListRow icon={BatteryCharging} title={t('settings.backgroundLogging.title')} onPress={() => navigation.navigate('BackgroundLogging')} />
+        <PickerRow
+          icon={Ruler}
+          title={t('settings.general.units')}
+          message={t('settings.general.unitsMessage')}
+          options={unitOptions}
+          value={unitSystem}
+          onChange={value => saveSettings({unitSystem: value})}
+        />
+        <PickerRow
+          icon={Languages}
+          title={t('settings.general.language')}
+          options={languageOptions}
+          value={language}
+          onChange={value => saveSettings({language: value})}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('permissions.title')}
+          onPress={() => navigation.navigate('Permissions')}
+        />
+        <ListRow
+          icon={BatteryCharging}
+          title={t('settings.backgroundLogging.title')}
+          onPress={() => navigation.navigate('BackgroundLogging')}
+        />
       </ListCard>
     </Section>
   );

@@ -33,25 +33,49 @@ export const RecordingSection = observer(function RecordingSection(): ReactEleme
   }
 
   return (
-    <Section title={t('settings.recording.title')} footnote={recorder.isTripActive ? t('settings.recording.appliesToNextTrip') : undefined}>
+    <Section
+      title={t('settings.recording.title')}
+      footnote={recorder.isTripActive ? t('settings.recording.appliesToNextTrip') : undefined}
+    >
       <ListCard>
         <PickerRow
           icon={VEHICLE_ICONS[vehicleType]}
           title={t('settings.recording.vehicle')}
-          options={VEHICLE_TYPES.map(value => ({value, label: t(`common.vehicles.${value}`), icon: VEHICLE_ICONS[value]}))}
+          options={VEHICLE_TYPES.map(value => ({
+            value,
+            label: t(`common.vehicles.${value}`),
+            icon: VEHICLE_ICONS[value],
+          }))}
           value={vehicleType}
           onChange={value => saveSettings({vehicleType: value})}
         />
         <PickerRow
           icon={Video}
           title={t('settings.recording.videoQuality')}
-          options={VIDEO_QUALITIES.map(value => ({value, label: value, description: t(`settings.recording.${value}`, {size: formatters.formatBytes(getVideoBytesPerHour(value)).text})}))}
+          options={VIDEO_QUALITIES.map(value => ({
+            value,
+            label: value,
+            description: t(`settings.recording.${value}`, {
+              size: formatters.formatBytes(getVideoBytesPerHour(value)).text,
+            }),
+          }))}
           value={videoQuality}
           onChange={value => saveSettings({videoQuality: value})}
         />
-        <SwitchRow icon={Mic} title={t('settings.recording.microphone')} subtitle={isMicrophoneDenied ? t('settings.recording.microphoneDenied') : undefined} isOn={isMicrophoneEnabled} onChange={setMicrophoneEnabled} />
+        <SwitchRow
+          icon={Mic}
+          title={t('settings.recording.microphone')}
+          subtitle={isMicrophoneDenied ? t('settings.recording.microphoneDenied') : undefined}
+          isOn={isMicrophoneEnabled}
+          onChange={setMicrophoneEnabled}
+        />
         {recorder.isDualCameraOffered && (
-          <SwitchRow icon={SwitchCamera} title={t('settings.recording.dualCamera')} isOn={isDualCameraEnabled} onChange={isOn => saveSettings({isDualCameraEnabled: isOn})} />
+          <SwitchRow
+            icon={SwitchCamera}
+            title={t('settings.recording.dualCamera')}
+            isOn={isDualCameraEnabled}
+            onChange={isOn => saveSettings({isDualCameraEnabled: isOn})}
+          />
         )}
       </ListCard>
     </Section>

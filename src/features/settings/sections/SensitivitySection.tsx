@@ -1,3 +1,4 @@
+import {EVENT_SENSITIVITIES, THRESHOLDS_G} from '@dashcam/core/events/ShockDetector';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,6 @@ import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Section} from '../../../ui/Section';
 import {SegmentedControl} from '../../../ui/SegmentedControl';
-import {EVENT_SENSITIVITIES} from '../settings';
 import {useSaveSettings} from '../useSaveSettings';
 
 export const SensitivitySection = observer(function SensitivitySection(): ReactElement {
@@ -20,7 +20,10 @@ export const SensitivitySection = observer(function SensitivitySection(): ReactE
     <Section title={title} footnote={t('settings.sensitivity.footnote', {thresholdG})}>
       <SegmentedControl
         accessibilityLabel={title}
-        options={EVENT_SENSITIVITIES.map(value => ({value, label: t(`settings.sensitivity.${value}`)}))}
+        options={EVENT_SENSITIVITIES.map(value => ({
+          value,
+          label: t(`settings.sensitivity.${value}`),
+        }))}
         value={eventSensitivity}
         onChange={value => saveSettings({eventSensitivity: value})}
       />

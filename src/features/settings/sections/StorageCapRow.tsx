@@ -54,7 +54,10 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
       <ListRow
         icon={HardDrive}
         title={t('settings.storage.cap')}
-        subtitle={t('settings.storage.usage', {used: formatters.formatBytes(storage.usedBytes).text, cap: formatCap(storageCapGb)})}
+        subtitle={t('settings.storage.usage', {
+          used: formatters.formatBytes(storage.usedBytes).text,
+          cap: formatCap(storageCapGb),
+        })}
         value={formatCap(storageCapGb)}
         onPress={openSheet}
       />
@@ -75,11 +78,22 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
         </Stack>
         <Stack gap="sm">
           {CAP_OPTION_ROWS_GB.map((capsGb, index) => (
-            <SegmentedControl key={index} accessibilityLabel={t('settings.storage.cap')} options={capsGb.map(value => ({value, label: formatCap(value)}))} value={selectedCapGb} onChange={setSelectedCapGb} />
+            <SegmentedControl
+              key={index}
+              accessibilityLabel={t('settings.storage.cap')}
+              options={capsGb.map(value => ({value, label: formatCap(value)}))}
+              value={selectedCapGb}
+              onChange={setSelectedCapGb}
+            />
           ))}
         </Stack>
         {excessBytes > 0 && (
-          <Banner icon={TriangleAlert} title={t('settings.storage.overwriteWarning', {size: formatters.formatBytes(excessBytes).text})} />
+          <Banner
+            icon={TriangleAlert}
+            title={t('settings.storage.overwriteWarning', {
+              size: formatters.formatBytes(excessBytes).text,
+            })}
+          />
         )}
       </ConfirmationSheet>
     </>

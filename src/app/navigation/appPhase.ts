@@ -1,0 +1,30 @@
+import {reaction} from 'mobx';
+import {useCallback, useSyncExternalStore} from 'react';
+
+import type {Services} from '../createServices';
+import {useServices} from '../servicesContext';
+
+/** Decides the root screen. */
+type AppPhase = 'onboarding' | 'idle';
+
+function getAppPhase({settings}: Services): AppPhase {
+  return settings.values.isOnboardingComplete ? 'idle' : 'onboarding';
+}
+
+/** The navigator that calls this is no MobX observer, so the hook subscribes by itself. */
+function useAppPhase(): AppPhase {
+  const services = useServices();
+  const subscribe = useCallback(
+    (onChange: () => void) => reaction(() => getAppPhase(services), onChange),
+    [services],
+  );
+  return useSyncExternalStore(subscribe, () => getAppPhase(services));
+}
+
+export function useIsOnboarding(): boolean {
+  return useAppPhase() === 'onboarding';
+}
+
+export function useIsIdle(): boolean {
+  return useAppPhase() === 'idle';
+}
