@@ -6,7 +6,6 @@ export const API_LIMITS = {
   maxBodyBytes: 512_000,
   maxChunksPerRequest: 120,
   maxPointsPerRequest: 14_400,
-  maxChunkBytes: 32_000,
   maxRoutePeriodDays: 31,
   maxDisplayNameLength: 60,
   /** Items in one page of `listTrips` or `listMedia`. */
@@ -16,7 +15,7 @@ export const API_LIMITS = {
   maxMediaBytes: {event_clip: 300 * MB, photo: 5 * MB, light_copy: 50 * MB},
   maxTripsPerAccount: 5000,
   maxEventsPerAccount: 5000,
-  maxMediaPerAccount: 60_000,
+  maxFilesPerMediaKind: 40_000,
   routeQuotaBytes: 100 * MB,
   /** At the quota, the oldest light copies make room; the other kinds are refused. */
   mediaQuotaBytes: {event_clip: 20 * GB, photo: 5 * GB, light_copy: 30 * GB},

@@ -3,7 +3,6 @@ import {z} from 'zod';
 
 import {VEHICLE_TYPES} from '../vehicleType';
 import {idSchema, timestampSchema} from './fields';
-import {API_LIMITS} from './limits';
 
 const FORMAT_VERSION = 1;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
@@ -28,10 +27,7 @@ const routeChunkSchema = z.object({
   /** A chunk is immutable: the first upload of a number is kept. */
   sequenceNumber: z.int().min(0).max(MAX_SEQUENCE_NUMBER),
   /** The output of `encodeTrackChunk`. */
-  data: bytesSchema.refine(
-    data => data.length <= API_LIMITS.maxChunkBytes,
-    `Must be at most ${API_LIMITS.maxChunkBytes} bytes`,
-  ),
+  data: bytesSchema,
 });
 
 const tripRouteSchema = z.object({trip: cloudTripSchema, chunks: z.array(routeChunkSchema)});

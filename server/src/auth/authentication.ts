@@ -1,0 +1,69 @@
+import type {Account} from '@dashcam/core/api/accountEndpoints';
+import {type RawBuilder, sql} from 'kysely';
+
+import type {ServerContext} from '../context';
+import {ApiError} from '../http/ApiError';
+import {assertWithinLimit, buildCountStatement, MINUTE_MS, type RequestCounter} from './rateLimit';
+import {computeTokenHash} from './sessionQueries';
+
+export interface Session {
+  sessionId: string;
+  account: Account;
+}
+
+/** Finds the session and counts the request against its account, in one round trip. */
+async function findSession(
+  {database, config, clock}: ServerContext,
+  condition: RawBuilder<unknown>,
+): Promise<Session | null> {
+  const timestamp = clock.getTimestamp();
+  const limit = {
+    name: 'account_requests',
+    maxCount: config.accountRequestsPerMinute,
+    windowMs: MINUTE_MS,
+  };
+  const subjects = sql`select id::text as subject, id from account`;
+  const {rows} = await sql<Account & RequestCounter & {sessionId: string}>`
+    with account as (
+      select users.*, sessions.id as session_id
+      from sessions join users on users.id = sessions.user_id
+      where ${condition}
+    ), counter as (${buildCountStatement(limit, subjects, timestamp)})
+    select * from account, counter`.execute(database);
+
+  if (rows[0] === undefined) {
+    return null;
+  }
+  const {sessionId, requestCount, expiresAt, ...account} = rows[0];
+  assertWithinLimit(limit, {requestCount, expiresAt}, timestamp);
+  return {sessionId, account};
+}
+
+/** @throws ApiError `unauthorized` or `rate_limited`. */
+export async function authenticateToken(
+  context: ServerContext,
+  authorizationHeader: string | undefined,
+): Promise<Session> {
+  const token = /^Bearer (\S+)$/i.exec(authorizationHeader ?? '')?.[1];
+  const session =
+    token && (await findSession(context, sql`sessions.token_hash = ${computeTokenHash(token)}`));
+  if (!session) {
+    throw new ApiError('unauthorized', 'The bearer token is missing, unknown or revoked');
+  }
+  return session;
+}
+
+/**
+ * For a signed URL, which names the session that it was issued to.
+ * @throws ApiError `invalid_signature` or `rate_limited`.
+ */
+export async function authenticateSessionId(
+  context: ServerContext,
+  sessionId: string,
+): Promise<Session> {
+  const session = await findSession(context, sql`sessions.id = ${sessionId}`);
+  if (session === null) {
+    throw new ApiError('invalid_signature', 'The session of this URL is revoked');
+  }
+  return session;
+}

@@ -1,0 +1,62 @@
+import path from 'node:path';
+
+import {z} from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+const countSchema = z.coerce.number().int().min(1);
+
+/** docs/server.md describes each variable. */
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+  SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  PUBLIC_URL: z.url({protocol: /^https?$/}),
+  MEDIA_DIRECTORY: z.string(),
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  MAIL_FROM: z.string().includes('@'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  DATABASE_POOL_SIZE: countSchema.default(20),
+  MEDIA_RESERVED_BYTES: z.coerce.number().int().min(0).default(1_000_000_000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(1200),
+  // Carrier-grade NAT puts thousands of phones behind one address.
+  ADDRESS_SIGN_INS_PER_HOUR: countSchema.default(600),
+});
+
+const configSchema = environmentSchema.transform(environment => ({
+  databaseUrl: environment.DATABASE_URL,
+  secret: environment.SERVER_SECRET,
+  publicUrl: environment.PUBLIC_URL.replace(/\/+$/, ''),
+  mediaDirectory: path.resolve(environment.MEDIA_DIRECTORY),
+  smtpUrl: environment.SMTP_URL,
+  mailFrom: environment.MAIL_FROM,
+  host: environment.HOST,
+  port: environment.PORT,
+  trustedProxies: environment.TRUSTED_PROXIES,
+  databasePoolSize: environment.DATABASE_POOL_SIZE,
+  mediaReservedBytes: environment.MEDIA_RESERVED_BYTES,
+  logLevel: environment.LOG_LEVEL,
+  accountRequestsPerMinute: environment.ACCOUNT_REQUESTS_PER_MINUTE,
+  addressSignInsPerHour: environment.ADDRESS_SIGN_INS_PER_HOUR,
+}));
+
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/**
+ * An empty variable counts as unset.
+ * @throws Error that names each missing or invalid variable, without its value.
+ */
+export function parseConfig(environment: Environment): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'must be set' : undefined),
+  });
+  if (!result.success) {
+    const lines = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return result.data;
+}

@@ -1,0 +1,22 @@
+import type {Config} from './config';
+import type {Database} from './database/database';
+import type {Mailer} from './mail/mailer';
+import type {MediaVolume} from './media/MediaVolume';
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTimestamp(): number;
+}
+
+/** What an entry point passes to `startServer`. */
+export interface ServerDependencies {
+  config: Config;
+  clock: Clock;
+  mailer: Mailer;
+}
+
+/** What routes and jobs work with. Nothing in it holds state between requests. */
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  mediaVolume: MediaVolume;
+}

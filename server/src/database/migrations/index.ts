@@ -1,0 +1,15 @@
+import {accountsMigration} from './accounts';
+import {eventsMigration} from './events';
+import {mediaMigration} from './media';
+import {tripsMigration} from './trips';
+
+/**
+ * SQL by name, applied in order of name. A table with user data references `users` with
+ * `on delete cascade`, directly or through another table: account deletion relies on it.
+ */
+export const MIGRATIONS: Record<string, string> = {
+  '001_accounts': accountsMigration,
+  '002_trips': tripsMigration,
+  '003_events': eventsMigration,
+  '004_media': mediaMigration,
+};

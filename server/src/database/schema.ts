@@ -1,0 +1,123 @@
+import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
+import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import type {Plan, PlanPeriod} from '@dashcam/core/plans/entitlement';
+import type {VehicleType} from '@dashcam/core/vehicleType';
+import type {Generated} from 'kysely';
+
+// Timestamps are milliseconds since the Unix epoch, from the injected Clock.
+
+interface UserTable {
+  id: Generated<string>;
+  email: string;
+  displayName: string | null;
+  vehicleType: VehicleType;
+  createdAt: number;
+  trialEndsAt: number;
+  plan: Generated<Plan>;
+  planPeriod: PlanPeriod | null;
+  planExpiresAt: number | null;
+}
+
+interface SessionTable {
+  id: Generated<string>;
+  userId: string;
+  tokenHash: string;
+  createdAt: number;
+}
+
+interface SignInCodeTable {
+  emailHash: string;
+  codeHash: string;
+  attemptCount: number;
+  expiresAt: number;
+}
+
+interface RateLimitTable {
+  /** A user id, or the keyed hash of an email or network address. */
+  subject: string;
+  name: string;
+  userId: string | null;
+  requestCount: number;
+  /** The end of the current window. */
+  expiresAt: number;
+}
+
+export interface TombstoneTable {
+  userId: string;
+  id: string;
+  kind: 'trip' | 'event' | MediaKind;
+  expiresAt: number;
+}
+
+interface TripTable extends CloudTrip {
+  /** What chunks refer to: 4 bytes in place of two UUIDs. */
+  key: Generated<number>;
+  userId: string;
+  /** The span of the chunks; `null` without any. */
+  firstTimestamp: number | null;
+  lastTimestamp: number | null;
+  sizeBytes: Generated<number>;
+  expiresAt: number;
+}
+
+export interface RouteChunkTable extends RouteChunk {
+  tripKey: number;
+  firstTimestamp: number;
+  lastTimestamp: number;
+  expiresAt: number;
+}
+
+interface EventTable {
+  userId: string;
+  id: string;
+  revision: number;
+  record: EventRecord;
+  receivedAt: number;
+  expiresAt: number;
+}
+
+export interface MediaColumns extends MediaDeclaration {
+  userId: string;
+  kind: MediaKind;
+  id: string;
+  uploadId: string;
+  storageKey: string;
+  expiresAt: number;
+}
+
+export interface MediaTable extends MediaColumns {
+  receivedAt: number;
+}
+
+export interface MediaUploadTable extends MediaColumns {
+  /** Where the bytes are until they have been verified. */
+  partialKey: string;
+  /** The bytes that are durable on the volume. */
+  offsetBytes: Generated<number>;
+  updatedAt: number;
+  lockToken: string | null;
+  /** By PostgreSQL's clock, which all processes share. */
+  lockExpiresAt: Date | null;
+  isReleaseRequested: Generated<boolean>;
+}
+
+interface FileDeletionTable {
+  id: Generated<number>;
+  ownerId: string;
+  storageKey: string;
+}
+
+export interface Schema {
+  users: UserTable;
+  sessions: SessionTable;
+  signInCodes: SignInCodeTable;
+  rateLimits: RateLimitTable;
+  tombstones: TombstoneTable;
+  trips: TripTable;
+  routeChunks: RouteChunkTable;
+  events: EventTable;
+  media: MediaTable;
+  mediaUploads: MediaUploadTable;
+  fileDeletions: FileDeletionTable;
+}
