@@ -65,6 +65,14 @@ export const account = {
     restoring: 'Getting your trips from the cloud…',
     restore_failed: 'Couldn’t get your trips from the cloud. Tap to try again.',
   },
+  wifiOnly: {
+    title: 'Video copies on Wi-Fi only',
+    question: 'Upload video copies on mobile data?',
+    message:
+      'They use about {{size}} for each hour of driving, per camera. Important moments and routes upload on any network either way.',
+    confirm: 'Use mobile data',
+    decline: 'Keep Wi-Fi only',
+  },
   guestTrips: {
     title: 'Trips without an account',
     subtitle_one: '{{count}} trip is only on this phone',

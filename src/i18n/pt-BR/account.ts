@@ -68,6 +68,14 @@ export const account: Translation<typeof en> = {
     restoring: 'Buscando suas viagens na nuvem…',
     restore_failed: 'Não foi possível buscar suas viagens na nuvem. Toque para tentar de novo.',
   },
+  wifiOnly: {
+    title: 'Cópias de vídeo só no Wi-Fi',
+    question: 'Enviar cópias de vídeo pelos dados móveis?',
+    message:
+      'Elas gastam cerca de {{size}} por hora de viagem, por câmera. Momentos importantes e rotas são sempre enviados por qualquer rede.',
+    confirm: 'Usar dados móveis',
+    decline: 'Manter só no Wi-Fi',
+  },
   guestTrips: {
     title: 'Viagens sem conta',
     subtitle_one: '{{count}} viagem está só neste celular',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ListCard} from '../../../ui/Card';
 import {Section} from '../../../ui/Section';
+import {WifiOnlyRow} from '../../sync/WifiOnlyRow';
 import {StorageCapRow} from './StorageCapRow';
 
 export function StorageSection(): ReactElement {
@@ -11,6 +12,7 @@ export function StorageSection(): ReactElement {
     <Section title={t('settings.storage.title')}>
       <ListCard>
         <StorageCapRow />
+        <WifiOnlyRow />
       </ListCard>
     </Section>
   );
