@@ -37,7 +37,7 @@ export function TextField({
       </Text>
       <TextInput
         aria-label={label}
-        readOnly={readOnly || isTouchLocked}
+        editable={!readOnly && !isTouchLocked}
         placeholderTextColor={colors.textTertiary}
         selectionColor={colors.accentText}
         maxFontSizeMultiplier={1.5}
