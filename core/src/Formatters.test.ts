@@ -33,20 +33,33 @@ describe('Formatters', () => {
     expect(metric.formatDistance(99_960).text).toBe('100 km');
   });
 
-  it.each([[45, '45 s'], [59.6, '1 min'], [3590, '1 h'], [7800, '2 h 10 min']])('formats %d s as %s', (durationS, expected) => {
+  it.each([
+    [45, '45 s'],
+    [59.6, '1 min'],
+    [3590, '1 h'],
+    [7800, '2 h 10 min'],
+  ])('formats %d s as %s', (durationS, expected) => {
     expect(metric.formatDuration(durationS).text).toBe(expected);
   });
 
-  it.each([[7.9, '0:07'], [3723, '1:02:03']])('formats %d elapsed seconds as %s', (durationS, expected) => {
+  it.each([
+    [7.9, '0:07'],
+    [3723, '1:02:03'],
+  ])('formats %d elapsed seconds as %s', (durationS, expected) => {
     expect(metric.formatElapsedTime(durationS)).toBe(expected);
   });
 
-  it.each([[340e6, '340 MB'], [999.9e6, '1.0 GB']])('formats %d bytes as %s', (sizeBytes, expected) => {
+  it.each([
+    [340e6, '340 MB'],
+    [999.9e6, '1.0 GB'],
+  ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(metric.formatBytes(sizeBytes).text).toBe(expected);
   });
 
   it('formats a timestamp in the default time zone', () => {
-    expect(portuguese.formatTimestamp(Date.UTC(2027, 0, 11, 1), 'weekdayDayMonth')).toBe('domingo, 10 de janeiro');
+    expect(portuguese.formatTimestamp(Date.UTC(2027, 0, 11, 1), 'weekdayDayMonth')).toBe(
+      'domingo, 10 de janeiro',
+    );
   });
 
   it('formats a timestamp in the given time zone', () => {

@@ -6,7 +6,11 @@ import {ptBR} from './pt-BR';
 
 function createLocalization(locales) {
   const preferences = observable({language: 'system', unitSystem: 'metric'});
-  const localization = new Localization(preferences, {getLocales: () => locales}, {getTimeZone: () => 'UTC'});
+  const localization = new Localization(
+    preferences,
+    {getLocales: () => locales},
+    {getTimeZone: () => 'UTC'},
+  );
   return {preferences, localization};
 }
 
@@ -14,7 +18,9 @@ function createLocalization(locales) {
 function listPlaceholders(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
     typeof value === 'string'
-      ? (value.match(/{{(?!count)\w+/g) ?? []).map(name => `${prefix}${key.replace(/_zero$/, '_other')}: ${name}`)
+      ? (value.match(/{{(?!count)\w+/g) ?? []).map(
+          name => `${prefix}${key.replace(/_zero$/, '_other')}: ${name}`,
+        )
       : listPlaceholders(value, `${prefix}${key}.`),
   );
 }

@@ -1,7 +1,12 @@
 import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
 
 import {createBaseMapStyle} from './baseMapStyle';
-import {createEventMark, createMarkOverlay, createRouteOverlay, getRouteStroke} from './mapOverlays';
+import {
+  createEventMark,
+  createMarkOverlay,
+  createRouteOverlay,
+  getRouteStroke,
+} from './mapOverlays';
 import {createRouteLines} from './routeLines';
 
 const TILE_SOURCE = {
@@ -15,7 +20,11 @@ it.each(['light', 'dark'] as const)('builds a valid %s style with its overlays',
   const style = createBaseMapStyle(TILE_SOURCE, colorScheme, {hasLabels: true});
   const overlays = [
     createRouteOverlay('route', createRouteLines([], 'car'), getRouteStroke(colorScheme)),
-    createMarkOverlay('marks', [createEventMark({latitude: 0, longitude: 0}, colorScheme)], TILE_SOURCE.fontName),
+    createMarkOverlay(
+      'marks',
+      [createEventMark({latitude: 0, longitude: 0}, colorScheme)],
+      TILE_SOURCE.fontName,
+    ),
   ];
   for (const {id, data, layers} of overlays) {
     style.sources[id] = {type: 'geojson', data};

@@ -12,10 +12,20 @@ function getContrast(foreground, background) {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-const TEXT_COLORS = ['textPrimary', 'textSecondary', 'textTertiary', 'accentText', 'dangerText', 'warningText', 'successText'];
+const TEXT_COLORS = [
+  'textPrimary',
+  'textSecondary',
+  'textTertiary',
+  'accentText',
+  'dangerText',
+  'warningText',
+  'successText',
+];
 
 const COLOR_PAIRS = [
-  ...['background', 'surface', 'surfaceRaised'].flatMap(background => TEXT_COLORS.map(foreground => [foreground, background])),
+  ...['background', 'surface', 'surfaceRaised'].flatMap(background =>
+    TEXT_COLORS.map(foreground => [foreground, background]),
+  ),
   ...['accent', 'danger', 'warning', 'success'].map(tone => [`${tone}Text`, `${tone}Tint`]),
   ['onFill', 'accentFill'],
   ['onFill', 'recordFill'],
@@ -25,7 +35,9 @@ const COLOR_PAIRS = [
 it.each(['light', 'dark'])('gives all text in the %s scheme a contrast of 4.5', colorScheme => {
   const colors = COLORS[colorScheme];
 
-  const failingPairs = COLOR_PAIRS.filter(([foreground, background]) => getContrast(colors[foreground], colors[background]) < 4.5);
+  const failingPairs = COLOR_PAIRS.filter(
+    ([foreground, background]) => getContrast(colors[foreground], colors[background]) < 4.5,
+  );
 
   expect(failingPairs).toEqual([]);
 });

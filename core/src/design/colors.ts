@@ -59,7 +59,7 @@ const LIGHT_COLORS: Colors = {
   accentText: '#1763DC',
   dangerText: '#C4262B',
   warningText: '#8A5A00',
-  successText: '#087A52',
+  successText: '#07764F',
   accentTint: '#E8F0FE',
   dangerTint: '#FDEBEB',
   warningTint: '#FFF2D6',

@@ -40,7 +40,8 @@ describe('PermissionsStore', () => {
   it('requests the remaining permissions after one prompt fails', async () => {
     const {platform, store} = await loadStore('requestable');
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    platform.permissions.answerPrompt = async permission => permission === 'location' ? Promise.reject(new Error('no activity')) : 'granted';
+    platform.permissions.answerPrompt = async permission =>
+      permission === 'location' ? Promise.reject(new Error('no activity')) : 'granted';
 
     await store.requestForegroundPermissions();
 

@@ -30,7 +30,9 @@ function renderLiveMap() {
   }
 
   render(createElement(TRACK[149]));
-  fireEvent(screen.getByTestId('route-map'), 'layout', {nativeEvent: {layout: {width: 300, height: 200}}});
+  fireEvent(screen.getByTestId('route-map'), 'layout', {
+    nativeEvent: {layout: {width: 300, height: 200}},
+  });
   return {
     network,
     getMapProps: () => MapView.mock.lastCall[0],
@@ -92,7 +94,9 @@ describe('RouteMap', () => {
 
     addFix();
 
-    const changedOverlays = getMapProps().overlays.filter(overlay => !previousOverlays.includes(overlay));
+    const changedOverlays = getMapProps().overlays.filter(
+      overlay => !previousOverlays.includes(overlay),
+    );
     expect(changedOverlays.map(overlay => overlay.id)).toEqual(['recent']);
   });
 

@@ -10,25 +10,38 @@ describe('createFollowCamera', () => {
 
     const camera = createFollowCamera(target, 15, {left: 100, bottom: 300});
 
-    expect(projectToScreen(target, camera, SIZE)).toEqual({x: expect.closeTo(250), y: expect.closeTo(250)});
+    expect(projectToScreen(target, camera, SIZE)).toEqual({
+      x: expect.closeTo(250),
+      y: expect.closeTo(250),
+    });
   });
 });
 
 describe('createFitCamera', () => {
   it('spans the view with a route that crosses the antimeridian', () => {
-    const path = [{latitude: -17, longitude: 179.9}, {latitude: -17, longitude: -179.9}];
+    const path = [
+      {latitude: -17, longitude: 179.9},
+      {latitude: -17, longitude: -179.9},
+    ];
 
     const camera = createFitCamera(getBounds(path), SIZE, {});
 
-    expect(path.map(position => Math.round(projectToScreen(position, camera, SIZE).x))).toEqual([40, 360]);
+    expect(path.map(position => Math.round(projectToScreen(position, camera, SIZE).x))).toEqual([
+      40, 360,
+    ]);
   });
 
   it('keeps a tall route out of the padding', () => {
-    const path = [{latitude: -29, longitude: -51}, {latitude: -31, longitude: -51}];
+    const path = [
+      {latitude: -29, longitude: -51},
+      {latitude: -31, longitude: -51},
+    ];
 
     const camera = createFitCamera(getBounds(path), SIZE, {top: 100, bottom: 600});
 
-    expect(path.map(position => Math.round(projectToScreen(position, camera, SIZE).y))).toEqual([110, 190]);
+    expect(path.map(position => Math.round(projectToScreen(position, camera, SIZE).y))).toEqual([
+      110, 190,
+    ]);
   });
 
   it('limits the zoom for a single position', () => {
