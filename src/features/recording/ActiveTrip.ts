@@ -1,3 +1,4 @@
+import type {VehicleType} from '@dashcam/core/vehicleType';
 import {action, computed, makeObservable, observable, reaction, runInAction} from 'mobx';
 
 import type {Database} from '../../database/Database';
@@ -109,6 +110,10 @@ export class ActiveTrip {
     return {...this.initialTrip, state, distanceM, maxSpeedMps, elevationGainM};
   }
 
+  get vehicleType(): VehicleType {
+    return this.initialTrip.vehicleType;
+  }
+
   get warnings(): TripWarning[] {
     const warnings: (TripWarning | false)[] = [
       this.isPauseBannerVisible && 'camera_paused',
@@ -117,6 +122,10 @@ export class ActiveTrip {
       this.routeLogger.hasUnsavedPoints && 'route_unsaved',
     ];
     return warnings.filter(warning => warning !== false);
+  }
+
+  getElapsedS(): number {
+    return Math.floor((this.tripClock.getTimestamp() - this.initialTrip.startedAt) / 1000);
   }
 
   async start(): Promise<void> {

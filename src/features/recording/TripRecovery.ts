@@ -89,6 +89,7 @@ export class TripRecovery {
     tripReports.showReport({
       type: 'recovered',
       trip,
+      wasInBackground: unfinishedTrip.state === 'paused',
       videoDurationS: segments
         .filter(segment => segment.camera === 'road' && segment.state === 'complete')
         .reduce((totalS, segment) => totalS + segment.durationS, 0),

@@ -10,7 +10,13 @@ export type TripReport =
   /** The database rejects writes, and the end of the route is still in memory. */
   | {type: 'unsaved'; trip: Trip}
   | {type: 'background_gap'; trip: Trip; gapMs: number}
-  | {type: 'recovered'; trip: Trip; videoDurationS: number; damagedSegmentCount: number};
+  | {
+      type: 'recovered';
+      trip: Trip;
+      videoDurationS: number;
+      damagedSegmentCount: number;
+      wasInBackground: boolean;
+    };
 
 /** A report that stays on screen until it is dismissed. */
 export type TripProblemReport = Exclude<TripReport, {type: 'saved'}>;

@@ -16,11 +16,11 @@ export const recording = {
   noVideo: 'No video',
   stop: {
     hold: 'Hold to stop',
-    keepHolding: 'Keep holding',
     action: 'Stop trip',
     saving: 'Saving trip…',
   },
   figures: {
+    speed: 'Speed',
     altitude: 'Altitude',
     distance: 'Distance',
     climb: 'Climb',

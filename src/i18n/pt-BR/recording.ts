@@ -19,11 +19,11 @@ export const recording: Translation<typeof en> = {
   noVideo: 'Sem vídeo',
   stop: {
     hold: 'Segure para parar',
-    keepHolding: 'Continue segurando',
     action: 'Encerrar viagem',
     saving: 'Salvando viagem…',
   },
   figures: {
+    speed: 'Velocidade',
     altitude: 'Altitude',
     distance: 'Distância',
     climb: 'Subida',

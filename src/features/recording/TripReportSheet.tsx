@@ -1,0 +1,102 @@
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../app/servicesContext';
+import {useFormatters} from '../../i18n/useFormatters';
+import {Banner} from '../../ui/Banner';
+import {Button} from '../../ui/Button';
+import {Card} from '../../ui/Card';
+import {Sheet} from '../../ui/Sheet';
+import {Stack} from '../../ui/Stack';
+import {Stat, StatRow} from '../../ui/Stat';
+import {getBatterySaverBrand} from './batterySaverBrand';
+import {getTripDurationS, type TripProblemReport} from './TripReportStore';
+
+/** Says what was kept of a trip that was interrupted, has a gap or is not saved yet. */
+export const TripReportSheet = observer(function TripReportSheet(): ReactElement | null {
+  const {t} = useTranslation();
+  const {permissions, platform, tripReports} = useServices();
+  const formatters = useFormatters();
+  const {report} = tripReports;
+  if (!report) {
+    return null;
+  }
+  const {endedAt, startedAt} = report.trip;
+  const message = t(`recording.report.${report.type}.message`, {
+    time: formatters.formatTimestamp(endedAt ?? startedAt, 'dateTime'),
+    duration: formatters.formatDuration(report.type === 'background_gap' ? report.gapMs / 1000 : 0)
+      .text,
+  });
+  const dismissReport = (): void => tripReports.dismissReport();
+  const wasStoppedInBackground =
+    report.type === 'background_gap' || (report.type === 'recovered' && report.wasInBackground);
+  return (
+    <Sheet
+      isVisible
+      onClose={dismissReport}
+      title={t(`recording.report.${report.type}.title`)}
+      message={message}
+    >
+      <TripFigures report={report} />
+      {report.type === 'recovered' && report.damagedSegmentCount > 0 && (
+        <Banner
+          icon={FileWarning}
+          title={t('recording.report.recovered.damaged', {count: report.damagedSegmentCount})}
+        />
+      )}
+      {wasStoppedInBackground && (
+        <Banner
+          icon={BatteryWarning}
+          title={t('recording.batterySaver.title')}
+          message={t(
+            `recording.batterySaver.${getBatterySaverBrand(platform.device.manufacturer)}`,
+          )}
+        />
+      )}
+      <Stack gap="sm">
+        {wasStoppedInBackground && (
+          <Button
+            variant="secondary"
+            label={t('common.openSystemSettings')}
+            onPress={() => void permissions.openSystemSettings()}
+          />
+        )}
+        <Button label={t('recording.report.done')} onPress={dismissReport} />
+      </Stack>
+    </Sheet>
+  );
+});
+
+function TripFigures({report}: {report: TripProblemReport}): ReactElement {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const {trip} = report;
+  return (
+    <Card variant="inset">
+      <StatRow>
+        <Stat
+          label={t('recording.figures.distance')}
+          {...formatters.formatDistance(trip.distanceM, trip.vehicleType)}
+        />
+        <Stat
+          label={t('recording.report.duration')}
+          {...formatters.formatDuration(getTripDurationS(trip))}
+        />
+        {report.type === 'recovered' ? (
+          <Stat
+            label={t('recording.report.video')}
+            {...formatters.formatDuration(report.videoDurationS)}
+          />
+        ) : (
+          <Stat
+            label={t('recording.figures.topSpeed')}
+            {...formatters.formatSpeed(trip.maxSpeedMps, trip.vehicleType)}
+          />
+        )}
+      </StatRow>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+
+import {useServices} from '../../../app/servicesContext';
+import {Row} from '../../../ui/Stack';
+import {HoldToStopButton} from './HoldToStopButton';
+
+/** The row of 68 pt controls in thumb reach. */
+export const DashboardActions = observer(function DashboardActions(): ReactElement {
+  const {recorder} = useServices();
+  return (
+    <Row gap="md">
+      <HoldToStopButton isStopping={recorder.isStopping} onStop={() => void recorder.stopTrip()} />
+    </Row>
+  );
+});

@@ -1,0 +1,60 @@
+import type {LucideIcon} from 'lucide-react-native';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../../app/servicesContext';
+import {Banner} from '../../../ui/Banner';
+import type {ActiveTrip, TripWarning} from '../ActiveTrip';
+
+const WARNING_ICONS: Record<TripWarning, LucideIcon> = {
+  camera_paused: VideoOff,
+  camera_denied: VideoOff,
+  camera_failed: VideoOff,
+  cabin_failed: VideoOff,
+  device_full: HardDrive,
+  all_protected: HardDrive,
+  route_unsaved: HardDrive,
+  battery_low: BatteryLow,
+  overheated: Thermometer,
+  heat_reduced: Thermometer,
+  audio_interrupted: MicOff,
+  location_off: MapPinOff,
+};
+
+interface DashboardBannersProps {
+  activeTrip: ActiveTrip;
+  maxWarningCount: number;
+}
+
+/** Everything that the driver must see without a touch. The parent spaces the banners. */
+export const DashboardBanners = observer(function DashboardBanners({
+  activeTrip,
+  maxWarningCount,
+}: DashboardBannersProps): ReactElement {
+  const {t} = useTranslation();
+  const {permissions} = useServices();
+  const allowCamera = {
+    label: t('recording.allowCamera'),
+    onPress: () => void permissions.resolvePermission('camera'),
+  };
+  return (
+    <>
+      {activeTrip.warnings.slice(0, maxWarningCount).map(warning => (
+        <Banner
+          key={warning}
+          tone="alert"
+          icon={WARNING_ICONS[warning]}
+          title={t(`recording.warnings.${warning}`)}
+          action={warning === 'camera_denied' ? allowCamera : undefined}
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,62 @@
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {useFormatters} from '../../../i18n/useFormatters';
+import {Row, Stack} from '../../../ui/Stack';
+import {Stat} from '../../../ui/Stat';
+import {SPACING} from '../../../ui/theme/tokens';
+import type {ActiveTrip} from '../ActiveTrip';
+import {Compass} from './Compass';
+import type {DashboardLayout} from './dashboardLayout';
+import {MainFigure} from './MainFigure';
+import {selectFigures} from './selectFigures';
+import {Variometer} from './Variometer';
+
+interface InstrumentsProps {
+  activeTrip: ActiveTrip;
+  layout: DashboardLayout;
+}
+
+/** One very large figure, a gauge beside it and three small figures, chosen by vehicle. */
+export const Instruments = observer(function Instruments({
+  activeTrip,
+  layout,
+}: InstrumentsProps): ReactElement {
+  const {t} = useTranslation();
+  const {vehicleType} = activeTrip;
+  const {readings} = activeTrip.telemetry;
+  const {mainFigure, smallFigures} = selectFigures(vehicleType, readings, useFormatters(), t);
+  const isBoat = vehicleType === 'boat';
+  const gaugeSize = (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0);
+  return (
+    <Stack style={styles.instruments}>
+      <Row justify="space-between">
+        <MainFigure
+          figure={mainFigure}
+          width={layout.instrumentsWidth - gaugeSize - 3 * SPACING.sm}
+          maxFontSize={layout.isCompact ? 92 : 132}
+        />
+        {vehicleType === 'flight' ? (
+          <Variometer verticalSpeedMps={readings.verticalSpeedMps} />
+        ) : (
+          <Compass headingDeg={readings.headingDeg} size={gaugeSize} pointCount={isBoat ? 16 : 8} />
+        )}
+      </Row>
+      <Row align="flex-start">
+        {smallFigures.map(({name, ...figure}) => (
+          <Stack key={name} isFlexible>
+            <Stat
+              testID={`figure-${name}`}
+              size={layout.isCompact ? 'small' : 'medium'}
+              {...figure}
+            />
+          </Stack>
+        ))}
+      </Row>
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({instruments: {paddingHorizontal: SPACING.sm}});
