@@ -1,6 +1,6 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -9,7 +9,6 @@ import {Stack} from '../../../ui/Stack';
 import {ForcedDarkTheme} from '../../../ui/theme/ForcedDarkTheme';
 import {useColors} from '../../../ui/theme/theme';
 import {SPACING} from '../../../ui/theme/tokens';
-import {useIsTouchLocked} from '../../../ui/touchLock';
 import type {ActiveTrip} from '../ActiveTrip';
 import {DashboardActions} from './DashboardActions';
 import {DashboardBanners} from './DashboardBanners';
@@ -30,7 +29,6 @@ interface ContentProps {
 /** The root screen while a trip runs. */
 export const DashboardScreen = observer(function DashboardScreen(): ReactElement {
   const {activeTrip} = useServices().recorder;
-  useReturnOnTouchLock();
   useFocusEffect(blockBackButton);
   return (
     <ForcedDarkTheme>
@@ -103,17 +101,6 @@ function LandscapeContent({activeTrip, layout}: ContentProps): ReactElement {
       </Stack>
     </View>
   );
-}
-
-/** Stop is the one control that works while locked, so no other screen may cover it then. */
-function useReturnOnTouchLock(): void {
-  const navigation = useNavigation();
-  const isTouchLocked = useIsTouchLocked();
-  useEffect(() => {
-    if (isTouchLocked && !navigation.isFocused()) {
-      navigation.navigate('Dashboard', undefined, {pop: true});
-    }
-  }, [isTouchLocked, navigation]);
 }
 
 /** On the root screen Android's back button would close the activity, and the camera with it. */
