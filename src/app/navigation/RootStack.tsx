@@ -3,10 +3,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '../../features/account/SignInScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
+import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
 import {useIsTouchLocked} from '../../ui/touchLock';
-import {useIsIdle, useIsOnboarding} from './appPhase';
+import {useIsIdle, useIsOnboarding, useIsRecording} from './appPhase';
 import {Tabs} from './Tabs';
 
 /**
@@ -19,6 +20,7 @@ export const RootStack = createNativeStackNavigator({
   },
   screens: {
     Tabs: {if: useIsIdle, screen: Tabs},
+    Dashboard: {if: useIsRecording, screen: DashboardScreen, options: {animation: 'fade'}},
     Settings: SettingsScreen,
     Permissions: PermissionsScreen,
     BackgroundLogging: BackgroundLoggingScreen,

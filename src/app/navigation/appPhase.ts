@@ -5,9 +5,12 @@ import type {Services} from '../createServices';
 import {useServices} from '../servicesContext';
 
 /** Decides the root screen. */
-type AppPhase = 'onboarding' | 'idle';
+type AppPhase = 'onboarding' | 'idle' | 'recording';
 
-function getAppPhase({settings}: Services): AppPhase {
+function getAppPhase({recorder, settings}: Services): AppPhase {
+  if (recorder.isTripActive) {
+    return 'recording';
+  }
   return settings.values.isOnboardingComplete ? 'idle' : 'onboarding';
 }
 
@@ -27,4 +30,8 @@ export function useIsOnboarding(): boolean {
 
 export function useIsIdle(): boolean {
   return useAppPhase() === 'idle';
+}
+
+export function useIsRecording(): boolean {
+  return useAppPhase() === 'recording';
 }

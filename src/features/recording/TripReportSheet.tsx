@@ -1,4 +1,4 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import {useNavigation} from '@react-navigation/native';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
@@ -12,13 +12,13 @@ import {Card} from '../../ui/Card';
 import {Sheet} from '../../ui/Sheet';
 import {Stack} from '../../ui/Stack';
 import {Stat, StatRow} from '../../ui/Stat';
-import {getBatterySaverBrand} from './batterySaverBrand';
 import {getTripDurationS, type TripProblemReport} from './TripReportStore';
 
 /** Says what was kept of a trip that was interrupted, has a gap or is not saved yet. */
 export const TripReportSheet = observer(function TripReportSheet(): ReactElement | null {
   const {t} = useTranslation();
-  const {permissions, platform, tripReports} = useServices();
+  const {tripReports} = useServices();
+  const navigation = useNavigation();
   const formatters = useFormatters();
   const {report} = tripReports;
   if (!report) {
@@ -47,21 +47,14 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
           title={t('recording.report.recovered.damaged', {count: report.damagedSegmentCount})}
         />
       )}
-      {wasStoppedInBackground && (
-        <Banner
-          icon={BatteryWarning}
-          title={t('recording.batterySaver.title')}
-          message={t(
-            `recording.batterySaver.${getBatterySaverBrand(platform.device.manufacturer)}`,
-          )}
         />
       )}
       <Stack gap="sm">
         {wasStoppedInBackground && (
           <Button
             variant="secondary"
-            label={t('common.openSystemSettings')}
-            onPress={() => void permissions.openSystemSettings()}
+            label={t('recording.report.preventGaps')}
+            onPress={() => {dismissReport(); navigation.navigate('BackgroundLogging');}}
           />
         )}
         <Button label={t('recording.report.done')} onPress={dismissReport} />

@@ -48,6 +48,7 @@ export const recording = {
     route_unsaved: 'No room to save the route — free up storage',
   },
   report: {
+    preventGaps: 'Keep this from happening',
     done: 'Got it',
     duration: 'Time',
     video: 'Video',
@@ -68,16 +69,5 @@ export const recording = {
       message:
         'No position arrived for {{duration}} while the app was in the background. If you were not in a tunnel or garage, battery saving may have stopped it.',
     },
-  },
-  batterySaver: {
-    title: 'Keep logging in the background',
-    apple: 'In Settings, set Location to Always, and don’t swipe the app away during a trip.',
-    xiaomi: 'In the app’s settings, turn on Autostart and set Battery saver to No restrictions.',
-    samsung:
-      'In the app’s settings, set Battery to Unrestricted, and remove the app from Sleeping apps.',
-    oppo: 'In the app’s settings, open Battery usage and allow background activity.',
-    vivo: 'In Settings, open Battery, then Background power consumption, and allow high usage for this app.',
-    huawei: 'In Settings, open Battery, then App launch, and let this app run in the background.',
-    android: 'In the app’s settings, set Battery to Unrestricted.',
   },
 } as const;

@@ -50,6 +50,7 @@ export const recording: Translation<typeof en> = {
     route_unsaved: 'Sem espaço para salvar o trajeto — libere espaço',
   },
   report: {
+    preventGaps: 'Evitar que se repita',
     done: 'Entendi',
     duration: 'Tempo',
     video: 'Vídeo',
@@ -70,18 +71,5 @@ export const recording: Translation<typeof en> = {
       message:
         'Nenhuma posição chegou por {{duration}} com o app em segundo plano. Se você não estava em um túnel ou garagem, a economia de bateria pode ter parado o registro.',
     },
-  },
-  batterySaver: {
-    title: 'Para registrar em segundo plano',
-    apple: 'Nos Ajustes, defina Localização como Sempre e não encerre o app durante a viagem.',
-    xiaomi:
-      'Nas configurações do app, ative Início automático e defina Economia de bateria como Nenhuma restrição.',
-    samsung:
-      'Nas configurações do app, defina Bateria como Não restrito e tire o app de Aplicativos suspensos.',
-    oppo: 'Nas configurações do app, abra Uso da bateria e permita a atividade em segundo plano.',
-    vivo: 'Nas Configurações, abra Bateria, depois Consumo em segundo plano, e permita o uso alto para este app.',
-    huawei:
-      'Nas Configurações, abra Bateria, depois Inicialização de apps, e permita que este app rode em segundo plano.',
-    android: 'Nas configurações do app, defina Bateria como Sem restrições.',
   },
 };

@@ -20,8 +20,9 @@ import type {ActiveTrip} from '../ActiveTrip';
 
 const STATUS_ICONS = {recording: undefined, starting: Video, route_only: RouteIcon};
 
-export function DashboardHeader({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
+export const DashboardHeader = observer(function DashboardHeader({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
   const {t} = useTranslation();
+  const {recorder} = useServices();
   const navigation = useNavigation();
   const isTouchLocked = useIsTouchLocked();
   return (
@@ -34,11 +35,12 @@ export function DashboardHeader({activeTrip}: {activeTrip: ActiveTrip}): ReactEl
         icon={Settings}
         variant="overlay"
         accessibilityLabel={t('recording.settings')}
+        isDisabled={recorder.isStopping}
         onPress={() => navigation.navigate('Settings')}
       />
     </Row>
   );
-}
+});
 
 const VideoStatusChip = observer(function VideoStatusChip({
   activeTrip,
