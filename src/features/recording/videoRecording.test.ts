@@ -18,7 +18,12 @@ describe('segments', () => {
     await advanceSeconds(125);
 
     expect(await harness.readSegments()).toMatchObject([
-      {state: 'complete', durationS: expect.closeTo(60, 0), hasAudio: true, sizeBytes: expect.closeTo(60_000_000, -4)},
+      {
+        state: 'complete',
+        durationS: expect.closeTo(60, 0),
+        hasAudio: true,
+        sizeBytes: expect.closeTo(60_000_000, -4),
+      },
       {state: 'complete', durationS: expect.closeTo(60, 0)},
       {state: 'writing'},
     ]);

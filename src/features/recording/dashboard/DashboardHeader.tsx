@@ -20,7 +20,11 @@ import type {ActiveTrip} from '../ActiveTrip';
 
 const STATUS_ICONS = {recording: undefined, starting: Video, route_only: RouteIcon};
 
-export const DashboardHeader = observer(function DashboardHeader({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
+export const DashboardHeader = observer(function DashboardHeader({
+  activeTrip,
+}: {
+  activeTrip: ActiveTrip;
+}): ReactElement {
   const {t} = useTranslation();
   const {recorder} = useServices();
   const navigation = useNavigation();
