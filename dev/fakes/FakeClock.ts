@@ -17,6 +17,8 @@ interface Timer {
 /** A clock that moves only when `advance` is called. */
 export class FakeClock implements Clock {
   timeZone: string;
+  /** False lets time pass during tracked operations, as it does in real life. */
+  waitsForOperations = true;
 
   private monotonicMs = 0;
   private originTimestamp: number;
@@ -81,7 +83,7 @@ export class FakeClock implements Clock {
   /** Waits for promise chains and tracked operations without moving the time. */
   async settle(): Promise<void> {
     await this.waitForNextTask();
-    while (this.pendingOperations.size > 0) {
+    while (this.waitsForOperations && this.pendingOperations.size > 0) {
       await Promise.allSettled(this.pendingOperations);
       await this.waitForNextTask();
     }

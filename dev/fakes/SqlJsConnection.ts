@@ -4,6 +4,7 @@ import type {SqliteConnection, SqlRow, SqlValue} from '../../src/platform/sqlite
 import {Emitter} from './Emitter';
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|WITH)\b/i;
+const TRANSACTION_STATEMENT = /^\s*(BEGIN|COMMIT|ROLLBACK)\b/i;
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 
@@ -11,6 +12,7 @@ let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 export class SqlJsConnection implements SqliteConnection {
   /** While true, statements that write reject as they do on a full disk. */
   isDiskFull = false;
+  isInTransaction = false;
   readonly writes = new Emitter<void>();
 
   private isClosed = false;
@@ -39,6 +41,9 @@ export class SqlJsConnection implements SqliteConnection {
       const rows: SqlRow[] = [];
       while (statement.step()) {
         rows.push(statement.getAsObject());
+      }
+      if (TRANSACTION_STATEMENT.test(sql)) {
+        this.isInTransaction = /BEGIN/i.test(sql);
       }
       if (isWrite) {
         this.writes.emit();

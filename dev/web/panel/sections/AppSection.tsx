@@ -1,0 +1,37 @@
+import {AppWindow, RotateCcw, Trash2} from 'lucide-react';
+import {observer} from 'mobx-react-lite';
+import type {ReactElement} from 'react';
+
+import {DEFAULT_CONDITIONS} from '../../phoneConditions';
+import {ActionButton, ActionRow, bindCondition, ChoiceRow, PanelSection} from '../controls';
+import type {SectionProps} from '../PhoneHandle';
+
+export const AppSection = observer(function AppSection({phone}: SectionProps): ReactElement {
+  const reinstallApp = async (): Promise<void> => {
+    if (confirm(`Erase the app’s trips, videos and settings from ${phone.label}?`)) {
+      phone.conditions.updateConditions({permissions: DEFAULT_CONDITIONS.permissions});
+      await phone.instance?.eraseApp();
+    }
+  };
+  return (
+    <PanelSection icon={AppWindow} title="App">
+      <ChoiceRow
+        label="State"
+        options={[
+          ['foreground', 'Open'],
+          ['background', 'Background'],
+          ['killed', 'Killed'],
+        ]}
+        {...bindCondition(phone, 'appState')}
+      />
+      <ActionRow>
+        <ActionButton
+          icon={RotateCcw}
+          label="Kill and relaunch"
+          onClick={() => phone.instance?.relaunchApp()}
+        />
+        <ActionButton icon={Trash2} label="Reinstall" onClick={reinstallApp} />
+      </ActionRow>
+    </PanelSection>
+  );
+});

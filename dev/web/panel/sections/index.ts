@@ -1,0 +1,25 @@
+import type {ComponentType} from 'react';
+
+import type {SectionProps} from '../PhoneHandle';
+import {AppSection} from './AppSection';
+import {DisplaySection} from './DisplaySection';
+import {DriveSection} from './DriveSection';
+import {HardwareSection} from './HardwareSection';
+import {IncidentSection} from './IncidentSection';
+import {MailboxSection} from './MailboxSection';
+import {NetworkSection} from './NetworkSection';
+import {PermissionSection} from './PermissionSection';
+import {TimeSection} from './TimeSection';
+
+/** In display order. */
+export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
+  DriveSection,
+  TimeSection,
+  IncidentSection,
+  AppSection,
+  NetworkSection,
+  MailboxSection,
+  DisplaySection,
+  HardwareSection,
+  PermissionSection,
+];

@@ -1,0 +1,89 @@
+import {SerialQueue} from '../../../src/concurrency/SerialQueue';
+import {FakeClock} from '../../fakes/FakeClock';
+import {DevServerClient} from '../devServerClient';
+import {advanceWorldTimeTo, getWorldTimestamp} from '../worldTime';
+
+const TICK_MS = 33;
+/** A slow machine runs slower than the time scale asks, instead of falling ever further behind. */
+const MAX_TICK_MS = 1100;
+const MAX_ACCELERATED_STEP_MS = 4000;
+const DRIFT_TOLERANCE_MS = 2000;
+
+/** Moves a phone's clock with real time, and keeps the other phones and the server in step. */
+export class ClockDriver {
+  readonly clock = new FakeClock({
+    timestamp: getWorldTimestamp(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    waitForNextTask,
+  });
+
+  private readonly advances = new SerialQueue();
+  private readonly devServer = new DevServerClient(location.origin);
+  private serverOffsetMs = -Infinity;
+
+  constructor(private readonly getTimeScale: () => number) {}
+
+  async runTicks(): Promise<never> {
+    for (let lastTickMs = performance.now(); ;) {
+      const remainingMs = lastTickMs + TICK_MS - performance.now();
+      await new Promise(resolve => setTimeout(resolve, remainingMs));
+      const elapsedMs = Math.min(MAX_TICK_MS, performance.now() - lastTickMs);
+      lastTickMs = performance.now();
+      if (this.getTimeScale() > 0) {
+        const stepMs = Math.min(
+          MAX_ACCELERATED_STEP_MS,
+          Math.round(elapsedMs * this.getTimeScale()),
+        );
+        await this.advanceTime(stepMs).catch(reportError);
+        this.catchUpWithWorldTime();
+      }
+    }
+  }
+
+  advanceTime(durationMs: number): Promise<void> {
+    return this.advances.enqueueOperation(async () => {
+      this.clock.waitsForOperations = this.getTimeScale() !== 1;
+      await this.clock.advance(durationMs);
+      if (this.clock.getTimestamp() > getWorldTimestamp() + DRIFT_TOLERANCE_MS) {
+        advanceWorldTimeTo(this.clock.getTimestamp());
+      }
+    });
+  }
+
+  /** Moves the date of the phones and the server forward. No timer runs. */
+  async jumpTime(durationMs: number): Promise<void> {
+    this.clock.jumpWallClock(durationMs);
+    advanceWorldTimeTo(this.clock.getTimestamp());
+    await this.synchronizeServerClock();
+  }
+
+  /** Does nothing when the server is not running. */
+  async synchronizeServerClock(): Promise<void> {
+    const offsetMs = this.clock.getTimestamp() - Date.now();
+    if (offsetMs > this.serverOffsetMs + DRIFT_TOLERANCE_MS) {
+      await this.devServer.advanceClockTo(this.clock.getTimestamp()).then(
+        () => (this.serverOffsetMs = offsetMs),
+        () => undefined,
+      );
+    }
+  }
+
+  private catchUpWithWorldTime(): void {
+    const lagMs = getWorldTimestamp() - this.clock.getTimestamp();
+    if (lagMs > DRIFT_TOLERANCE_MS) {
+      this.clock.jumpWallClock(lagMs);
+    }
+  }
+}
+
+const taskChannel = new MessageChannel();
+const taskCallbacks: (() => void)[] = [];
+taskChannel.port1.onmessage = () => taskCallbacks.shift()?.();
+
+/** A message is the fastest way to a new task: nested `setTimeout` calls take 4 ms each. */
+function waitForNextTask(): Promise<void> {
+  return new Promise(resolve => {
+    taskCallbacks.push(resolve);
+    taskChannel.port2.postMessage(null);
+  });
+}

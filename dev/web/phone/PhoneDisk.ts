@@ -1,0 +1,108 @@
+import {clear, createStore, entries, promisifyRequest, type UseStore} from 'idb-keyval';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import type {FakeClock} from '../../fakes/FakeClock';
+import {FakeFileSystem} from '../../fakes/FakeFileSystem';
+import {FakeSecureStore} from '../../fakes/FakeSecureStore';
+import {SqlJsConnection} from '../../fakes/SqlJsConnection';
+import {BlobFileContent} from './BlobFileContent';
+
+interface FileRecord {
+  blob: Blob;
+  paddingBytes: number;
+}
+
+const FILE_KEY_PREFIX = 'file:';
+const SAVE_DELAY_MS = 500;
+
+/** One phone's database, files and secure store, saved to IndexedDB shortly after each change. */
+export class PhoneDisk {
+  /** For each changed key, a function that gives its current record; `undefined` deletes it. */
+  private readonly changes = new Map<string, () => unknown>();
+  private saveTimer: number | null = null;
+  private isClosed = false;
+
+  private constructor(
+    private readonly store: UseStore,
+    readonly sqlite: SqlJsConnection,
+    readonly fileSystem: FakeFileSystem,
+    readonly secureStore: FakeSecureStore,
+  ) {
+    sqlite.writes.subscribe(() => this.markChanged('sqlite', () => sqlite.exportDatabase()));
+    secureStore.changes.subscribe(() => this.markChanged('secureStore', () => secureStore.items));
+    fileSystem.changes.subscribe(path =>
+      this.markChanged(FILE_KEY_PREFIX + path, (): FileRecord | undefined => {
+        const file = fileSystem.files.get(path);
+        return (
+          file && {blob: (file.content as BlobFileContent).blob, paddingBytes: file.paddingBytes}
+        );
+      }),
+    );
+  }
+
+  static async open(phoneId: string, clock: FakeClock): Promise<PhoneDisk> {
+    const store = createStore(`phone:${phoneId}`, 'records');
+    const records = new Map(await entries<string, unknown>(store));
+    const fileSystem = new FakeFileSystem(new Map(), () => new BlobFileContent(clock));
+    for (const [key, record] of records) {
+      if (key.startsWith(FILE_KEY_PREFIX)) {
+        const {blob, paddingBytes} = record as FileRecord;
+        const content = new BlobFileContent(clock, blob);
+        fileSystem.files.set(key.slice(FILE_KEY_PREFIX.length), {content, paddingBytes});
+      }
+    }
+    const databaseFile = records.get('sqlite') as Uint8Array | undefined;
+    const sqlite = await SqlJsConnection.open(databaseFile, {locateFile: () => sqlWasmUrl});
+    const secureItems = records.get('secureStore') as Map<string, string> | undefined;
+    return new PhoneDisk(store, sqlite, fileSystem, new FakeSecureStore(secureItems));
+  }
+
+  /** Saves what a killed process leaves: an open transaction is lost and open files stay partial. */
+  async close(): Promise<void> {
+    if (!this.isClosed) {
+      this.isClosed = true;
+      const databaseFile = this.sqlite.kill();
+      this.changes.set('sqlite', () => databaseFile);
+      await this.saveChanges();
+    }
+  }
+
+  async erase(): Promise<void> {
+    await this.close();
+    await clear(this.store);
+  }
+
+  private markChanged(key: string, getRecord: () => unknown): void {
+    if (!this.isClosed) {
+      this.changes.set(key, getRecord);
+      this.scheduleSave();
+    }
+  }
+
+  private scheduleSave(): void {
+    this.saveTimer ??= window.setTimeout(() => {
+      this.saveTimer = null;
+      if (this.sqlite.isInTransaction) {
+        this.scheduleSave();
+      } else {
+        void this.saveChanges();
+      }
+    }, SAVE_DELAY_MS);
+  }
+
+  /** One IndexedDB transaction, so that rows and files are from the same instant. */
+  private saveChanges(): Promise<void> {
+    const records = [...this.changes].map(([key, getRecord]) => [key, getRecord()] as const);
+    this.changes.clear();
+    return this.store('readwrite', objectStore => {
+      for (const [key, record] of records) {
+        if (record === undefined) {
+          objectStore.delete(key);
+        } else {
+          objectStore.put(record, key);
+        }
+      }
+      return promisifyRequest(objectStore.transaction);
+    });
+  }
+}

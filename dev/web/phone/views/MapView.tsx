@@ -1,0 +1,99 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import {Map as MapLibreMap, setWorkerUrl, type StyleSpecification} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import {View} from 'react-native';
+
+import type {MapViewProps} from '../../../../src/platform/mapView';
+import {applyOverlays, type AppliedOverlays} from './mapOverlays';
+
+setWorkerUrl(workerUrl);
+
+const GESTURES = ['dragPan', 'scrollZoom', 'doubleClickZoom', 'touchZoomRotate'] as const;
+
+/** While `isBasemapAvailable` returns false, the map's requests fail as they do without a network. */
+export function createMapView(isBasemapAvailable: () => boolean): ComponentType<MapViewProps> {
+  return function MapView(props: MapViewProps): ReactElement {
+    const {mapStyle, overlays, camera, cameraAnimationMs, isInteractive, style} = props;
+    const {latitude, longitude} = camera.center;
+    const containerRef = useRef<HTMLDivElement>(null);
+    const [loaded, setLoaded] = useState<{map: MapLibreMap; applied: AppliedOverlays} | null>(null);
+
+    const reportLoad = useEffectEvent(() => props.onLoad());
+    const reportError = useEffectEvent(() => props.onError());
+    const getCamera = useEffectEvent(() => ({
+      center: {lat: latitude, lng: longitude},
+      zoom: camera.zoom,
+    }));
+    const getAnimationMs = useEffectEvent(() => cameraAnimationMs);
+
+    useEffect(() => {
+      const container = containerRef.current;
+      if (!container) {
+        return undefined;
+      }
+      const map = new MapLibreMap({
+        container,
+        style: mapStyle as StyleSpecification,
+        ...getCamera(),
+        attributionControl: false,
+        dragRotate: false,
+        keyboard: false,
+        fadeDuration: 0,
+        transformRequest: url => ({url: isBasemapAvailable() ? url : `${url}.unavailable`}),
+      });
+      let hasFailed = false;
+      // The screenshot tool waits for `aria-busy` to clear.
+      map.on('render', () =>
+        container.setAttribute('aria-busy', String(!map.loaded() || map.isMoving())),
+      );
+      map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+      map.on('style.load', () => setLoaded({map, applied: new Map()}));
+      map.on('load', () => hasFailed || reportLoad());
+      map.on('error', ({error}) => {
+        console.warn(error.message);
+        hasFailed = true;
+        container.setAttribute('aria-busy', 'false');
+        reportError();
+      });
+      container.setAttribute('aria-busy', 'true');
+      map.getCanvas().tabIndex = -1;
+      return () => {
+        setLoaded(null);
+        map.remove();
+      };
+    }, [mapStyle]);
+
+    useEffect(() => {
+      if (loaded?.map.style) {
+        applyOverlays(loaded.map, loaded.applied, overlays);
+      }
+    }, [loaded, overlays]);
+
+    useEffect(() => {
+      loaded?.map.easeTo({
+        ...getCamera(),
+        duration: getAnimationMs(),
+        easing: progress => progress,
+      });
+    }, [loaded, latitude, longitude, camera.zoom]);
+
+    useEffect(() => {
+      GESTURES.forEach(gesture => loaded?.map[gesture][isInteractive ? 'enable' : 'disable']());
+    }, [loaded, isInteractive]);
+
+    return (
+      <View style={style} pointerEvents={isInteractive ? 'auto' : 'none'}>
+        <div ref={containerRef} className="fill" data-testid="map" />
+      </View>
+    );
+  };
+}

@@ -1,0 +1,33 @@
+import {createServer, preview} from 'vite';
+
+import {createViteConfig} from './viteConfig';
+
+export interface PreviewServerOptions {
+  port: number;
+  /** The origin of the app's server; `null` when it is not running. */
+  serverUrl: string | null;
+  /** The output of a Vite build. Without it the sources are served, with hot reload. */
+  buildDirectory?: string;
+}
+
+export async function startPreviewServer({
+  port,
+  serverUrl,
+  buildDirectory,
+}: PreviewServerOptions): Promise<void> {
+  const listenOptions = {
+    port,
+    strictPort: true,
+    proxy: serverUrl ? {'^/(?!preview|$|\\?)': serverUrl} : {},
+  };
+  if (buildDirectory) {
+    await preview({
+      ...createViteConfig('production'),
+      build: {outDir: buildDirectory},
+      preview: listenOptions,
+    });
+  } else {
+    const server = await createServer({...createViteConfig('development'), server: listenOptions});
+    await server.listen();
+  }
+}
