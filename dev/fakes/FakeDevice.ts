@@ -4,11 +4,17 @@ export class FakeDevice implements Device {
   manufacturer = 'apple';
   hasBackgroundAccelerometer = true;
   locales = ['en-US'];
+  /** ISO numbering: 7 is Sunday. */
+  firstWeekday = 7;
   isKeptAwake = false;
   readonly playedHaptics: HapticPattern[] = [];
 
   getLocales(): string[] {
     return this.locales;
+  }
+
+  getFirstWeekday(): number {
+    return this.firstWeekday;
   }
 
   async setKeepAwake(isEnabled: boolean): Promise<void> {

@@ -1,4 +1,5 @@
 import type {Platform} from '../../src/platform/platform';
+import {FakeBluetoothProvider} from '../obd/FakeBluetoothProvider';
 import {FakeAccelerometer} from './FakeAccelerometer';
 import {FakeAppLifecycle} from './FakeAppLifecycle';
 import {FakeBatteryMonitor} from './FakeBatteryMonitor';
@@ -20,6 +21,7 @@ export interface FakePlatform extends Platform {
   accelerometer: FakeAccelerometer;
   appLifecycle: FakeAppLifecycle;
   battery: FakeBatteryMonitor;
+  bluetooth: FakeBluetoothProvider;
   camera: FakeCameraProvider;
   clock: FakeClock;
   device: FakeDevice;
@@ -69,6 +71,7 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
     accelerometer: new FakeAccelerometer(device, appLifecycle),
     appLifecycle,
     battery: new FakeBatteryMonitor(),
+    bluetooth: new FakeBluetoothProvider(clock),
     camera: new FakeCameraProvider(clock, fileSystem, permissions, videoSource),
     clock,
     device,

@@ -8,31 +8,40 @@ export interface MailMessage {
 export class DevServerClient {
   constructor(private readonly origin: string) {}
 
-  /** Oldest first. */
-  listMail(): Promise<MailMessage[]> {
-    return this.sendRequest('GET', '/dev/mail');
+  /** Newest first: the messages to `email`, or all of them. */
+  async listMail(email = ''): Promise<MailMessage[]> {
+    const response = await this.sendRequest('GET', `mailbox?${new URLSearchParams({email})}`);
+    return (await response.json()) as MailMessage[];
   }
 
-  async getTimestamp(): Promise<number> {
-    return (await this.sendRequest<{timestamp: number}>('GET', '/dev/clock')).timestamp;
+  /** `offsetMs` is the server's time minus real time. */
+  async setClockOffset(offsetMs: number): Promise<void> {
+    await this.sendRequest('PUT', 'clock', {offsetMs});
   }
 
-  /** Leaves a clock that is already past `timestamp` as it is. */
-  async advanceClockTo(timestamp: number): Promise<void> {
-    if (timestamp > (await this.getTimestamp())) {
-      await this.sendRequest('PUT', '/dev/clock', {timestamp});
+  /** Never moves the clock back. Returns the offset that results. */
+  async raiseClockOffset(minOffsetMs: number): Promise<number> {
+    const response = await this.sendRequest('GET', 'clock');
+    const {offsetMs} = (await response.json()) as {offsetMs: number};
+    if (offsetMs < minOffsetMs) {
+      await this.setClockOffset(minOffsetMs);
     }
+    return Math.max(offsetMs, minOffsetMs);
   }
 
-  private async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
-    const response = await fetch(`${this.origin}${path}`, {
+  async purgeExpiredRecords(): Promise<void> {
+    await this.sendRequest('POST', 'purge');
+  }
+
+  private async sendRequest(method: string, route: string, body?: object): Promise<Response> {
+    const response = await fetch(`${this.origin}/dev-api/${route}`, {
       method,
       ...(body && {headers: {'content-type': 'application/json'}, body: JSON.stringify(body)}),
     });
     if (!response.ok) {
-      throw new Error(`${method} ${path} returned status ${response.status}`);
+      throw new Error(`${method} /dev-api/${route} returned status ${response.status}`);
     }
-    return (await response.json()) as Result;
+    return response;
   }
 }
 

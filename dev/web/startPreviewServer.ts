@@ -18,7 +18,7 @@ export async function startPreviewServer({
   const listenOptions = {
     port,
     strictPort: true,
-    proxy: serverUrl ? {'^/(?!preview|$|\\?)': serverUrl} : {},
+    proxy: serverUrl ? {'^/(?!preview|$|\\?)': serverUrl} : undefined,
   };
   if (buildDirectory) {
     await preview({

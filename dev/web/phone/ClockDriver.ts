@@ -50,21 +50,19 @@ export class ClockDriver {
     });
   }
 
-  /** Moves the date of the phones and the server forward. No timer runs. */
+  /** Moves the date of the phones and the server forward, and runs the server's daily purge. */
   async jumpTime(durationMs: number): Promise<void> {
     this.clock.jumpWallClock(durationMs);
     advanceWorldTimeTo(this.clock.getTimestamp());
     await this.synchronizeServerClock();
+    await this.devServer.purgeExpiredRecords().catch(() => undefined);
   }
 
   /** Does nothing when the server is not running. */
   async synchronizeServerClock(): Promise<void> {
     const offsetMs = this.clock.getTimestamp() - Date.now();
     if (offsetMs > this.serverOffsetMs + DRIFT_TOLERANCE_MS) {
-      await this.devServer.advanceClockTo(this.clock.getTimestamp()).then(
-        () => (this.serverOffsetMs = offsetMs),
-        () => undefined,
-      );
+      this.serverOffsetMs = await this.devServer.raiseClockOffset(offsetMs).catch(() => -Infinity);
     }
   }
 

@@ -2,6 +2,7 @@ import {reaction} from 'mobx';
 
 import {createServices, type Services} from '../../../src/app/createServices';
 import {createFakePlatform, type FakePlatform} from '../../fakes/createFakePlatform';
+import {FakeBluetoothProvider} from '../../obd/FakeBluetoothProvider';
 import {type DriveControls, DriveSimulator} from '../../simulator/DriveSimulator';
 import * as incidents from '../../simulator/incidents';
 import {VEHICLE_PROFILES} from '../../simulator/vehicleProfiles';
@@ -58,6 +59,7 @@ export class SimulatedPhone {
     };
     this.platform = {
       ...fakePlatform,
+      bluetooth: new FakeBluetoothProvider(clock, () => this.drive.speedMps * 3.6),
       videoProcessor: new BrowserVideoProcessor(fileSystem, clock),
       CameraPreview: createCameraPreview(fakePlatform, paintCamera),
       DateTimePicker,

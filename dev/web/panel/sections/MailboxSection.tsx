@@ -16,18 +16,15 @@ export function MailboxSection(): ReactElement {
         <p>Start PostgreSQL and restart the preview to sign in. Recording works without it.</p>
       )}
       {messages?.length === 0 && <p>Sign in with any address. Its code arrives here.</p>}
-      {messages
-        ?.toReversed()
-        .slice(0, VISIBLE_MESSAGE_COUNT)
-        .map((message, index) => (
-          <div key={index} className="mail">
-            <div>
-              {message.to}
-              <p>{message.subject}</p>
-            </div>
-            <code>{findSignInCode(message)}</code>
+      {messages?.slice(0, VISIBLE_MESSAGE_COUNT).map((message, index) => (
+        <div key={index} className="mail">
+          <div>
+            {message.to}
+            <p>{message.subject}</p>
           </div>
-        ))}
+          <code>{findSignInCode(message)}</code>
+        </div>
+      ))}
     </PanelSection>
   );
 }

@@ -1,0 +1,63 @@
+import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {type AddressInfo, createServer} from 'node:net';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {DevServerClient} from '../../dev/web/devServerClient';
+
+export interface TestServer {
+  /** The origin of the preview and, through its proxy, of the server. */
+  url: string;
+  databaseUrl: string;
+  mediaDirectory: string;
+  devApi: DevServerClient;
+  stop: () => Promise<void>;
+}
+
+/** Runs `npm run dev`'s entry point on the built preview, with its own port, database and media. */
+export async function startTestServer(): Promise<TestServer> {
+  const port = await findFreePort();
+  const databaseName = `dashcam_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = databaseName;
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'dashcam-media-'));
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+    cwd: path.join(__dirname, '../..'),
+    env: {
+      ...process.env,
+      PORT: String(port),
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  const url = `http://localhost:${port}`;
+  await new Promise<void>((resolve, reject) => {
+    child.stdout.on('data', (output: Buffer) =>
+      output.includes(url) ? resolve() : process.stdout.write(output),
+    );
+    void exit.then(([code]) => reject(new Error(`dev/main.ts exited with code ${code}`)));
+  });
+  return {
+    url,
+    databaseUrl,
+    mediaDirectory,
+    devApi: new DevServerClient(url),
+    stop: async () => {
+      child.kill();
+      await exit;
+      await rm(mediaDirectory, {recursive: true});
+    },
+  };
+}
+
+async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, 'localhost');
+  await once(server, 'listening');
+  const {port} = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
