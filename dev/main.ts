@@ -1,14 +1,23 @@
+import {startDevServer} from './server/startDevServer';
 import {startPreviewServer} from './web/startPreviewServer';
 
-const {PORT = '5173', PREVIEW_BUILD_DIRECTORY} = process.env;
+const {PORT = '5173', MEDIA_DIRECTORY, PREVIEW_BUILD_DIRECTORY} = process.env;
 
+/** Starts the server and the browser preview behind one URL. */
 async function startDevelopment(): Promise<void> {
+  const publicUrl = `http://localhost:${PORT}`;
+  const server = await startDevServer({port: 0, publicUrl, mediaDirectory: MEDIA_DIRECTORY}).catch(
+    (error: Error) => {
+      console.warn(`${error.message}\nContinuing without the server: the app records as a guest.`);
+      return null;
+    },
+  );
   await startPreviewServer({
     port: Number(PORT),
-    serverUrl: null,
+    serverUrl: server?.url ?? null,
     buildDirectory: PREVIEW_BUILD_DIRECTORY,
   });
-  console.log(`Dashcam GPS is running at http://localhost:${PORT}`);
+  console.log(`Dashcam GPS is running at ${publicUrl}`);
 }
 
 void startDevelopment();

@@ -6,6 +6,12 @@ import {type AddressInfo, createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {
+  createMissingDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from '../../dev/server/localDatabase';
 import {DevServerClient} from '../../dev/web/devServerClient';
 
 export interface TestServer {
@@ -21,7 +27,8 @@ export interface TestServer {
 export async function startTestServer(): Promise<TestServer> {
   const port = await findFreePort();
   const databaseName = `dashcam_e2e_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = databaseName;
+  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  await createMissingDatabase(databaseUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'dashcam-media-'));
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: path.join(__dirname, '../..'),
@@ -49,6 +56,7 @@ export async function startTestServer(): Promise<TestServer> {
     stop: async () => {
       child.kill();
       await exit;
+      await dropDatabase(databaseUrl);
       await rm(mediaDirectory, {recursive: true});
     },
   };
