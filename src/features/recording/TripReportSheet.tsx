@@ -47,14 +47,15 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
           title={t('recording.report.recovered.damaged', {count: report.damagedSegmentCount})}
         />
       )}
-        />
-      )}
       <Stack gap="sm">
         {wasStoppedInBackground && (
           <Button
             variant="secondary"
             label={t('recording.report.preventGaps')}
-            onPress={() => {dismissReport(); navigation.navigate('BackgroundLogging');}}
+            onPress={() => {
+              dismissReport();
+              navigation.navigate('BackgroundLogging');
+            }}
           />
         )}
         <Button label={t('recording.report.done')} onPress={dismissReport} />

@@ -34,7 +34,7 @@ interface SegmentLoopOptions {
 export class SegmentLoop {
   private isStopping = false;
   private requestSegmentEnd = (): void => undefined;
-  private segmentClosed: Promise<unknown> = Promise.resolve();
+  private segmentClosed: Promise<void> = Promise.resolve();
   private readonly stopped: Promise<void>;
 
   constructor(
@@ -64,12 +64,11 @@ export class SegmentLoop {
         if (this.isStopping) {
           return;
         }
-        const recording = this.recordSegment(writer, segmentIndex);
-        this.segmentClosed = recording.catch(() => undefined);
+        this.segmentClosed = this.recordSegment(writer, segmentIndex);
         nextWriter = this.prepareWriter();
         // A failure to prepare is raised when the current segment is over.
         nextWriter.catch(() => undefined);
-        await recording;
+        await this.segmentClosed;
       }
     } finally {
       const unusedWriter = await nextWriter.catch(() => null);
@@ -111,10 +110,13 @@ export class SegmentLoop {
         }
       }, SEGMENT_DURATION_S * 1000);
       await writer.watchUntil(endRequested);
-    } finally {
-      cancelRollover();
-      await writer.stop();
-      catalog.finishSegment(segment);
+    } catch (error) {
+      // Reported before the wait for the file, which a hung recorder makes long.
+      this.isStopping = true;
+      this.options.onFailure(error);
     }
+    cancelRollover();
+    await writer.stop();
+    catalog.finishSegment(segment);
   }
 }

@@ -21,6 +21,7 @@ interface Dependencies {
 export class SegmentWriter {
   private lastSizeBytes = 0;
   private lastGrowthMs = 0;
+  /** Settled from the outset for a recorder that never started, which reports no end. */
   private fileClosed: Promise<Error | null> = Promise.resolve(null);
 
   constructor(
@@ -31,12 +32,13 @@ export class SegmentWriter {
 
   /** Resolves when frames are being written. */
   async start(): Promise<void> {
-    const started = new Promise<void>((resolve, reject) => {
-      this.fileClosed = new Promise(onFinished => {
-        this.recorder.start(onFinished).then(resolve, reject);
-      });
+    let onFinished: (error: Error | null) => void = () => undefined;
+    const fileClosed = new Promise<Error | null>(resolve => {
+      onFinished = resolve;
     });
+    const started = this.recorder.start(onFinished);
     await withTimeout(this.dependencies.clock, started, START_TIMEOUT_MS, 'VideoRecorder.start');
+    this.fileClosed = fileClosed;
   }
 
   /** Waits for `stopRequested`. Rejects when the file closes first, or stops growing. */
@@ -64,11 +66,7 @@ export class SegmentWriter {
 
   /** Resolves when the file is closed or the wait has timed out. Never rejects. */
   async stop(): Promise<void> {
-    // `stop` rejects when the recorder has already finished or never started.
-    const stopped = this.recorder.stop().then(
-      () => this.fileClosed,
-      () => null,
-    );
+    const stopped = this.recorder.stop().then(() => this.fileClosed);
     await logFailure(
       'Closing a segment',
       withTimeout(this.dependencies.clock, stopped, STOP_TIMEOUT_MS, 'VideoRecorder.stop'),

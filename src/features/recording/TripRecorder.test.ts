@@ -1,0 +1,175 @@
+import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+
+let harness: RecordingHarness;
+
+beforeEach(async () => {
+  harness = await RecordingHarness.create();
+});
+
+describe('startTrip', () => {
+  it('stores the vehicle, the time zone and its offset', async () => {
+    await harness.services.settings.updateSettings({vehicleType: 'boat'});
+    await harness.startTrip();
+
+    expect(await harness.readLastTrip()).toMatchObject({
+      accountId: null,
+      vehicleType: 'boat',
+      state: 'recording',
+      timeZone: 'America/Sao_Paulo',
+      utcOffsetMinutes: -180,
+    });
+  });
+
+  it('makes one trip of a double tap', async () => {
+    await Promise.all([harness.startTrip(), harness.startTrip()]);
+
+    expect(await harness.services.database.executeQuery('SELECT id FROM trips')).toHaveLength(1);
+  });
+
+  it('keeps the screen awake', async () => {
+    await harness.startTrip();
+
+    expect(harness.platform.device.isKeptAwake).toBe(true);
+  });
+
+  it('says in the notification when the background has no accelerometer', async () => {
+    harness.platform.device.hasBackgroundAccelerometer = false;
+    await harness.startTrip();
+
+    expect(harness.platform.location.notification?.body).toContain('impact detection');
+  });
+
+  it('rejects and stays idle when the trip cannot be stored', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    harness.platform.sqlite.isDiskFull = true;
+
+    await expect(harness.startTrip()).rejects.toThrow();
+    expect(harness.services.recorder.isTripActive).toBe(false);
+  });
+});
+
+describe('stopTrip', () => {
+  beforeEach(async () => {
+    await harness.startTrip();
+    await harness.drive(31);
+    await harness.services.recorder.stopTrip();
+  });
+
+  it('stores the end and the totals', async () => {
+    const trip = await harness.readLastTrip();
+
+    expect(trip).toMatchObject({
+      state: 'ended',
+      endedAt: trip.startedAt + 31_000,
+      distanceM: expect.closeTo(300, -2),
+      maxSpeedMps: 10,
+    });
+  });
+
+  it('releases the camera, the location updates and the screen', () => {
+    const {camera, device, location} = harness.platform;
+
+    expect([camera.configuration, location.isTracking, device.isKeptAwake]).toEqual([
+      null,
+      false,
+      false,
+    ]);
+  });
+
+  it('confirms that the trip is saved', () => {
+    expect(harness.services.notices.currentNotice).toMatchObject({
+      title: 'Trip saved',
+      message: '0.3 km · 31 s',
+    });
+  });
+
+  it('adds no distance between two trips', async () => {
+    harness.position = {latitude: -23.6, longitude: -46.7};
+    await harness.startTrip();
+    await harness.drive(3, {speedMps: 0});
+
+    expect(harness.services.recorder.trip?.distanceM).toBe(0);
+  });
+});
+
+describe('notifications', () => {
+  it('sends tripEnded after the last segment, photo and chunk', async () => {
+    const names: string[] = [];
+    for (const name of [
+      'tripStarted',
+      'segmentFinished',
+      'photoSaved',
+      'chunkSealed',
+      'tripEnded',
+    ] as const) {
+      harness.services.recordingNotifier.subscribe(name, () => void names.push(name));
+    }
+    await harness.startTrip();
+    await harness.drive(5);
+    await harness.services.recorder.stopTrip();
+
+    expect(names).toEqual([
+      'tripStarted',
+      'segmentFinished',
+      'photoSaved',
+      'chunkSealed',
+      'tripEnded',
+    ]);
+  });
+
+  it('keeps logging when a listener throws', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    harness.services.recordingNotifier.subscribe('pointAccepted', () => {
+      throw new Error('The listener failed');
+    });
+    await harness.startTrip();
+    await harness.drive(5);
+
+    expect(await harness.readPoints()).toHaveLength(5);
+  });
+});
+
+describe('touch lock', () => {
+  const isLocked = () => harness.services.touchLock.isLocked;
+
+  beforeEach(() => harness.startTrip());
+
+  it('stays released at 10 km/h', async () => {
+    await harness.drive(3, {speedMps: 10 / 3.6});
+
+    expect(isLocked()).toBe(false);
+  });
+
+  it('engages above 10 km/h', async () => {
+    await harness.drive(2, {speedMps: 2.9});
+
+    expect(isLocked()).toBe(true);
+  });
+
+  it.each([
+    [3, true],
+    [4, false],
+  ])('after %d slow fixes at 1 Hz is %p', async (fixCount, expected) => {
+    await harness.drive(3, {speedMps: 4});
+    await harness.drive(fixCount, {speedMps: 1});
+
+    expect(isLocked()).toBe(expected);
+  });
+
+  it.each([
+    [179, true],
+    [180, false],
+  ])('after %d s without a fix is %p', async (durationS, expected) => {
+    await harness.drive(3);
+    await harness.platform.clock.advance(durationS * 1000);
+
+    expect(isLocked()).toBe(expected);
+  });
+
+  it('releases when the trip stops', async () => {
+    await harness.drive(3);
+    await harness.services.recorder.stopTrip();
+
+    expect(isLocked()).toBe(false);
+  });
+});

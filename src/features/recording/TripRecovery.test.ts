@@ -1,0 +1,99 @@
+import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {selectSegments} from './segmentQueries';
+import {listTrackChunks} from './trackQueries';
+
+let harness: RecordingHarness;
+
+beforeEach(async () => {
+  harness = await RecordingHarness.create();
+  await harness.startTrip();
+  await harness.drive(90);
+});
+
+it('ends the trip at its last point, with the totals of its route', async () => {
+  const lastTimestamp = harness.platform.clock.getTimestamp();
+  const next = await harness.relaunch(platform => platform.clock.jumpWallClock(3_600_000));
+
+  expect(await next.readLastTrip()).toMatchObject({
+    state: 'ended',
+    endedAt: lastTimestamp,
+    distanceM: expect.closeTo(890, -2),
+  });
+});
+
+it('seals the points of the tail into the last chunk', async () => {
+  const next = await harness.relaunch();
+
+  const chunks = await listTrackChunks(next.services.database, (await next.readLastTrip()).id);
+  expect(chunks.map(chunk => chunk.pointCount)).toEqual([60, 30]);
+});
+
+it('keeps the playable part of the interrupted segment and drops the prepared one', async () => {
+  const next = await harness.relaunch();
+
+  expect(await selectSegments(next.services.database, 'ORDER BY started_at')).toMatchObject([
+    {state: 'complete'},
+    {state: 'complete', durationS: expect.closeTo(30, -1)},
+  ]);
+});
+
+it('reports what was recovered', async () => {
+  const next = await harness.relaunch();
+
+  expect(next.services.tripReports.report).toMatchObject({
+    type: 'recovered',
+    videoDurationS: expect.closeTo(90, -1),
+    damagedSegmentCount: 0,
+    wasInBackground: false,
+  });
+});
+
+it('reports a kill in the background as such', async () => {
+  harness.platform.appLifecycle.setForeground(false);
+  await harness.drive(1);
+  const next = await harness.relaunch();
+
+  expect(next.services.tripReports.report).toMatchObject({wasInBackground: true});
+});
+
+it('marks an unplayable file as damaged and keeps it', async () => {
+  const path = harness.platform.camera.recordingPaths[0]!;
+  const next = await harness.relaunch(platform =>
+    platform.fileSystem.writeFile(path, new Uint8Array(100_000)),
+  );
+
+  expect(await next.readSegments()).toMatchObject([
+    {state: 'complete'},
+    {state: 'damaged', localPath: path},
+  ]);
+});
+
+it('marks a segment whose file is gone as damaged', async () => {
+  const [segment] = await harness.readSegments();
+  await harness.platform.fileSystem.deleteFile(segment!.localPath!);
+  const next = await harness.relaunch();
+
+  expect((await next.readSegments())[0]).toMatchObject({state: 'damaged', localPath: null});
+});
+
+it('deletes a file that has no row', async () => {
+  harness.platform.fileSystem.padFile('photos/orphan.jpg', 1000);
+  const next = await harness.relaunch();
+
+  expect(await next.platform.fileSystem.getSizeBytes('photos/orphan.jpg')).toBeNull();
+});
+
+it('stops the location updates that the killed process left', async () => {
+  const next = await harness.relaunch(platform => {
+    platform.location.notification = {title: 'Logging', body: ''};
+  });
+
+  expect(next.platform.location.isTracking).toBe(false);
+});
+
+it('reports nothing after a trip that was stopped', async () => {
+  await harness.services.recorder.stopTrip();
+  const next = await harness.relaunch();
+
+  expect(next.services.tripReports.report).toBeNull();
+});
