@@ -42,7 +42,7 @@ function AppContent({platform, services}: AppProps): ReactElement {
   if (launchResult.status === 'rejected') {
     return (
       <I18nextProvider i18n={createI18n(selectLanguage(platform.device.getLocales()))}>
-        <FailureScreen cause="launchFailure" error={launchResult.reason} />
+        <FailureScreen cause="launchFailure" error={launchResult.reason as unknown} />
       </I18nextProvider>
     );
   }
