@@ -41,6 +41,10 @@ export class MotionDetector {
     this.reportTrigger(this.fallDetector?.detectFall(timestampMs) ?? null);
   }
 
+  setSensitivity(sensitivity: EventSensitivity): void {
+    this.shockDetector.sensitivity = sensitivity;
+  }
+
   setSpeed(speedMps: number): void {
     this.fallDetector?.setSpeed(speedMps);
   }

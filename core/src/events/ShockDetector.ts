@@ -45,7 +45,6 @@ interface Shock {
 
 /** Finds threshold crossings and classifies them as `impact`, `minor_shock` or `phone_drop`. */
 export class ShockDetector {
-  private readonly thresholdG: number;
   private previousSample: AccelerationSample | null = null;
   private lowMagnitudeStartMs: number | null = null;
   private freeFallStartMs = -Infinity;
@@ -55,17 +54,15 @@ export class ShockDetector {
   constructor(
     private readonly history: AccelerationHistory,
     private readonly vehicleType: VehicleType,
-    sensitivity: EventSensitivity,
-  ) {
-    this.thresholdG = THRESHOLDS_G[sensitivity];
-  }
+    public sensitivity: EventSensitivity,
+  ) {}
 
   /** `history` must already hold `sample`. */
   addSample(sample: AccelerationSample, magnitudeG: number): EventTrigger | null {
     const {timestampMs} = sample;
     this.trackFreeFall(timestampMs, magnitudeG);
     const trigger = this.shock && hasEnded(this.shock, timestampMs) ? this.finishShock() : null;
-    if (magnitudeG > this.thresholdG || this.isSaturated(sample)) {
+    if (magnitudeG > THRESHOLDS_G[this.sensitivity] || this.isSaturated(sample)) {
       this.shock ??= this.startShock(timestampMs);
       this.shock.lastCrossingMs = timestampMs;
       this.shock.peakG = Math.max(this.shock.peakG, magnitudeG);

@@ -4,7 +4,7 @@ import {VEHICLE_TYPES} from '../vehicleType';
 import {EVENT_KINDS} from './eventKind';
 
 const MAX_TRACE_LENGTH = 4000;
-const MAX_ROUTE_POINT_COUNT = 600;
+export const MAX_ROUTE_POINT_COUNT = 600;
 const MAX_CLIP_SPAN_COUNT = 50;
 
 const timestampSchema = z.int().min(0).max(Date.UTC(2200, 0));

@@ -1,13 +1,13 @@
 import {type EventRecord, eventRecordSchema} from '@dashcam/core/events/eventRecord';
 
 import type {QueryExecutor} from '../../database/Database';
+import type {FileEntry} from '../../platform/fileSystem';
 import type {SqlValue} from '../../platform/sqlite';
 import type {TripEvent} from './tripEvent';
 
-type EventRow = Omit<TripEvent, 'isClipPending' | 'hasCloudClip'> & {
-  isClipPending: number;
-  hasCloudClip: number;
-};
+type BooleanField = 'isClipPending' | 'hasCloudClip' | 'isRestored';
+
+type EventRow = Omit<TripEvent, BooleanField> & Record<BooleanField, number>;
 
 /** The current account's events and those recorded as a guest. Takes `accountId`. */
 export const VISIBLE_EVENT_CONDITION =
@@ -23,7 +23,7 @@ export async function selectEvents(
     `SELECT id, trip_id AS tripId, account_id AS accountId, kind, timestamp, time_zone AS timeZone,
       latitude, longitude, peak_g AS peakG, is_clip_pending AS isClipPending, clip_path AS clipPath,
       thumbnail_path AS thumbnailPath, received_at AS receivedAt, expires_at AS expiresAt,
-      has_cloud_clip AS hasCloudClip
+      has_cloud_clip AS hasCloudClip, is_restored AS isRestored
     FROM trip_events ${clauses}`,
     parameters,
   );
@@ -31,6 +31,7 @@ export async function selectEvents(
     ...row,
     isClipPending: row.isClipPending === 1,
     hasCloudClip: row.hasCloudClip === 1,
+    isRestored: row.isRestored === 1,
   }));
 }
 
@@ -81,4 +82,34 @@ export async function saveEventRecord(database: QueryExecutor, record: EventReco
       JSON.stringify(record),
     ],
   );
+}
+
+export async function saveClipFile(
+  database: QueryExecutor,
+  eventId: string,
+  {path, sizeBytes}: FileEntry,
+): Promise<void> {
+  await database.executeQuery(
+    'UPDATE trip_events SET clip_path = ?, clip_size_bytes = ? WHERE id = ?',
+    [path, sizeBytes, eventId],
+  );
+}
+
+export async function saveThumbnailPath(
+  database: QueryExecutor,
+  eventId: string,
+  path: string,
+): Promise<void> {
+  await database.executeQuery('UPDATE trip_events SET thumbnail_path = ? WHERE id = ?', [path, eventId]);
+}
+
+export async function sumClipBytes(database: QueryExecutor): Promise<number> {
+  const [row] = await database.executeQuery<{sizeBytes: number}>(
+    'SELECT total(clip_size_bytes) AS sizeBytes FROM trip_events',
+  );
+  return row?.sizeBytes ?? 0;
+}
+
+export async function deleteEventRow(database: QueryExecutor, eventId: string): Promise<void> {
+  await database.executeQuery('DELETE FROM trip_events WHERE id = ?', [eventId]);
 }

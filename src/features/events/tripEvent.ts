@@ -1,4 +1,7 @@
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {getClipWindow} from '@dashcam/core/events/eventTrigger';
+
+import type {TripRange} from '../recording/entities';
 
 /** An event as lists show it, with the state of its files. Its `EventRecord` has the details. */
 export interface TripEvent extends Pick<
@@ -16,4 +19,11 @@ export interface TripEvent extends Pick<
   receivedAt: number | null;
   expiresAt: number | null;
   hasCloudClip: boolean;
+  /** It came from the cloud, not from this phone's sensors. */
+  isRestored: boolean;
+}
+
+/** The part of its trip that an event's clip covers. */
+export function getClipRange(record: EventRecord): TripRange {
+  return {tripId: record.tripId, ...getClipWindow(record)};
 }

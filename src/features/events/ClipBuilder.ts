@@ -1,0 +1,148 @@
+import {getClipDurationS, getClipOffsetS} from '@dashcam/core/events/clipSpans';
+import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
+
+import {SerialQueue} from '../../concurrency/SerialQueue';
+import type {Database} from '../../database/Database';
+import type {FileEntry} from '../../platform/fileSystem';
+import type {Platform} from '../../platform/platform';
+import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
+import type {BackgroundTimers} from '../sync/BackgroundTimers';
+import {runWithTimeout} from '../sync/runWithTimeout';
+import type {UploadQueue} from '../sync/UploadQueue';
+import {joinVideos} from '../video/joinVideos';
+import {probeVideo} from '../video/probeVideo';
+import {clearDirectory, writeFile} from '../video/fileOperations';
+import {findEvent, findEventRecord, saveClipFile, saveThumbnailPath, selectEvents} from './eventQueries';
+import type {EventStore} from './EventStore';
+import {saveEvent} from './saveEvent';
+import {getClipRange} from './tripEvent';
+
+const TEMPORARY_DIRECTORY = 'temporary/clips';
+const UNSCALED_PATH = `${TEMPORARY_DIRECTORY}/unscaled.mp4`;
+const SCALED_PATH = `${TEMPORARY_DIRECTORY}/scaled.mp4`;
+const THUMBNAIL_PATH = `${TEMPORARY_DIRECTORY}/thumbnail.jpg`;
+
+const TRANSCODE_OPTIONS = {maxDimensionPx: 854, bitrateBps: 1_000_000};
+/** Past this, uploading the larger file is quicker than waiting for the encoder. */
+const TRANSCODE_TIMEOUT_MS = 45_000;
+const MAX_TRANSCODE_LOSS_S = 1;
+
+interface ClipBuilderDependencies {
+  platform: Pick<Platform, 'fileSystem' | 'videoProcessor'>;
+  database: Database;
+  timers: BackgroundTimers;
+  uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
+  events: Pick<EventStore, 'publishChange'>;
+}
+
+interface Clip extends FileEntry {
+  spans: ClipSpan[];
+}
+
+/** Cuts each event's clip from the road camera's finished segments, one clip at a time. */
+export class ClipBuilder {
+  private readonly builds = new SerialQueue();
+
+  constructor(private readonly dependencies: ClipBuilderDependencies) {}
+
+  /** Finishes the clips that an earlier process left. Call it at launch, after trip recovery. */
+  async buildPendingClips(): Promise<void> {
+    const {database} = this.dependencies;
+    const events = await selectEvents(database, 'WHERE is_clip_pending = 1 ORDER BY timestamp DESC');
+    for (const event of events) {
+      await this.buildClip(event.id);
+    }
+  }
+
+  /** Never rejects: after a failure, such as a full disk, the clip stays pending and pinned. */
+  buildClip(eventId: string): Promise<void> {
+    const {database, platform} = this.dependencies;
+    return this.builds
+      .enqueueOperation(async () => {
+        const record = await findEventRecord(database, eventId);
+        if (record?.clipSpans === null) {
+          await this.finishEvent(record).finally(() =>
+            clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
+          );
+        }
+      })
+      .catch((error: unknown) => console.warn(`Building the clip of event (${eventId}) failed`, error));
+  }
+
+  private async finishEvent(record: EventRecord): Promise<void> {
+    const {database, events, platform, uploadQueue} = this.dependencies;
+    const clip = await this.writeClip(record);
+    await database.runTransaction(async transaction => {
+      // The user may have deleted the event in the meantime.
+      if (!(await findEvent(transaction, record.id))) {
+        return;
+      }
+      if (clip) {
+        const path = `events/${record.id}.mp4`;
+        await platform.fileSystem.moveFile(clip.path, path);
+        await saveClipFile(transaction, record.id, {path, sizeBytes: clip.sizeBytes});
+      } else {
+        // Footage that could not be cut is the only video of the event.
+        await protectSegmentsInRange(transaction, getClipRange(record));
+      }
+      await saveEvent(transaction, uploadQueue, {...record, clipSpans: clip?.spans ?? []});
+    });
+    events.publishChange();
+    await this.saveThumbnail(record.id, getClipOffsetS(clip?.spans ?? [], record.timestamp));
+  }
+
+  /** Returns a temporary file, or `null` when no video covers the event. */
+  private async writeClip(record: EventRecord): Promise<Clip | null> {
+    const {fileSystem} = this.dependencies.platform;
+    const range = getClipRange(record);
+    const segments = await listSegmentsInRange(this.dependencies.database, range);
+    const sources = segments.flatMap(({camera, localPath, startedAt}) =>
+      camera === 'road' && localPath !== null ? [{path: localPath, startedAt}] : [],
+    );
+    const video = await joinVideos(fileSystem, {
+      ...range,
+      sources,
+      keyTimestamp: record.timestamp,
+    }).catch((error: unknown) => console.warn(`Cutting the clip of event (${record.id}) failed`, error));
+    if (!video) {
+      return null;
+    }
+    await writeFile(fileSystem, UNSCALED_PATH, video.bytes);
+    const unscaledClip = {path: UNSCALED_PATH, sizeBytes: video.bytes.length, spans: video.spans};
+    return this.downscaleClip(unscaledClip).catch((error: unknown) => {
+      console.warn(`Downscaling the clip of event (${record.id}) failed`, error);
+      return unscaledClip;
+    });
+  }
+
+  private async downscaleClip({path, spans}: Clip): Promise<Clip> {
+    const {platform, timers} = this.dependencies;
+    await runWithTimeout({timers, timeoutMs: TRANSCODE_TIMEOUT_MS}, signal =>
+      platform.videoProcessor.transcodeVideo(path, SCALED_PATH, TRANSCODE_OPTIONS, signal),
+    );
+    const probe = await probeVideo(platform.fileSystem, SCALED_PATH);
+    const minDurationS = getClipDurationS(spans) - MAX_TRANSCODE_LOSS_S;
+    if (probe.status !== 'playable' || probe.durationS < minDurationS) {
+      throw new Error(`The transcoded file is not a playable video of ${minDurationS} s or more`);
+    }
+    return {path: SCALED_PATH, sizeBytes: probe.sizeBytes, spans};
+  }
+
+  /** Runs after the upload has been queued, which must not wait for a picture. */
+  private async saveThumbnail(eventId: string, offsetS: number): Promise<void> {
+    const {database, events, platform} = this.dependencies;
+    const event = await findEvent(database, eventId);
+    if (!event?.clipPath) {
+      return;
+    }
+    await platform.videoProcessor.extractFrame(event.clipPath, offsetS, THUMBNAIL_PATH);
+    await database.runTransaction(async transaction => {
+      if (await findEvent(transaction, eventId)) {
+        const path = `events/${eventId}.jpg`;
+        await platform.fileSystem.moveFile(THUMBNAIL_PATH, path);
+        await saveThumbnailPath(transaction, eventId, path);
+      }
+    });
+    events.publishChange();
+  }
+}

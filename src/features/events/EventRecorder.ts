@@ -1,0 +1,171 @@
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {
+  canMergeTrigger,
+  type EventTrigger,
+  getClipWindow,
+  MERGE_WINDOW_MS,
+  mergeTrigger,
+} from '@dashcam/core/events/eventTrigger';
+import {makeObservable, observableRef, runInAction} from 'mobx';
+
+import {SerialQueue} from '../../concurrency/SerialQueue';
+import type {Database} from '../../database/Database';
+import type {Platform} from '../../platform/platform';
+import type {Trip} from '../recording/entities';
+import type {RecordingNotifier} from '../recording/RecordingNotifier';
+import type {TripRecorder} from '../recording/TripRecorder';
+import type {SettingsStore} from '../settings/SettingsStore';
+import type {UploadQueue} from '../sync/UploadQueue';
+import type {ClipBuilder} from './ClipBuilder';
+import {findEvent} from './eventQueries';
+import type {EventStore} from './EventStore';
+import {saveEvent} from './saveEvent';
+import {TripSensors} from './TripSensors';
+
+interface EventRecorderDependencies {
+  platform: Pick<Platform, 'accelerometer' | 'appLifecycle' | 'device'>;
+  database: Database;
+  settings: Pick<SettingsStore, 'values'>;
+  recorder: Pick<TripRecorder, 'getTimestamp' | 'finalizeSegmentsAt'>;
+  recordingNotifier: RecordingNotifier;
+  uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
+  events: Pick<EventStore, 'publishChange'>;
+  clipBuilder: Pick<ClipBuilder, 'buildClip'>;
+}
+
+/** An event whose post-roll is being recorded. Its `revision` is 0 until it has been stored. */
+interface OpenEvent {
+  record: EventRecord;
+  sensors: TripSensors;
+  /** Increases with each trigger, so that only the last trigger's post-roll closes the event. */
+  triggerCount: number;
+}
+
+interface EventNotice extends Pick<EventRecord, 'id' | 'kind' | 'peakG'> {
+  isSaved: boolean;
+}
+
+/** Turns a trip's triggers into stored events, and hands each to the clip builder when it is over. */
+export class EventRecorder {
+  /** The latest event, until its post-roll is over. */
+  notice: EventNotice | null = null;
+
+  private sensors: TripSensors | null = null;
+  private latestEvent: OpenEvent | null = null;
+  private readonly operations = new SerialQueue();
+
+  constructor(private readonly dependencies: EventRecorderDependencies) {
+    makeObservable(this, {notice: observableRef});
+    const {platform, recordingNotifier} = dependencies;
+    recordingNotifier.subscribe('tripStarted', ({trip}) => this.startSensors(trip));
+    recordingNotifier.subscribe('fixReceived', ({fix}) => {
+      this.sensors?.addFix(fix);
+      return this.waitForWrites();
+    });
+    recordingNotifier.subscribe('tripEnded', () => {
+      this.sensors?.stop();
+      this.sensors = null;
+      return this.waitForWrites();
+    });
+    platform.appLifecycle.subscribe(() => this.sensors?.flushShock());
+  }
+
+  /** Does nothing outside a trip. */
+  saveMoment(): void {
+    this.sensors?.reportManualTrigger();
+  }
+
+  private startSensors(trip: Trip): void {
+    const {platform, recorder, settings} = this.dependencies;
+    const sensors: TripSensors = new TripSensors(trip, {
+      accelerometer: platform.accelerometer,
+      settings,
+      getTimestamp: () => recorder.getTimestamp(),
+      onTrigger: trigger => void this.recordTrigger(sensors, trigger),
+    });
+    this.sensors = sensors;
+    this.latestEvent = null;
+  }
+
+  private async recordTrigger(sensors: TripSensors, trigger: EventTrigger): Promise<void> {
+    const {clipBuilder, recorder} = this.dependencies;
+    const event = this.mergeOrOpenEvent(sensors, trigger);
+    const triggerCount = ++event.triggerCount;
+    // The segment also stays open for the merge window, so no later trigger falls in a rollover gap.
+    const segmentsFinalized = recorder.finalizeSegmentsAt(
+      Math.max(getClipWindow(event.record).toTimestamp, event.record.timestamp + MERGE_WINDOW_MS),
+    );
+    const isSaved = await this.storeEvent(event);
+    const {id, kind, peakG} = event.record;
+    runInAction(() => (this.notice = {id, kind, peakG, isSaved}));
+
+    await segmentsFinalized;
+    if (event.triggerCount !== triggerCount) {
+      return;
+    }
+    this.latestEvent = this.latestEvent === event ? null : this.latestEvent;
+    await this.storeEvent(event);
+    runInAction(() => (this.notice = this.notice?.id === id ? null : this.notice));
+    await clipBuilder.buildClip(id);
+  }
+
+  private mergeOrOpenEvent(sensors: TripSensors, trigger: EventTrigger): OpenEvent {
+    const {device} = this.dependencies.platform;
+    const event = this.latestEvent;
+    if (event && canMergeTrigger(event.record, trigger)) {
+      event.record = {...event.record, ...mergeTrigger(event.record, trigger)};
+      return event;
+    }
+    device.playHaptic('warning');
+    const record = createRecord(device.createUuid(), sensors.trip, trigger);
+    this.latestEvent = {record, sensors, triggerCount: 0};
+    return this.latestEvent;
+  }
+
+  /** Resolves to false when the write failed; the next write of the event makes up for it. */
+  private storeEvent(event: OpenEvent): Promise<boolean> {
+    const {database, events, uploadQueue} = this.dependencies;
+    return this.operations.enqueueOperation(async () => {
+      const {fromTimestamp, toTimestamp} = getClipWindow(event.record);
+      const accelerationTrace = event.sensors.readTrace(fromTimestamp, toTimestamp);
+      const record = {...event.record, accelerationTrace};
+      try {
+        await database.runTransaction(async transaction => {
+          const isDeleted = record.revision > 0 && !(await findEvent(transaction, record.id));
+          if (!isDeleted) {
+            await saveEvent(transaction, uploadQueue, record);
+          }
+        });
+      } catch (error) {
+        console.warn(`Storing event (${record.id}) failed`, error);
+        return false;
+      }
+      event.record = {...event.record, revision: record.revision + 1};
+      events.publishChange();
+      return true;
+    });
+  }
+
+  /** The OS may suspend the process once the recorder's listeners have resolved. */
+  private waitForWrites(): Promise<void> {
+    return this.operations.enqueueOperation(() => Promise.resolve());
+  }
+}
+
+function createRecord(id: string, trip: Trip, trigger: EventTrigger): EventRecord {
+  return {
+    ...trigger,
+    id,
+    tripId: trip.id,
+    revision: 0,
+    vehicleType: trip.vehicleType,
+    lastTriggerTimestamp: trigger.timestamp,
+    timeZone: trip.timeZone,
+    latitude: null,
+    longitude: null,
+    speedMps: null,
+    accelerationTrace: {startTimestamp: trigger.timestamp, intervalMs: 1, magnitudesG: []},
+    route: [],
+    clipSpans: null,
+  };
+}

@@ -1,0 +1,140 @@
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {action, makeObservable, observable} from 'mobx';
+
+import type {Database} from '../../database/Database';
+import type {FileSystem} from '../../platform/fileSystem';
+import {unpinSegments} from '../storage/pinQueries';
+import type {SyncServices} from '../sync/createSyncServices';
+import type {UploadStatus} from '../sync/uploadJob';
+import {
+  deleteEventRow,
+  findEvent,
+  findEventRecord,
+  selectEvents,
+  VISIBLE_EVENT_CONDITION,
+} from './eventQueries';
+import type {TripEvent} from './tripEvent';
+import {type EventUploadState, getUploadState, isInCloud} from './uploadState';
+
+const UPLOAD_KINDS = ['event_record', 'event_clip'] as const;
+
+interface EventStoreDependencies
+  extends Pick<SyncServices, 'account' | 'api' | 'network' | 'uploadQueue'> {
+  database: Database;
+  fileSystem: FileSystem;
+}
+
+export interface ListedEvent extends TripEvent {
+  /** Of its unfinished record and clip jobs. */
+  jobStatuses: UploadStatus[];
+}
+
+export interface EventDetails {
+  event: TripEvent;
+  record: EventRecord;
+}
+
+/** What screens read and do with stored events. */
+export class EventStore {
+  /** Increases whenever an event is added, changed or deleted. */
+  revision = 0;
+
+  constructor(private readonly dependencies: EventStoreDependencies) {
+    makeObservable(this, {revision: observable, publishChange: action});
+  }
+
+  publishChange(): void {
+    this.revision++;
+  }
+
+  /** The current user's events, newest first. */
+  async listEvents(): Promise<ListedEvent[]> {
+    const {account, database, uploadQueue} = this.dependencies;
+    const [events, ...statusMaps] = await Promise.all([
+      selectEvents(database, `WHERE ${VISIBLE_EVENT_CONDITION} ORDER BY timestamp DESC`, [
+        account.accountId,
+      ]),
+      ...UPLOAD_KINDS.map(kind => uploadQueue.readJobStatuses(kind)),
+    ]);
+    return events
+      .filter(event => !event.isRestored || this.hasCloudCopy(event))
+      .map(event => ({
+        ...event,
+        jobStatuses: statusMaps.flatMap(statuses => statuses.get(event.id) ?? []),
+      }));
+  }
+
+  async findEventDetails(eventId: string): Promise<EventDetails | null> {
+    const {database} = this.dependencies;
+    const event = await findEvent(database, eventId);
+    const record = await findEventRecord(database, eventId);
+    return event && record && {event, record};
+  }
+
+  /** The local file, else a signed URL of the cloud's, else `null`. Rejects when it needs the network. */
+  async getClipUri(event: TripEvent): Promise<string | null> {
+    const {api, fileSystem} = this.dependencies;
+    if (event.clipPath !== null && (await fileSystem.getSizeBytes(event.clipPath))) {
+      return fileSystem.getUri(event.clipPath);
+    }
+    return this.hasCloudClip(event) ? api.fetchMediaUrl('event_clip', event.id) : null;
+  }
+
+  /** Observable. */
+  hasCloudCopy(event: TripEvent): boolean {
+    return isInCloud(event, this.dependencies.account.serverTimestamp);
+  }
+
+  /** Observable. */
+  hasCloudClip(event: TripEvent): boolean {
+    return event.hasCloudClip && this.hasCloudCopy(event);
+  }
+
+  /** Observable. */
+  getUploadState(event: ListedEvent): EventUploadState {
+    const {account, network} = this.dependencies;
+    return getUploadState(event, {
+      jobStatuses: event.jobStatuses,
+      isUploading: this.getUploadProgress(event.id) !== null,
+      isOnline: network.isOnline,
+      canUpload: account.canUpload,
+      serverTimestamp: account.serverTimestamp,
+    });
+  }
+
+  /** Observable. From 0 to 1 while the clip is uploading, otherwise `null`. */
+  getUploadProgress(eventId: string): number | null {
+    return this.dependencies.uploadQueue.getProgress('event_clip', eventId);
+  }
+
+  async retryUpload(eventId: string): Promise<void> {
+    for (const kind of UPLOAD_KINDS) {
+      await this.dependencies.uploadQueue.retryJob(kind, eventId);
+    }
+  }
+
+  /** Deletes the event here and, once online, in the cloud. Its segments keep their protection. */
+  async deleteEvent(eventId: string): Promise<void> {
+    const {database, fileSystem, uploadQueue} = this.dependencies;
+    await database.runTransaction(async transaction => {
+      const event = await findEvent(transaction, eventId);
+      if (!event) {
+        return;
+      }
+      await deleteEventRow(transaction, eventId);
+      await unpinSegments(transaction, eventId);
+      for (const kind of UPLOAD_KINDS) {
+        await uploadQueue.cancelJob(transaction, kind, eventId);
+      }
+      const {accountId, clipPath, thumbnailPath} = event;
+      if (accountId !== null) {
+        await uploadQueue.enqueueJob(transaction, {accountId, kind: 'event_deletion', entityId: eventId});
+      }
+      // Before the commit, so that a kill cannot leave a file without a row.
+      for (const path of [clipPath, thumbnailPath].filter(path => path !== null)) {
+        await fileSystem.deleteFile(path);
+      }
+    });
+    this.publishChange();
+  }
+}

@@ -1,0 +1,54 @@
+import type {UploadStatus} from '../sync/uploadJob';
+import type {TripEvent} from './tripEvent';
+
+/**
+ * - `local`: not in the cloud and not going there: a guest's event, or one that has expired.
+ * - `saving`: the clip is not ready yet.
+ * - `paused`: the account may not upload, as after its session was revoked.
+ */
+export type EventUploadState =
+  | 'local'
+  | 'saving'
+  | 'pending'
+  | 'offline'
+  | 'paused'
+  | 'uploading'
+  | 'failed'
+  | 'done';
+
+interface UploadConditions {
+  /** Of the event's unfinished record and clip jobs. */
+  jobStatuses: readonly UploadStatus[];
+  isUploading: boolean;
+  isOnline: boolean;
+  canUpload: boolean;
+  serverTimestamp: number;
+}
+
+export function getUploadState(event: TripEvent, conditions: UploadConditions): EventUploadState {
+  const {jobStatuses, serverTimestamp} = conditions;
+  if (conditions.isUploading) {
+    return 'uploading';
+  }
+  if (jobStatuses.length > 0) {
+    return getWaitingState(conditions);
+  }
+  if (event.isClipPending) {
+    return 'saving';
+  }
+  return isInCloud(event, serverTimestamp) ? 'done' : 'local';
+}
+
+export function isInCloud({expiresAt}: TripEvent, serverTimestamp: number): boolean {
+  return expiresAt !== null && expiresAt > serverTimestamp;
+}
+
+function getWaitingState({canUpload, isOnline, jobStatuses}: UploadConditions): EventUploadState {
+  if (!canUpload) {
+    return 'paused';
+  }
+  if (!isOnline) {
+    return 'offline';
+  }
+  return jobStatuses.every(status => status.state === 'pending') ? 'pending' : 'failed';
+}
