@@ -2,12 +2,13 @@ import {getClipDurationS, getClipOffsetS} from '@dashcam/core/events/clipSpans';
 import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
 
 import {SerialQueue} from '../../concurrency/SerialQueue';
+import {withTimeout} from '../../concurrency/withTimeout';
 import type {Database} from '../../database/Database';
 import type {FileEntry} from '../../platform/fileSystem';
 import type {Platform} from '../../platform/platform';
+import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
 import type {BackgroundTimers} from '../sync/BackgroundTimers';
-import {runWithTimeout} from '../sync/runWithTimeout';
 import type {UploadQueue} from '../sync/UploadQueue';
 import {joinVideos} from '../video/joinVideos';
 import {probeVideo} from '../video/probeVideo';
@@ -57,16 +58,15 @@ export class ClipBuilder {
   /** Never rejects: after a failure, such as a full disk, the clip stays pending and pinned. */
   buildClip(eventId: string): Promise<void> {
     const {database, platform} = this.dependencies;
-    return this.builds
-      .enqueueOperation(async () => {
+    const build = this.builds.enqueueOperation(async () => {
         const record = await findEventRecord(database, eventId);
         if (record?.clipSpans === null) {
           await this.finishEvent(record).finally(() =>
             clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
           );
         }
-      })
-      .catch((error: unknown) => console.warn(`Building the clip of event (${eventId}) failed`, error));
+      });
+    return logFailure(`Building the clip of event (${eventId})`, build);
   }
 
   private async finishEvent(record: EventRecord): Promise<void> {
@@ -117,9 +117,12 @@ export class ClipBuilder {
 
   private async downscaleClip({path, spans}: Clip): Promise<Clip> {
     const {platform, timers} = this.dependencies;
-    await runWithTimeout({timers, timeoutMs: TRANSCODE_TIMEOUT_MS}, signal =>
-      platform.videoProcessor.transcodeVideo(path, SCALED_PATH, TRANSCODE_OPTIONS, signal),
-    );
+    const abortController = new AbortController();
+    const transcode = platform.videoProcessor.transcodeVideo(path, SCALED_PATH, TRANSCODE_OPTIONS, abortController.signal);
+    await withTimeout(timers, transcode, TRANSCODE_TIMEOUT_MS, 'transcodeVideo').catch((error: unknown) => {
+      abortController.abort();
+      throw error;
+    });
     const probe = await probeVideo(platform.fileSystem, SCALED_PATH);
     const minDurationS = getClipDurationS(spans) - MAX_TRANSCODE_LOSS_S;
     if (probe.status !== 'playable' || probe.durationS < minDurationS) {

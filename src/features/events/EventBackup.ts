@@ -53,7 +53,7 @@ export class EventBackup {
         try {
           await runJob(entityId, context);
         } catch (error) {
-          if (!hasErrorCode(error, 'record_deleted') && !hasErrorCode(error, 'record_expired')) {
+          if (!hasErrorCode(error, 'record_deleted', 'record_expired')) {
             throw error;
           }
           await queries.clearCloudCopy(database, entityId);

@@ -47,9 +47,10 @@ export class EventStore {
     this.revision++;
   }
 
-  /** The current user's events, newest first. */
+  /** The current user's events, newest first. Observable: `useQuery` reloads it after a change. */
   async listEvents(): Promise<ListedEvent[]> {
     const {account, database, uploadQueue} = this.dependencies;
+    void [this.revision, uploadQueue.revision];
     const [events, ...statusMaps] = await Promise.all([
       selectEvents(database, `WHERE ${VISIBLE_EVENT_CONDITION} ORDER BY timestamp DESC`, [
         account.accountId,
@@ -64,8 +65,10 @@ export class EventStore {
       }));
   }
 
+  /** Observable. */
   async findEventDetails(eventId: string): Promise<EventDetails | null> {
     const {database} = this.dependencies;
+    void this.revision;
     const event = await findEvent(database, eventId);
     const record = await findEventRecord(database, eventId);
     return event && record && {event, record};

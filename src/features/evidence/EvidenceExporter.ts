@@ -10,6 +10,7 @@ import type {Platform} from '../../platform/platform';
 import type {EventDetails, EventStore} from '../events/EventStore';
 import {getClipRange, type TripEvent} from '../events/tripEvent';
 import type {Geocoder} from '../places/geocoder';
+import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange} from '../recording/segmentQueries';
 import type {ApiClient} from '../sync/ApiClient';
 import {clearDirectory, writeFile} from '../video/fileOperations';
@@ -21,7 +22,7 @@ import {writeZip, type ZipEntry} from './writeZip';
 const ARCHIVE_DIRECTORY = 'temporary/evidence';
 const PARTS_DIRECTORY = 'temporary/evidence-parts';
 
-type ExportResult = 'shared' | 'clip_unreachable' | 'no_space' | 'failed';
+export type ExportResult = 'shared' | 'clip_unreachable' | 'no_space' | 'failed';
 
 interface EvidenceExporterDependencies {
   platform: Pick<Platform, 'clock' | 'fileSystem' | 'httpClient' | 'shareSheet'>;
@@ -56,10 +57,9 @@ export class EvidenceExporter {
       console.warn(`Exporting event (${eventId}) failed`, error);
       result = error instanceof ClipDownloadError ? 'clip_unreachable' : 'failed';
     }
-    await (result === 'shared'
+    await logFailure('Deleting temporary evidence files', result === 'shared'
       ? clearDirectory(platform.fileSystem, PARTS_DIRECTORY)
-      : this.deleteTemporaryFiles()
-    ).catch((error: unknown) => console.warn('Deleting temporary evidence files failed', error));
+      : this.deleteTemporaryFiles());
     this.setProgress(null);
     return result;
   }

@@ -2,8 +2,8 @@ import type {evidence as en} from '../en/evidence';
 import type {Translation} from '../translation';
 
 export const evidence: Translation<typeof en> = {
-  export: 'Exportar',
-  exportEvidence: 'Exportar provas',
+  export: 'Exportar provas',
+  contents: 'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, o trajeto, as medições e um relatório em PDF.',
   preparing: 'Preparando {{percent}}%',
   errors: {
     clip_unreachable: 'Este vídeo está só na nuvem. Conecte-se à internet e tente de novo.',

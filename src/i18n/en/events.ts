@@ -1,0 +1,52 @@
+export const events = {
+  title: 'Important moments',
+  kinds: {
+    impact: 'Impact',
+    fall: 'Fall',
+    sudden_stop: 'Sudden stop',
+    manual: 'Saved by you',
+    phone_drop: 'Phone dropped',
+    minor_shock: 'Bump',
+  },
+  saveMoment: 'Save moment',
+  notice: {
+    saved: 'Important moment saved',
+    notSaved: 'This moment could not be saved',
+    notSavedMessage: 'The phone’s storage may be full.',
+  },
+  unknownPlace: 'No GPS position',
+  uploadStates: {
+    local: 'On this phone only',
+    saving: 'Saving video',
+    pending: 'Waiting to upload',
+    offline: 'Waiting for network',
+    paused: 'Backup paused',
+    uploading: 'Uploading {{percent}}%',
+    failed: 'Upload failed',
+    done: 'Backed up',
+  },
+  cloudExpiry: 'until {{date}}',
+  retry: 'Retry',
+  retryLabel: 'Retry uploading the moment at {{time}}',
+  retention: {
+    account: 'Kept in the cloud for {{dayCount}} days, and on the phone that recorded them until you delete them.',
+    guest: 'Kept on this phone until you delete them.',
+  },
+  signIn: {
+    title: 'Back them up for free',
+    message: 'Keep the evidence even if this phone is lost.',
+    action: 'Sign in',
+  },
+  empty: {
+    title: 'No important moments',
+    message:
+      'A crash, a fall or a sudden stop during a trip is saved here, with video from 10 seconds before to 10 seconds after.',
+  },
+  cloudUnreachable: 'There are no moments on this phone, and those in the cloud could not be loaded.',
+  deletion: {
+    title: 'Delete this moment?',
+    local: 'Its clip and measurements are deleted from this phone. This cannot be undone.',
+    cloud: 'Its clip and measurements are deleted from this phone and from the cloud. This cannot be undone.',
+    failed: 'It could not be deleted. Please try again.',
+  },
+} as const;

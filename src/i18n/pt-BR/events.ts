@@ -1,0 +1,55 @@
+import type {events as en} from '../en/events';
+import type {Translation} from '../translation';
+
+export const events: Translation<typeof en> = {
+  title: 'Momentos importantes',
+  kinds: {
+    impact: 'Impacto',
+    fall: 'Queda',
+    sudden_stop: 'Parada brusca',
+    manual: 'Salvo por você',
+    phone_drop: 'Queda do celular',
+    minor_shock: 'Solavanco',
+  },
+  saveMoment: 'Salvar momento',
+  notice: {
+    saved: 'Momento importante salvo',
+    notSaved: 'Não foi possível salvar este momento',
+    notSavedMessage: 'O armazenamento do celular pode estar cheio.',
+  },
+  unknownPlace: 'Sem posição do GPS',
+  uploadStates: {
+    local: 'Só neste celular',
+    saving: 'Salvando o vídeo',
+    pending: 'Na fila de envio',
+    offline: 'Aguardando rede',
+    paused: 'Backup pausado',
+    uploading: 'Enviando {{percent}}%',
+    failed: 'Falha no envio',
+    done: 'Na nuvem',
+  },
+  cloudExpiry: 'até {{date}}',
+  retry: 'Tentar de novo',
+  retryLabel: 'Tentar de novo o envio do momento das {{time}}',
+  retention: {
+    account: 'Ficam na nuvem por {{dayCount}} dias e no celular que os gravou até você excluí-los.',
+    guest: 'Ficam neste celular até você excluí-los.',
+  },
+  signIn: {
+    title: 'Guarde na nuvem de graça',
+    message: 'Fique com as provas mesmo se perder este celular.',
+    action: 'Entrar',
+  },
+  empty: {
+    title: 'Nenhum momento importante',
+    message:
+      'Uma batida, queda ou parada brusca durante a viagem fica salva aqui, com vídeo de 10 segundos antes a 10 segundos depois.',
+  },
+  cloudUnreachable: 'Não há momentos neste celular, e não foi possível carregar os da nuvem.',
+  deletion: {
+    title: 'Excluir este momento?',
+    local: 'O clipe e as medições serão excluídos deste celular. Não dá para desfazer.',
+    cloud: 'O clipe e as medições serão excluídos deste celular e da nuvem. Não dá para desfazer.',
+    failed: 'Não foi possível excluir. Tente de novo.',
+  },
+};
