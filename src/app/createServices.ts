@@ -2,6 +2,11 @@ import {hasFeature} from '@dashcam/core/plans/entitlement';
 
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
+import {
+  createEventServices,
+  type EventServices,
+  resumeEvents,
+} from '../features/events/createEventServices';
 import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
@@ -22,7 +27,7 @@ import type {Platform} from '../platform/platform';
 import {NoticeQueue} from '../ui/notices/NoticeQueue';
 
 /** The stores and long-lived objects that screens use. */
-export interface Services extends SyncServices, RecordingServices {
+export interface Services extends SyncServices, RecordingServices, EventServices {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
@@ -62,13 +67,25 @@ export async function createServices(platform: Platform): Promise<Services> {
     getAccountId: () => syncServices.account.accountId,
     hasProPlan: () => hasFeature(syncServices.account.entitlement.tier, 'dualCamera'),
   });
+  const eventServices = createEventServices({
+    ...syncServices,
+    ...recordingServices,
+    platform,
+    database,
+    settings,
+    localization,
+    recordingNotifier,
+    geocoder,
+  });
 
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
+  resumeEvents(eventServices);
   startSync(platform, syncServices);
   return {
     ...syncServices,
     ...recordingServices,
+    ...eventServices,
     platform,
     database,
     settings,

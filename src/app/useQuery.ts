@@ -1,7 +1,8 @@
 import {autorun} from 'mobx';
 import {useEffect, useState} from 'react';
 
-type QueryResult<Value> = {status: 'loading'} | {status: 'failed'} | {status: 'loaded'; value: Value};
+type QueryResult<Value> =
+  {status: 'loading'} | {status: 'failed'} | {status: 'loaded'; value: Value};
 
 /**
  * Runs `loadValue`, and again whenever an observable that it reads before its first `await`

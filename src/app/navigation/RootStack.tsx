@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen} from '../../features/account/SignInScreen';
+import {EventsScreen} from '../../features/events/screens/EventsScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
@@ -21,6 +22,7 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: {if: useIsIdle, screen: Tabs},
     Dashboard: {if: useIsRecording, screen: DashboardScreen, options: {animation: 'fade'}},
+    Events: EventsScreen,
     Settings: SettingsScreen,
     Permissions: PermissionsScreen,
     BackgroundLogging: BackgroundLoggingScreen,

@@ -13,7 +13,13 @@ import type {UploadQueue} from '../sync/UploadQueue';
 import {joinVideos} from '../video/joinVideos';
 import {probeVideo} from '../video/probeVideo';
 import {clearDirectory, writeFile} from '../video/fileOperations';
-import {findEvent, findEventRecord, saveClipFile, saveThumbnailPath, selectEvents} from './eventQueries';
+import {
+  findEvent,
+  findEventRecord,
+  saveClipFile,
+  saveThumbnailPath,
+  selectEvents,
+} from './eventQueries';
 import type {EventStore} from './EventStore';
 import {saveEvent} from './saveEvent';
 import {getClipRange} from './tripEvent';
@@ -49,7 +55,10 @@ export class ClipBuilder {
   /** Finishes the clips that an earlier process left. Call it at launch, after trip recovery. */
   async buildPendingClips(): Promise<void> {
     const {database} = this.dependencies;
-    const events = await selectEvents(database, 'WHERE is_clip_pending = 1 ORDER BY timestamp DESC');
+    const events = await selectEvents(
+      database,
+      'WHERE is_clip_pending = 1 ORDER BY timestamp DESC',
+    );
     for (const event of events) {
       await this.buildClip(event.id);
     }
@@ -59,13 +68,13 @@ export class ClipBuilder {
   buildClip(eventId: string): Promise<void> {
     const {database, platform} = this.dependencies;
     const build = this.builds.enqueueOperation(async () => {
-        const record = await findEventRecord(database, eventId);
-        if (record?.clipSpans === null) {
-          await this.finishEvent(record).finally(() =>
-            clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
-          );
-        }
-      });
+      const record = await findEventRecord(database, eventId);
+      if (record?.clipSpans === null) {
+        await this.finishEvent(record).finally(() =>
+          clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
+        );
+      }
+    });
     return logFailure(`Building the clip of event (${eventId})`, build);
   }
 
@@ -103,7 +112,9 @@ export class ClipBuilder {
       ...range,
       sources,
       keyTimestamp: record.timestamp,
-    }).catch((error: unknown) => console.warn(`Cutting the clip of event (${record.id}) failed`, error));
+    }).catch((error: unknown) =>
+      console.warn(`Cutting the clip of event (${record.id}) failed`, error),
+    );
     if (!video) {
       return null;
     }
@@ -118,11 +129,18 @@ export class ClipBuilder {
   private async downscaleClip({path, spans}: Clip): Promise<Clip> {
     const {platform, timers} = this.dependencies;
     const abortController = new AbortController();
-    const transcode = platform.videoProcessor.transcodeVideo(path, SCALED_PATH, TRANSCODE_OPTIONS, abortController.signal);
-    await withTimeout(timers, transcode, TRANSCODE_TIMEOUT_MS, 'transcodeVideo').catch((error: unknown) => {
-      abortController.abort();
-      throw error;
-    });
+    const transcode = platform.videoProcessor.transcodeVideo(
+      path,
+      SCALED_PATH,
+      TRANSCODE_OPTIONS,
+      abortController.signal,
+    );
+    await withTimeout(timers, transcode, TRANSCODE_TIMEOUT_MS, 'transcodeVideo').catch(
+      (error: unknown) => {
+        abortController.abort();
+        throw error;
+      },
+    );
     const probe = await probeVideo(platform.fileSystem, SCALED_PATH);
     const minDurationS = getClipDurationS(spans) - MAX_TRANSCODE_LOSS_S;
     if (probe.status !== 'playable' || probe.durationS < minDurationS) {

@@ -11,8 +11,10 @@ import {findEvent, findEventRecord, selectEvents} from './eventQueries';
 import type {EventStore} from './EventStore';
 import {restoreEvents} from './restoreEvents';
 
-interface EventBackupDependencies
-  extends Pick<SyncServices, 'api' | 'cloudRestore' | 'mediaUploader' | 'syncNotifier' | 'uploadQueue'> {
+interface EventBackupDependencies extends Pick<
+  SyncServices,
+  'api' | 'cloudRestore' | 'mediaUploader' | 'syncNotifier' | 'uploadQueue'
+> {
   database: Database;
   events: Pick<EventStore, 'publishChange'>;
 }
@@ -29,9 +31,9 @@ export class EventBackup {
       await api.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId}, signal});
     });
     cloudRestore.registerRestorer(async context => {
- await restoreEvents(this.dependencies, context);
- events.publishChange();
-});
+      await restoreEvents(this.dependencies, context);
+      events.publishChange();
+    });
     syncNotifier.subscribe('guestTripsAdopted', async ({transaction, accountId, tripIds}) => {
       await this.adoptGuestEvents(transaction, accountId, new Set(tripIds));
       events.publishChange();

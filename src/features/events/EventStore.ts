@@ -18,8 +18,10 @@ import {type EventUploadState, getUploadState, isInCloud} from './uploadState';
 
 const UPLOAD_KINDS = ['event_record', 'event_clip'] as const;
 
-interface EventStoreDependencies
-  extends Pick<SyncServices, 'account' | 'api' | 'network' | 'uploadQueue'> {
+interface EventStoreDependencies extends Pick<
+  SyncServices,
+  'account' | 'api' | 'network' | 'uploadQueue'
+> {
   database: Database;
   fileSystem: FileSystem;
 }
@@ -131,7 +133,11 @@ export class EventStore {
       }
       const {accountId, clipPath, thumbnailPath} = event;
       if (accountId !== null) {
-        await uploadQueue.enqueueJob(transaction, {accountId, kind: 'event_deletion', entityId: eventId});
+        await uploadQueue.enqueueJob(transaction, {
+          accountId,
+          kind: 'event_deletion',
+          entityId: eventId,
+        });
       }
       // Before the commit, so that a kill cannot leave a file without a row.
       for (const path of [clipPath, thumbnailPath].filter(path => path !== null)) {

@@ -39,7 +39,8 @@ export class TripSensors {
     this.motionDetector = new MotionDetector(
       trip.vehicleType,
       settings.values.eventSensitivity,
-      trigger => onTrigger({...trigger, timestamp: this.sensorClock.toTimestamp(trigger.timestamp)}),
+      trigger =>
+        onTrigger({...trigger, timestamp: this.sensorClock.toTimestamp(trigger.timestamp)}),
     );
     this.subscriptions = [
       accelerometer.subscribe(sample => this.addSample(sample)),

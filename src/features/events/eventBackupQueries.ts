@@ -31,7 +31,10 @@ export async function saveEventOwner(
   eventId: string,
   accountId: string,
 ): Promise<void> {
-  await database.executeQuery('UPDATE trip_events SET account_id = ? WHERE id = ?', [accountId, eventId]);
+  await database.executeQuery('UPDATE trip_events SET account_id = ? WHERE id = ?', [
+    accountId,
+    eventId,
+  ]);
 }
 
 /** Inserts or updates an event that another phone recorded. */

@@ -100,7 +100,10 @@ export async function saveThumbnailPath(
   eventId: string,
   path: string,
 ): Promise<void> {
-  await database.executeQuery('UPDATE trip_events SET thumbnail_path = ? WHERE id = ?', [path, eventId]);
+  await database.executeQuery('UPDATE trip_events SET thumbnail_path = ? WHERE id = ?', [
+    path,
+    eventId,
+  ]);
 }
 
 export async function sumClipBytes(database: QueryExecutor): Promise<number> {

@@ -15,24 +15,27 @@ interface RestoreDependencies extends Pick<SyncServices, 'api' | 'uploadQueue'> 
 }
 
 /** Copies the cloud's events that other phones recorded, and forgets those it no longer has. */
-export async function restoreEvents({api, database, uploadQueue}: RestoreDependencies, {accountId, signal}: RestoreContext): Promise<void> {
-    // Read before the download, so an upload or deletion during it is not taken for the cloud's state.
-    const knownEvents = await selectEvents(database, 'WHERE account_id = ?', [accountId]);
-    const pendingDeletions = await uploadQueue.readJobStatuses('event_deletion');
-    const cloudEvents = await fetchAllPages(cursor =>
-      api.callEndpoint(eventEndpoints.listEvents, {
-        query: {cursor},
-        signal,
-        timeoutMs: DOWNLOAD_TIMEOUT_MS,
-      }),
-    );
-    const keptEvents = cloudEvents.filter(({record}) => !pendingDeletions.has(record.id));
-    await database.runTransaction(async transaction => {
-      if (!signal.aborted) {
-        await saveCloudEvents(transaction, accountId, keptEvents, knownEvents);
-        await forgetMissingEvents(transaction, cloudEvents, knownEvents);
-      }
-    });
+export async function restoreEvents(
+  {api, database, uploadQueue}: RestoreDependencies,
+  {accountId, signal}: RestoreContext,
+): Promise<void> {
+  // Read before the download, so an upload or deletion during it is not taken for the cloud's state.
+  const knownEvents = await selectEvents(database, 'WHERE account_id = ?', [accountId]);
+  const pendingDeletions = await uploadQueue.readJobStatuses('event_deletion');
+  const cloudEvents = await fetchAllPages(cursor =>
+    api.callEndpoint(eventEndpoints.listEvents, {
+      query: {cursor},
+      signal,
+      timeoutMs: DOWNLOAD_TIMEOUT_MS,
+    }),
+  );
+  const keptEvents = cloudEvents.filter(({record}) => !pendingDeletions.has(record.id));
+  await database.runTransaction(async transaction => {
+    if (!signal.aborted) {
+      await saveCloudEvents(transaction, accountId, keptEvents, knownEvents);
+      await forgetMissingEvents(transaction, cloudEvents, knownEvents);
+    }
+  });
 }
 
 async function saveCloudEvents(

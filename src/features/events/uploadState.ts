@@ -7,14 +7,7 @@ import type {TripEvent} from './tripEvent';
  * - `paused`: the account may not upload, as after its session was revoked.
  */
 export type EventUploadState =
-  | 'local'
-  | 'saving'
-  | 'pending'
-  | 'offline'
-  | 'paused'
-  | 'uploading'
-  | 'failed'
-  | 'done';
+  'local' | 'saving' | 'pending' | 'offline' | 'paused' | 'uploading' | 'failed' | 'done';
 
 interface UploadConditions {
   /** Of the event's unfinished record and clip jobs. */

@@ -57,9 +57,12 @@ export class EvidenceExporter {
       console.warn(`Exporting event (${eventId}) failed`, error);
       result = error instanceof ClipDownloadError ? 'clip_unreachable' : 'failed';
     }
-    await logFailure('Deleting temporary evidence files', result === 'shared'
-      ? clearDirectory(platform.fileSystem, PARTS_DIRECTORY)
-      : this.deleteTemporaryFiles());
+    await logFailure(
+      'Deleting temporary evidence files',
+      result === 'shared'
+        ? clearDirectory(platform.fileSystem, PARTS_DIRECTORY)
+        : this.deleteTemporaryFiles(),
+    );
     this.setProgress(null);
     return result;
   }
@@ -93,7 +96,11 @@ export class EvidenceExporter {
     const createdAt = clock.getTimestamp();
     const report = await this.writePart(
       `${t('evidence.fileNames.report')}.pdf`,
-      await createReportPdf({record, receivedAt: event.receivedAt, createdAt, files}, localization, geocoder),
+      await createReportPdf(
+        {record, receivedAt: event.receivedAt, createdAt, files},
+        localization,
+        geocoder,
+      ),
     );
     const time = formatFileTime(record.timestamp, record.timeZone, 'yyyy-MM-dd_HH-mm-ss');
     const archivePath = `${ARCHIVE_DIRECTORY}/${t('evidence.fileNames.archive')}_${time}.zip`;

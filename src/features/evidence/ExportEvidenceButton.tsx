@@ -12,7 +12,11 @@ import type {TripEvent} from '../events/tripEvent';
 import type {ExportResult} from './EvidenceExporter';
 
 /** Shows the export's progress on the button, and a failure's cause above it. */
-export const ExportEvidenceButton = observer(function ExportEvidenceButton({event}: {event: TripEvent}): ReactElement {
+export const ExportEvidenceButton = observer(function ExportEvidenceButton({
+  event,
+}: {
+  event: TripEvent;
+}): ReactElement {
   const {t} = useTranslation();
   const {evidenceExporter} = useServices();
   const [result, setResult] = useState<ExportResult | null>(null);
@@ -26,10 +30,19 @@ export const ExportEvidenceButton = observer(function ExportEvidenceButton({even
   return (
     <Stack gap="sm">
       {result !== null && result !== 'shared' && (
-        <Banner icon={CircleAlert} tone="danger" title={t('evidence.exportFailed')} message={t(`evidence.errors.${result}`)} />
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          title={t('evidence.exportFailed')}
+          message={t(`evidence.errors.${result}`)}
+        />
       )}
       <Button
-        label={progress === null ? t('evidence.export') : t('evidence.preparing', {percent: Math.floor(progress * 100)})}
+        label={
+          progress === null
+            ? t('evidence.export')
+            : t('evidence.preparing', {percent: Math.floor(progress * 100)})
+        }
         icon={FileDown}
         isLoading={progress !== null}
         onPress={exportEvidence}

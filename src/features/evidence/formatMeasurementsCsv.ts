@@ -8,7 +8,12 @@ export function formatMeasurementsCsv(record: EventRecord): string {
   const accelerationRows = magnitudesG.flatMap((magnitudeG, index) =>
     magnitudeG === null
       ? []
-      : [{timestamp: startTimestamp + index * intervalMs, cells: [magnitudeG.toFixed(2), '', '', '']}],
+      : [
+          {
+            timestamp: startTimestamp + index * intervalMs,
+            cells: [magnitudeG.toFixed(2), '', '', ''],
+          },
+        ],
   );
   const fixRows = record.route.map(({timestamp, speedMps, latitude, longitude}) => {
     const speedKmh = speedMps === null ? '' : (speedMps * 3.6).toFixed(1);

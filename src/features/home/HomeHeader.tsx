@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Stack';
 import {PlanBadge} from '../account/PlanBadge';
+import {EventsButton} from '../events/screens/EventsButton';
 
 export function HomeHeader(): ReactElement {
   const {t} = useTranslation();
@@ -15,6 +16,7 @@ export function HomeHeader(): ReactElement {
       <Row isFlexible>
         <PlanBadge />
       </Row>
+      <EventsButton />
       <IconButton
         icon={SettingsIcon}
         accessibilityLabel={t('settings.title')}

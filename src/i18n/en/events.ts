@@ -29,7 +29,8 @@ export const events = {
   retry: 'Retry',
   retryLabel: 'Retry uploading the moment at {{time}}',
   retention: {
-    account: 'Kept in the cloud for {{dayCount}} days, and on the phone that recorded them until you delete them.',
+    account:
+      'Kept in the cloud for {{dayCount}} days, and on the phone that recorded them until you delete them.',
     guest: 'Kept on this phone until you delete them.',
   },
   signIn: {
@@ -42,11 +43,13 @@ export const events = {
     message:
       'A crash, a fall or a sudden stop during a trip is saved here, with video from 10 seconds before to 10 seconds after.',
   },
-  cloudUnreachable: 'There are no moments on this phone, and those in the cloud could not be loaded.',
+  cloudUnreachable:
+    'There are no moments on this phone, and those in the cloud could not be loaded.',
   deletion: {
     title: 'Delete this moment?',
     local: 'Its clip and measurements are deleted from this phone. This cannot be undone.',
-    cloud: 'Its clip and measurements are deleted from this phone and from the cloud. This cannot be undone.',
+    cloud:
+      'Its clip and measurements are deleted from this phone and from the cloud. This cannot be undone.',
     failed: 'It could not be deleted. Please try again.',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const evidence = {
   export: 'Export evidence',
-  contents: 'One file for your insurer or the police: the clip, the full-quality video, the route, the measurements and a PDF report.',
+  contents:
+    'One file for your insurer or the police: the clip, the full-quality video, the route, the measurements and a PDF report.',
   preparing: 'Preparing {{percent}}%',
   errors: {
     clip_unreachable: 'This video is only in the cloud. Connect to the internet and try again.',

@@ -1,5 +1,7 @@
 import {account} from './account';
 import {common} from './common';
+import {events} from './events';
+import {evidence} from './evidence';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
@@ -9,6 +11,8 @@ import {settings} from './settings';
 export const en = {
   account,
   common,
+  events,
+  evidence,
   home,
   onboarding,
   permissions,

@@ -3,7 +3,8 @@ import type {Translation} from '../translation';
 
 export const evidence: Translation<typeof en> = {
   export: 'Exportar provas',
-  contents: 'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, o trajeto, as medições e um relatório em PDF.',
+  contents:
+    'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, o trajeto, as medições e um relatório em PDF.',
   preparing: 'Preparando {{percent}}%',
   errors: {
     clip_unreachable: 'Este vídeo está só na nuvem. Conecte-se à internet e tente de novo.',

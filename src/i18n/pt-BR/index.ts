@@ -2,6 +2,8 @@ import type {en} from '../en';
 import type {Translation} from '../translation';
 import {account} from './account';
 import {common} from './common';
+import {events} from './events';
+import {evidence} from './evidence';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
@@ -11,6 +13,8 @@ import {settings} from './settings';
 export const ptBR: Translation<typeof en> = {
   account,
   common,
+  events,
+  evidence,
   home,
   onboarding,
   permissions,

@@ -14,7 +14,12 @@ interface DeleteEventSheetProps {
   onDeleted: () => void;
 }
 
-export function DeleteEventSheet({event, isVisible, onClose, onDeleted}: DeleteEventSheetProps): ReactElement {
+export function DeleteEventSheet({
+  event,
+  isVisible,
+  onClose,
+  onDeleted,
+}: DeleteEventSheetProps): ReactElement {
   const {t} = useTranslation();
   const {events} = useServices();
   const [state, setState] = useState<'idle' | 'deleting' | 'failed'>('idle');
@@ -35,7 +40,9 @@ export function DeleteEventSheet({event, isVisible, onClose, onDeleted}: DeleteE
       isLoading={state === 'deleting'}
       onConfirm={deleteEvent}
     >
-      {state === 'failed' && <Banner icon={CircleAlert} tone="danger" title={t('events.deletion.failed')} />}
+      {state === 'failed' && (
+        <Banner icon={CircleAlert} tone="danger" title={t('events.deletion.failed')} />
+      )}
     </ConfirmationSheet>
   );
 }

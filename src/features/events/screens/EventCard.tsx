@@ -27,12 +27,18 @@ interface EventCardProps {
   onPress: () => void;
 }
 
-export const EventCard = observer(function EventCard({event, onPress}: EventCardProps): ReactElement {
+export const EventCard = observer(function EventCard({
+  event,
+  onPress,
+}: EventCardProps): ReactElement {
   const {t} = useTranslation();
   const {events, geocoder, platform} = useServices();
   const formatters = useFormatters();
   const {latitude, longitude, peakG, thumbnailPath} = event;
-  const place = useMemo(() => describePlace(geocoder, {latitude, longitude}), [geocoder, latitude, longitude]);
+  const place = useMemo(
+    () => describePlace(geocoder, {latitude, longitude}),
+    [geocoder, latitude, longitude],
+  );
   const time = formatters.formatTimestamp(event.timestamp, 'time', event.timeZone);
   const hasClip = event.clipPath !== null || events.hasCloudClip(event);
   const missingClipIcon = event.isClipPending ? Video : VideoOff;

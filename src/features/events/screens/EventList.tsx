@@ -21,7 +21,11 @@ interface EventListProps {
   onSelect: (eventId: string) => void;
 }
 
-export const EventList = observer(function EventList({events, header, onSelect}: EventListProps): ReactElement {
+export const EventList = observer(function EventList({
+  events,
+  header,
+  onSelect,
+}: EventListProps): ReactElement {
   const {t} = useTranslation();
   const {account} = useServices();
   const insets = useSafeAreaInsets();
@@ -74,7 +78,12 @@ function DayHeading({day}: {day: EventDay<ListedEvent>}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.lg},
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
   heading: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm},
   footnote: {paddingHorizontal: SPACING.xxl, paddingTop: SPACING.md},
 });

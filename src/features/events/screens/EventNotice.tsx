@@ -19,7 +19,12 @@ export const EventNotice = observer(function EventNotice(): ReactElement | null 
   }
   if (!notice.isSaved) {
     return (
-      <Banner icon={TriangleAlert} tone="alert" title={t('events.notice.notSaved')} message={t('events.notice.notSavedMessage')} />
+      <Banner
+        icon={TriangleAlert}
+        tone="alert"
+        title={t('events.notice.notSaved')}
+        message={t('events.notice.notSavedMessage')}
+      />
     );
   }
   const {kind, peakG} = notice;

@@ -8,5 +8,11 @@ import {IconButton} from '../../../ui/IconButton';
 export function EventsButton(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={Zap} accessibilityLabel={t('events.title')} onPress={() => navigation.navigate('Events')} />;
+  return (
+    <IconButton
+      icon={Zap}
+      accessibilityLabel={t('events.title')}
+      onPress={() => navigation.navigate('Events')}
+    />
+  );
 }

@@ -60,7 +60,9 @@ const NoEvents = observer(function NoEvents(): ReactElement {
       />
     );
   }
-  return <EmptyState icon={Zap} title={t('events.empty.title')} message={t('events.empty.message')} />;
+  return (
+    <EmptyState icon={Zap} title={t('events.empty.title')} message={t('events.empty.message')} />
+  );
 });
 
 const BackupBanner = observer(function BackupBanner(): ReactElement | null {

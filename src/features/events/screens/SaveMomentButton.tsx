@@ -15,9 +15,19 @@ export function SaveMomentButton(): ReactElement {
   const {eventRecorder} = useServices();
   const styles = useStyles();
   return (
-    <Touchable aria-label={t('events.saveMoment')} onPress={() => eventRecorder.saveMoment()} style={styles.button}>
+    <Touchable
+      aria-label={t('events.saveMoment')}
+      onPress={() => eventRecorder.saveMoment()}
+      style={styles.button}
+    >
       <Icon icon={Zap} color="warningText" size={22} />
-      <Text variant="label" role="none" align="center" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text
+        variant="label"
+        role="none"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
         {t('events.saveMoment')}
       </Text>
     </Touchable>

@@ -30,7 +30,11 @@ const CHIP_STYLES: Record<EventUploadState, {tone: Tone; icon: LucideIcon}> = {
 };
 
 /** The event's upload state and, once it is backed up, the day on which the cloud deletes it. */
-export const UploadStatus = observer(function UploadStatus({event}: {event: ListedEvent}): ReactElement {
+export const UploadStatus = observer(function UploadStatus({
+  event,
+}: {
+  event: ListedEvent;
+}): ReactElement {
   const {t} = useTranslation();
   const {events} = useServices();
   const formatters = useFormatters();
@@ -41,7 +45,9 @@ export const UploadStatus = observer(function UploadStatus({event}: {event: List
       <Chip label={t(`events.uploadStates.${state}`, {percent})} {...CHIP_STYLES[state]} />
       {state === 'done' && event.expiresAt !== null && (
         <Text variant="label" color="textTertiary">
-          {t('events.cloudExpiry', {date: formatters.formatTimestamp(event.expiresAt, 'shortDayMonth')})}
+          {t('events.cloudExpiry', {
+            date: formatters.formatTimestamp(event.expiresAt, 'shortDayMonth'),
+          })}
         </Text>
       )}
     </Row>

@@ -90,7 +90,9 @@ export class ReportCanvas {
   }
 
   drawLine(points: readonly Point[], color: ColorName, width: number, isDashed = false): void {
-    const path = points.map(({x, y}, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`);
+    const path = points.map(
+      ({x, y}, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`,
+    );
     this.page.drawSvgPath(path.join(' '), {
       x: 0,
       y: this.page.getHeight(),
@@ -102,7 +104,14 @@ export class ReportCanvas {
   }
 
   drawRule({x, y}: Point, width: number, color: ColorName = 'rule'): void {
-    this.drawLine([{x, y}, {x: x + width, y}], color, 0.5);
+    this.drawLine(
+      [
+        {x, y},
+        {x: x + width, y},
+      ],
+      color,
+      0.5,
+    );
   }
 
   fillBox({x, y, width, height}: Box, color: ColorName): void {

@@ -44,7 +44,12 @@ export async function createReportPdf(
   drawKeyFigures(canvas, KEY_FIGURES_BOX, getKeyFigures(record, localization));
   drawFacts(canvas, FACTS_BOX, getFacts(report, localization, geocoder));
   drawMeasurements(canvas, MEASUREMENTS_BOX, record, localization);
-  drawFiles(canvas, drawTitle(canvas, FILES_BOX, t('evidence.report.files')), report.files, localization);
+  drawFiles(
+    canvas,
+    drawTitle(canvas, FILES_BOX, t('evidence.report.files')),
+    report.files,
+    localization,
+  );
   canvas.drawParagraph(t('evidence.report.notes'), {x: LEFT, y: NOTES_Y}, WIDTH, 7.5);
   drawFooter(canvas, report, localization);
   // The library otherwise pauses on timers, which Android suspends in the background.
@@ -55,7 +60,11 @@ function drawHeader(canvas: ReportCanvas, {record}: Report, {t}: ReportLocalizat
   canvas.drawText(PRODUCT_NAME, {x: LEFT, y: 52}, {size: 10, font: 'bold', color: 'accent'});
   canvas.drawText(t('evidence.report.title'), {x: LEFT, y: 78}, {size: 22, font: 'bold'});
   const idStyle = {size: 8, align: 'right'} as const;
-  canvas.drawText(t('evidence.report.recordId'), {x: RIGHT, y: 66}, {...idStyle, color: 'secondary'});
+  canvas.drawText(
+    t('evidence.report.recordId'),
+    {x: RIGHT, y: 66},
+    {...idStyle, color: 'secondary'},
+  );
   canvas.drawText(record.id, {x: RIGHT, y: 78}, {...idStyle, font: 'monospace'});
   canvas.fillBox({x: LEFT, y: 90, width: WIDTH, height: 1.5}, 'text');
 }
@@ -79,7 +88,11 @@ function drawFacts(canvas: ReportCanvas, box: Box, facts: LabelledText[]): void 
     const bottom = box.y + (index + 1) * rowHeight;
     const y = bottom - 7;
     canvas.drawText(label, {x: box.x, y}, {size: 9, color: 'secondary'});
-    canvas.drawText(text, {x: box.x + labelWidth, y}, {size: 9.5, maxWidth: box.width - labelWidth});
+    canvas.drawText(
+      text,
+      {x: box.x + labelWidth, y},
+      {size: 9.5, maxWidth: box.width - labelWidth},
+    );
     canvas.drawRule({x: box.x, y: bottom}, box.width);
   });
 }
@@ -92,17 +105,28 @@ function drawFiles(
 ): void {
   const rows = [
     {name: t('evidence.report.fileName'), size: t('evidence.report.fileSize'), hash: 'SHA-256'},
-    ...files.map(({name, sizeBytes, sha256}) => ({name, size: formatters.formatNumber(sizeBytes), hash: sha256})),
+    ...files.map(({name, sizeBytes, sha256}) => ({
+      name,
+      size: formatters.formatNumber(sizeBytes),
+      hash: sha256,
+    })),
   ];
   const rowHeight = Math.min(16, box.height / rows.length);
   rows.forEach(({name, size, hash}, index) => {
     const isHeader = index === 0;
     const bottom = box.y + (index + 1) * rowHeight;
     const y = bottom - rowHeight * 0.32;
-    const style = {size: Math.min(8, rowHeight * 0.75), color: isHeader ? 'secondary' : 'text'} as const;
+    const style = {
+      size: Math.min(8, rowHeight * 0.75),
+      color: isHeader ? 'secondary' : 'text',
+    } as const;
     canvas.drawText(name, {x: box.x, y}, {...style, maxWidth: 130});
     canvas.drawText(size, {x: box.x + 186, y}, {...style, align: 'right'});
-    canvas.drawText(hash, {x: box.x + 200, y}, {...style, font: isHeader ? 'regular' : 'monospace', maxWidth: box.width - 200});
+    canvas.drawText(
+      hash,
+      {x: box.x + 200, y},
+      {...style, font: isHeader ? 'regular' : 'monospace', maxWidth: box.width - 200},
+    );
     canvas.drawRule({x: box.x, y: bottom}, box.width);
   });
 }
@@ -111,6 +135,10 @@ function drawFooter(canvas: ReportCanvas, report: Report, localization: ReportLo
   const time = formatZonedTime(report.createdAt, report.record.timeZone, localization);
   const style = {size: 7.5, color: 'secondary'} as const;
   canvas.drawRule({x: LEFT, y: FOOTER_Y}, WIDTH);
-  canvas.drawText(localization.t('evidence.report.createdAt', {time}), {x: LEFT, y: FOOTER_Y + 13}, style);
+  canvas.drawText(
+    localization.t('evidence.report.createdAt', {time}),
+    {x: LEFT, y: FOOTER_Y + 13},
+    style,
+  );
   canvas.drawText('1 / 1', {x: RIGHT, y: FOOTER_Y + 13}, {...style, align: 'right'});
 }

@@ -32,13 +32,25 @@ export function drawChart(canvas: ReportCanvas, box: Box, chart: Chart): void {
   for (const value of getY.ticks(4)) {
     const y = getY(value);
     canvas.drawRule({x: left, y}, right - left);
-    canvas.drawText(chart.formatNumber(value), {x: left - 5, y: y + 2.5}, {...TICK_TEXT, align: 'right'});
+    canvas.drawText(
+      chart.formatNumber(value),
+      {x: left - 5, y: y + 2.5},
+      {...TICK_TEXT, align: 'right'},
+    );
   }
   for (const offsetS of getX.ticks(6)) {
     const label = `${offsetS > 0 ? '+' : ''}${chart.formatNumber(offsetS)} s`;
     canvas.drawText(label, {x: getX(offsetS), y: bottom + 11}, {...TICK_TEXT, align: 'center'});
   }
-  canvas.drawLine([{x: getX(0), y: box.y}, {x: getX(0), y: bottom}], 'event', 0.9, true);
+  canvas.drawLine(
+    [
+      {x: getX(0), y: box.y},
+      {x: getX(0), y: bottom},
+    ],
+    'event',
+    0.9,
+    true,
+  );
 
   const lines: Point[][] = [[]];
   for (const {offsetS, value} of chart.samples) {

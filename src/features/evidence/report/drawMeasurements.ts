@@ -88,7 +88,10 @@ function createChart(
   series: Pick<Chart, 'samples' | 'minTopValue'>,
 ): Chart {
   const {fromTimestamp, toTimestamp} = getClipWindow(record);
-  const fromS = Math.min((fromTimestamp - record.timestamp) / 1000, series.samples[0]?.offsetS ?? 0);
+  const fromS = Math.min(
+    (fromTimestamp - record.timestamp) / 1000,
+    series.samples[0]?.offsetS ?? 0,
+  );
   return {
     ...series,
     domainS: [Math.floor(fromS), (toTimestamp - record.timestamp) / 1000],

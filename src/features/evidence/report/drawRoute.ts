@@ -49,7 +49,9 @@ export function drawRoute(canvas: ReportCanvas, box: Box, drawing: RouteDrawing)
 /** Metres east and north of `origin`. */
 function getOffsetM(origin: Coordinates, {latitude, longitude}: Coordinates): Point {
   return {
-    x: Math.sign(wrapLongitude(longitude - origin.longitude)) * getDistanceM(origin, {...origin, longitude}),
+    x:
+      Math.sign(wrapLongitude(longitude - origin.longitude)) *
+      getDistanceM(origin, {...origin, longitude}),
     y: Math.sign(latitude - origin.latitude) * getDistanceM(origin, {...origin, latitude}),
   };
 }
@@ -74,12 +76,36 @@ function drawScaleBar(canvas: ReportCanvas, box: Box, pointsPerM: number): void 
   const left = box.x + 12;
   const right = left + lengthM * pointsPerM;
   const y = box.y + box.height - 12;
-  canvas.drawLine([{x: left, y: y - 3}, {x: left, y}, {x: right, y}, {x: right, y: y - 3}], 'secondary', 0.8);
+  canvas.drawLine(
+    [
+      {x: left, y: y - 3},
+      {x: left, y},
+      {x: right, y},
+      {x: right, y: y - 3},
+    ],
+    'secondary',
+    0.8,
+  );
   canvas.drawText(`${lengthM} m`, {x: right + 5, y: y + 1}, LABEL_TEXT);
 }
 
 function drawNorthArrow(canvas: ReportCanvas, {x, y}: Point): void {
-  canvas.drawLine([{x, y: y + 13}, {x, y}], 'secondary', 0.8);
-  canvas.drawLine([{x: x - 3, y: y + 4}, {x, y}, {x: x + 3, y: y + 4}], 'secondary', 0.8);
+  canvas.drawLine(
+    [
+      {x, y: y + 13},
+      {x, y},
+    ],
+    'secondary',
+    0.8,
+  );
+  canvas.drawLine(
+    [
+      {x: x - 3, y: y + 4},
+      {x, y},
+      {x: x + 3, y: y + 4},
+    ],
+    'secondary',
+    0.8,
+  );
   canvas.drawText('N', {x, y: y + 22}, {...LABEL_TEXT, font: 'bold', align: 'center'});
 }

@@ -28,11 +28,20 @@ export interface Report {
 
 export type LabelledText = [label: string, text: string];
 
-export function getKeyFigures(record: EventRecord, {t, formatters}: ReportLocalization): LabelledText[] {
+export function getKeyFigures(
+  record: EventRecord,
+  {t, formatters}: ReportLocalization,
+): LabelledText[] {
   return [
     [t('evidence.report.kind'), t(`events.kinds.${record.kind}`)],
-    [t('evidence.report.localTime'), formatters.formatTimestamp(record.timestamp, 'timeWithSeconds', record.timeZone)],
-    [t('evidence.report.speedBefore'), formatters.formatSpeed(record.speedMps, record.vehicleType).text],
+    [
+      t('evidence.report.localTime'),
+      formatters.formatTimestamp(record.timestamp, 'timeWithSeconds', record.timeZone),
+    ],
+    [
+      t('evidence.report.speedBefore'),
+      formatters.formatSpeed(record.speedMps, record.vehicleType).text,
+    ],
     [t('evidence.report.peakAcceleration'), formatPeakG(formatters, record.peakG).text],
   ];
 }
@@ -44,9 +53,13 @@ export function getFacts(
 ): LabelledText[] {
   const {t} = localization;
   const {latitude, longitude, timestamp, timeZone} = record;
-  const place = latitude === null || longitude === null ? null : geocoder.lookup(latitude, longitude);
+  const place =
+    latitude === null || longitude === null ? null : geocoder.lookup(latitude, longitude);
   return [
-    [t('evidence.report.dateTime'), `${formatZonedTime(timestamp, timeZone, localization)} · ${timeZone}`],
+    [
+      t('evidence.report.dateTime'),
+      `${formatZonedTime(timestamp, timeZone, localization)} · ${timeZone}`,
+    ],
     [t('evidence.report.utcTime'), new Date(timestamp).toISOString()],
     [t('evidence.report.coordinates'), describePosition(record, localization)],
     [t('evidence.report.nearestCity'), place ?? '—'],
@@ -54,7 +67,9 @@ export function getFacts(
     [t('evidence.report.clip'), describeClip(record, localization)],
     [
       t('evidence.report.receivedAt'),
-      receivedAt === null ? t('evidence.report.notReceived') : formatZonedTime(receivedAt, timeZone, localization),
+      receivedAt === null
+        ? t('evidence.report.notReceived')
+        : formatZonedTime(receivedAt, timeZone, localization),
     ],
   ];
 }
