@@ -48,8 +48,8 @@ export class NativeHttpClient implements HttpClient {
         void task.uploadProgress(sentBytes => request.onProgress(sentBytes));
         return {result: task, cancel: () => void task.cancel()};
       });
-      const {status, headers} = response.info();
-      return {status, headers: normalizeHeaders(Object.entries(headers as Record<string, string>))};
+      const {status, headers} = response.info() as Omit<HttpResponse, 'body'>;
+      return {status, headers: normalizeHeaders(Object.entries(headers))};
     } finally {
       deleteIfExists(chunk);
     }
