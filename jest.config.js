@@ -9,7 +9,6 @@ const untranspiledPackages = [
   'd3-[^/]+',
   'internmap',
   'pbf',
-  '@formatjs',
   '@mapbox',
   '@noble',
 ];

@@ -4,7 +4,6 @@ import type {MapTileSource} from '../platform/mapView';
 import type {Platform} from '../platform/platform';
 import {NativeCameraProvider} from './camera/NativeCameraProvider';
 import {PreviewOutputStore} from './camera/PreviewOutputStore';
-import {createNativeDevice} from './createNativeDevice';
 import {NativeFileSystem} from './files/NativeFileSystem';
 import {NativeSqliteConnection} from './files/NativeSqliteConnection';
 import {NativeVideoProcessor} from './files/NativeVideoProcessor';
@@ -12,7 +11,9 @@ import {NativeLocationProvider} from './location/NativeLocationProvider';
 import {nativeAccelerometer} from './nativeAccelerometer';
 import {nativeAppLifecycle} from './nativeAppLifecycle';
 import {nativeBatteryMonitor} from './nativeBatteryMonitor';
+import {NativeBluetoothProvider} from './NativeBluetoothProvider';
 import {nativeClock} from './nativeClock';
+import {NativeDevice} from './NativeDevice';
 import {nativeSecureStore} from './nativeSecureStore';
 import {nativeShareSheet} from './nativeShareSheet';
 import {NativeHttpClient} from './network/NativeHttpClient';
@@ -35,9 +36,10 @@ export function createNativePlatform(): Platform {
     accelerometer: nativeAccelerometer,
     appLifecycle: nativeAppLifecycle,
     battery: nativeBatteryMonitor,
+    bluetooth: new NativeBluetoothProvider(),
     camera: new NativeCameraProvider(previews),
     clock: nativeClock,
-    device: createNativeDevice(nativeAppLifecycle),
+    device: new NativeDevice(nativeAppLifecycle),
     fileSystem: new NativeFileSystem(),
     httpClient: new NativeHttpClient(),
     location: new NativeLocationProvider(),

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {Accelerometer} from './accelerometer';
 import type {AppLifecycle} from './appLifecycle';
 import type {BatteryMonitor} from './battery';
+import type {BluetoothProvider} from './bluetooth';
 import type {CameraPreviewProps, CameraProvider} from './camera';
 import type {Clock} from './clock';
 import type {DateTimePickerProps} from './dateTimePicker';
@@ -28,6 +29,7 @@ export interface Platform {
   accelerometer: Accelerometer;
   appLifecycle: AppLifecycle;
   battery: BatteryMonitor;
+  bluetooth: BluetoothProvider;
   camera: CameraProvider;
   clock: Clock;
   device: Device;
