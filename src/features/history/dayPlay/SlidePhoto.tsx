@@ -1,0 +1,65 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {Icon} from '../../../ui/Icon';
+import {Text} from '../../../ui/Text';
+import {createStyles} from '../../../ui/theme/theme';
+import {SPACING} from '../../../ui/theme/tokens';
+
+interface SlidePhotoProps {
+  uri: string;
+  /** A hidden photo is already decoding, so that it appears without a flash. */
+  isVisible: boolean;
+}
+
+/** Fills the screen with a photo of its orientation, and shows any other whole, over a blur. */
+export function SlidePhoto({uri, isVisible}: SlidePhotoProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const [status, setStatus] = useState<'loading' | 'portrait' | 'landscape' | 'failed'>('loading');
+
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setStatus(width > height ? 'landscape' : 'portrait'),
+      () => setStatus('failed'),
+    );
+  }, [uri]);
+
+  const fillsScreen = status === (screen.width > screen.height ? 'landscape' : 'portrait');
+  const imageProps = {source: {uri}, fadeDuration: 0, style: StyleSheet.absoluteFill};
+  return (
+    <View aria-hidden={!isVisible} style={[styles.frame, !isVisible && styles.hidden]}>
+      {status === 'failed' && (
+        <>
+          <Icon icon={ImageOff} color="textTertiary" size={40} />
+          <Text color="textSecondary">{t('history.dayPlay.unavailable')}</Text>
+        </>
+      )}
+      {(status === 'portrait' || status === 'landscape') && (
+        <>
+          {!fillsScreen && (
+            <Image {...imageProps} resizeMode="cover" blurRadius={30} style={styles.backdrop} />
+          )}
+          <Image {...imageProps} resizeMode={fillsScreen ? 'cover' : 'contain'} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    backgroundColor: colors.background,
+  },
+  hidden: {opacity: 0},
+  backdrop: {position: 'absolute', inset: 0, opacity: 0.45},
+}));

@@ -1,0 +1,161 @@
+import {useNavigation} from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import X from 'lucide-react-native/icons/x';
+import {observer} from 'mobx-react-lite';
+import {type ReactElement, useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+
+import {useServices} from '../../../app/servicesContext';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {IconButton} from '../../../ui/IconButton';
+import {ProgressBar} from '../../../ui/ProgressBar';
+import {Row, Stack} from '../../../ui/Stack';
+import {Text} from '../../../ui/Text';
+import {createStyles, useColors} from '../../../ui/theme/theme';
+import {SPACING} from '../../../ui/theme/tokens';
+import {useReduceMotion} from '../../../ui/useReduceMotion';
+import type {Day} from '../day/dayQueries';
+import {formatDate} from '../formatDate';
+import {SlideCaption} from './SlideCaption';
+import {SlidePhoto} from './SlidePhoto';
+import type {Slide} from './slides';
+import {Slideshow} from './Slideshow';
+
+/** Darkens the photo's top and bottom, which keeps the text on them readable in any light. */
+const SCRIM_STOPS = [
+  {offset: 0, opacity: 0.75},
+  {offset: 0.22, opacity: 0},
+  {offset: 0.55, opacity: 0},
+  {offset: 0.78, opacity: 0.75},
+  {offset: 1, opacity: 0.95},
+];
+
+export const SlideshowView = observer(function SlideshowView({
+  day,
+  slides,
+}: {
+  day: Day;
+  slides: Slide[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReduceMotion();
+  const {clock, fileSystem} = useServices().platform;
+  const slideshow = useMemo(() => new Slideshow(clock, slides.length), [clock, slides.length]);
+
+  useEffect(() => {
+    if (!isMotionReduced) {
+      slideshow.play();
+    }
+    return () => slideshow.pause();
+  }, [slideshow, isMotionReduced]);
+
+  const {index} = slideshow;
+  const slide = slides[index];
+  const positionText = t('history.dayPlay.position', {position: index + 1, total: slides.length});
+  const margins = {
+    paddingTop: insets.top + SPACING.sm,
+    paddingBottom: Math.max(insets.bottom, SPACING.lg),
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+  };
+  return (
+    <View style={styles.screen}>
+      {slides.slice(Math.max(0, index - 1), index + 2).map(({path}) => (
+        <SlidePhoto key={path} uri={fileSystem.getUri(path)} isVisible={path === slide?.path} />
+      ))}
+      <Scrim />
+      <Stack isFlexible justify="space-between" style={margins}>
+        <Stack gap="sm">
+          <ProgressBar
+            accessibilityLabel={positionText}
+            parts={[{fraction: (index + 1) / slides.length, color: 'textPrimary'}]}
+            height={3}
+          />
+          <Row justify="space-between">
+            <Text variant="bodyStrong" role="heading">
+              {formatDate(formatters, day.date, 'weekdayDayMonth')}
+            </Text>
+            <IconButton
+              icon={X}
+              variant="overlay"
+              accessibilityLabel={t('common.close')}
+              onPress={() => navigation.goBack()}
+            />
+          </Row>
+        </Stack>
+        <Stack gap="lg">
+          {slide && <SlideCaption day={day} slide={slide} positionText={positionText} />}
+          <SlideshowControls slideshow={slideshow} />
+        </Stack>
+      </Stack>
+    </View>
+  );
+});
+
+const SlideshowControls = observer(function SlideshowControls({
+  slideshow,
+}: {
+  slideshow: Slideshow;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {index, isPlaying, isAtEnd} = slideshow;
+  const startAction = isAtEnd ? 'replay' : 'play';
+  const action = isPlaying ? 'pause' : startAction;
+  return (
+    <Row gap="xl" justify="center">
+      <IconButton
+        icon={SkipBack}
+        variant="plain"
+        size={52}
+        accessibilityLabel={t('history.dayPlay.previous')}
+        isDisabled={index === 0}
+        onPress={() => slideshow.stepBy(-1)}
+      />
+      <IconButton
+        icon={{pause: Pause, play: Play, replay: RotateCcw}[action]}
+        variant="inverse"
+        size={56}
+        accessibilityLabel={t(`history.dayPlay.${action}`)}
+        isDisabled={slideshow.slideCount === 1}
+        onPress={() => (isPlaying ? slideshow.pause() : slideshow.play())}
+      />
+      <IconButton
+        icon={SkipForward}
+        variant="plain"
+        size={52}
+        accessibilityLabel={t('history.dayPlay.next')}
+        isDisabled={isAtEnd}
+        onPress={() => slideshow.stepBy(1)}
+      />
+    </Row>
+  );
+});
+
+function Scrim(): ReactElement {
+  const {background} = useColors();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id="slideScrim" x1={0} y1={0} x2={0} y2={1}>
+          {SCRIM_STOPS.map(({offset, opacity}) => (
+            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#slideScrim)" />
+    </Svg>
+  );
+}
+
+const useStyles = createStyles(colors => ({screen: {flex: 1, backgroundColor: colors.background}}));
