@@ -7,6 +7,7 @@ import {
   type EventServices,
   resumeEvents,
 } from '../features/events/createEventServices';
+import {TripHistory} from '../features/history/TripHistory';
 import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
@@ -37,6 +38,7 @@ export interface Services extends SyncServices, RecordingServices, EventServices
   recordingNotifier: RecordingNotifier;
   geocoder: Geocoder;
   currentPosition: CurrentPositionStore;
+  history: TripHistory;
 }
 
 /** The composition root: builds every service and hands each the dependencies that it names. */
@@ -77,6 +79,14 @@ export async function createServices(platform: Platform): Promise<Services> {
     recordingNotifier,
     geocoder,
   });
+  const history = new TripHistory({
+    ...syncServices,
+    ...recordingServices,
+    ...eventServices,
+    platform,
+    database,
+    recordingNotifier,
+  });
 
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
@@ -94,6 +104,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     permissions,
     recordingNotifier,
     geocoder,
+    history,
     currentPosition: new CurrentPositionStore(platform.location),
   };
 }

@@ -2,6 +2,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen} from '../../features/account/SignInScreen';
 import {EventsScreen} from '../../features/events/screens/EventsScreen';
+import {DayDetailScreen} from '../../features/history/day/DayDetailScreen';
+import {DayPlayScreen} from '../../features/history/dayPlay/DayPlayScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
@@ -23,6 +25,8 @@ export const RootStack = createNativeStackNavigator({
     Tabs: {if: useIsIdle, screen: Tabs},
     Dashboard: {if: useIsRecording, screen: DashboardScreen, options: {animation: 'fade'}},
     Events: EventsScreen,
+    DayDetail: DayDetailScreen,
+    DayPlay: {screen: DayPlayScreen, options: {animation: 'fade'}},
     Settings: SettingsScreen,
     Permissions: PermissionsScreen,
     BackgroundLogging: BackgroundLoggingScreen,

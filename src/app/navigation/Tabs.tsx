@@ -1,6 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapIcon from 'lucide-react-native/icons/map';
 
+import {CalendarScreen} from '../../features/history/calendar/CalendarScreen';
 import {HomeScreen} from '../../features/home/HomeScreen';
 import {createTabOptions, TabBar} from './TabBar';
 
@@ -9,5 +11,9 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: {headerShown: false},
   screens: {
     Home: {screen: HomeScreen, options: createTabOptions(MapIcon, t => t('home.tab'))},
+    Calendar: {
+      screen: CalendarScreen,
+      options: createTabOptions(CalendarDays, t => t('history.calendar.title')),
+    },
   },
 });

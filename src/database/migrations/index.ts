@@ -1,4 +1,5 @@
 import {eventsMigration} from './events';
+import {historyMigration} from './history';
 import type {Migration} from './migration';
 import {preferencesMigration} from './preferences';
 import {recordingMigration} from './recording';
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly Migration[] = [
   recordingMigration,
   syncMigration,
   eventsMigration,
+  historyMigration,
 ];

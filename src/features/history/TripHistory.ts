@@ -1,9 +1,10 @@
 import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
-import {makeAutoObservable, runInAction} from 'mobx';
+import {makeAutoObservable} from 'mobx';
 
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
 import type {AccountStore} from '../account/AccountStore';
+import {findNearestPoint} from '../events/findNearestPoint';
 import {readTrackPoints} from '../recording/readTrackPoints';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import {findTrip} from '../recording/tripQueries';
@@ -21,6 +22,7 @@ interface TripHistoryDependencies {
   platform: Pick<Platform, 'clock' | 'fileSystem' | 'shareSheet'>;
   database: Database;
   account: Pick<AccountStore, 'accountId'>;
+  events: {readonly revision: number};
   storage: {refreshUsage(): Promise<void>};
   routeBackup: Pick<RouteBackup, 'enqueueTripDeletion'>;
   recordingNotifier: RecordingNotifier;
@@ -35,7 +37,12 @@ export class TripHistory {
   constructor(private readonly dependencies: TripHistoryDependencies) {
     const {database, platform, recordingNotifier, syncNotifier} = dependencies;
     this.summarizer = new TripSummarizer(database, platform.clock);
-    makeAutoObservable<this, 'dependencies'>(this, {dependencies: false});
+    // The loaders are no actions, so that a query tracks the `accountId` that they read.
+    makeAutoObservable<this, 'dependencies'>(this, {
+      dependencies: false,
+      loadMonth: false,
+      loadDay: false,
+    });
     // Not awaited: a long trip takes seconds, and one that a kill interrupts stays stale.
     const startRefresh = async (): Promise<void> => void this.summarizer.refreshSummaries();
     recordingNotifier.subscribe('tripEnded', startRefresh);
@@ -44,7 +51,12 @@ export class TripHistory {
 
   /** Increases when a loaded month or day may be out of date. */
   get revision(): number {
-    return this.summarizer.revision + this.changeCount;
+    return this.summarizer.revision + this.dependencies.events.revision + this.changeCount;
+  }
+
+  /** Call after changing a segment or photo of an ended trip, so that open screens reload. */
+  markChanged(): void {
+    this.changeCount++;
   }
 
   /** @param month `YYYY-MM`. */
@@ -60,14 +72,13 @@ export class TripHistory {
   }
 
   /** The recorded point nearest in time; `null` when there is none within half a minute. */
-  async findNearestPoint(tripId: string, timestamp: number): Promise<TrackPoint | null> {
+  async readNearestPoint(tripId: string, timestamp: number): Promise<TrackPoint | null> {
     const points = await readTrackPoints(this.dependencies.database, {
       tripId,
       fromTimestamp: timestamp - NEAREST_POINT_RADIUS_MS,
       toTimestamp: timestamp + NEAREST_POINT_RADIUS_MS,
     });
-    const getOffsetMs = (point: TrackPoint): number => Math.abs(point.timestamp - timestamp);
-    return points.sort((left, right) => getOffsetMs(left) - getOffsetMs(right))[0] ?? null;
+    return findNearestPoint(points, timestamp);
   }
 
   async exportTrip(tripId: string, trackName: string): Promise<void> {
@@ -108,7 +119,7 @@ export class TripHistory {
       await deleteGpxFiles(platform.fileSystem);
       await storage.refreshUsage();
     } finally {
-      runInAction(() => this.changeCount++);
+      this.markChanged();
     }
     return 'deleted';
   }

@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {reaction} from 'mobx';
-import {useCallback, useState} from 'react';
+import {useCallback, useRef} from 'react';
 
 import {useServices} from '../../app/servicesContext';
+import {useQuery} from '../../app/useQuery';
 
 interface HistoryQuery<Value> {
   /** The last value loaded, which stays while the next one loads; `null` before the first. */
@@ -12,48 +12,32 @@ interface HistoryQuery<Value> {
 }
 
 /**
- * Calls `loadValue` while the screen has focus: at once, and whenever the trips, the events or the
- * account change. `loadValue` must keep its identity between renders.
+ * Runs the memoized `loadValue` whenever the history changes, and brings the summaries up to date
+ * when the screen gains focus.
  */
 export function useHistoryQuery<Value>(loadValue: () => Promise<Value>): HistoryQuery<Value> {
-  const {history, account, events} = useServices();
-  const [result, setResult] = useState({value: null as Value | null, hasFailed: false});
+  const {history} = useServices();
+  const refreshSummaries = useCallback(() => void history.summarizer.refreshSummaries(), [history]);
+  useFocusEffect(refreshSummaries);
 
-  const runQuery = useCallback(
-    (isCurrent: () => boolean): void => {
-      loadValue().then(
-        value => isCurrent() && setResult({value, hasFailed: false}),
-        (error: unknown) => {
-          console.warn('Loading the history failed', error);
-          return isCurrent() && setResult({value: null, hasFailed: true});
-        },
-      );
-    },
-    [loadValue],
-  );
-
-  useFocusEffect(
+  const query = useQuery(
     useCallback(() => {
-      let currentQueryId = 0;
-      const stopReaction = reaction(
-        () => [history.revision, events.revision, account.accountId],
-        () => {
-          const queryId = ++currentQueryId;
-          runQuery(() => queryId === currentQueryId);
-        },
-        {fireImmediately: true},
-      );
-      void history.summarizer.refreshSummaries();
-      return () => {
-        currentQueryId++;
-        stopReaction();
-      };
-    }, [history, events, account, runQuery]),
+      // Reading the revision subscribes the query to it.
+      void history.revision;
+      return loadValue();
+    }, [history, loadValue]),
   );
+  const lastValue = useRef<Value | null>(null);
+  if (query.status !== 'loading') {
+    lastValue.current = query.status === 'loaded' ? query.value : null;
+  }
 
-  const retry = (): void => {
-    runQuery(() => true);
-    void history.summarizer.refreshSummaries();
+  return {
+    value: lastValue.current,
+    hasFailed: query.status === 'failed',
+    retry: () => {
+      refreshSummaries();
+      query.retry();
+    },
   };
-  return {...result, retry};
 }

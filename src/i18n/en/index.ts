@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {events} from './events';
 import {evidence} from './evidence';
+import {history} from './history';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
@@ -13,6 +14,7 @@ export const en = {
   common,
   events,
   evidence,
+  history,
   home,
   onboarding,
   permissions,

@@ -4,6 +4,7 @@ import {account} from './account';
 import {common} from './common';
 import {events} from './events';
 import {evidence} from './evidence';
+import {history} from './history';
 import {home} from './home';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
@@ -15,6 +16,7 @@ export const ptBR: Translation<typeof en> = {
   common,
   events,
   evidence,
+  history,
   home,
   onboarding,
   permissions,

@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -84,6 +85,7 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactElement {
       {isIncomplete && (
         <Banner
           tone="warning"
+          icon={CircleAlert}
           title={t('history.calendar.incompleteTitle')}
           message={t('history.calendar.incompleteMessage')}
           action={{label: t('common.retry'), onPress: query.retry}}

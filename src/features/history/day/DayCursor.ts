@@ -16,7 +16,7 @@ export class DayCursor {
   /** Where the last drag on the profile ended, for a trip's videos to scroll to. */
   settledPosition: CursorPosition | null = null;
 
-  constructor(private readonly history: Pick<TripHistory, 'findNearestPoint'>) {
+  constructor(private readonly history: Pick<TripHistory, 'readNearestPoint'>) {
     makeAutoObservable<this, 'history'>(this, {
       history: false,
       position: observableRef,
@@ -49,7 +49,7 @@ export class DayCursor {
     }
     const {tripId, vertex} = position;
     const point = await this.history
-      .findNearestPoint(tripId, vertex.timestamp)
+      .readNearestPoint(tripId, vertex.timestamp)
       .catch((error: unknown) => {
         console.warn(`Reading a point of trip ${tripId} failed`, error);
         return null;

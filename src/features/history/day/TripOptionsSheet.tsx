@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {type ReactElement, useState} from 'react';
@@ -75,7 +76,7 @@ export function TripOptionsSheet({trip, onClose}: TripOptionsSheetProps): ReactE
       title={isConfirming ? t('history.trip.deleteTitle') : tripName}
       message={isConfirming ? deletionMessage.filter(Boolean).join(' ') : undefined}
     >
-      {errorMessage !== null && <Banner tone="danger" title={errorMessage} />}
+      {errorMessage !== null && <Banner tone="danger" icon={CircleAlert} title={errorMessage} />}
       {isConfirming ? (
         <Stack gap="sm">
           <Button

@@ -15,6 +15,7 @@ import {StatusDot} from '../../../ui/StatusDot';
 import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
 import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
+import {formatPeakG} from '../../events/formatPeakG';
 import {describePlace} from '../../places/describePlace';
 import {joinFacts} from '../formatDate';
 import type {DayCursor} from './DayCursor';
@@ -84,7 +85,7 @@ export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): Re
               trailing={
                 event.peakG !== null && (
                   <Text variant="figureSmall" color="warningText">
-                    {`${formatters.formatNumber(event.peakG, 1)} g`}
+                    {formatPeakG(formatters, event.peakG).text}
                   </Text>
                 )
               }
