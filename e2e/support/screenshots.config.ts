@@ -6,5 +6,5 @@ export default defineConfig(SHARED_CONFIG, {
   testDir: '../screenshots',
   testMatch: '*.ts',
   timeout: 900_000,
-  use: {deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1), reducedMotion: 'reduce'},
+  use: {deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1)},
 });

@@ -33,6 +33,8 @@ export const SHARED_CONFIG: PlaywrightTestConfig = {
   use: {
     viewport: {width, height},
     timezoneId: 'America/Sao_Paulo',
+    // Continuous animations would keep the software renderer busy.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

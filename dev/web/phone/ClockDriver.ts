@@ -1,4 +1,5 @@
 import {SerialQueue} from '../../../src/concurrency/SerialQueue';
+import type {Unsubscribe} from '../../../src/platform/subscription';
 import {FakeClock} from '../../fakes/FakeClock';
 import {DevServerClient} from '../devServerClient';
 import {advanceWorldTimeTo, getWorldTimestamp} from '../worldTime';
@@ -48,6 +49,16 @@ export class ClockDriver {
         advanceWorldTimeTo(this.clock.getTimestamp());
       }
     });
+  }
+
+  /**
+   * Runs `draw` once the current advance has ended, unless it is cancelled first. Views use it to
+   * skip the intermediate states of fast time, which cost more to draw than to simulate.
+   */
+  scheduleDrawing(draw: () => void): Unsubscribe {
+    let isCancelled = false;
+    void this.advances.enqueueOperation(async () => isCancelled || draw());
+    return () => (isCancelled = true);
   }
 
   /** Moves the date of the phones and the server forward, and runs the server's daily purge. */

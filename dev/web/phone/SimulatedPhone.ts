@@ -61,9 +61,9 @@ export class SimulatedPhone {
       ...fakePlatform,
       bluetooth: new FakeBluetoothProvider(clock, () => this.drive.speedMps * 3.6),
       videoProcessor: new BrowserVideoProcessor(fileSystem, clock),
-      CameraPreview: createCameraPreview(fakePlatform, paintCamera),
+      CameraPreview: createCameraPreview(clockDriver, camera, paintCamera),
       DateTimePicker,
-      MapView: createMapView(() => !conditions.values.isMapFailing),
+      MapView: createMapView(clockDriver, () => !conditions.values.isMapFailing),
       VideoView,
     };
     applyConditions(conditions, fakePlatform);

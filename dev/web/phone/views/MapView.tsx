@@ -13,6 +13,7 @@ import {
 import {View} from 'react-native';
 
 import type {MapViewProps} from '../../../../src/platform/mapView';
+import type {ClockDriver} from '../ClockDriver';
 import {applyOverlays, type AppliedOverlays} from './mapOverlays';
 
 setWorkerUrl(workerUrl);
@@ -20,7 +21,10 @@ setWorkerUrl(workerUrl);
 const GESTURES = ['dragPan', 'scrollZoom', 'doubleClickZoom', 'touchZoomRotate'] as const;
 
 /** While `isBasemapAvailable` returns false, the map's requests fail as they do without a network. */
-export function createMapView(isBasemapAvailable: () => boolean): ComponentType<MapViewProps> {
+export function createMapView(
+  clockDriver: ClockDriver,
+  isBasemapAvailable: () => boolean,
+): ComponentType<MapViewProps> {
   return function MapView(props: MapViewProps): ReactElement {
     const {mapStyle, overlays, camera, cameraAnimationMs, isInteractive, style} = props;
     const {latitude, longitude} = camera.center;
@@ -73,17 +77,21 @@ export function createMapView(isBasemapAvailable: () => boolean): ComponentType<
     }, [mapStyle]);
 
     useEffect(() => {
-      if (loaded?.map.style) {
-        applyOverlays(loaded.map, loaded.applied, overlays);
-      }
+      return clockDriver.scheduleDrawing(() => {
+        // A map that has been removed has no style.
+        if (loaded?.map.style) {
+          applyOverlays(loaded.map, loaded.applied, overlays);
+        }
+      });
     }, [loaded, overlays]);
 
     useEffect(() => {
-      loaded?.map.easeTo({
+      const options = {
         ...getCamera(),
         duration: getAnimationMs(),
-        easing: progress => progress,
-      });
+        easing: (progress: number) => progress,
+      };
+      return clockDriver.scheduleDrawing(() => loaded?.map.style && loaded.map.easeTo(options));
     }, [loaded, latitude, longitude, camera.zoom]);
 
     useEffect(() => {
