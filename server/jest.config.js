@@ -9,7 +9,13 @@ export default {
       'ts-jest',
       {
         useESM: true,
-        tsconfig: {isolatedModules: true, module: 'esnext', target: 'es2022', rootDir: '..'},
+        tsconfig: {
+          isolatedModules: true,
+          esModuleInterop: true,
+          module: 'esnext',
+          target: 'es2022',
+          rootDir: '..',
+        },
       },
     ],
   },

@@ -2,8 +2,8 @@ import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** Connection exception, deadlock, insufficient resources and operator intervention. */
-const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
+/** Connection failure, read-only standby, deadlock, no resources, database closed, shutdown. */
+const TRANSIENT_SQL_STATE = /^(08|25006|40|53|55|57)/;
 const SOCKET_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH)$/;
 /** node-postgres gives these errors no code. */
 const DRIVER_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when)|not queryable$/;

@@ -1,5 +1,6 @@
 import type {FileHandle} from 'node:fs/promises';
 import type {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
 
 import {DataStore, Upload} from '@tus/server';
 
@@ -15,9 +16,10 @@ function createNotFoundError(uploadId: string): ApiError {
 }
 
 /** Returns the offset after the last byte. */
-async function writeStream(file: FileHandle, stream: Readable, offset: number): Promise<number> {
+async function writeDurably(file: FileHandle, stream: Readable, offset: number): Promise<number> {
   let position = offset;
-  for await (const bytes of stream as AsyncIterable<Buffer>) {
+  // Destroying the stream on a failed write would make tus report an abort in place of the cause.
+  for await (const bytes of stream.iterator({destroyOnReturn: false}) as AsyncIterable<Buffer>) {
     // A nearly full volume writes a part without an error; the next write then throws ENOSPC.
     for (let index = 0; index < bytes.length;) {
       const {bytesWritten} = await file.write(bytes, index, bytes.length - index, position);
@@ -25,6 +27,7 @@ async function writeStream(file: FileHandle, stream: Readable, offset: number): 
       position += bytesWritten;
     }
   }
+  await file.sync();
   return position;
 }
 
@@ -52,23 +55,18 @@ export class UploadStore extends DataStore {
 
   /** tus ends `stream` when the client disconnects, so the bytes that did arrive are kept. */
   override async write(stream: Readable, uploadId: string, offset: number): Promise<number> {
-    const {upload, file} = await this.openPartialFile(uploadId);
-    let newOffset: number;
     try {
-      newOffset = await writeStream(file, stream, offset);
-      await file.sync();
-    } finally {
-      await file.close();
-    }
-
-    try {
+      const {upload, file} = await this.openPartialFile(uploadId);
+      const newOffset = await writeDurably(file, stream, offset).finally(() => file.close());
       await this.commitOffset(upload, newOffset);
+      return newOffset;
     } catch (error) {
-      // A deletion removed the file while it was being written.
+      // A client reads the error response only after it has sent its whole body.
+      await finished(stream.resume());
+      // The file is missing when a deletion removed it while it was being written.
       const isFileMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
       throw isFileMissing ? createNotFoundError(uploadId) : error;
     }
-    return newOffset;
   }
 
   private async commitOffset(upload: UploadRow, offsetBytes: number): Promise<void> {

@@ -28,7 +28,7 @@ function translateTusError(error: Error | {status_code: number; body: string}): 
   if (!('status_code' in error)) {
     return error;
   }
-  if (error === ERRORS.INVALID_OFFSET) {
+  if (error === ERRORS.INVALID_OFFSET || error === ERRORS.ABORTED) {
     return new ApiError('offset_mismatch', 'Upload-Offset must equal the stored offset');
   }
   const code = error.status_code === 413 ? 'payload_too_large' : 'invalid_request';

@@ -1,0 +1,92 @@
+import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/api/endpoint';
+import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
+
+import type {AccountRecords} from './populateAccount';
+import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
+import {createPatchHeaders} from './testUploads';
+
+interface AccessEntry {
+  /** A well-formed request for the owner's records. The malformed-request test mutates it. */
+  createRequest(records: AccountRecords): {path: string; method: string};
+  anonymousStatus: number;
+  /** For another account. A success must concern only that account's own data. */
+  strangerStatus: number;
+}
+
+function createSessionEntry<E extends Endpoint>(
+  endpoint: E,
+  strangerStatus: number,
+  createInput: (records: AccountRecords) => EndpointInput<E> = () => ({}) as EndpointInput<E>,
+): [string, AccessEntry] {
+  const createRequest: AccessEntry['createRequest'] = records =>
+    encodeRequest(endpoint, createInput(records));
+  return [
+    `${endpoint.method} ${endpoint.path}`,
+    {createRequest, anonymousStatus: 401, strangerStatus},
+  ];
+}
+
+/** The caller knows the whole URL except its signature. */
+function createSignedUrlEntry(
+  method: string,
+  route: string,
+  getUrl: (records: AccountRecords) => string,
+): [string, AccessEntry] {
+  const createRequest: AccessEntry['createRequest'] = records => {
+    const url = new URL(getUrl(records));
+    url.searchParams.set('signature', 'A'.repeat(43));
+    return {method, path: url.pathname + url.search, headers: createPatchHeaders(0)};
+  };
+  return [`${method} ${route}`, {createRequest, anonymousStatus: 403, strangerStatus: 403}];
+}
+
+/** Routes that serve no account's data. */
+export const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /ready',
+  'GET /openapi.json',
+  'POST /v1/sign-in-codes',
+  'POST /v1/sessions',
+];
+
+/** Every other route. The access test fails when the server has a route that is in neither. */
+export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
+  createSessionEntry(accountEndpoints.signOut, 204),
+  createSessionEntry(accountEndpoints.getAccount, 200),
+  createSessionEntry(accountEndpoints.updateAccount, 200, () => ({
+    body: {displayName: 'Stranger'},
+  })),
+  createSessionEntry(accountEndpoints.deleteAccount, 204),
+
+  createSessionEntry(tripEndpoints.uploadRoute, 204, ({trip}) => ({
+    body: {trip: {...trip, endedAt: TEST_TIMESTAMP}, chunks: [createRouteChunk(trip, 1)]},
+  })),
+  createSessionEntry(tripEndpoints.getPeriodRoutes, 200, ({trip}) => ({
+    query: {fromTimestamp: trip.startedAt, toTimestamp: TEST_TIMESTAMP},
+  })),
+  createSessionEntry(tripEndpoints.getTripRoute, 404, ({trip}) => ({params: {tripId: trip.id}})),
+  createSessionEntry(tripEndpoints.listTrips, 200),
+  createSessionEntry(tripEndpoints.deleteTrip, 204, ({trip}) => ({params: {tripId: trip.id}})),
+
+  createSessionEntry(eventEndpoints.uploadEvent, 200, ({event}) => ({
+    body: {...event, revision: 2},
+  })),
+  createSessionEntry(eventEndpoints.listEvents, 200),
+  createSessionEntry(eventEndpoints.deleteEvent, 204, ({event}) => ({params: {eventId: event.id}})),
+
+  createSessionEntry(mediaEndpoints.createMediaUpload, 200, ({photo}) => photo),
+  createSessionEntry(mediaEndpoints.getMedia, 404, ({clip}) => ({params: clip.params})),
+  createSessionEntry(mediaEndpoints.listMedia, 200, ({trip}) => ({
+    params: {kind: 'photo' as const},
+    query: {tripId: trip.id},
+  })),
+  createSessionEntry(mediaEndpoints.deleteMedia, 204, ({photo}) => ({params: photo.params})),
+
+  createSignedUrlEntry('GET', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),
+  createSignedUrlEntry('HEAD', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),
+  createSignedUrlEntry('HEAD', '/v1/uploads/:uploadId', ({uploadUrl}) => uploadUrl),
+  createSignedUrlEntry('PATCH', '/v1/uploads/:uploadId', ({uploadUrl}) => uploadUrl),
+]);

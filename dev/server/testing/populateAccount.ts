@@ -1,0 +1,52 @@
+import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
+import type {CloudTrip} from '@dashcam/core/api/tripRoute';
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
+
+import type {TestClient} from './TestClient';
+import {
+  createCloudTrip,
+  createEventRecord,
+  createRouteChunk,
+  createTestFile,
+  type TestFile,
+} from './testRecords';
+import {sendPatch, startUpload, uploadFile} from './testUploads';
+
+export interface AccountRecords {
+  trip: CloudTrip;
+  event: EventRecord;
+  clip: TestFile;
+  photo: TestFile;
+  /** Signed URLs of the photo and of a light copy that is half uploaded. */
+  photoUrl: string;
+  uploadUrl: string;
+}
+
+/** Gives the account a row in every table. The deletion test fails when one stays empty. */
+export async function populateAccount(client: TestClient): Promise<AccountRecords> {
+  const trip = createCloudTrip();
+  const tripId = trip.id;
+  await client.callEndpoint(tripEndpoints.uploadRoute, {
+    body: {trip, chunks: [createRouteChunk(trip, 0)]},
+  });
+  await client.callEndpoint(tripEndpoints.deleteTrip, {params: {tripId: createCloudTrip().id}});
+
+  const event = createEventRecord({tripId});
+  await client.callEndpoint(eventEndpoints.uploadEvent, {body: event});
+  const clip = createTestFile('event_clip', {mediaId: event.id, tripId});
+  await uploadFile(client, clip);
+
+  const photo = createTestFile('photo', {tripId});
+  await uploadFile(client, photo);
+  const {url: photoUrl} = await client.callEndpoint(mediaEndpoints.getMedia, {
+    params: photo.params,
+  });
+
+  const lightCopy = createTestFile('light_copy', {tripId});
+  const {uploadUrl} = await startUpload(client, lightCopy);
+  await sendPatch(uploadUrl, 0, lightCopy.bytes.subarray(0, lightCopy.bytes.length / 2));
+
+  return {trip, event, clip, photo, photoUrl, uploadUrl};
+}

@@ -1,0 +1,25 @@
+import {randomUUID} from 'node:crypto';
+
+import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+
+import type {ServerProcess} from './startServerProcess';
+import {TestClient} from './TestClient';
+
+export type SignedInClient = TestClient & {account: Account};
+
+export function createTestEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Signs in through the API. The default `email` gives a new account, in its Pro trial. */
+export async function signIn(
+  server: Pick<ServerProcess, 'url' | 'getSignInCode'>,
+  email = createTestEmail(),
+): Promise<SignedInClient> {
+  const anonymous = new TestClient(server.url);
+  await anonymous.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+  const {token, account} = await anonymous.callEndpoint(accountEndpoints.verifySignInCode, {
+    body: {email, code: await server.getSignInCode(email), vehicleType: 'car'},
+  });
+  return Object.assign(new TestClient(server.url, token), {account});
+}

@@ -1,0 +1,67 @@
+import {type ClientRequest, request} from 'node:http';
+
+import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+
+import type {TestClient} from './TestClient';
+import type {TestFile} from './testRecords';
+
+const TUS_HEADERS = {'tus-resumable': '1.0.0'};
+
+export function createPatchHeaders(offsetBytes: number): Record<string, string> {
+  return {
+    ...TUS_HEADERS,
+    'content-type': 'application/offset+octet-stream',
+    'upload-offset': String(offsetBytes),
+  };
+}
+
+/** Declares `file`, which must not be stored yet. */
+export async function startUpload(
+  client: TestClient,
+  file: Omit<TestFile, 'bytes'>,
+): Promise<{uploadUrl: string; offsetBytes: number; expiresAt: number}> {
+  const upload = await client.callEndpoint(mediaEndpoints.createMediaUpload, file);
+  if (upload.state !== 'pending') {
+    throw new Error(`state (${upload.state}) must be pending`);
+  }
+  return upload;
+}
+
+export function sendHead(uploadUrl: string): Promise<Response> {
+  return fetch(uploadUrl, {method: 'HEAD', headers: TUS_HEADERS});
+}
+
+export function sendPatch(
+  uploadUrl: string,
+  offsetBytes: number,
+  body: Uint8Array<ArrayBuffer>,
+): Promise<Response> {
+  return fetch(uploadUrl, {method: 'PATCH', headers: createPatchHeaders(offsetBytes), body});
+}
+
+/** Sends the first `sentBytes` of `file` and leaves the request open, like a lost network. */
+export function openStalledPatch(
+  uploadUrl: string,
+  file: TestFile,
+  sentBytes: number,
+): ClientRequest {
+  const headers = {...createPatchHeaders(0), 'content-length': file.bytes.length};
+  const patch = request(uploadUrl, {method: 'PATCH', headers, agent: false});
+  patch.on('error', () => patch.destroy());
+  patch.write(file.bytes.subarray(0, sentBytes));
+  return patch;
+}
+
+/** Uploads what the server lacks of `file`. */
+export async function uploadFile(client: TestClient, file: TestFile): Promise<void> {
+  const {uploadUrl, offsetBytes} = await startUpload(client, file);
+  const response = await sendPatch(uploadUrl, offsetBytes, file.bytes.subarray(offsetBytes));
+  if (!response.ok) {
+    throw new Error(`PATCH failed with status ${response.status}: ${await response.text()}`);
+  }
+}
+
+export async function downloadFile(client: TestClient, {params}: TestFile): Promise<Buffer> {
+  const {url} = await client.callEndpoint(mediaEndpoints.getMedia, {params});
+  return Buffer.from(await (await fetch(url)).arrayBuffer());
+}

@@ -1,0 +1,118 @@
+import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {API_LIMITS} from '@dashcam/core/api/limits';
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
+
+import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {signIn} from '../../../dev/server/testing/signIn';
+import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {
+  createEventRecord,
+  createTestFile,
+  TEST_TIMESTAMP,
+} from '../../../dev/server/testing/testRecords';
+import {downloadFile, startUpload, uploadFile} from '../../../dev/server/testing/testUploads';
+
+let server: TestServer;
+let client;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+beforeEach(async () => {
+  server.clock.offsetMs = 0;
+  client = await signIn(server);
+});
+
+afterAll(() => server.close());
+
+function uploadEvent(record) {
+  return client.callEndpoint(eventEndpoints.uploadEvent, {body: record});
+}
+
+async function listEvents() {
+  return (await client.callEndpoint(eventEndpoints.listEvents)).items;
+}
+
+it('stores the event of a free account for 30 days from arrival, without its trip', async () => {
+  server.clock.offsetMs = 60 * DAY_MS;
+  const record = createEventRecord();
+
+  await uploadEvent(record);
+
+  const receivedAt = TEST_TIMESTAMP + 60 * DAY_MS;
+  expect(await listEvents()).toEqual([
+    {record, receivedAt, expiresAt: receivedAt + 30 * DAY_MS, hasClip: false},
+  ]);
+});
+
+it('keeps the highest revision, whatever the order of arrival', async () => {
+  const first = createEventRecord();
+  const merged = {...first, revision: 2, kind: 'impact', peakG: 8};
+
+  for (const record of [first, merged, first]) {
+    await uploadEvent(record);
+  }
+
+  expect(await listEvents()).toMatchObject([{record: merged}]);
+});
+
+it('keeps the first receipt when a later revision arrives', async () => {
+  const record = createEventRecord();
+  const expected = await uploadEvent(record);
+  server.clock.offsetMs = DAY_MS;
+
+  expect(await uploadEvent({...record, revision: 2})).toEqual(expected);
+});
+
+it('hides an expired event before it is purged', async () => {
+  await uploadEvent(createEventRecord());
+
+  server.clock.offsetMs = 30 * DAY_MS;
+
+  expect(await listEvents()).toEqual([]);
+});
+
+it('lists every event once across pages', async () => {
+  const records = Array.from({length: API_LIMITS.eventPageSize + 2}, () => createEventRecord());
+  await Promise.all(records.map(uploadEvent));
+
+  const firstPage = await client.callEndpoint(eventEndpoints.listEvents);
+  const query = {cursor: firstPage.nextCursor};
+  const lastPage = await client.callEndpoint(eventEndpoints.listEvents, {query});
+
+  const actualIds = [...firstPage.items, ...lastPage.items].map(event => event.record.id);
+  expect(actualIds).toEqual(records.map(record => record.id).sort());
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+it('accepts the clip of a free account and reports hasClip', async () => {
+  server.clock.offsetMs = 31 * DAY_MS;
+  const record = createEventRecord();
+  await uploadEvent(record);
+
+  await uploadFile(client, createTestFile('event_clip', {mediaId: record.id}));
+
+  expect(await listEvents()).toMatchObject([{hasClip: true}]);
+});
+
+it('refuses a clip whose event is not stored', async () => {
+  await expect(startUpload(client, createTestFile('event_clip'))).rejects.toThrow('not_found');
+});
+
+it('deletes the clip with its event', async () => {
+  const {event, clip} = await populateAccount(client);
+
+  await client.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId: event.id}});
+
+  await expect(downloadFile(client, clip)).rejects.toThrow('not_found');
+  expect((await server.listFiles(client.account.id)).join()).not.toContain(event.id);
+});
+
+it('refuses a late upload of a deleted event', async () => {
+  const record = createEventRecord();
+
+  await client.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId: record.id}});
+
+  await expect(uploadEvent(record)).rejects.toThrow('record_deleted');
+});
