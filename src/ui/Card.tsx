@@ -36,7 +36,12 @@ const useStyles = createStyles(colors => ({
   padded: {padding: SPACING.lg, gap: SPACING.md},
   clipped: {overflow: 'hidden'},
   plain: {},
-  floating: {borderRadius: RADII.sheet, boxShadow: `0 8px 28px ${colors.shadow}`},
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.sheet,
+    boxShadow: `0 8px 28px ${colors.shadow}`,
+  },
   inset: {backgroundColor: colors.background},
   highlighted: {borderWidth: 2, borderColor: colors.accentText},
   divider: {height: 1, backgroundColor: colors.border},

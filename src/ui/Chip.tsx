@@ -49,7 +49,13 @@ export function Chip({
       {leading}
       {icon && <Icon icon={icon} color={foreground} size={14} />}
       {!isIconOnly && (
-        <Text variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}

@@ -44,12 +44,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowContent value={value} {...contentProps} />
       {trailing}
     </>
   );
@@ -111,20 +106,28 @@ function RowContent({
   icon,
   iconTone,
   leading,
-}: RowContentProps): ReactElement {
+  value,
+}: RowContentProps & {value?: string}): ReactElement {
   return (
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
-      <Stack isFlexible>
-        <Text variant="bodyMedium" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.text}>
+        <Stack style={[styles.titles, subtitle !== undefined && styles.titlesWithSubtitle]}>
+          <Text variant="bodyMedium" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {value !== undefined && (
+          <Text color="textSecondary" style={styles.value}>
+            {value}
           </Text>
         )}
-      </Stack>
+      </View>
     </>
   );
 }
@@ -138,5 +141,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  value: {maxWidth: '45%', fontSize: 15},
+  // The value wraps below the title when both do not fit on one line.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  titles: {flexGrow: 1, flexShrink: 1},
+  titlesWithSubtitle: {flexBasis: '60%'},
+  value: {fontSize: 15},
 });

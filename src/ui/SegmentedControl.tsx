@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="subhead"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 align="center"
               >

@@ -10,6 +10,7 @@ import {MAX_CONTENT_WIDTH, RADII, SPACING} from './theme/tokens';
 import {Touchable} from './Touchable';
 import {useIsTouchLocked} from './touchLock';
 import {useAnimatedTarget} from './useAnimatedTarget';
+import {useDragToDismiss} from './useDragToDismiss';
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -50,7 +51,7 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <SheetPanel {...panelProps} />
+        <SheetPanel onClose={onClose} {...panelProps} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -59,14 +60,20 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
 function SheetPanel({
   title,
   message,
+  onClose,
   children,
-}: Omit<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const translateY = useAnimatedTarget(0, 160);
+  const entryOffset = useAnimatedTarget(0, 160);
+  const drag = useDragToDismiss(onClose);
   return (
-    <Animated.View style={[styles.panel, {transform: [{translateY}]}]}>
-      <View style={styles.handle} />
+    <Animated.View
+      style={[styles.panel, {transform: [{translateY: entryOffset}, {translateY: drag.offset}]}]}
+    >
+      <View {...drag.panHandlers}>
+        <View style={styles.handle} />
+      </View>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -96,9 +103,9 @@ const useStyles = createStyles(colors => ({
     alignSelf: 'center',
     width: 36,
     height: 5,
-    marginVertical: 10,
+    marginVertical: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  content: {gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.sm},
+  content: {gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.xs},
 }));

@@ -12,7 +12,8 @@ interface TextProps extends Omit<NativeTextProps, 'onPress' | 'onLongPress'> {
 
 /** Text that is already large grows less with the system's text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  title: 1.3,
+  title: 1.2,
+  heading: 1.3,
   figureHero: 1,
   figureLarge: 1,
   figure: 1.3,

@@ -6,10 +6,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useServices} from '../../app/servicesContext';
 import {RouteMap} from '../../ui/map/RouteMap';
+import {StatusBarFade} from '../../ui/map/StatusBarFade';
 import {MIN_TOUCH_TARGET, SPACING} from '../../ui/theme/tokens';
 import {HomeHeader} from './HomeHeader';
 import {StartCard} from './StartCard';
 
+const MAP_ZOOM = 14.4;
 const MARGIN = SPACING.md;
 const LANDSCAPE_CARD_WIDTH = 360;
 
@@ -29,10 +31,12 @@ export const HomeMap = observer(function HomeMap(): ReactElement {
   return (
     <RouteMap
       camera="follow"
+      zoom={MAP_ZOOM}
       marker={currentPosition.position}
       padding={mapPadding}
       style={styles.map}
     >
+      <StatusBarFade />
       <View style={[styles.controls, safeArea]}>
         <HomeHeader />
         <View

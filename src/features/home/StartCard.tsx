@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
@@ -7,6 +8,7 @@ import {useServices} from '../../app/servicesContext';
 import {Card} from '../../ui/Card';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {logFailure} from '../recording/logFailure';
 import {GpsChip} from './GpsChip';
 import {RecordingHint} from './RecordingHint';
 import {StartButton} from './StartButton';
@@ -16,6 +18,12 @@ import {StorageSummary} from './StorageSummary';
 export const StartCard = observer(function StartCard(): ReactElement {
   const {t} = useTranslation();
   const {currentPosition, geocoder, permissions, settings, storage} = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      void logFailure('refreshUsage', storage.refreshUsage());
+    }, [storage]),
+  );
+
   const {position} = currentPosition;
   const hasVideo = permissions.isGranted('camera') && storage.status !== 'device_full';
   const details = [
@@ -36,8 +44,8 @@ export const StartCard = observer(function StartCard(): ReactElement {
               {details.filter(Boolean).join(' · ')}
             </Text>
           </Stack>
-          <StorageSummary />
           <RecordingHint />
+          {hasVideo && <StorageSummary />}
         </Stack>
       </ScrollView>
       <StartButton />

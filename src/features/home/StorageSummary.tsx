@@ -1,6 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useCallback} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../app/servicesContext';
@@ -8,7 +7,6 @@ import {useFormatters} from '../../i18n/useFormatters';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
-import {logFailure} from '../recording/logFailure';
 
 /** With less than one segment left, recording is already looping. */
 const MIN_SHOWN_DURATION_S = 60;
@@ -17,12 +15,6 @@ export const StorageSummary = observer(function StorageSummary(): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {storage} = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      void logFailure('refreshUsage', storage.refreshUsage());
-    }, [storage]),
-  );
-
   const {usage, usedBytes, remainingBytes, remainingRecordingS} = storage;
   const totalBytes = Math.max(usedBytes + remainingBytes, 1);
   const protectedBytes = usage.protectedVideoBytes + usage.eventClipBytes;

@@ -9,6 +9,7 @@ import {useServices} from '../../app/servicesContext';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {Explainer} from '../../ui/Explainer';
+import {Stack} from '../../ui/Stack';
 import {useSaveSettings} from '../settings/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 
@@ -22,7 +23,7 @@ export const AccountStepScreen = observer(function AccountStepScreen(): ReactEle
     saveSettings({isOnboardingComplete: true});
   }
 
-  const footer = hasSession ? (
+  const buttons = hasSession ? (
     <Button label={t('common.continue')} onPress={completeOnboarding} />
   ) : (
     <>
@@ -35,7 +36,7 @@ export const AccountStepScreen = observer(function AccountStepScreen(): ReactEle
     </>
   );
   return (
-    <OnboardingStep step={3} footer={footer}>
+    <OnboardingStep step={3}>
       <Explainer
         icon={CircleCheck}
         tone="success"
@@ -50,6 +51,7 @@ export const AccountStepScreen = observer(function AccountStepScreen(): ReactEle
         title={t('onboarding.account.emergencyTitle')}
         message={t('onboarding.account.emergencyMessage')}
       />
+      <Stack gap="sm">{buttons}</Stack>
     </OnboardingStep>
   );
 });

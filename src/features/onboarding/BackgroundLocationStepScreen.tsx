@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../app/servicesContext';
 import {Button} from '../../ui/Button';
 import {Explainer} from '../../ui/Explainer';
+import {Stack} from '../../ui/Stack';
 import {OnboardingStep} from './OnboardingStep';
 
 /** The prominent disclosure that Google Play requires before the background location prompt. */
@@ -19,24 +20,7 @@ export function BackgroundLocationStepScreen(): ReactElement {
   }
 
   return (
-    <OnboardingStep
-      step={1}
-      footer={
-        <>
-          <Button
-            label={t('common.continue')}
-            onPress={() =>
-              void permissions.requestPermission('backgroundLocation').then(openNextStep)
-            }
-          />
-          <Button
-            label={t('onboarding.backgroundLocation.skip')}
-            variant="secondary"
-            onPress={openNextStep}
-          />
-        </>
-      }
-    >
+    <OnboardingStep step={1}>
       <Explainer
         icon={RouteIcon}
         tone="accent"
@@ -44,6 +28,19 @@ export function BackgroundLocationStepScreen(): ReactElement {
         title={t('onboarding.backgroundLocation.title')}
         message={`${t('permissions.backgroundLocation.reason')}\n\n${t('permissions.backgroundLocation.limit')}`}
       />
+      <Stack gap="sm">
+        <Button
+          label={t('common.continue')}
+          onPress={() =>
+            void permissions.requestPermission('backgroundLocation').then(openNextStep)
+          }
+        />
+        <Button
+          label={t('onboarding.backgroundLocation.skip')}
+          variant="secondary"
+          onPress={openNextStep}
+        />
+      </Stack>
     </OnboardingStep>
   );
 }

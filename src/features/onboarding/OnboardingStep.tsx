@@ -14,7 +14,8 @@ interface OnboardingStepProps extends PropsWithChildren {
   step: number;
   title?: string;
   message?: string;
-  footer: ReactNode;
+  /** Left out by a step whose text must be read: its buttons follow that text instead. */
+  footer?: ReactNode;
 }
 
 export function OnboardingStep({

@@ -14,7 +14,7 @@ export function WelcomeIllustration(): ReactElement {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 360 320"
+        viewBox="0 30 360 290"
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
@@ -62,5 +62,5 @@ export function WelcomeIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: {flexGrow: 1, minHeight: 150, overflow: 'hidden', borderRadius: RADII.sheet},
+  frame: {flexGrow: 1, minHeight: 190, overflow: 'hidden', borderRadius: RADII.sheet},
 });

@@ -46,6 +46,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const positionMark = createMarkerMark(props, colorScheme);
   // After a pan only the map knows where a position lies on screen, so it draws the marker itself.
   const isMarkerInMap = isBaseMapShown && props.isInteractive === true;
+  const isPannable = isMarkerInMap && !isTouchLocked;
   const attributionOffset = {
     right: (padding?.right ?? 0) + SPACING.md,
     bottom: (padding?.bottom ?? 0) + SPACING.xs,
@@ -66,7 +67,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         accessible
         role="img"
         aria-label={t('common.map.label')}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isPannable && styles.inert]}
       >
         {camera && status !== 'unavailable' && (
           <BaseMap
@@ -77,7 +78,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
             cameraAnimationMs={
               props.camera === 'follow' && !isMotionReduced ? FOLLOW_ANIMATION_MS : 0
             }
-            isInteractive={isMarkerInMap && !isTouchLocked}
+            isInteractive={isPannable}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('unavailable')}
           />
@@ -121,5 +122,6 @@ function createMarkerMark(
 
 const styles = StyleSheet.create({
   container: {overflow: 'hidden'},
+  inert: {pointerEvents: 'none'},
   attribution: {position: 'absolute', fontSize: 9, pointerEvents: 'none'},
 });

@@ -10,7 +10,7 @@ import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toas
 
 import {ListRow} from '../ListRow';
 import {createStyles} from '../theme/theme';
-import {RADII, SPACING} from '../theme/tokens';
+import {MIN_TOUCH_TARGET, RADII, SPACING} from '../theme/tokens';
 import type {Notice, NoticeQueue} from './NoticeQueue';
 
 const TONE_APPEARANCES = {
@@ -44,7 +44,8 @@ export const NoticeHost = observer(function NoticeHost({
     }
   }, [notice, notices]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  // Below the header, so that a notice never covers the back button or the recording indicator.
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + MIN_TOUCH_TARGET + SPACING.lg} />;
 });
 
 function NoticeCard({tone, title, message}: Notice): ReactElement {
@@ -61,7 +62,7 @@ const useStyles = createStyles(colors => ({
     width: '92%',
     maxWidth: 480,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.surfaceRaised,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 28px ${colors.shadow}`,
