@@ -46,6 +46,8 @@ module.exports = {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx'],
+      // The preset's export conditions select the ES modules; Node's select a CommonJS bundle.
+      moduleNameMapper: {'^mediabunny$': require.resolve('mediabunny')},
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],
     },
   ],
