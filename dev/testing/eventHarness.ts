@@ -1,7 +1,12 @@
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 
 import type {EventDetails} from '../../src/features/events/EventStore';
-import {createCollisionPhase, createRestPhase, createTestSamples, type MotionPhase} from './createTestSamples';
+import {
+  createCollisionPhase,
+  createRestPhase,
+  createTestSamples,
+  type MotionPhase,
+} from './createTestSamples';
 import type {RecordingHarness} from './recordingHarness';
 
 /** Longer than the post-roll and the merge window of a single trigger. */

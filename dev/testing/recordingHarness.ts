@@ -10,6 +10,7 @@ import type {LocationFix} from '../../src/platform/location';
 import {
   createFakePlatform,
   type FakePlatform,
+  type FakePlatformOptions,
   relaunchFakePlatform,
 } from '../fakes/createFakePlatform';
 import {createSyntheticVideoSource} from '../fakes/syntheticVideoSource';
@@ -24,8 +25,11 @@ export class RecordingHarness {
     readonly services: Services,
   ) {}
 
-  static async create(): Promise<RecordingHarness> {
-    const platform = await createFakePlatform({videoSource: createSyntheticVideoSource()});
+  static async create(options: FakePlatformOptions = {}): Promise<RecordingHarness> {
+    const platform = await createFakePlatform({
+      videoSource: createSyntheticVideoSource(),
+      ...options,
+    });
     return new RecordingHarness(platform, await createServices(platform));
   }
 

@@ -1,7 +1,12 @@
 import {getClipDurationS} from '@dashcam/core/events/clipSpans';
 
 import {createBumpPhase} from '../../../dev/testing/createTestSamples';
-import {driveThrough, EVENT_CLOSE_S, readLatestEvent, recordImpact} from '../../../dev/testing/eventHarness';
+import {
+  driveThrough,
+  EVENT_CLOSE_S,
+  readLatestEvent,
+  recordImpact,
+} from '../../../dev/testing/eventHarness';
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
 import {probeVideo} from '../video/probeVideo';
 
@@ -146,7 +151,9 @@ describe('files', () => {
     await recordImpact(phone);
 
     const {clipPath} = (await readLatestEvent(phone)).event;
-    expect(phone.services.storage.usage.eventClipBytes).toBe(await phone.platform.fileSystem.getSizeBytes(clipPath));
+    expect(phone.services.storage.usage.eventClipBytes).toBe(
+      await phone.platform.fileSystem.getSizeBytes(clipPath),
+    );
   });
 
   it('deletes the clip and the thumbnail with the event', async () => {

@@ -19,7 +19,10 @@ beforeEach(() => {
 });
 
 function launchGuestPhone() {
-  return RecordingHarness.create({serverUrl: server.url, clock: new FakeClock({timestamp: Date.now()})});
+  return RecordingHarness.create({
+    serverUrl: server.url,
+    clock: new FakeClock({timestamp: Date.now()}),
+  });
 }
 
 async function signIn({services, platform}, address = email) {
@@ -50,7 +53,9 @@ describe('upload', () => {
 
     await driveThrough(phone);
 
-    expect(await listCloudEvents(phone)).toMatchObject([{record: {kind: 'impact'}, hasClip: false}]);
+    expect(await listCloudEvents(phone)).toMatchObject([
+      {record: {kind: 'impact'}, hasClip: false},
+    ]);
   });
 
   it('updates the record in the cloud after a merge', async () => {
@@ -86,7 +91,9 @@ describe('upload', () => {
     phone.platform.network.setConnectionType('offline');
     await recordImpact(phone);
 
-    const relaunchedPhone = await phone.relaunch(({network}) => network.setConnectionType('metered'));
+    const relaunchedPhone = await phone.relaunch(({network}) =>
+      network.setConnectionType('metered'),
+    );
     await relaunchedPhone.platform.clock.settle();
 
     expect(await listCloudEvents(relaunchedPhone)).toMatchObject([{hasClip: true}]);
@@ -169,7 +176,9 @@ describe('another phone', () => {
   });
 
   it('gets the bytes of the clip from a signed URL', async () => {
-    const uri = await secondPhone.services.events.getClipUri((await readLatestEvent(secondPhone)).event);
+    const uri = await secondPhone.services.events.getClipUri(
+      (await readLatestEvent(secondPhone)).event,
+    );
 
     const {clipPath} = (await readLatestEvent(firstPhone)).event;
     const actual = new Uint8Array(await (await fetch(uri)).arrayBuffer());
@@ -187,7 +196,9 @@ describe('another phone', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     secondPhone.platform.network.setConnectionType('offline');
 
-    expect(await secondPhone.services.evidenceExporter.exportEvent(record.id)).toBe('clip_unreachable');
+    expect(await secondPhone.services.evidenceExporter.exportEvent(record.id)).toBe(
+      'clip_unreachable',
+    );
   });
 
   it('drops an event that the first phone deleted', async () => {
@@ -207,7 +218,8 @@ describe('another phone', () => {
   });
 
   it('does not restore an event whose deletion is still queued', async () => {
-    secondPhone.platform.httpClient.selectFault = ({method}) => (method === 'DELETE' ? 'lost_request' : null);
+    secondPhone.platform.httpClient.selectFault = ({method}) =>
+      method === 'DELETE' ? 'lost_request' : null;
     await deleteEventOn(secondPhone);
 
     await secondPhone.services.cloudRestore.restoreAll();

@@ -45,7 +45,8 @@ it('stores the route from a minute before to the end of the post-roll', async ()
 it('stores a trace whose peak lies at the shock', async () => {
   const shockTimestamp = await driveThrough(phone);
 
-  const {startTimestamp, intervalMs, magnitudesG} = (await readLatestEvent(phone)).record.accelerationTrace;
+  const {startTimestamp, intervalMs, magnitudesG} = (await readLatestEvent(phone)).record
+    .accelerationTrace;
   const peakTimestamp = startTimestamp + magnitudesG.indexOf(6) * intervalMs;
   expect(peakTimestamp - shockTimestamp).toBe(50);
 });
@@ -69,7 +70,11 @@ it('starts another event after 15 s', async () => {
 it('stores a sudden stop from the fixes alone', async () => {
   await phone.drive(5, {speedMps: 0});
 
-  expect((await readLatestEvent(phone)).record).toMatchObject({kind: 'sudden_stop', speedMps: 10, peakG: null});
+  expect((await readLatestEvent(phone)).record).toMatchObject({
+    kind: 'sudden_stop',
+    speedMps: 10,
+    peakG: null,
+  });
 });
 
 it('stores a manual event', async () => {

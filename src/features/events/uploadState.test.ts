@@ -16,7 +16,14 @@ it.each([
 ])('is %s for an event %s', (expected, _, event, conditions) => {
   const actual = getUploadState(
     {isClipPending: false, expiresAt: 2000, ...event},
-    {jobStatuses: [], isUploading: false, isOnline: true, canUpload: true, serverTimestamp: 1000, ...conditions},
+    {
+      jobStatuses: [],
+      isUploading: false,
+      isOnline: true,
+      canUpload: true,
+      serverTimestamp: 1000,
+      ...conditions,
+    },
   );
 
   expect(actual).toBe(expected);

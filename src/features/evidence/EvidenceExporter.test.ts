@@ -45,13 +45,17 @@ it('shares one archive with the report, the video and the measurements', async (
 it('copies the full-quality segment byte for byte', async () => {
   const [segment] = await phone.readSegments();
 
-  expect((await exportFiles())['road-camera_12-00-00.mp4']).toEqual(await phone.platform.fileSystem.readFile(segment.localPath));
+  expect((await exportFiles())['road-camera_12-00-00.mp4']).toEqual(
+    await phone.platform.fileSystem.readFile(segment.localPath),
+  );
 });
 
 it('states the SHA-256 of every other file in the report', async () => {
   const {'report.pdf': report, ...files} = await exportFiles();
 
-  const hashes = Object.values(files).map(bytes => createHash('sha256').update(bytes).digest('hex'));
+  const hashes = Object.values(files).map(bytes =>
+    createHash('sha256').update(bytes).digest('hex'),
+  );
   expect((await readPdfText(report)).match(/\b[0-9a-f]{64}\b/g)).toEqual(hashes);
 });
 
@@ -69,7 +73,9 @@ it('leaves out a segment whose file is missing', async () => {
 });
 
 it('refuses when the archive would not fit on the phone', async () => {
-  await phone.readSegments().then(([{localPath}]) => phone.platform.fileSystem.padFile(localPath, 2e6));
+  await phone
+    .readSegments()
+    .then(([{localPath}]) => phone.platform.fileSystem.padFile(localPath, 2e6));
   phone.platform.fileSystem.setFreeBytes(1e6);
 
   expect(await exportEvent()).toBe('no_space');

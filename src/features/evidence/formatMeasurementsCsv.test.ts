@@ -6,8 +6,15 @@ it('interleaves fixes and acceleration in time order, leaving unknown values emp
   const timestamp = Date.UTC(2027, 0, 10, 12);
   const record = createTestEventRecord({
     timestamp,
-    accelerationTrace: {startTimestamp: timestamp - 20, intervalMs: 20, magnitudesG: [1, 4.1, null]},
-    route: [createTestPoint({timestamp: timestamp - 10}), createTestPoint({timestamp: timestamp + 990, speedMps: null})],
+    accelerationTrace: {
+      startTimestamp: timestamp - 20,
+      intervalMs: 20,
+      magnitudesG: [1, 4.1, null],
+    },
+    route: [
+      createTestPoint({timestamp: timestamp - 10}),
+      createTestPoint({timestamp: timestamp + 990, speedMps: null}),
+    ],
   });
 
   expect(formatMeasurementsCsv(record).split('\r\n')).toEqual([

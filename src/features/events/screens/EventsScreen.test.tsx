@@ -12,7 +12,9 @@ import {EventsScreen} from './EventsScreen';
 
 function renderGuestEvent(overrides = {}) {
   const record = createTestEventRecord(overrides);
-  return renderScreen(<EventsScreen />, {prepare: ({database}) => saveEventRecord(database, record)});
+  return renderScreen(<EventsScreen />, {
+    prepare: ({database}) => saveEventRecord(database, record),
+  });
 }
 
 async function renderRejectedEvent() {
@@ -53,7 +55,9 @@ it('does not claim that there are no events when the cloud is unreachable', asyn
 it('shows the time, peak, place, kind and upload state of an event', async () => {
   await renderGuestEvent({latitude: -30.035, longitude: -51.225});
 
-  expect(screen.getByTestId('event-card')).toHaveTextContent(/11:28.*4\.1 g.*Porto Alegre · Impact.*On this phone only/);
+  expect(screen.getByTestId('event-card')).toHaveTextContent(
+    /11:28.*4\.1 g.*Porto Alegre · Impact.*On this phone only/,
+  );
 });
 
 it('offers a guest to sign in', async () => {

@@ -9,8 +9,18 @@ import {Localization} from '../../../i18n/Localization';
 import {createReportPdf} from './createReportPdf';
 
 function createPdf({language = 'pt-BR', geocoder = new FakeGeocoder(), ...overrides} = {}) {
-  const localization = new Localization({language, unitSystem: 'metric'}, new FakeDevice(), new FakeClock());
-  const report = {record: createTestEventRecord(), receivedAt: null, createdAt: Date.UTC(2027, 0, 11), files: [], ...overrides};
+  const localization = new Localization(
+    {language, unitSystem: 'metric'},
+    new FakeDevice(),
+    new FakeClock(),
+  );
+  const report = {
+    record: createTestEventRecord(),
+    receivedAt: null,
+    createdAt: Date.UTC(2027, 0, 11),
+    files: [],
+    ...overrides,
+  };
   return createReportPdf(report, localization, geocoder);
 }
 
@@ -29,7 +39,9 @@ it('keeps Portuguese accents', async () => {
 });
 
 it('states the time in the zone of the event', async () => {
-  expect(await createText()).toContain('10 de janeiro de 2027, 11:28:07 (UTC-03:00) · America/Sao_Paulo');
+  expect(await createText()).toContain(
+    '10 de janeiro de 2027, 11:28:07 (UTC-03:00) · America/Sao_Paulo',
+  );
 });
 
 it('states the time of receipt when it is known', async () => {
@@ -48,7 +60,12 @@ it('writes a letter that the font lacks without its accent', async () => {
 
 it('says what is missing for an event without position or samples', async () => {
   const accelerationTrace = {startTimestamp: 0, intervalMs: 20, magnitudesG: []};
-  const record = createTestEventRecord({latitude: null, longitude: null, route: [], accelerationTrace});
+  const record = createTestEventRecord({
+    latitude: null,
+    longitude: null,
+    route: [],
+    accelerationTrace,
+  });
 
   expect(await createText({language: 'en', record})).toMatch(/No GPS position.*Not measured/s);
 });
@@ -56,7 +73,10 @@ it('says what is missing for an event without position or samples', async () => 
 it('says how far from the event an old position was measured', async () => {
   const record = createTestEventRecord();
 
-  const text = await createText({language: 'en', record: {...record, route: record.route.slice(0, 31)}});
+  const text = await createText({
+    language: 'en',
+    record: {...record, route: record.route.slice(0, 31)},
+  });
 
   expect(text).toContain('measured 30 s from the incident');
 });
