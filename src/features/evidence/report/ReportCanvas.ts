@@ -1,11 +1,13 @@
 import {
   type Color,
   LineCapStyle,
+  LineJoinStyle,
   PageSizes,
   type PDFDocument,
   type PDFFont,
   type PDFPage,
   rgb,
+  setLineJoin,
   StandardFonts,
 } from '@cantoo/pdf-lib';
 
@@ -52,6 +54,8 @@ export class ReportCanvas {
 
   constructor(document: PDFDocument) {
     this.page = document.addPage(PageSizes.A4);
+    // A mitred corner would draw a sharp peak higher than its value.
+    this.page.pushOperators(setLineJoin(LineJoinStyle.Round));
     this.fonts = {
       regular: document.embedStandardFont(StandardFonts.Helvetica),
       bold: document.embedStandardFont(StandardFonts.HelveticaBold),
