@@ -13,20 +13,22 @@ import {SegmentLoop, type SegmentLoopDependencies} from './SegmentLoop';
 
 const OPEN_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 5_000;
+/** A recorder's error can precede the interruption that explains it. */
+const INTERRUPTION_TIMEOUT_MS = 250;
 
 export interface CaptureRunDependencies extends SegmentLoopDependencies {
   camera: Pick<CameraProvider, 'openSession'>;
   faults: CameraFaults;
 }
 
-export type CaptureState = 'starting' | 'writing' | 'failed' | 'closed';
+/** `interrupted`: a recorder has stopped, and the cause is not known yet. */
+type CaptureState = 'starting' | 'writing' | 'interrupted' | 'failed' | 'closed';
 
 /** One camera session with one configuration, from opening to its first fault or its closing. */
 export class CaptureRun {
   state: CaptureState = 'starting';
   private session: CameraSession | null = null;
   private loops: SegmentLoop[] = [];
-  private hasReportedInterruption = false;
 
   constructor(
     private readonly dependencies: CaptureRunDependencies,
@@ -87,40 +89,45 @@ export class CaptureRun {
               this.setState('writing');
             }
           },
-          onFailure: error => this.handleFailure(error),
+          onFailure: error => this.handleRecorderFailure(error),
         }),
     );
   }
 
-  /** The recorder's error can precede the interruption that explains it, so both are reported. */
   private handleEvent(event: CameraSessionEvent): void {
-    if (event.type === 'resumed' || this.hasReportedInterruption) {
+    if (event.type === 'resumed') {
       return;
     }
     const {faults} = this.dependencies;
     if (event.type === 'error') {
       this.handleFailure(event.error);
     } else if (event.reason === 'overheated') {
-      this.handleInterruption(() => faults.reportOverheating(this.configuration));
+      this.failRun(() => faults.reportOverheating(this.configuration));
     } else if (event.reason === 'audio_in_use' && this.configuration.hasAudio) {
-      this.handleInterruption(() => faults.reportAudioInterruption());
+      this.failRun(() => faults.reportAudioInterruption());
     } else if (event.reason === 'unavailable') {
       this.handleFailure(new Error('The camera session was interrupted'));
     }
   }
 
-  private handleInterruption(reportFault: () => void): void {
-    this.hasReportedInterruption = true;
-    reportFault();
+  private handleRecorderFailure(error: unknown): void {
     if (this.isRunning) {
-      this.setState('failed');
+      this.setState('interrupted');
+      this.dependencies.clock.setTimeout(() => this.handleFailure(error), INTERRUPTION_TIMEOUT_MS);
     }
   }
 
   private handleFailure(error: unknown): void {
-    if (this.isRunning) {
+    this.failRun(() => {
       console.warn('The camera failed', error);
       this.dependencies.faults.reportFailure(this.configuration);
+    });
+  }
+
+  /** Only the first fault counts: the later ones follow from it. */
+  private failRun(reportFault: () => void): void {
+    if (this.state !== 'failed' && this.state !== 'closed') {
+      reportFault();
       this.setState('failed');
     }
   }

@@ -8,7 +8,7 @@ import {withTimeout} from '../../../concurrency/withTimeout';
 
 const START_TIMEOUT_MS = 5_000;
 const STOP_TIMEOUT_MS = 5_000;
-const WATCHDOG_INTERVAL_MS = 5_000;
+const WATCHDOG_INTERVAL_MS = 2_000;
 /** iOS flushes a fragment every 10 s, so this allows one late flush. */
 const STALL_TIMEOUT_MS = 20_000;
 
