@@ -24,5 +24,7 @@ export function decodeFrame(page: Page, uri: string, offsetS: number): Promise<n
 
 /** The mean absolute difference of two frames' values. */
 export function getFrameDifference(first: number[], second: number[]): number {
-  return first.reduce((sum, value, index) => sum + Math.abs(value - second[index]!), 0) / first.length;
+  return (
+    first.reduce((sum, value, index) => sum + Math.abs(value - second[index]!), 0) / first.length
+  );
 }
