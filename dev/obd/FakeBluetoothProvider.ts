@@ -28,8 +28,8 @@ const REPLY_DELAY_MS = 40;
 
 /** A radio with one ELM327 adapter in range, plugged into `vehicle`. */
 export class FakeBluetoothProvider implements BluetoothProvider {
-  readonly vehicle: FakeVehicle;
-  readonly adapter: FakeElm327;
+  readonly vehicle = new FakeVehicle();
+  readonly adapter = new FakeElm327(this.vehicle);
   /** Called with each command that reaches the adapter. */
   onCommand: (command: string) => void = () => undefined;
   /** Writing this command fails. */
@@ -44,13 +44,7 @@ export class FakeBluetoothProvider implements BluetoothProvider {
   private lastReplyAtMs = 0;
   private readonly stateListeners = new Set<(state: BluetoothState) => void>();
 
-  constructor(
-    private readonly clock: Clock,
-    getSpeedKmh: () => number = () => 0,
-  ) {
-    this.vehicle = new FakeVehicle(getSpeedKmh);
-    this.adapter = new FakeElm327(this.vehicle);
-  }
+  constructor(private readonly clock: Clock) {}
 
   get isConnected(): boolean {
     return this.serialListener !== null;

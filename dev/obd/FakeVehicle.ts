@@ -23,8 +23,7 @@ export class FakeVehicle {
   hasFuelLevel = true;
   clearBehavior: ClearBehavior = 'accept';
   faults: Fault[] = [];
-
-  constructor(private readonly getSpeedKmh: () => number) {}
+  getSpeedKmh = (): number => 0;
 
   get isCan(): boolean {
     return this.protocol.startsWith('can');

@@ -1,3 +1,4 @@
+import {obdCommand} from '../obd/obdCommand';
 import {InputError, type ReplayCommand} from './command';
 import {motionCommand} from './motionCommand';
 import {trackCommand} from './trackCommand';
@@ -5,6 +6,7 @@ import {trackCommand} from './trackCommand';
 const COMMANDS = new Map<string, ReplayCommand>([
   ['track', trackCommand],
   ['motion', motionCommand],
+  ['obd', obdCommand],
 ]);
 
 function formatUsage(): string {

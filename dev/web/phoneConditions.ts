@@ -3,9 +3,10 @@ import {action, makeObservable, observableRef} from 'mobx';
 
 import type {CameraFault} from '../fakes/FakeCameraProvider';
 import {createPermissionStatuses, type PermissionStatuses} from '../fakes/FakePermissionProvider';
+import {DEFAULT_OBD_CONDITIONS, type ObdConditions} from '../obd/obdConditions';
 
 /** The state of one simulated phone and its surroundings. It outlives the app's process. */
-export interface PhoneConditions {
+export interface PhoneConditions extends ObdConditions {
   /** `auto` follows the vehicle that is selected in the app. */
   route: VehicleType | 'auto';
   motion: 'during_trip' | 'always' | 'parked';
@@ -38,6 +39,7 @@ export interface PhoneConditions {
 }
 
 export const DEFAULT_CONDITIONS: PhoneConditions = {
+  ...DEFAULT_OBD_CONDITIONS,
   route: 'auto',
   motion: 'during_trip',
   speedKmh: null,

@@ -9,9 +9,10 @@ import {
 } from '../features/events/createEventServices';
 import {TripHistory} from '../features/history/TripHistory';
 import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
+import {createObdServices, type ObdServices} from '../features/obd/createObdServices';
+import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
-import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import {
   createRecordingServices,
   type RecordingServices,
@@ -37,6 +38,7 @@ export interface Services extends SyncServices, RecordingServices, EventServices
   permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
   geocoder: Geocoder;
+  obd: ObdServices;
   currentPosition: CurrentPositionStore;
   history: TripHistory;
 }
@@ -87,6 +89,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     database,
     recordingNotifier,
   });
+  const obd = await createObdServices({
+    ...syncServices,
+    platform,
+    database,
+    isTripActive: () => recordingServices.recorder.isTripActive,
+  });
 
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
@@ -105,6 +113,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     recordingNotifier,
     geocoder,
     history,
+    obd,
     currentPosition: new CurrentPositionStore(platform.location),
   };
 }

@@ -1,10 +1,12 @@
 import {z} from 'zod';
 
+import {idSchema, timestampSchema} from '../api/fields';
+
 export const FAULT_STATUSES = ['stored', 'pending', 'permanent'] as const;
 
 export type FaultStatus = (typeof FAULT_STATUSES)[number];
 
-export const MAX_FAULT_COUNT = 500;
+const MAX_FAULT_COUNT = 500;
 
 const faultSchema = z.object({
   code: z.string().regex(/^[PCBU][0-3][0-9A-F]{3}$/),
@@ -25,14 +27,13 @@ const engineReadingsSchema = z.object({
 export type EngineReadings = z.infer<typeof engineReadingsSchema>;
 
 /** The engine's state just before its fault codes were to be cleared. */
-export const engineStateSchema = z.object({
+export const obdSnapshotSchema = z.object({
+  id: idSchema,
+  timestamp: timestampSchema,
   faults: z.array(faultSchema).max(MAX_FAULT_COUNT),
   readings: engineReadingsSchema,
+  /** `null` until the vehicle has confirmed the clearing. */
+  clearedAt: timestampSchema.nullable(),
 });
 
-export interface ObdSnapshot extends z.infer<typeof engineStateSchema> {
-  id: string;
-  timestamp: number;
-  /** `null` until the vehicle has confirmed the clearing. */
-  clearedAt: number | null;
-}
+export type ObdSnapshot = z.infer<typeof obdSnapshotSchema>;

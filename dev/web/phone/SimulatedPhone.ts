@@ -2,7 +2,6 @@ import {reaction} from 'mobx';
 
 import {createServices, type Services} from '../../../src/app/createServices';
 import {createFakePlatform, type FakePlatform} from '../../fakes/createFakePlatform';
-import {FakeBluetoothProvider} from '../../obd/FakeBluetoothProvider';
 import {type DriveControls, DriveSimulator} from '../../simulator/DriveSimulator';
 import * as incidents from '../../simulator/incidents';
 import {VEHICLE_PROFILES} from '../../simulator/vehicleProfiles';
@@ -59,13 +58,13 @@ export class SimulatedPhone {
     };
     this.platform = {
       ...fakePlatform,
-      bluetooth: new FakeBluetoothProvider(clock, () => this.drive.speedMps * 3.6),
       videoProcessor: new BrowserVideoProcessor(fileSystem, clock),
       CameraPreview: createCameraPreview(clockDriver, camera, paintCamera),
       DateTimePicker,
       MapView: createMapView(clockDriver, () => !conditions.values.isMapFailing),
       VideoView,
     };
+    fakePlatform.bluetooth.vehicle.getSpeedKmh = () => this.drive.speedMps * 3.6;
     applyConditions(conditions, fakePlatform);
     this.drive = new DriveSimulator(fakePlatform, () => this.getDriveControls());
     this.drive.distanceM = Number(sessionStorage.getItem(this.distanceKey));

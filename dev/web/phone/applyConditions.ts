@@ -4,6 +4,7 @@ import {Appearance} from 'react-native';
 import type {ConnectionType} from '../../../src/platform/network';
 import type {FakePlatform} from '../../fakes/createFakePlatform';
 import {createFlakyFaultSelector} from '../../fakes/FakeHttpClient';
+import {followObdConditions} from '../../obd/obdConditions';
 import type {ConditionsStore, PhoneConditions} from '../phoneConditions';
 import {applyTextScale} from './textScale';
 
@@ -52,6 +53,7 @@ export function applyConditions(conditions: ConditionsStore, platform: FakePlatf
     'isDualCameraSupported',
     isSupported => (camera.isDualCameraSupported = isSupported),
   );
+  followObdConditions(followCondition, platform.bluetooth);
 
   followCondition('network', network => {
     httpClient.selectFault = network === 'flaky' ? createFlakyFaultSelector() : () => null;

@@ -4,6 +4,8 @@ import {SignInScreen} from '../../features/account/SignInScreen';
 import {EventsScreen} from '../../features/events/screens/EventsScreen';
 import {DayDetailScreen} from '../../features/history/day/DayDetailScreen';
 import {DayPlayScreen} from '../../features/history/dayPlay/DayPlayScreen';
+import {EngineScreen} from '../../features/obd/screens/EngineScreen';
+import {FaultHistoryScreen} from '../../features/obd/screens/FaultHistoryScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
@@ -30,6 +32,8 @@ export const RootStack = createNativeStackNavigator({
     Settings: SettingsScreen,
     Permissions: PermissionsScreen,
     BackgroundLogging: BackgroundLoggingScreen,
+    Engine: EngineScreen,
+    FaultHistory: FaultHistoryScreen,
     SignIn: SignInScreen,
   },
 }).with(function RootNavigator({Navigator}) {

@@ -1,6 +1,7 @@
 import {eventsMigration} from './events';
 import {historyMigration} from './history';
 import type {Migration} from './migration';
+import {obdMigration} from './obd';
 import {preferencesMigration} from './preferences';
 import {recordingMigration} from './recording';
 import {syncMigration} from './sync';
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   syncMigration,
   eventsMigration,
   historyMigration,
+  obdMigration,
 ];

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Engine from 'lucide-react-native/icons/engine';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +18,11 @@ export function HomeHeader(): ReactElement {
         <PlanBadge />
       </Row>
       <EventsButton />
+      <IconButton
+        icon={Engine}
+        accessibilityLabel={t('obd.title')}
+        onPress={() => navigation.navigate('Engine')}
+      />
       <IconButton
         icon={SettingsIcon}
         accessibilityLabel={t('settings.title')}

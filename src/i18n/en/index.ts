@@ -2,8 +2,10 @@ import {account} from './account';
 import {common} from './common';
 import {events} from './events';
 import {evidence} from './evidence';
+import {faultCodes} from './faultCodes';
 import {history} from './history';
 import {home} from './home';
+import {obd} from './obd';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
 import {recording} from './recording';
@@ -14,8 +16,10 @@ export const en = {
   common,
   events,
   evidence,
+  faultCodes,
   history,
   home,
+  obd,
   onboarding,
   permissions,
   recording,

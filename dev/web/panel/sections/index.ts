@@ -4,6 +4,7 @@ import type {SectionProps} from '../PhoneHandle';
 import {AppSection} from './AppSection';
 import {DisplaySection} from './DisplaySection';
 import {DriveSection} from './DriveSection';
+import {EngineSection} from './EngineSection';
 import {HardwareSection} from './HardwareSection';
 import {IncidentSection} from './IncidentSection';
 import {MailboxSection} from './MailboxSection';
@@ -21,5 +22,6 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   MailboxSection,
   DisplaySection,
   HardwareSection,
+  EngineSection,
   PermissionSection,
 ];

@@ -51,7 +51,7 @@ describe('parseDtcResponse', () => {
         fc.constantFrom(...FAKE_PROTOCOLS),
         fc.boolean(),
         (codes, protocol, hasHeaders) => {
-          const vehicle = new FakeVehicle(() => 0);
+          const vehicle = new FakeVehicle();
           vehicle.protocol = protocol;
           vehicle.faults = codes.map(code => ({code, status: 'pending'}));
           const reply = vehicle

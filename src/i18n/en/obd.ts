@@ -1,0 +1,103 @@
+export const obd = {
+  title: 'Engine',
+  connected: 'Connected',
+  permission: {
+    title: 'Allow Bluetooth',
+    message: 'The app reads your engine through a Bluetooth adapter plugged into the OBD-II port.',
+    action: 'Allow',
+  },
+  bluetooth: {
+    off: {title: 'Bluetooth is off', message: 'Turn on Bluetooth to reach your OBD-II adapter.'},
+    unsupported: {
+      title: 'No Bluetooth LE',
+      message: 'This phone cannot connect to Bluetooth LE adapters.',
+    },
+  },
+  scan: {
+    adapters: 'Adapters nearby',
+    otherDevices: 'Other devices',
+    searching: 'Looking for adapters…',
+    again: 'Search again',
+    emptyTitle: 'No adapter found',
+    instructions:
+      'Plug an ELM327 adapter into the OBD-II port under the dashboard and turn the ignition on. It must be Bluetooth LE (4.0 or later): Bluetooth Classic and Wi-Fi adapters do not work.',
+  },
+  connection: {
+    connecting: {
+      title: 'Connecting to {{name}}…',
+      message: 'Some vehicles take up to 20 seconds to answer.',
+    },
+    unreachable: {
+      title: 'Can’t reach {{name}}',
+      message:
+        'Check that the adapter is plugged in and that no other app is using it. We keep trying.',
+    },
+    ignition_off: {
+      title: 'Turn the ignition on',
+      message: '{{name}} is connected, but the vehicle does not answer. We keep trying.',
+    },
+    chooseAnother: 'Choose another adapter',
+    adapter: 'Adapter',
+    reconnects: 'Reconnects when a trip starts',
+    forget: 'Forget',
+    saveFailed: 'The adapter could not be saved for next time.',
+  },
+  readings: {
+    rpm: 'Engine',
+    rpmUnit: 'rpm',
+    coolant: 'Coolant',
+    speed: 'Speed',
+    throttle: 'Throttle',
+    fuel: 'Fuel',
+  },
+  faults: {
+    title: 'Fault codes',
+    reading: 'Reading codes…',
+    none: 'No fault codes',
+    warningLightOn: 'The engine warning light is on.',
+    permanentNote: 'Permanent codes go away by themselves once the vehicle confirms the repair.',
+    stored: 'Stored',
+    pending: 'Pending',
+    permanent: 'Permanent',
+    warning: 'Engine fault {{code}}',
+  },
+  manufacturerCode: '{{system}} (manufacturer’s code)',
+  systems: {
+    fuelAndAir: 'Fuel and air metering',
+    ignition: 'Ignition or misfire',
+    emissions: 'Emission controls',
+    speedAndIdle: 'Speed and idle control',
+    controlUnit: 'Control unit and its outputs',
+    transmission: 'Transmission',
+    hybrid: 'Hybrid drive',
+    powertrain: 'Engine or transmission',
+    chassis: 'Brakes, steering or suspension',
+    body: 'Airbags, cabin or body',
+    network: 'Communication between control units',
+  },
+  clear: {
+    action: 'Clear codes',
+    title_one: 'Clear {{count}} fault code?',
+    title_other: 'Clear {{count}} fault codes?',
+    message:
+      'We save the codes and engine readings to your history first. Clearing turns the warning light off but does not repair the fault.',
+    confirm: 'Save and clear',
+    cancel: 'Keep codes',
+    cleared: 'Codes cleared and saved to your history.',
+    failed: 'Codes not cleared.',
+    reasons: {
+      moving: 'Stop the vehicle first.',
+      save_failed: 'They could not be saved to your history. Free up some storage and try again.',
+      engine_running: 'Turn the engine off, leave the ignition on and try again.',
+      refused: 'The vehicle refused the request. Turn the ignition off and on, then try again.',
+      no_reply: 'The vehicle did not confirm. Check the adapter and the ignition, then try again.',
+    },
+  },
+  history: {
+    title: 'Saved history',
+    emptyTitle: 'Nothing saved yet',
+    emptyMessage: 'Before you clear fault codes, they are saved here with the engine’s readings.',
+    cleared: 'Cleared',
+    notCleared: 'Not cleared',
+  },
+} as const;
