@@ -11,6 +11,7 @@ export const recording = {
     route_only: 'Route only {{elapsedTime}}',
   },
   settings: 'Settings',
+  locked: 'Locked',
   cabin: 'Cabin',
   searchingGps: 'Searching for GPS',
   noVideo: 'No video',

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {useServices} from '../../../app/servicesContext';
 import {Row} from '../../../ui/Stack';
+import {SaveMomentButton} from '../../events/screens/SaveMomentButton';
 import {HoldToStopButton} from './HoldToStopButton';
 
 /** The row of 68 pt controls in thumb reach. */
@@ -10,6 +11,7 @@ export const DashboardActions = observer(function DashboardActions(): ReactEleme
   const {recorder} = useServices();
   return (
     <Row gap="md">
+      <SaveMomentButton />
       <HoldToStopButton isStopping={recorder.isStopping} onStop={() => void recorder.stopTrip()} />
     </Row>
   );

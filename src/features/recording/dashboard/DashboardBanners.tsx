@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
 import {Banner} from '../../../ui/Banner';
+import {EventNotice} from '../../events/screens/EventNotice';
 import type {ActiveTrip, TripWarning} from '../ActiveTrip';
 
 const WARNING_ICONS: Record<TripWarning, LucideIcon> = {
@@ -30,23 +31,25 @@ const WARNING_ICONS: Record<TripWarning, LucideIcon> = {
 
 interface DashboardBannersProps {
   activeTrip: ActiveTrip;
-  maxWarningCount: number;
+  maxBannerCount: number;
 }
 
 /** Everything that the driver must see without a touch. The parent spaces the banners. */
 export const DashboardBanners = observer(function DashboardBanners({
   activeTrip,
-  maxWarningCount,
+  maxBannerCount,
 }: DashboardBannersProps): ReactElement {
   const {t} = useTranslation();
-  const {permissions} = useServices();
+  const {eventRecorder, permissions} = useServices();
+  const warningCount = maxBannerCount - (eventRecorder.notice ? 1 : 0);
   const allowCamera = {
     label: t('recording.allowCamera'),
     onPress: () => void permissions.resolvePermission('camera'),
   };
   return (
     <>
-      {activeTrip.warnings.slice(0, maxWarningCount).map(warning => (
+      <EventNotice />
+      {activeTrip.warnings.slice(0, warningCount).map(warning => (
         <Banner
           key={warning}
           tone="alert"

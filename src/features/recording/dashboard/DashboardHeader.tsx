@@ -6,7 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {startInterval} from '../../../concurrency/startInterval';
@@ -20,6 +20,10 @@ import type {ActiveTrip} from '../ActiveTrip';
 
 const STATUS_ICONS = {recording: undefined, starting: Video, route_only: RouteIcon};
 
+/** Widths, at the default text size, from which each label of the lock chip fits. */
+const FULL_LOCK_LABEL_WIDTH = 190;
+const SHORT_LOCK_LABEL_WIDTH = 110;
+
 export const DashboardHeader = observer(function DashboardHeader({
   activeTrip,
 }: {
@@ -28,13 +32,10 @@ export const DashboardHeader = observer(function DashboardHeader({
   const {t} = useTranslation();
   const {recorder} = useServices();
   const navigation = useNavigation();
-  const isTouchLocked = useIsTouchLocked();
   return (
     <Row>
       <VideoStatusChip activeTrip={activeTrip} />
-      <Row isFlexible justify="flex-end">
-        {isTouchLocked && <Chip tone="overlay" icon={Lock} label={t('common.touchLocked')} />}
-      </Row>
+      <LockChip />
       <IconButton
         icon={Settings}
         variant="overlay"
@@ -45,6 +46,27 @@ export const DashboardHeader = observer(function DashboardHeader({
     </Row>
   );
 });
+
+/** Fills the room between the status chip and Settings, with the longest label that fits. */
+function LockChip(): ReactElement {
+  const {t} = useTranslation();
+  const isTouchLocked = useIsTouchLocked();
+  const [width, setWidth] = useState(Infinity);
+  const unscaledWidth = width / useWindowDimensions().fontScale;
+  const isShort = unscaledWidth < FULL_LOCK_LABEL_WIDTH;
+  return (
+    <Row isFlexible justify="flex-end" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      {isTouchLocked && (
+        <Chip
+          tone="overlay"
+          icon={Lock}
+          label={t(isShort ? 'recording.locked' : 'common.touchLocked')}
+          isIconOnly={unscaledWidth < SHORT_LOCK_LABEL_WIDTH}
+        />
+      )}
+    </Row>
+  );
+}
 
 const VideoStatusChip = observer(function VideoStatusChip({
   activeTrip,
@@ -77,4 +99,4 @@ function useElapsedS(activeTrip: ActiveTrip): number {
   return elapsedS;
 }
 
-const styles = StyleSheet.create({status: {maxWidth: '65%'}});
+const styles = StyleSheet.create({status: {maxWidth: '68%'}});

@@ -11,7 +11,7 @@ import {Icon} from '../../../ui/Icon';
 import {Row} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {createStyles, useColors} from '../../../ui/theme/theme';
-import {SPACING} from '../../../ui/theme/tokens';
+import {RADII} from '../../../ui/theme/tokens';
 import type {TripVideo} from '../camera/TripVideo';
 import type {DashboardLayout} from './dashboardLayout';
 
@@ -25,10 +25,11 @@ const PORTRAIT_SCRIM = [
 ] as const;
 const LANDSCAPE_SCRIM = [
   [0, 0.92],
-  [0.3, 0.75],
-  [0.5, 0.45],
-  [0.66, 0],
+  [0.72, 0.72],
+  [1, 0],
 ] as const;
+/** The landscape scrim fades out over this width beyond the instruments. */
+const LANDSCAPE_FADE_WIDTH = 120;
 
 interface DashboardPreviewsProps {
   video: TripVideo;
@@ -45,12 +46,12 @@ export const DashboardPreviews = observer(function DashboardPreviews({
   const styles = useStyles();
   return (
     <>
-      <View testID="road-preview" style={[styles.frame, layout.roadFrame]}>
+      <View testID="road-preview" style={[styles.road, layout.roadSize]}>
         <CameraPreview camera="road" style={StyleSheet.absoluteFill} />
         {video.status === 'route_only' && (
           <View style={styles.placeholder}>
             {!layout.isLandscape && !layout.isCompact && (
-              <Row style={{marginTop: layout.previewHeight * 0.6}}>
+              <Row style={{marginTop: layout.roadSize.height * 0.6}}>
                 <Icon icon={VideoOff} color="textSecondary" />
                 <Text variant="subhead" color="textSecondary">
                   {t('recording.noVideo')}
@@ -59,13 +60,12 @@ export const DashboardPreviews = observer(function DashboardPreviews({
             )}
           </View>
         )}
-        <Scrim isHorizontal={layout.isLandscape} />
+        <Scrim layout={layout} />
       </View>
       {video.configuration?.hasCabinCamera && (
-        <View testID="cabin-preview" style={[styles.frame, layout.cabinFrame]}>
+        <View testID="cabin-preview" style={[styles.cabin, layout.cabinFrame]}>
           <CameraPreview camera="cabin" style={StyleSheet.absoluteFill} />
-          {!layout.isLandscape && <Scrim isHorizontal={false} />}
-          <Row style={[styles.cabinLabel, {bottom: layout.isLandscape ? SPACING.sm : 48}]}>
+          <Row style={styles.cabinLabel}>
             <Chip tone="overlay" label={t('recording.cabin')} />
           </Row>
         </View>
@@ -74,11 +74,15 @@ export const DashboardPreviews = observer(function DashboardPreviews({
   );
 });
 
-function Scrim({isHorizontal}: {isHorizontal: boolean}): ReactElement {
+function Scrim({layout}: {layout: DashboardLayout}): ReactElement {
+  const {isLandscape: isHorizontal, instrumentsWidth, padding, roadSize} = layout;
+  const width = isHorizontal
+    ? padding.left + instrumentsWidth + LANDSCAPE_FADE_WIDTH
+    : roadSize.width;
   const {background} = useColors();
   const id = isHorizontal ? 'horizontalScrim' : 'verticalScrim';
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg width={width} height={roadSize.height} style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient
           key={id}
@@ -99,12 +103,18 @@ function Scrim({isHorizontal}: {isHorizontal: boolean}): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  frame: {position: 'absolute', overflow: 'hidden'},
+  road: {position: 'absolute', top: 0, left: 0, overflow: 'hidden'},
+  cabin: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
   placeholder: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     backgroundColor: colors.surface,
   },
-  cabinLabel: {position: 'absolute', left: SPACING.sm, right: SPACING.sm},
+  cabinLabel: {position: 'absolute', left: 6, right: 6, bottom: 6},
 }));

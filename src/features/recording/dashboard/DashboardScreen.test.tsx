@@ -1,9 +1,12 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {observable, runInAction} from 'mobx';
+import {observer} from 'mobx-react-lite';
+import {SafeAreaFrameContext} from 'react-native-safe-area-context';
 
 import {createTestTrack} from '../../../../dev/testing/createTestTrack';
-import {renderApp} from '../../../../dev/testing/renderScreen';
+import {renderApp, renderScreen} from '../../../../dev/testing/renderScreen';
+import {DashboardScreen} from './DashboardScreen';
 
 async function renderDashboard(vehicleType: VehicleType = 'car') {
   const app = await renderApp({
@@ -87,11 +90,15 @@ it('stops the trip by the screen-reader action while locked', async () => {
 });
 
 it('keeps the preview mounted across a rotation', async () => {
-  const {drive, services} = await renderDashboard();
+  const frame = observable.box({x: 0, y: 0, width: 390, height: 844});
+  const RotatingDashboard = observer(() => (
+    <SafeAreaFrameContext value={frame.get()}>
+      <DashboardScreen />
+    </SafeAreaFrameContext>
+  ));
+  await renderScreen(<RotatingDashboard />, {prepare: ({recorder}) => recorder.startTrip()});
   const preview = screen.getByTestId('road-preview');
-  jest.mocked(useSafeAreaFrame).mockReturnValue({x: 0, y: 0, width: 844, height: 390});
-  await drive();
-  await act(() => services.settings.updateSettings({videoQuality: '720p'}));
+  act(() => runInAction(() => frame.set({x: 0, y: 0, width: 844, height: 390})));
 
   expect(preview).toBeOnTheScreen();
   expect(preview).toHaveStyle({width: 844, height: 390});

@@ -13,13 +13,15 @@ import type {ActiveTrip} from '../ActiveTrip';
 import {DashboardActions} from './DashboardActions';
 import {DashboardBanners} from './DashboardBanners';
 import {DashboardHeader} from './DashboardHeader';
-import {computeDashboardLayout, type DashboardLayout} from './dashboardLayout';
+import {
+  computeDashboardLayout,
+  type DashboardLayout,
+  getInstrumentsOffset,
+  HEADER_HEIGHT,
+} from './dashboardLayout';
 import {DashboardMap} from './DashboardMap';
 import {DashboardPreviews} from './DashboardPreviews';
 import {Instruments} from './Instruments';
-
-/** In portrait the main figure starts this far above the bottom of the preview, in its fade. */
-const PREVIEW_OVERLAP = 36;
 
 interface ContentProps {
   activeTrip: ActiveTrip;
@@ -38,13 +40,8 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactElement
 });
 
 /** `activeTrip` is `null` during the transition that follows Stop. */
-const Dashboard = observer(function Dashboard({
-  activeTrip,
-}: {
-  activeTrip: ActiveTrip | null;
-}): ReactElement {
-  const hasCabinCamera = activeTrip?.video.configuration?.hasCabinCamera ?? false;
-  const layout = computeDashboardLayout(useSafeAreaFrame(), useSafeAreaInsets(), hasCabinCamera);
+function Dashboard({activeTrip}: {activeTrip: ActiveTrip | null}): ReactElement {
+  const layout = computeDashboardLayout(useSafeAreaFrame(), useSafeAreaInsets());
   const {top, right, bottom, left} = layout.padding;
   const Content = layout.isLandscape ? LandscapeContent : PortraitContent;
   return (
@@ -64,18 +61,15 @@ const Dashboard = observer(function Dashboard({
       )}
     </View>
   );
-});
+}
 
 function PortraitContent({activeTrip, layout}: ContentProps): ReactElement {
   return (
     <Stack isFlexible gap="md">
       <View style={styles.shrinkable}>
-        <Stack
-          gap="sm"
-          style={{minHeight: layout.previewHeight - layout.padding.top - PREVIEW_OVERLAP}}
-        >
+        <Stack gap="sm" style={{minHeight: getInstrumentsOffset(layout)}}>
           <DashboardHeader activeTrip={activeTrip} />
-          <DashboardBanners activeTrip={activeTrip} maxWarningCount={layout.isCompact ? 1 : 2} />
+          <DashboardBanners activeTrip={activeTrip} maxBannerCount={layout.isCompact ? 1 : 2} />
         </Stack>
         <Instruments activeTrip={activeTrip} layout={layout} />
       </View>
@@ -85,7 +79,14 @@ function PortraitContent({activeTrip, layout}: ContentProps): ReactElement {
   );
 }
 
-function LandscapeContent({activeTrip, layout}: ContentProps): ReactElement {
+const LandscapeContent = observer(function LandscapeContent({
+  activeTrip,
+  layout,
+}: ContentProps): ReactElement {
+  const {cabinFrame} = layout;
+  const mapOffset = activeTrip.video.configuration?.hasCabinCamera
+    ? cabinFrame.height + SPACING.md
+    : 0;
   return (
     <View style={styles.columns}>
       <Stack isFlexible justify="space-between">
@@ -95,13 +96,18 @@ function LandscapeContent({activeTrip, layout}: ContentProps): ReactElement {
           <DashboardActions />
         </Stack>
       </Stack>
-      <Stack gap="sm" style={{width: layout.sideColumnWidth, marginTop: layout.cabinCardHeight}}>
-        <DashboardBanners activeTrip={activeTrip} maxWarningCount={1} />
+      <View style={{width: cabinFrame.width, marginTop: mapOffset}}>
         <DashboardMap activeTrip={activeTrip} />
+      </View>
+      <Stack
+        gap="sm"
+        style={[styles.floatingBanners, {width: layout.isCompact ? '100%' : layout.headerWidth}]}
+      >
+        <DashboardBanners activeTrip={activeTrip} maxBannerCount={1} />
       </Stack>
     </View>
   );
-}
+});
 
 /** On the root screen Android's back button would close the activity, and the camera with it. */
 function blockBackButton(): (() => void) | undefined {
@@ -115,5 +121,6 @@ function blockBackButton(): (() => void) | undefined {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   shrinkable: {flexShrink: 1, overflow: 'hidden'},
+  floatingBanners: {position: 'absolute', top: HEADER_HEIGHT, left: 0},
   columns: {flex: 1, flexDirection: 'row', gap: SPACING.md},
 });

@@ -46,7 +46,7 @@ export const Instruments = observer(function Instruments({
       </Row>
       <Row align="flex-start">
         {smallFigures.map(({name, ...figure}) => (
-          <Stack key={name} isFlexible>
+          <Stack key={name} style={styles.smallFigure}>
             <Stat
               testID={`figure-${name}`}
               size={layout.isCompact ? 'small' : 'medium'}
@@ -59,4 +59,8 @@ export const Instruments = observer(function Instruments({
   );
 });
 
-const styles = StyleSheet.create({instruments: {paddingHorizontal: SPACING.sm}});
+const styles = StyleSheet.create({
+  instruments: {paddingHorizontal: SPACING.sm},
+  // The minimum keeps the columns still as values change; a long label may take more.
+  smallFigure: {flexGrow: 1, flexShrink: 1, minWidth: '27%'},
+});

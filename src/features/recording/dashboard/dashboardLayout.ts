@@ -1,11 +1,20 @@
-import type {ViewStyle} from 'react-native';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 
-import {RADII, SPACING} from '../../../ui/theme/tokens';
+import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
 
-const COMPACT_SHORT_SIDE = 360;
+const COMPACT_LANDSCAPE_HEIGHT = 360;
 const COMPACT_PORTRAIT_HEIGHT = 700;
-const ROAD_SHARE_OF_SPLIT_PREVIEW = 0.62;
+const MAX_LANDSCAPE_INSTRUMENTS_WIDTH = 344;
+/** In portrait the main figure starts this far above the bottom of the preview, in its fade. */
+const PREVIEW_OVERLAP = 36;
+
+/** The row of chips and the gap below it. */
+export const HEADER_HEIGHT = MIN_TOUCH_TARGET + SPACING.sm;
+
+interface Size {
+  width: number;
+  height: number;
+}
 
 /** Both previews are positioned absolutely, so that a rotation moves them without a remount. */
 export interface DashboardLayout {
@@ -13,80 +22,68 @@ export interface DashboardLayout {
   /** A small phone: one banner at a time, and smaller instruments. */
   isCompact: boolean;
   padding: EdgeInsets;
-  previewHeight: number;
-  roadFrame: ViewStyle;
-  cabinFrame: ViewStyle;
+  /** The road preview starts at the screen's top left corner. */
+  roadSize: Size;
+  /** In landscape the map lies below this frame and is as wide. */
+  cabinFrame: Size & {top: number; right: number};
+  headerWidth: number;
   instrumentsWidth: number;
-  /** The column of the map and the cabin preview, in landscape. */
-  sideColumnWidth: number;
-  /** The room that the cabin preview takes above the map, in landscape. */
-  cabinCardHeight: number;
 }
 
-interface Size {
-  width: number;
-  height: number;
-}
-
-export function computeDashboardLayout(
-  size: Size,
-  insets: EdgeInsets,
-  hasCabinCamera: boolean,
-): DashboardLayout {
+export function computeDashboardLayout(screenSize: Size, insets: EdgeInsets): DashboardLayout {
   const padding = {
     top: insets.top + SPACING.sm,
     bottom: Math.max(insets.bottom, SPACING.md),
     left: Math.max(insets.left, SPACING.md),
     right: Math.max(insets.right, SPACING.md),
   };
-  const computeLayout = size.width > size.height ? computeLandscapeLayout : computePortraitLayout;
-  return computeLayout(size, padding, hasCabinCamera);
+  return screenSize.width > screenSize.height
+    ? computeLandscapeLayout(screenSize, padding)
+    : computePortraitLayout(screenSize, padding);
 }
 
-function computePortraitLayout(
-  {width, height}: Size,
-  padding: EdgeInsets,
-  hasCabinCamera: boolean,
-): DashboardLayout {
+/** The portrait distance from the top of the content to the main figure. */
+export function getInstrumentsOffset({roadSize, padding}: DashboardLayout): number {
+  return roadSize.height - PREVIEW_OVERLAP - padding.top;
+}
+
+function computePortraitLayout({width, height}: Size, padding: EdgeInsets): DashboardLayout {
   const isCompact = height < COMPACT_PORTRAIT_HEIGHT;
-  const previewHeight = Math.round(height * (isCompact ? 0.34 : 0.38));
-  const roadWidth = hasCabinCamera ? Math.round(width * ROAD_SHARE_OF_SPLIT_PREVIEW) : width;
+  const contentWidth = width - padding.left - padding.right;
+  const roadHeight = Math.round(height * (isCompact ? 0.36 : 0.38));
+  const cabinTop = padding.top + HEADER_HEIGHT;
   return {
     isLandscape: false,
     isCompact,
     padding,
-    previewHeight,
-    roadFrame: {top: 0, left: 0, width: roadWidth, height: previewHeight},
-    cabinFrame: {top: 0, left: roadWidth + 2, right: 0, height: previewHeight},
-    instrumentsWidth: width - padding.left - padding.right,
-    sideColumnWidth: 0,
-    cabinCardHeight: 0,
+    roadSize: {width, height: roadHeight},
+    cabinFrame: {
+      top: cabinTop,
+      right: padding.right,
+      width: Math.round(contentWidth * 0.34),
+      height: roadHeight - PREVIEW_OVERLAP - cabinTop,
+    },
+    headerWidth: contentWidth,
+    instrumentsWidth: contentWidth,
   };
 }
 
-function computeLandscapeLayout(
-  {width, height}: Size,
-  padding: EdgeInsets,
-  hasCabinCamera: boolean,
-): DashboardLayout {
+function computeLandscapeLayout({width, height}: Size, padding: EdgeInsets): DashboardLayout {
   const contentWidth = width - padding.left - padding.right;
   const sideColumnWidth = Math.round(contentWidth * 0.32);
-  const cabinHeight = Math.round((height - padding.top - padding.bottom) * 0.4);
+  const headerWidth = contentWidth - sideColumnWidth - SPACING.md;
   return {
     isLandscape: true,
-    isCompact: height < COMPACT_SHORT_SIDE,
+    isCompact: height < COMPACT_LANDSCAPE_HEIGHT,
     padding,
-    previewHeight: height,
-    roadFrame: {top: 0, left: 0, width, height},
+    roadSize: {width, height},
     cabinFrame: {
       top: padding.top,
       right: padding.right,
       width: sideColumnWidth,
-      height: cabinHeight,
-      borderRadius: RADII.card,
+      height: Math.round((height - padding.top - padding.bottom) * 0.4),
     },
-    instrumentsWidth: Math.min(360, contentWidth - sideColumnWidth - SPACING.md),
-    sideColumnWidth,
-    cabinCardHeight: hasCabinCamera ? cabinHeight + SPACING.md : 0,
+    headerWidth,
+    instrumentsWidth: Math.min(MAX_LANDSCAPE_INSTRUMENTS_WIDTH, headerWidth),
   };
 }
