@@ -1,0 +1,163 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Image} from 'react-native';
+
+import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
+import {createTestTrack} from '../../../dev/testing/createTestTrack';
+import {renderApp} from '../../../dev/testing/renderScreen';
+import {createTestSegment, saveTestSegment, saveTestTrip} from '../../../dev/testing/saveTestTrip';
+import type {Services} from '../../app/createServices';
+import {saveEventRecord} from '../events/eventQueries';
+
+/** Five minutes from 09:00, climbing a metre a second: overwritten, in the background, then filmed. */
+async function saveMorningTrip({database}: Services, date = '2027-01-08', hasAltitude = true) {
+  const points = createTestTrack({
+    pointCount: 301,
+    startedAt: Date.parse(`${date}T09:00-03:00`),
+    getOverrides: index => ({altitudeM: hasAltitude ? 100 + index : null}),
+  });
+  const trip = await saveTestTrip(database, points);
+  await saveTestSegment(
+    database,
+    createTestSegment(trip, 0, {state: 'overwritten', localPath: null}),
+  );
+  await saveTestSegment(database, createTestSegment(trip, 3));
+  await saveTestSegment(database, createTestSegment(trip, 4));
+  await saveEventRecord(
+    database,
+    createTestEventRecord({tripId: trip.id, timestamp: trip.startedAt + 200_000}),
+  );
+}
+
+async function openCalendar(prepare?: (services: Services) => Promise<void>) {
+  const app = await renderApp({prepare});
+  const pressControl = async (name: string | RegExp, role = 'button') => {
+    fireEvent.press(screen.getByRole(role, {name}));
+    await app.advanceTime(0);
+  };
+  await pressControl('Calendar', 'tab');
+  return {...app, pressControl};
+}
+
+async function openDay(prepare: (services: Services) => Promise<void> = saveMorningTrip) {
+  const app = await openCalendar(prepare);
+  await app.pressControl(/^Friday, January 8, 1 trip/);
+  return app;
+}
+
+describe('Calendar', () => {
+  it('tells a new user how to record a trip', async () => {
+    await openCalendar();
+
+    expect(screen.getByText('No trips yet — tap Start on Home.')).toBeOnTheScreen();
+  });
+
+  it('announces the trips and important moments of a marked day', async () => {
+    await openCalendar(saveMorningTrip);
+
+    expect(
+      screen.getByLabelText('Friday, January 8, 1 trip, 1 important moment'),
+    ).toBeOnTheScreen();
+  });
+
+  it('leads from an empty month to the month of the last trip', async () => {
+    const {pressControl} = await openCalendar(services => saveMorningTrip(services, '2026-10-02'));
+
+    await pressControl(/No trips this month/);
+
+    expect(screen.getByLabelText(/^Friday, October 2, 1 trip/)).toBeOnTheScreen();
+  });
+});
+
+describe('Day Detail', () => {
+  function layOutProfile() {
+    const profile = screen.getByRole('slider');
+    fireEvent(profile, 'layout', {nativeEvent: {layout: {width: 344, height: 132}}});
+    return profile;
+  }
+
+  it('shows altitude, speed and time at a tap on the profile', async () => {
+    const {advanceTime} = await openDay();
+    const profile = layOutProfile();
+
+    fireEvent(profile, 'responderGrant', {nativeEvent: {locationX: 188, pageX: 220}});
+    fireEvent(profile, 'responderRelease');
+    await advanceTime(0);
+
+    expect(screen.getByTestId('profile-readout')).toHaveTextContent(
+      /^250 m · 36 km\/h · 9:02\sAM$/,
+    );
+  });
+
+  it('lets a screen reader step along the profile', async () => {
+    const {advanceTime} = await openDay();
+    const profile = layOutProfile();
+
+    fireEvent(profile, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+    fireEvent(profile, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+    await advanceTime(0);
+
+    expect(profile).toHaveAccessibilityValue({text: /^115 m/});
+  });
+
+  it('charts speed on a day without altitude', async () => {
+    await openDay(services => saveMorningTrip(services, undefined, false));
+
+    expect(screen.getByRole('slider', {name: 'Speed along the route'})).toBeOnTheScreen();
+  });
+
+  it('names the stretches that have no video', async () => {
+    await openDay();
+
+    expect(screen.getByText('Overwritten')).toBeOnTheScreen();
+    expect(screen.getByText('Route only')).toBeOnTheScreen();
+  });
+
+  it('deletes a trip after a confirmation', async () => {
+    const {pressControl} = await openDay();
+
+    await pressControl(/^Options for the trip/);
+    await pressControl('Delete trip');
+    expect(screen.getByText(/erased from this phone\./)).toBeOnTheScreen();
+    await pressControl('Delete trip');
+
+    expect(screen.getByText('No trips on this day')).toBeOnTheScreen();
+  });
+
+  it('says so when the export fails', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const {pressControl, platform} = await openDay();
+    platform.fileSystem.setFreeBytes(0);
+
+    await pressControl(/^Options for the trip/);
+    await pressControl(/Export route/);
+
+    expect(screen.getByText(/could not be exported/)).toBeOnTheScreen();
+    warn.mockRestore();
+  });
+});
+
+describe('Day Play', () => {
+  beforeEach(() => {
+    jest.spyOn(Image, 'getSize').mockImplementation(async (_, onSuccess) => onSuccess?.(720, 1280));
+  });
+
+  it('plays on to the next photo with its time', async () => {
+    const {pressControl, advanceTime} = await openDay();
+    await pressControl('Day Play');
+
+    await advanceTime(1500);
+
+    expect(screen.getByText('Photo 2 of 3')).toBeOnTheScreen();
+    expect(screen.getByText(/^9:03\sAM$/)).toBeOnTheScreen();
+  });
+
+  it('holds the photo while paused', async () => {
+    const {pressControl, advanceTime} = await openDay();
+    await pressControl('Day Play');
+
+    await pressControl('Pause');
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Photo 1 of 3')).toBeOnTheScreen();
+  });
+});
