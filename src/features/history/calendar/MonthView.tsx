@@ -3,6 +3,7 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Text} from '../../../ui/Text';
 import {type ColorName, createStyles, useColors} from '../../../ui/theme/theme';
@@ -22,7 +23,7 @@ interface MonthViewProps {
 export function MonthView({month, today, days}: MonthViewProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
-  const firstWeekday = 7;
+  const firstWeekday = useServices().platform.device.getFirstWeekday();
   const weeks = useMemo(() => listMonthWeeks(month, firstWeekday), [month, firstWeekday]);
   return (
     <View style={styles.grid}>
