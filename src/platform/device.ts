@@ -7,6 +7,8 @@ export interface Device {
   readonly hasBackgroundAccelerometer: boolean;
   /** The user's preferred BCP 47 locales, most preferred first. */
   getLocales(): string[];
+  /** The day on which the week starts: 1 for Monday to 7 for Sunday. */
+  getFirstWeekday(): number;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   playHaptic(pattern: HapticPattern): void;
   /** A version 4 UUID from a cryptographically secure source. */
