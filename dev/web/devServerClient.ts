@@ -14,7 +14,7 @@ export class DevServerClient {
     return (await response.json()) as MailMessage[];
   }
 
-  /** `offsetMs` is the server's time minus real time. */
+  /** `offsetMs` is the server's time minus its base time. */
   async setClockOffset(offsetMs: number): Promise<void> {
     await this.sendRequest('PUT', 'clock', {offsetMs});
   }

@@ -27,7 +27,10 @@ export async function startPreviewServer({
       preview: listenOptions,
     });
   } else {
-    const server = await createServer({...createViteConfig('development'), server: listenOptions});
+    const server = await createServer({
+      ...createViteConfig('development'),
+      server: {...listenOptions, warmup: {clientFiles: ['./phone/main.tsx', './panel/main.tsx']}},
+    });
     await server.listen();
   }
 }

@@ -1,7 +1,7 @@
 import {test as base, expect} from '@playwright/test';
 
 import type {PhoneConditions} from '../../dev/web/phoneConditions';
-import {WORLD_OFFSET_KEY} from '../../dev/web/worldTime';
+import {FIXED_TIMESTAMP_KEY} from '../../dev/web/worldTime';
 import {Phone} from './Phone';
 import {startTestServer, type TestServer} from './startTestServer';
 
@@ -22,7 +22,7 @@ export const test = base.extend<TestFixtures, {server: TestServer}>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, use) => {
-      const server = await startTestServer();
+      const server = await startTestServer(START_TIMESTAMP);
       await use(server);
       await server.stop();
     },
@@ -32,11 +32,10 @@ export const test = base.extend<TestFixtures, {server: TestServer}>({
   baseURL: ({server}, use) => use(server.url),
 
   context: async ({context, server}, use) => {
-    const offsetMs = START_TIMESTAMP - Date.now();
-    await server.devApi.setClockOffset(offsetMs);
+    await server.devApi.setClockOffset(0);
     await context.addInitScript(
       ([key, value]) => location.protocol === 'http:' && (localStorage[key] ??= value),
-      [WORLD_OFFSET_KEY, String(offsetMs)] as const,
+      [FIXED_TIMESTAMP_KEY, String(START_TIMESTAMP)] as const,
     );
     const uncaughtErrors: string[] = [];
     context.on('weberror', webError => uncaughtErrors.push(webError.error().stack ?? ''));

@@ -24,7 +24,7 @@ export interface TestServer {
 }
 
 /** Runs `npm run dev`'s entry point on the built preview, with its own port, database and media. */
-export async function startTestServer(): Promise<TestServer> {
+export async function startTestServer(fixedTimestamp: number): Promise<TestServer> {
   const port = await findFreePort();
   const databaseName = `dashcam_e2e_${randomUUID().slice(0, 8)}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
@@ -37,6 +37,7 @@ export async function startTestServer(): Promise<TestServer> {
       PORT: String(port),
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: mediaDirectory,
+      FIXED_TIMESTAMP: String(fixedTimestamp),
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -27,7 +27,10 @@ export const Stage = observer(function Stage({phones}: {phones: PhoneHandle[]}):
   const scale = Math.min(1, available.width / width, available.height / height);
   return (
     <main ref={stageRef} className="stage">
-      <div className="phones" style={{gap: GAP_PX, scale}}>
+      <div
+        className="phones"
+        style={{gap: GAP_PX, transform: `translate(-50%, -50%) scale(${scale})`}}
+      >
         {phones.map(phone => (
           <PhoneFrame key={phone.id} phone={phone} />
         ))}

@@ -8,7 +8,7 @@
   --accent: #1f6feb;
   --accent-text: #5b9dff;
   color-scheme: dark;
-  accent-color: var(--accent);
+  accent-color: var(--accent-text);
 }
 * {
   box-sizing: border-box;
@@ -41,7 +41,6 @@ body {
   left: 50%;
   display: flex;
   align-items: center;
-  translate: -50% -50%;
 }
 .phone-frame {
   --radius: 56px;
@@ -76,7 +75,7 @@ body {
     margin-bottom: 14px;
   }
   > header > :first-child {
-    flex: 1 1 300px;
+    flex: 1 1 440px;
   }
   > header .action {
     flex: none;

@@ -29,7 +29,7 @@ export class BlobFileContent implements FileContent {
     return (this.objectUrl ??= URL.createObjectURL(this.blob));
   }
 
-  releaseUri(): void {
+  private releaseUri(): void {
     if (this.objectUrl) {
       URL.revokeObjectURL(this.objectUrl);
       this.objectUrl = null;

@@ -2,12 +2,11 @@ import {SerialQueue} from '../../../src/concurrency/SerialQueue';
 import type {Unsubscribe} from '../../../src/platform/subscription';
 import {FakeClock} from '../../fakes/FakeClock';
 import {DevServerClient} from '../devServerClient';
-import {advanceWorldTimeTo, getWorldTimestamp} from '../worldTime';
+import {advanceWorldTimeTo, getBaseTimestamp, getWorldTimestamp} from '../worldTime';
 
 const TICK_MS = 33;
 /** A slow machine runs slower than the time scale asks, instead of falling ever further behind. */
-const MAX_TICK_MS = 1100;
-const MAX_ACCELERATED_STEP_MS = 4000;
+const MAX_STEP_MS = 15_000;
 const DRIFT_TOLERANCE_MS = 2000;
 
 /** Moves a phone's clock with real time, and keeps the other phones and the server in step. */
@@ -24,28 +23,19 @@ export class ClockDriver {
 
   constructor(private readonly getTimeScale: () => number) {}
 
-  async runTicks(): Promise<never> {
-    for (let lastTickMs = performance.now(); ;) {
-      const remainingMs = lastTickMs + TICK_MS - performance.now();
-      await new Promise(resolve => setTimeout(resolve, remainingMs));
-      const elapsedMs = Math.min(MAX_TICK_MS, performance.now() - lastTickMs);
-      lastTickMs = performance.now();
-      if (this.getTimeScale() > 0) {
-        const stepMs = Math.min(
-          MAX_ACCELERATED_STEP_MS,
-          Math.round(elapsedMs * this.getTimeScale()),
-        );
-        await this.advanceTime(stepMs).catch(reportError);
-        this.catchUpWithWorldTime();
-      }
-    }
+  /** Adopts the server's time when another browser has moved it ahead, then starts ticking. */
+  async startClock(): Promise<void> {
+    await this.synchronizeServerClock();
+    advanceWorldTimeTo(getBaseTimestamp() + this.serverOffsetMs);
+    this.catchUpWithWorldTime();
+    void this.runTicks();
   }
 
   advanceTime(durationMs: number): Promise<void> {
     return this.advances.enqueueOperation(async () => {
       this.clock.waitsForOperations = this.getTimeScale() !== 1;
       await this.clock.advance(durationMs);
-      if (this.clock.getTimestamp() > getWorldTimestamp() + DRIFT_TOLERANCE_MS) {
+      if (this.clock.getTimestamp() > getWorldTimestamp() + this.getToleranceMs()) {
         advanceWorldTimeTo(this.clock.getTimestamp());
       }
     });
@@ -71,10 +61,29 @@ export class ClockDriver {
 
   /** Does nothing when the server is not running. */
   async synchronizeServerClock(): Promise<void> {
-    const offsetMs = this.clock.getTimestamp() - Date.now();
-    if (offsetMs > this.serverOffsetMs + DRIFT_TOLERANCE_MS) {
+    const offsetMs = this.clock.getTimestamp() - getBaseTimestamp();
+    if (offsetMs > this.serverOffsetMs + this.getToleranceMs()) {
       this.serverOffsetMs = await this.devServer.raiseClockOffset(offsetMs).catch(() => -Infinity);
     }
+  }
+
+  private async runTicks(): Promise<never> {
+    for (let lastTickMs = performance.now(); ;) {
+      const remainingMs = lastTickMs + TICK_MS - performance.now();
+      await new Promise(resolve => setTimeout(resolve, remainingMs));
+      const elapsedMs = performance.now() - lastTickMs;
+      lastTickMs += elapsedMs;
+      if (this.getTimeScale() > 0) {
+        const stepMs = Math.min(MAX_STEP_MS, Math.round(elapsedMs * this.getTimeScale()));
+        await this.advanceTime(stepMs).catch(reportError);
+        this.catchUpWithWorldTime();
+      }
+    }
+  }
+
+  /** A running clock always differs a little from the world's time; a paused one is exact. */
+  private getToleranceMs(): number {
+    return this.getTimeScale() === 0 ? 0 : DRIFT_TOLERANCE_MS;
   }
 
   private catchUpWithWorldTime(): void {

@@ -93,8 +93,8 @@ export class SimulatedPhone {
       sqlite,
     });
     const phone = new SimulatedPhone(conditions, clockDriver, disk, platform);
+    await clockDriver.startClock();
     await phone.drive.emitFix();
-    void clockDriver.runTicks();
     return phone;
   }
 

@@ -21,7 +21,7 @@ export const IncidentSection = observer(function IncidentSection({
     Pothole: createPothole(),
     Fall: createFall(),
     'Sudden stop': createSuddenStop(),
-    'Phone drop': createPhoneDrop(),
+    Drop: createPhoneDrop(),
   };
   return (
     <PanelSection icon={Zap} title="Incidents">

@@ -16,10 +16,10 @@ import {TimeSection} from './TimeSection';
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   DriveSection,
   TimeSection,
+  MailboxSection,
   IncidentSection,
   AppSection,
   NetworkSection,
-  MailboxSection,
   DisplaySection,
   HardwareSection,
   EngineSection,

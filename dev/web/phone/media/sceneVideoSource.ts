@@ -16,6 +16,9 @@ export type CameraPainter = (
 ) => void;
 
 const FRAME_SIZES = {'1080p': [960, 540], '720p': [640, 360]} as const;
+/** An encoder further behind the clock than this drops frames until it has caught up. */
+const MAX_LAG_MS = 500;
+const MIN_FRAME_DURATION_S = 0.05;
 
 /** Records the drawn scene as H.264 with sound. `getFrameRate` may change during a recording. */
 export function createSceneVideoSource(
@@ -47,7 +50,10 @@ export function createSceneVideoSource(
       return {
         encodeUntil: async elapsedS => {
           const durationS = elapsedS - encodedS;
-          const frameCount = durationS < 0.05 ? 0 : Math.ceil(durationS * getFrameRate());
+          const isLagging = clock.getMonotonicMs() - startMs - elapsedS * 1000 > MAX_LAG_MS;
+          const frameRate = isLagging ? 1 : getFrameRate();
+          const frameCount =
+            durationS < MIN_FRAME_DURATION_S ? 0 : Math.max(1, Math.round(durationS * frameRate));
           for (let index = 0; index < frameCount; index++) {
             paintCamera(context, camera, startMs + encodedS * 1000);
             await frames.add(encodedS, durationS / frameCount);
