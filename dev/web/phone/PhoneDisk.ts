@@ -20,7 +20,7 @@ export class PhoneDisk {
   /** For each changed key, a function that gives its current record; `undefined` deletes it. */
   private readonly changes = new Map<string, () => unknown>();
   private saveTimer: number | null = null;
-  private isClosed = false;
+  private finalSave: Promise<void> | null = null;
 
   private constructor(
     private readonly store: UseStore,
@@ -59,12 +59,12 @@ export class PhoneDisk {
 
   /** Saves what a killed process leaves: an open transaction is lost and open files stay partial. */
   async close(): Promise<void> {
-    if (!this.isClosed) {
-      this.isClosed = true;
+    if (!this.finalSave) {
       const databaseFile = this.sqlite.kill();
       this.changes.set('sqlite', () => databaseFile);
-      await this.saveChanges();
+      this.finalSave = this.saveChanges();
     }
+    await this.finalSave;
   }
 
   async erase(): Promise<void> {
@@ -73,7 +73,7 @@ export class PhoneDisk {
   }
 
   private markChanged(key: string, getRecord: () => unknown): void {
-    if (!this.isClosed) {
+    if (!this.finalSave) {
       this.changes.set(key, getRecord);
       this.scheduleSave();
     }
@@ -82,7 +82,7 @@ export class PhoneDisk {
   private scheduleSave(): void {
     this.saveTimer ??= window.setTimeout(() => {
       this.saveTimer = null;
-      if (this.sqlite.isInTransaction) {
+      if (this.sqlite.isInTransaction && !this.finalSave) {
         this.scheduleSave();
       } else {
         void this.saveChanges();

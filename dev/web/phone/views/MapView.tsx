@@ -2,6 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 
 import {Map as MapLibreMap, setWorkerUrl, type StyleSpecification} from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import {observer} from 'mobx-react-lite';
 import {
   type ComponentType,
   type ReactElement,
@@ -20,14 +21,15 @@ setWorkerUrl(workerUrl);
 
 const GESTURES = ['dragPan', 'scrollZoom', 'doubleClickZoom', 'touchZoomRotate'] as const;
 
-/** While `isBasemapAvailable` returns false, the map's requests fail as they do without a network. */
+/** While the observable `isBasemapAvailable` returns false, every request of the map fails. */
 export function createMapView(
   clockDriver: ClockDriver,
   isBasemapAvailable: () => boolean,
 ): ComponentType<MapViewProps> {
-  return function MapView(props: MapViewProps): ReactElement {
+  return observer(function MapView(props: MapViewProps): ReactElement {
     const {mapStyle, overlays, camera, cameraAnimationMs, isInteractive, style} = props;
     const {latitude, longitude} = camera.center;
+    const isAvailable = isBasemapAvailable();
     const containerRef = useRef<HTMLDivElement>(null);
     const [loaded, setLoaded] = useState<{map: MapLibreMap; applied: AppliedOverlays} | null>(null);
 
@@ -52,7 +54,7 @@ export function createMapView(
         dragRotate: false,
         keyboard: false,
         fadeDuration: 0,
-        transformRequest: url => ({url: isBasemapAvailable() ? url : `${url}.unavailable`}),
+        transformRequest: url => ({url: isAvailable ? url : `${url}.unavailable`}),
       });
       let hasFailed = false;
       // The screenshot tool waits for `aria-busy` to clear.
@@ -74,7 +76,7 @@ export function createMapView(
         setLoaded(null);
         map.remove();
       };
-    }, [mapStyle]);
+    }, [mapStyle, isAvailable]);
 
     useEffect(() => {
       return clockDriver.scheduleDrawing(() => {
@@ -103,5 +105,5 @@ export function createMapView(
         <div ref={containerRef} className="fill" data-testid="map" />
       </View>
     );
-  };
+  });
 }
