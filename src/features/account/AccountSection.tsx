@@ -53,8 +53,8 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
           <ListCard>
             <ListRow
               leading={<Avatar name={email} size={36} />}
-              title={email}
-              subtitle={planLabel}
+              title={planLabel}
+              subtitle={email}
             />
             <BackupStatusRow store={backupStatus} />
             {hasSession && guestTripCount > 0 && (

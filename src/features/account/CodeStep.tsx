@@ -34,7 +34,6 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
         />
       }
     >
-      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
       <Stack gap="sm">
         <Text variant="title">{t('account.codeStep.title')}</Text>
         <Stack>
@@ -55,6 +54,7 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
         autoComplete="one-time-code"
         autoFocus
       />
+      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
       <Stack gap="xs">
         <Button
           variant="secondaryAccent"

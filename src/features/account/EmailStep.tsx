@@ -9,7 +9,6 @@ import {Button} from '../../ui/Button';
 import {ListCard} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {Screen} from '../../ui/Screen';
-import {Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {TextField} from '../../ui/TextField';
 import {FailureBanner} from './FailureBanner';
@@ -37,14 +36,11 @@ export const EmailStep = observer(function EmailStep({store}: {store: SignInStor
         />
       }
     >
-      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
-      <Stack gap="sm">
-        <Text variant="title">{t('account.emailStep.title')}</Text>
-        <Text color="textSecondary">{t('account.emailStep.message')}</Text>
-      </Stack>
+      <Text variant="title">{t('account.emailStep.title')}</Text>
       <TextField
         label={t('account.emailStep.label')}
         placeholder={t('account.emailStep.placeholder')}
+        hint={t('account.emailStep.hint')}
         error={isFieldFailure ? t(`account.failures.${failure}`) : null}
         value={store.email}
         onChangeText={email => store.setEmail(email)}
@@ -55,6 +51,7 @@ export const EmailStep = observer(function EmailStep({store}: {store: SignInStor
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
       <ListCard>
         {BENEFITS.map(({name, icon, tone}) => (
           <ListRow

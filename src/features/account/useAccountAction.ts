@@ -17,15 +17,18 @@ export function useAccountAction(action: () => Promise<void>, onClose: () => voi
   const [failure, setFailure] = useState<AccountFailure | null>(null);
 
   function closeSheet(): void {
-    setFailure(null);
-    onClose();
+    // A sheet that closed now could not show a failure.
+    if (!isRunning) {
+      setFailure(null);
+      onClose();
+    }
   }
 
   function runAction(): void {
     setIsRunning(true);
     setFailure(null);
     void action()
-      .then(closeSheet, (error: unknown) => setFailure(getAccountFailure(error, network.isOnline)))
+      .then(onClose, (error: unknown) => setFailure(getAccountFailure(error, network.isOnline)))
       .finally(() => setIsRunning(false));
   }
 

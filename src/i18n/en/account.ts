@@ -14,8 +14,8 @@ export const account = {
     trial_other: 'Pro trial · {{count}} days',
   },
   emailStep: {
-    title: 'Keep your evidence, even without the phone',
-    message: 'We’ll email you a code. No password, and the first sign-in creates your account.',
+    title: 'Keep your evidence safe',
+    hint: 'We’ll email you a code. No password, and the first sign-in creates your account.',
     label: 'Email',
     placeholder: 'you@example.com',
     sendCode: 'Send code',

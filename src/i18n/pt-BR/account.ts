@@ -17,8 +17,8 @@ export const account: Translation<typeof en> = {
     trial_other: 'Pro grátis · {{count}} dias',
   },
   emailStep: {
-    title: 'Suas provas a salvo, mesmo sem o celular',
-    message: 'Enviamos um código por e-mail. Não tem senha, e o primeiro acesso cria sua conta.',
+    title: 'Suas provas a salvo',
+    hint: 'Vamos enviar um código por e-mail. Não tem senha, e o primeiro acesso cria sua conta.',
     label: 'E-mail',
     placeholder: 'voce@exemplo.com',
     sendCode: 'Enviar código',
