@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {Banner} from '../../../ui/Banner';
 import {EventNotice} from '../../events/screens/EventNotice';
+import {FaultWarningBanner} from '../../obd/screens/FaultWarningBanner';
 import type {ActiveTrip, TripWarning} from '../ActiveTrip';
 
 const WARNING_ICONS: Record<TripWarning, LucideIcon> = {
@@ -58,6 +59,7 @@ export const DashboardBanners = observer(function DashboardBanners({
           action={warning === 'camera_denied' ? allowCamera : undefined}
         />
       ))}
+      {activeTrip.warnings.length < warningCount && <FaultWarningBanner />}
     </>
   );
 });

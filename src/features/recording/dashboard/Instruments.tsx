@@ -3,10 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Row, Stack} from '../../../ui/Stack';
 import {Stat} from '../../../ui/Stat';
 import {SPACING} from '../../../ui/theme/tokens';
+import {RpmFigure} from '../../obd/screens/RpmFigure';
 import type {ActiveTrip} from '../ActiveTrip';
 import {Compass} from './Compass';
 import type {DashboardLayout} from './dashboardLayout';
@@ -28,6 +30,8 @@ export const Instruments = observer(function Instruments({
   const {vehicleType} = activeTrip;
   const {readings} = activeTrip.telemetry;
   const {mainFigure, smallFigures} = selectFigures(vehicleType, readings, useFormatters(), t);
+  const isEngineConnected = useServices().obd.connection.status === 'connected';
+  const figureSize = layout.isCompact ? 'small' : 'medium';
   const isBoat = vehicleType === 'boat';
   const gaugeSize = (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0);
   return (
@@ -47,11 +51,11 @@ export const Instruments = observer(function Instruments({
       <Row align="flex-start">
         {smallFigures.map(({name, ...figure}) => (
           <Stack key={name} style={styles.smallFigure}>
-            <Stat
-              testID={`figure-${name}`}
-              size={layout.isCompact ? 'small' : 'medium'}
-              {...figure}
-            />
+            {name === 'topSpeed' && isEngineConnected ? (
+              <RpmFigure size={figureSize} />
+            ) : (
+              <Stat testID={`figure-${name}`} size={figureSize} {...figure} />
+            )}
           </Stack>
         ))}
       </Row>
