@@ -21,7 +21,7 @@ export function Avatar({name, size = 36}: {name: string; size?: number}): ReactE
   const {initial, color} = getAvatarAppearance(name);
   return (
     <View aria-hidden style={[styles.avatar, {width: size, height: size, backgroundColor: color}]}>
-      <Text variant="bodyStrong" color="onFill" allowFontScaling={false}>
+      <Text variant="bodyStrong" color="onFill" maxFontSizeMultiplier={1}>
         {initial}
       </Text>
     </View>

@@ -81,6 +81,7 @@ const DARK_MAP_COLORS = {
   /** The dot grid of the blank canvas. */
   grid: '#2B3545',
   routeOutline: '#0A0D12',
+  markOutline: '#0A0D12',
 };
 
 export const MAP_COLORS: Record<ColorScheme, typeof DARK_MAP_COLORS> = {
@@ -95,7 +96,9 @@ export const MAP_COLORS: Record<ColorScheme, typeof DARK_MAP_COLORS> = {
     majorRoad: '#FFE9B8',
     label: '#5C6979',
     grid: '#C3CCD8',
-    routeOutline: '#FFFFFF',
+    // Dark, because the ramp's yellow would vanish on a white outline and an amber road.
+    routeOutline: '#2B3A52',
+    markOutline: '#FFFFFF',
   },
 };
 

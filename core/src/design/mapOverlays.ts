@@ -41,7 +41,7 @@ export const MARK_HALO_OPACITY = 0.2;
 export function getRouteStroke(colorScheme: ColorScheme, width = 5): RouteStroke {
   return {
     width,
-    outlineWidth: width + 3,
+    outlineWidth: width + 2.5,
     outlineColor: MAP_COLORS[colorScheme].routeOutline,
     gapWidth: width * 0.6,
     gapColor: COLORS[colorScheme].textSecondary,
@@ -56,7 +56,7 @@ export function createEndpointMarks(
   colorScheme: ColorScheme,
 ): MapMark[] {
   const {textPrimary} = COLORS[colorScheme];
-  const {routeOutline} = MAP_COLORS[colorScheme];
+  const {markOutline} = MAP_COLORS[colorScheme];
   const starts = startedRoutes.flatMap(route => route.slice(0, 1));
   const ends = endedRoutes.flatMap(route => route.slice(-1));
   return [
@@ -64,7 +64,7 @@ export function createEndpointMarks(
       latitude,
       longitude,
       radius: 4,
-      color: routeOutline,
+      color: markOutline,
       strokeWidth: 3,
       strokeColor: textPrimary,
     })),
@@ -74,7 +74,7 @@ export function createEndpointMarks(
       radius: 5,
       color: textPrimary,
       strokeWidth: 2,
-      strokeColor: routeOutline,
+      strokeColor: markOutline,
     })),
   ];
 }
@@ -84,7 +84,7 @@ export function createEventMark(
   colorScheme: ColorScheme,
 ): MapMark {
   const {warningFill, onWarningFill} = COLORS[colorScheme];
-  const strokeColor = MAP_COLORS[colorScheme].routeOutline;
+  const strokeColor = MAP_COLORS[colorScheme].markOutline;
   return {
     latitude,
     longitude,

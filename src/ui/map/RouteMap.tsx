@@ -47,6 +47,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   // After a pan only the map knows where a position lies on screen, so it draws the marker itself.
   const isMarkerInMap = isBaseMapShown && props.isInteractive === true;
   const isPannable = isMarkerInMap && !isTouchLocked;
+  const land = {backgroundColor: MAP_COLORS[colorScheme].land};
   const attributionOffset = {
     right: (padding?.right ?? 0) + SPACING.md,
     bottom: (padding?.bottom ?? 0) + SPACING.xs,
@@ -61,7 +62,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
           setSize({width: layout.width, height: layout.height});
         }
       }}
-      style={[styles.container, {backgroundColor: MAP_COLORS[colorScheme].land}, style]}
+      style={[styles.container, land, style]}
     >
       <View
         accessible
@@ -92,9 +93,9 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         <Text
           variant="label"
           color="textTertiary"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           numberOfLines={1}
-          style={[styles.attribution, attributionOffset]}
+          style={[styles.attribution, attributionOffset, land]}
         >
           {isBaseMapShown ? mapTileSource.attribution : t('common.map.unavailable')}
         </Text>
@@ -123,5 +124,12 @@ function createMarkerMark(
 const styles = StyleSheet.create({
   container: {overflow: 'hidden'},
   inert: {pointerEvents: 'none'},
-  attribution: {position: 'absolute', fontSize: 9, pointerEvents: 'none'},
+  attribution: {
+    position: 'absolute',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.xs,
+    fontSize: 9,
+    lineHeight: 13,
+    pointerEvents: 'none',
+  },
 });
