@@ -38,23 +38,25 @@ export function Banner({
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon icon={icon} color={foreground} />
-      <Stack isFlexible accessible role="alert" aria-live="polite" style={styles.text}>
-        <Text variant="subhead" color={textColor}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="caption" color={textColor}>
-            {message}
+      <View style={styles.content}>
+        <Stack accessible role="alert" aria-live="polite" style={styles.text}>
+          <Text variant="subhead" color={textColor}>
+            {title}
           </Text>
+          {message !== undefined && (
+            <Text variant="caption" color={textColor}>
+              {message}
+            </Text>
+          )}
+        </Stack>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="subhead" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
-      </Stack>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="subhead" color={foreground} align="right">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      </View>
     </View>
   );
 }
@@ -67,6 +69,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.button,
   },
-  text: {paddingVertical: SPACING.md},
-  action: {justifyContent: 'center', maxWidth: '35%'},
+  // The action wraps below the text when the text would be narrower than its basis.
+  content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACING.md},
+  action: {justifyContent: 'center', flexShrink: 1},
 });

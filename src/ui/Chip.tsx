@@ -52,7 +52,7 @@ export function Chip({
         <Text
           variant="captionStrong"
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     minHeight: 28,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.button,
   },
   label: {fontVariant: ['tabular-nums']},
 });
