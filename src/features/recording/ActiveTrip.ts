@@ -98,7 +98,7 @@ export class ActiveTrip {
       isForeground: () => this.isForeground,
       onSegmentFinished: async segment => {
         await dependencies.publishSegment(this.trip, segment);
-        await this.reclaimSpace();
+        void this.reclaimSpace();
       },
     });
   }
@@ -138,6 +138,7 @@ export class ActiveTrip {
     this.setForeground(appLifecycle.isForeground());
     await this.batteryGuard.refreshStatus();
     this.video.controller.start();
+    void this.reclaimSpace();
     this.subscriptions.push(
       reaction(
         () => this.video.status === 'route_only',

@@ -39,6 +39,13 @@ describe('startTrip', () => {
     expect(harness.platform.location.notification?.body).toContain('impact detection');
   });
 
+  it('does not wait for loop deletion', async () => {
+    jest.spyOn(harness.services.storage, 'reclaimSpace').mockReturnValue(new Promise(() => {}));
+    await harness.startTrip();
+
+    expect(harness.services.recorder.activeTrip?.video.status).toBe('recording');
+  });
+
   it('rejects and stays idle when the trip cannot be stored', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     harness.platform.sqlite.isDiskFull = true;

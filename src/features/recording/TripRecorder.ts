@@ -81,18 +81,17 @@ export class TripRecorder {
   }
 
   private async beginTrip(): Promise<void> {
-    const {camera, clock, database, device, notifier, permissions, storage, tripReports} =
-      this.dependencies;
+    const {camera, clock, device, notifier, permissions, storage, tripReports} = this.dependencies;
     const [orientation] = await Promise.all([
       withTimeout(clock, camera.getOrientation(), ORIENTATION_TIMEOUT_MS, 'getOrientation').catch(
         () => 'up' as const,
       ),
-      logFailure('Loop deletion', storage.reclaimSpace(null)),
+      logFailure('Reading storage usage', storage.refreshUsage()),
       permissions.refreshStatuses(),
     ]);
     const tripClock = new TripClock(clock);
     const trip = this.createTrip(tripClock.getTimestamp());
-    await saveTrip(database, trip);
+    await this.insertTrip(trip);
     const activeTrip = new ActiveTrip(this.dependencies, trip, tripClock, orientation);
     runInAction(() => {
       this.activeTrip = activeTrip;
@@ -119,6 +118,17 @@ export class TripRecorder {
       touchLock.release();
       tripReports.showReport(report);
     });
+  }
+
+  /** Loop deletion can take long, so the start waits for it only when the disk has no room. */
+  private async insertTrip(trip: Trip): Promise<void> {
+    const {database, storage} = this.dependencies;
+    try {
+      await saveTrip(database, trip);
+    } catch {
+      await storage.reclaimSpace(null);
+      await saveTrip(database, trip);
+    }
   }
 
   private createTrip(startedAt: number): Trip {

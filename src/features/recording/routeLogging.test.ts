@@ -89,7 +89,7 @@ describe('bad fixes', () => {
   });
 
   it('converts ellipsoidal height to height above sea level', async () => {
-    // The EGM96 geoid lies 47 m above the ellipsoid in Innsbruck's valley.
+    // The EGM96 geoid lies 48 m above the ellipsoid in Innsbruck's valley.
     harness.position = {latitude: 47.27, longitude: 11.39};
     await harness.drive(2, {altitudeM: 1000, altitudeDatum: 'ellipsoid'});
 

@@ -20,7 +20,7 @@ export class BackgroundGapMeter {
   /** Takes the fix's own time, so a batch that Android delivers late leaves no gap. */
   addFix(timestamp: number): void {
     this.gapMs = this.getGapMs(timestamp);
-    this.lastFixTimestamp = timestamp;
+    this.lastFixTimestamp = Math.max(this.lastFixTimestamp, timestamp);
     this.periods = this.periods.filter(period => period.toTimestamp > timestamp);
   }
 

@@ -1,10 +1,15 @@
 import {makeObservable, observable, runInAction} from 'mobx';
 
 import {SerialQueue} from '../../../concurrency/SerialQueue';
+import {withTimeout} from '../../../concurrency/withTimeout';
+import type {Clock} from '../../../platform/clock';
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
 import {logFailure} from '../logFailure';
 
+const OPERATION_TIMEOUT_MS = 10_000;
+
 interface Dependencies {
+  clock: Pick<Clock, 'setTimeout'>;
   location: Pick<LocationProvider, 'isServiceEnabled' | 'startTracking' | 'stopTracking'>;
   getTrackingNotification: () => TrackingNotification;
   onFixes: (fixes: LocationFix[]) => Promise<void>;
@@ -24,7 +29,7 @@ export class LocationTracker {
   /** Starts the updates unless they are running. Call it in the foreground. Never rejects. */
   ensureTracking(): Promise<void> {
     return this.queue.enqueueOperation(async () => {
-      await logFailure('Starting location updates', this.startTracking());
+      await this.awaitOperation('startTracking', this.startTracking());
       runInAction(() => {
         this.isUnavailable = !this.isTracking;
       });
@@ -33,8 +38,15 @@ export class LocationTracker {
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    const stopping = this.queue.enqueueOperation(() => this.dependencies.location.stopTracking());
-    await logFailure('Stopping location updates', stopping);
+    await this.queue.enqueueOperation(() =>
+      this.awaitOperation('stopTracking', this.dependencies.location.stopTracking()),
+    );
+  }
+
+  /** A location service that hangs or fails must not keep the trip from stopping. */
+  private awaitOperation(name: string, operation: Promise<void>): Promise<void> {
+    const {clock} = this.dependencies;
+    return logFailure(name, withTimeout(clock, operation, OPERATION_TIMEOUT_MS, name));
   }
 
   private async startTracking(): Promise<void> {
