@@ -41,6 +41,8 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
 

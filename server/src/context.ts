@@ -18,5 +18,7 @@ export interface ServerDependencies {
 /** What routes and jobs work with. Nothing in it holds state between requests. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  /** See `createPreparedDatabase`. */
+  preparedDatabase: Database;
   mediaVolume: MediaVolume;
 }

@@ -2,7 +2,7 @@ import type {FastifyInstance} from 'fastify';
 
 import {buildServer} from './buildServer';
 import type {ServerContext, ServerDependencies} from './context';
-import {createDatabase, createPool} from './database/database';
+import {createDatabase, createPool, createPreparedDatabase} from './database/database';
 import {migrateDatabase} from './database/migrateDatabase';
 import {MediaVolume} from './media/MediaVolume';
 import {startJobRunner} from './retention/jobRunner';
@@ -26,7 +26,12 @@ export async function startServer(
   await migrateDatabase(config.databaseUrl);
   const mediaVolume = await MediaVolume.open(config.mediaDirectory, config.mediaReservedBytes);
   const pool = createPool(config.databaseUrl, config.databasePoolSize);
-  const context = {...dependencies, database: createDatabase(pool), mediaVolume};
+  const context = {
+    ...dependencies,
+    database: createDatabase(pool),
+    preparedDatabase: createPreparedDatabase(pool),
+    mediaVolume,
+  };
 
   const server = await buildServer(context);
   extendServer?.(server, context);

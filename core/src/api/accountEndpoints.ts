@@ -30,7 +30,8 @@ export const displayNameSchema = z
   .max(API_LIMITS.maxDisplayNameLength)
   .regex(/^\P{Cc}*$/u, 'Must not contain control characters');
 
-const accountSchema = z.object({
+/** Each field is a column of the server's `users` table. */
+export const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string().nullable(),

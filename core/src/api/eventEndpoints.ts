@@ -9,7 +9,7 @@ const eventReceiptSchema = z.object({receivedAt: timestampSchema, expiresAt: tim
 
 const cloudEventSchema = eventReceiptSchema.extend({
   record: eventRecordSchema,
-  /** The clip is the `event_clip` medium with the event's id. */
+  /** The clip is the `event_clip` file with the event's id. */
   hasClip: z.boolean(),
 });
 

@@ -1,10 +1,14 @@
-import type {Account} from '@dashcam/core/api/accountEndpoints';
+import {type Account, accountSchema} from '@dashcam/core/api/accountEndpoints';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {assertWithinLimit, buildCountStatement, MINUTE_MS, type RequestCounter} from './rateLimit';
 import {computeTokenHash} from './sessionQueries';
+
+const ACCOUNT_COLUMNS = sql.join(
+  Object.keys(accountSchema.shape).map(name => sql.ref(`users.${name}`)),
+);
 
 export interface Session {
   sessionId: string;
@@ -13,7 +17,7 @@ export interface Session {
 
 /** Finds the session and counts the request against its account, in one round trip. */
 async function findSession(
-  {database, config, clock}: ServerContext,
+  {preparedDatabase, config, clock}: ServerContext,
   condition: RawBuilder<unknown>,
 ): Promise<Session | null> {
   const timestamp = clock.getTimestamp();
@@ -25,11 +29,11 @@ async function findSession(
   const subjects = sql`select id::text as subject, id from account`;
   const {rows} = await sql<Account & RequestCounter & {sessionId: string}>`
     with account as (
-      select users.*, sessions.id as session_id
+      select ${ACCOUNT_COLUMNS}, sessions.id as session_id
       from sessions join users on users.id = sessions.user_id
       where ${condition}
     ), counter as (${buildCountStatement(limit, subjects, timestamp)})
-    select * from account, counter`.execute(database);
+    select * from account, counter`.execute(preparedDatabase);
 
   if (rows[0] === undefined) {
     return null;

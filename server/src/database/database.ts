@@ -1,4 +1,12 @@
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {createHash} from 'node:crypto';
+
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 
 import type {Schema} from './schema';
@@ -27,9 +35,26 @@ export function createPool(databaseUrl: string, maxConnectionCount: number): pg.
     .on('connect', client => client.on('error', ignoreConnectionError));
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(pool: PostgresPool): Database {
   return new Kysely({
     dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+}
+
+/**
+ * The same pool, on which each connection plans a statement once. It is for the few statements that
+ * run on every request. Their text must be constant, and they must name their result columns: a
+ * prepared `select *` fails once a newer process has added a column.
+ */
+export function createPreparedDatabase(pool: pg.Pool): Database {
+  return createDatabase({
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({name: createHash('sha1').update(text).digest('hex'), text, values});
+      return {query, release: client.release} as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
   });
 }

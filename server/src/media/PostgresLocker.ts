@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {clearInterval, setInterval} from 'node:timers';
 import {setTimeout as delay} from 'node:timers/promises';
 
 import type {Lock, Locker, RequestRelease} from '@tus/server';

@@ -1,10 +1,8 @@
-import {once} from 'node:events';
 import {stat} from 'node:fs/promises';
 
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
-import {jest} from '@jest/globals';
 
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
@@ -20,6 +18,8 @@ import {
 } from '../../../dev/server/testing/testUploads';
 import {waitUntil} from '../../../dev/server/testing/waitUntil';
 import {purgeExpiredRecords} from '../retention/purge';
+
+const {jest} = import.meta;
 
 const POOL_SIZE = 3;
 

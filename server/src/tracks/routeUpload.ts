@@ -52,7 +52,7 @@ function createChunkRows(
 
 /** Idempotent, and independent of the order in which a trip's uploads arrive. */
 export async function storeRoute(
-  {database, clock}: ServerContext,
+  {database, preparedDatabase, clock}: ServerContext,
   account: Account,
   {trip, chunks}: TripRoute,
 ): Promise<void> {
@@ -63,7 +63,7 @@ export async function storeRoute(
   const userId = account.id;
 
   // Every upload of a trip after its first ends here, with one statement and no account lock.
-  if (await appendChunks(database, {userId, trip, rows, timestamp})) {
+  if (await appendChunks(preparedDatabase, {userId, trip, rows, timestamp})) {
     return;
   }
 
