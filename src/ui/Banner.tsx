@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   },
   // The action wraps below the text when the text would be narrower than its basis.
   content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACING.md},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 128, paddingVertical: SPACING.md},
   action: {justifyContent: 'center', flexShrink: 1},
 });
