@@ -13,7 +13,7 @@ let records;
 
 /** Everything that the owner can read. */
 async function readOwnerState() {
-  const paths = ['account', 'trips', 'events', 'media/photo', 'media/event_clip'];
+  const paths = ['account', 'trips', 'events', 'media/photo', 'media/event_clip', 'obd-snapshots'];
   const bodies = await Promise.all(
     paths.map(async path => (await owner.fetchPath(`/v1/${path}`)).text()),
   );
@@ -69,7 +69,7 @@ describe.each(Object.entries(ACCESS_TABLE))(
       const body = await response.text();
       expect(response.status).toBe(strangerStatus);
       if (response.ok) {
-        ownerValues.push(records.trip.id, records.event.id);
+        ownerValues.push(records.trip.id, records.event.id, records.snapshot.id);
       }
       expect(ownerValues.filter(value => body.includes(value))).toEqual([]);
       expect(await readOwnerState()).toEqual(expected);

@@ -16,6 +16,7 @@ import {registerOpenApi} from './http/openApi';
 import {registerDownloadRoutes} from './media/downloadRoutes';
 import {registerMediaRoutes} from './media/mediaRoutes';
 import {registerUploadRoutes} from './media/uploadRoutes';
+import {registerSnapshotRoutes} from './obd/snapshotRoutes';
 import {registerTripRoutes} from './tracks/tripRoutes';
 
 const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
@@ -31,6 +32,7 @@ const ROUTE_GROUPS = [
   registerMediaRoutes,
   registerUploadRoutes,
   registerDownloadRoutes,
+  registerSnapshotRoutes,
 ];
 
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {

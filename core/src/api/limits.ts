@@ -15,6 +15,7 @@ export const API_LIMITS = {
   maxMediaBytes: {event_clip: 300 * MB, photo: 5 * MB, light_copy: 50 * MB},
   maxTripsPerAccount: 5000,
   maxEventsPerAccount: 5000,
+  maxSnapshotsPerAccount: 1000,
   maxFilesPerMediaKind: 40_000,
   routeQuotaBytes: 100 * MB,
   /** At the quota, the oldest light copies make room; the other kinds are refused. */

@@ -3,6 +3,7 @@ import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/ap
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
+import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
 import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
@@ -84,6 +85,11 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
     query: {tripId: trip.id},
   })),
   createSessionEntry(mediaEndpoints.deleteMedia, 204, ({photo}) => ({params: photo.params})),
+
+  createSessionEntry(obdEndpoints.uploadSnapshot, 204, ({snapshot}) => ({
+    body: {...snapshot, clearedAt: TEST_TIMESTAMP},
+  })),
+  createSessionEntry(obdEndpoints.listSnapshots, 200),
 
   createSignedUrlEntry('GET', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),
   createSignedUrlEntry('HEAD', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),

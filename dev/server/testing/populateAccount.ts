@@ -3,11 +3,14 @@ import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {CloudTrip} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
 import type {TestClient} from './TestClient';
 import {
   createCloudTrip,
   createEventRecord,
+  createObdSnapshot,
   createRouteChunk,
   createTestFile,
   type TestFile,
@@ -19,6 +22,7 @@ export interface AccountRecords {
   event: EventRecord;
   clip: TestFile;
   photo: TestFile;
+  snapshot: ObdSnapshot;
   /** Signed URLs of the photo and of a light copy that is half uploaded. */
   photoUrl: string;
   uploadUrl: string;
@@ -48,5 +52,8 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
   const {uploadUrl} = await startUpload(client, lightCopy);
   await sendPatch(uploadUrl, 0, lightCopy.bytes.subarray(0, lightCopy.bytes.length / 2));
 
-  return {trip, event, clip, photo, photoUrl, uploadUrl};
+  const snapshot = createObdSnapshot();
+  await client.callEndpoint(obdEndpoints.uploadSnapshot, {body: snapshot});
+
+  return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl};
 }

@@ -3,6 +3,7 @@ import {createHash, randomBytes, randomUUID} from 'node:crypto';
 import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 import {encodeTrackChunk, TRACK_CHUNK_POINT_COUNT} from '@dashcam/core/tracks/trackChunk';
 
 import {createTestTrack} from '../../testing/createTestTrack';
@@ -48,6 +49,17 @@ export function createEventRecord(overrides: Partial<EventRecord> = {}): EventRe
     accelerationTrace: {startTimestamp: ONE_HOUR_EARLIER, intervalMs: 10, magnitudesG: [1, 3.6]},
     route: createTestTrack({pointCount: 3, startedAt: ONE_HOUR_EARLIER}),
     clipSpans: null,
+    ...overrides,
+  };
+}
+
+export function createObdSnapshot(overrides: Partial<ObdSnapshot> = {}): ObdSnapshot {
+  return {
+    id: randomUUID(),
+    timestamp: ONE_HOUR_EARLIER,
+    faults: [{code: 'P0301', status: 'stored'}],
+    readings: {rpm: 800, speedKmh: 0, coolantCelsius: 90, throttlePercent: 12, fuelPercent: null},
+    clearedAt: null,
     ...overrides,
   };
 }

@@ -1,9 +1,10 @@
 import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import type {Fault, ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 import type {Plan, PlanPeriod} from '@dashcam/core/plans/entitlement';
 import type {VehicleType} from '@dashcam/core/vehicleType';
-import type {Generated} from 'kysely';
+import type {Generated, JSONColumnType} from 'kysely';
 
 // Timestamps are milliseconds since the Unix epoch, from the injected Clock.
 
@@ -108,6 +109,11 @@ interface FileDeletionTable {
   storageKey: string;
 }
 
+interface ObdSnapshotTable extends Omit<ObdSnapshot, 'faults'> {
+  userId: string;
+  faults: JSONColumnType<Fault[]>;
+}
+
 export interface Schema {
   users: UserTable;
   sessions: SessionTable;
@@ -120,4 +126,5 @@ export interface Schema {
   media: MediaTable;
   mediaUploads: MediaUploadTable;
   fileDeletions: FileDeletionTable;
+  obdSnapshots: ObdSnapshotTable;
 }

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {clearInterval, setInterval} from 'node:timers';
 import {setTimeout as delay} from 'node:timers/promises';
 
 import type {Lock, Locker, RequestRelease} from '@tus/server';
@@ -20,7 +19,7 @@ const ACQUIRE_TIMEOUT_MS = 10_000;
  */
 class UploadLease implements Lock {
   private readonly token = randomUUID();
-  private renewalTimer: NodeJS.Timeout | undefined;
+  private readonly unlockController = new AbortController();
 
   constructor(
     private readonly database: Database,
@@ -39,21 +38,27 @@ class UploadLease implements Lock {
       }
       await delay(RETRY_INTERVAL_MS);
     }
-    this.renewalTimer = setInterval(async () => {
-      if (!(await this.renew().catch(() => false))) {
-        await requestRelease();
-      }
-    }, RENEWAL_INTERVAL_MS);
+    void this.renewUntilUnlocked(requestRelease);
   }
 
   async unlock(): Promise<void> {
-    clearInterval(this.renewalTimer);
+    this.unlockController.abort();
     await this.database
       .updateTable('mediaUploads')
       .set({lockToken: null, lockExpiresAt: null})
       .where('uploadId', '=', this.uploadId)
       .where('lockToken', '=', this.token)
       .execute();
+  }
+
+  private async renewUntilUnlocked(requestRelease: RequestRelease): Promise<void> {
+    const {signal} = this.unlockController;
+    // Unlocking rejects the delay, which ends the loop.
+    while (await delay(RENEWAL_INTERVAL_MS, true, {signal}).catch(() => false)) {
+      if (!(await this.renew().catch(() => false))) {
+        await requestRelease();
+      }
+    }
   }
 
   /** Succeeds too when the row is gone: a finished or deleted upload has nothing to protect. */

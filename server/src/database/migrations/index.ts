@@ -1,6 +1,7 @@
 import {accountsMigration} from './accounts';
 import {eventsMigration} from './events';
 import {mediaMigration} from './media';
+import {obdSnapshotsMigration} from './obdSnapshots';
 import {tripsMigration} from './trips';
 
 /**
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002_trips': tripsMigration,
   '003_events': eventsMigration,
   '004_media': mediaMigration,
+  '005_obd_snapshots': obdSnapshotsMigration,
 };
