@@ -24,7 +24,7 @@ test(
     await profile.click();
 
     const readout = phone.page.getByTestId('profile-readout');
-    await expect(readout).toHaveText(/^\d+ m · (39|40|41) km\/h · 5:0[12]\sPM$/);
+    await expect(readout).toHaveText(/^\d+ m · (39|40|41)\skm\/h · 5:0[12]\sPM$/);
     const recordedAltitudes = await phone.evaluate(async ({services}) => {
       const {trips} = await services.history.loadDay('2027-01-10');
       return trips[0]!.route.map(vertex => vertex.altitudeM!);

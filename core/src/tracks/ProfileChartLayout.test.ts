@@ -40,7 +40,7 @@ it('draws a climb from the bottom left to the top right', () => {
 
 it('puts ticks at round values of the display unit', () => {
   expect(createLayout([buildRoute(climb)], 'imperial').valueTicks.map(tick => tick.value)).toEqual([
-    0, 200, 400,
+    0, 100, 200, 300, 400,
   ]);
 });
 

@@ -7,7 +7,7 @@ import type {Route, RouteVertex} from './route';
 /** The value axis spans at least this much, so that a level road does not look mountainous. */
 const MIN_SPANS = {altitudeM: 30, speedMps: 2};
 const DISTANCE_TICK_SPACING = 80;
-const VALUE_TICK_COUNT = 2;
+const VALUE_TICK_COUNT = 3;
 
 export type ProfileMetric = keyof typeof MIN_SPANS;
 

@@ -4,14 +4,11 @@ import {parseDate} from './calendar/monthGrid';
 
 type DateFormat = Parameters<Formatters['formatTimestamp']>[1];
 
-/** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month for the start of a line: Portuguese names of
- * months and weekdays are otherwise in lower case. */
+/**
+ * Formats a `YYYY-MM-DD` date or a `YYYY-MM` month for the start of a line. Portuguese names of
+ * months and weekdays are otherwise in lower case.
+ */
 export function formatDate(formatters: Formatters, date: string, format: DateFormat): string {
   const text = formatters.formatTimestamp(parseDate(date).toMillis(), format, 'UTC');
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Joins the facts of a one-line summary, leaving out those that are absent. */
-export function joinFacts(facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }

@@ -29,7 +29,7 @@ async function saveMorningTrip({database}: Services, date = '2027-01-08', hasAlt
 }
 
 async function openCalendar(prepare?: (services: Services) => Promise<void>) {
-  const app = await renderApp({prepare});
+  const app = await renderApp({prepare: services => prepare?.(services)});
   const pressControl = async (name: string | RegExp, role = 'button') => {
     fireEvent.press(screen.getByRole(role, {name}));
     await app.advanceTime(0);

@@ -16,15 +16,18 @@ import {SkeletonList} from '../../../ui/Skeleton';
 import {Text} from '../../../ui/Text';
 import {formatDate} from '../formatDate';
 import {useHistoryQuery} from '../useHistoryQuery';
-import {addMonths, getLocalDate, getMonth} from './monthGrid';
+import {addMonths, getMonth} from './monthGrid';
 import {MonthSummary} from './MonthSummary';
 import {MonthView} from './MonthView';
+import {useIsNarrowScreen} from './useIsNarrowScreen';
+import {useToday} from './useToday';
 
 export const CalendarScreen = observer(function CalendarScreen(): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
-  const {history, cloudRestore, platform} = useServices();
-  const today = getLocalDate(platform.clock.getTimestamp(), platform.clock.getTimeZone());
+  const {history, cloudRestore} = useServices();
+  const today = useToday();
+  const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
   const month = selectedMonth ?? getMonth(today);
   const query = useHistoryQuery(useCallback(() => history.loadMonth(month), [history, month]));
@@ -54,12 +57,12 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactElement {
   }
 
   const title = (
-    <>
+    <Text variant={titleVariant} role="none">
       {formatDate(formatters, month, 'month')}{' '}
-      <Text variant="title" color="textTertiary" role="none">
+      <Text variant={titleVariant} color="textTertiary" role="none">
         {month.slice(0, 4)}
       </Text>
-    </>
+    </Text>
   );
   const hasEarlierMonth = month > getMonth(calendar?.firstDate ?? month);
   const hasLaterMonth = month < getMonth(today) || month < getMonth(calendar?.lastDate ?? month);

@@ -4,7 +4,6 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -14,9 +13,11 @@ import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {Stat, StatRow} from '../../../ui/Stat';
 import {Thumbnail} from '../../../ui/Thumbnail';
-import {formatDate, joinFacts} from '../formatDate';
+import {formatDate} from '../formatDate';
+import {joinFacts} from '../joinFacts';
 import type {CalendarMonth, RecentDay} from './calendarQueries';
 import {getMonth, parseDate} from './monthGrid';
+import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 interface MonthSummaryProps {
   calendar: CalendarMonth;
@@ -77,7 +78,7 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
   const formatters = useFormatters();
   const navigation = useNavigation();
   const {fileSystem} = useServices().platform;
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowScreen();
   const ageInDays = parseDate(today).diff(parseDate(day.date), 'days').days;
   const relativeName = [t('common.today'), t('common.yesterday')][ageInDays];
   return (

@@ -13,7 +13,8 @@ import {Stat, StatRow} from '../../../ui/Stat';
 import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
 import {listSlides} from '../dayPlay/slides';
-import {formatDate, joinFacts} from '../formatDate';
+import {formatDate} from '../formatDate';
+import {joinFacts} from '../joinFacts';
 import type {DayCursor} from './DayCursor';
 import type {Day} from './dayQueries';
 import {ProfileCard} from './ProfileCard';
@@ -72,5 +73,5 @@ export function DayOverview({day, cursor}: {day: Day; cursor: DayCursor}): React
 
 const styles = StyleSheet.create({
   overview: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg},
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  title: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
 });

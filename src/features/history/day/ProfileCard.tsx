@@ -11,7 +11,7 @@ import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {useIsTouchLocked} from '../../../ui/touchLock';
-import {joinFacts} from '../formatDate';
+import {joinFacts} from '../joinFacts';
 import type {DayCursor} from './DayCursor';
 import type {Day} from './dayQueries';
 import {CHART_HEIGHT, PLOT_MARGINS, ProfilePlot} from './ProfilePlot';

@@ -19,7 +19,9 @@ import {createStyles} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
-import {joinFacts} from '../formatDate';
+import {formatPeakG} from '../../events/formatPeakG';
+import type {TripEvent} from '../../events/tripEvent';
+import {joinFacts} from '../joinFacts';
 import type {MissingVideoItem, VideoItem} from './tripTimeline';
 
 export const TILE_WIDTH = 116;
@@ -62,8 +64,8 @@ export function VideoTile({item, timeZone, isCurrent, onPress}: VideoTileProps):
           width={TILE_WIDTH}
           fallbackIcon={state === 'damaged' ? TriangleAlert : playableIcon}
         >
-          {eventName && <Chip tone="event" icon={Zap} label={eventName} isIconOnly />}
-          {segment.isProtected && (
+          {event && <EventChip event={event} />}
+          {!event && segment.isProtected && (
             <Chip tone="overlay" icon={Lock} label={t('history.timeline.protected')} isIconOnly />
           )}
         </Thumbnail>
@@ -74,6 +76,11 @@ export function VideoTile({item, timeZone, isCurrent, onPress}: VideoTileProps):
       </Text>
     </Touchable>
   );
+}
+
+function EventChip({event: {peakG}}: {event: TripEvent}): ReactElement {
+  const label = formatPeakG(useFormatters(), peakG).text;
+  return <Chip tone="event" icon={Zap} label={label} isIconOnly={peakG === null} />;
 }
 
 export function MissingVideoTile({

@@ -57,6 +57,10 @@ export function TripOptionsSheet({trip, onClose}: TripOptionsSheetProps): ReactE
 
   const crossesMidnight =
     trip.tripStartedAt < trip.startedAt || (trip.tripEndedAt ?? 0) > trip.endedAt;
+  // The timeline covers this day alone, and the rest of the trip is deleted with it.
+  const mayHaveProtectedVideo =
+    crossesMidnight ||
+    trip.timeline.some(item => item.kind === 'video' && item.segment.isProtected);
   const deletionMessage = [
     t(
       trip.accountId === null
@@ -64,8 +68,7 @@ export function TripOptionsSheet({trip, onClose}: TripOptionsSheetProps): ReactE
         : 'history.trip.deleteCloudMessage',
     ),
     crossesMidnight && t('history.trip.deleteWholeTrip'),
-    trip.timeline.some(item => item.kind === 'video' && item.segment.isProtected) &&
-      t('history.trip.deleteProtected'),
+    mayHaveProtectedVideo && t('history.trip.deleteProtected'),
     trip.events.length > 0 && t('history.trip.deleteKeepsEvents'),
   ];
 

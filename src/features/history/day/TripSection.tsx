@@ -17,7 +17,7 @@ import {SPACING} from '../../../ui/theme/tokens';
 import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
 import {formatPeakG} from '../../events/formatPeakG';
 import {describePlace} from '../../places/describePlace';
-import {joinFacts} from '../formatDate';
+import {joinFacts} from '../joinFacts';
 import type {DayCursor} from './DayCursor';
 import type {DayTrip} from './dayQueries';
 import {TimelineStrip} from './TimelineStrip';

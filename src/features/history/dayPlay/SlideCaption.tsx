@@ -11,7 +11,7 @@ import {createStyles} from '../../../ui/theme/theme';
 import {RADII} from '../../../ui/theme/tokens';
 import {describePlace} from '../../places/describePlace';
 import type {Day} from '../day/dayQueries';
-import {joinFacts} from '../formatDate';
+import {joinFacts} from '../joinFacts';
 import type {Slide} from './slides';
 
 interface SlideCaptionProps {
