@@ -21,6 +21,13 @@ it('reads rows saved newest first', () => {
   expect(filterRecordedFixes([...track].reverse(), 'car')).toEqual(track);
 });
 
+it('reads timestamps that are in seconds', () => {
+  const text =
+    'timestamp_ms,latitude,longitude\n1799582400,10,10\n1799582401,10,10\n1799582402,10,10';
+
+  expect(parseTrackCsv(Buffer.from(text))[0]?.timestamp).toBe(1_799_582_400_000);
+});
+
 it('refuses timestamps that a spreadsheet rounded', () => {
   const text = `timestamp_ms,latitude,longitude\n${'1.79958E+12,10,10\n'.repeat(30)}`;
 

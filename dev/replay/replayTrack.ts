@@ -26,8 +26,9 @@ export function parseTrackCsv(bytes: Buffer): TrackPoint[] {
         'a spreadsheet may have rounded it, so save that column with all its digits',
     );
   }
+  const timestampScale = isInSeconds(rows.map(row => row.timestamp_ms)) ? 1000 : 1;
   return rows.map(row => ({
-    timestamp: row.timestamp_ms,
+    timestamp: row.timestamp_ms * timestampScale,
     latitude: row.latitude,
     longitude: row.longitude,
     altitudeM: row.altitude_m,
@@ -35,6 +36,13 @@ export function parseTrackCsv(bytes: Buffer): TrackPoint[] {
     accuracyM: row.accuracy_m,
     headingDeg: row.heading_deg,
   }));
+}
+
+/** As milliseconds, such values would be a recording from 1970 at over ten fixes a second. */
+function isInSeconds(timestamps: number[]): boolean {
+  const middleIndex = Math.floor(timestamps.length / 2);
+  const [middle = Infinity, next = Infinity] = timestamps.slice(middleIndex, middleIndex + 2);
+  return middle < GPS_EPOCH / 10 && Math.abs(next - middle) < 100;
 }
 
 /** Filters fixes as a trip does. A file has no device clock, so one is inferred from the fixes. */

@@ -54,6 +54,15 @@ describe('distance', () => {
     expect(Math.abs(computeTrackStatistics(points).distanceM - 9000)).toBeLessThan(90);
   });
 
+  it('leaves out a lasting jump of a parked receiver', () => {
+    const parked = createTestTrack({pointCount: 60, speedMps: 0});
+    const displaced = parked
+      .slice(35)
+      .map(point => ({...point, ...offsetCoordinates(point, {eastM: 400, northM: 0})}));
+
+    expect(computeTrackStatistics([...parked.slice(0, 20), ...displaced]).distanceM).toBe(0);
+  });
+
   it('bridges a tunnel with a straight line', () => {
     const points = [...steadyTrack.slice(0, 100), ...steadyTrack.slice(200)];
 

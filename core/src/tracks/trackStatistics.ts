@@ -6,9 +6,8 @@ import {isDiscontinuity, isPrecise, measureStep, type TrackStep} from './trackSt
 
 /** Points searched for one far enough back to estimate a speed from. */
 const SPEED_ESTIMATE_POINT_COUNT = 10;
-/** Between closer points, the speed cannot have risen much and fallen again. */
-const MAX_JUMP_INTERVAL_S = 3;
-const MIN_JUMP_EXCESS_M = 20;
+const SURGE_ACCELERATION_MPS2 = 2;
+const MIN_JUMP_M = 20;
 
 export interface TrackStatistics {
   distanceM: number;
@@ -88,12 +87,14 @@ export class TrackStatisticsAccumulator {
 
 /** When the position jumped, the distance really travelled meanwhile; otherwise `null`. */
 function getJumpDistanceM(from: TrackPoint, to: TrackPoint, step: TrackStep): number | null {
-  if (from.speedMps !== null && to.speedMps !== null && step.durationS <= MAX_JUMP_INTERVAL_S) {
-    const expectedM = ((from.speedMps + to.speedMps) / 2) * step.durationS;
-    const maxExcessM = Math.max(MIN_JUMP_EXCESS_M, 2 * step.uncertaintyM) + expectedM;
-    return step.distanceM - expectedM > maxExcessM ? expectedM : null;
+  if (from.speedMps === null || to.speedMps === null) {
+    return isDiscontinuity(step) ? 0 : null;
   }
-  return isDiscontinuity(step) ? 0 : null;
+  const expectedM = ((from.speedMps + to.speedMps) / 2) * step.durationS;
+  // The vehicle may have accelerated for half of the step and braked for the rest.
+  const surgeM = (SURGE_ACCELERATION_MPS2 * step.durationS ** 2) / 4;
+  const maxDistanceM = 2 * expectedM + surgeM + Math.max(MIN_JUMP_M, 2 * step.uncertaintyM);
+  return step.distanceM > maxDistanceM || isDiscontinuity(step) ? expectedM : null;
 }
 
 /** Between coarse points, only the movement beyond their error counts. */

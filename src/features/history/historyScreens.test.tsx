@@ -96,7 +96,7 @@ describe('Day Detail', () => {
     fireEvent(profile, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
     await advanceTime(0);
 
-    expect(profile).toHaveAccessibilityValue({text: /^115 m/});
+    expect(profile).toHaveAccessibilityValue({text: /^115\sm/});
   });
 
   it('charts speed on a day without altitude', async () => {
