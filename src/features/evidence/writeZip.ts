@@ -2,7 +2,7 @@ import {Zip, ZipPassThrough} from 'fflate';
 
 import type {FileSystem} from '../../platform/fileSystem';
 
-/** The checksum of this many bytes holds the JavaScript thread for about a frame. */
+/** Small enough that computing its checksum does not freeze the screen. */
 const CHUNK_BYTES = 256 * 1024;
 
 export interface ZipEntry {
