@@ -9,7 +9,7 @@ import {expect, test} from './support/fixtures';
 import {createTestEmail, type Phone} from './support/Phone';
 
 /** The server's tables that the deletion test fills before it deletes the account. */
-const FILLED_TABLES = ['trips', 'sessions'];
+const FILLED_TABLES = ['trips', 'events', 'media', 'sessions'];
 
 async function countVisibleTrips(phone: Phone): Promise<number> {
   const sql = `SELECT id FROM trips WHERE ${VISIBLE_TRIP_CONDITION}`;
@@ -23,7 +23,8 @@ test(
     await phone.completeOnboarding();
     const email = await phone.signIn();
     const deletedAccountId = await getAccountId(phone);
-    await recordShortTrip(phone);
+    await recordShortTrip(phone, {shockG: 4});
+    await phone.advanceTime(10_000);
     for (const table of FILLED_TABLES) {
       await expect.poll(() => countServerRows(server, table, deletedAccountId), table).not.toBe(0);
     }
@@ -41,7 +42,9 @@ test(
     for (const table of FILLED_TABLES) {
       expect(await countServerRows(server, table, deletedAccountId), table).toBe(0);
     }
-    expect(await countServerRows(server, 'trips', await getAccountId(phone))).toBe(0);
+    for (const table of ['trips', 'events', 'media']) {
+      expect(await countServerRows(server, table, await getAccountId(phone)), table).toBe(0);
+    }
   },
 );
 

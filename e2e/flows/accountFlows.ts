@@ -12,10 +12,16 @@ export async function signInThroughScreen(phone: Phone, email: string): Promise<
   await phone.page.getByLabel('Code', {exact: true}).fill(await phone.readSignInCode(email));
 }
 
-/** Records 10 s of a trip without the screens. */
-export async function recordShortTrip(phone: Phone): Promise<void> {
+/** Records 10 s of a trip without the screens, and then a shock of `shockG` when it is given. */
+export async function recordShortTrip(
+  phone: Phone,
+  {shockG}: {shockG?: number} = {},
+): Promise<void> {
   await phone.evaluate(({services}) => services.recorder.startTrip());
   await phone.advanceTime(10_000);
+  if (shockG !== undefined) {
+    await phone.triggerShock(shockG);
+  }
   await phone.evaluate(async ({services, clockDriver}) => {
     await Promise.all([services.recorder.stopTrip(), clockDriver.advanceTime(2000)]);
   });

@@ -176,9 +176,7 @@ describe('another phone', () => {
   });
 
   it('gets the bytes of the clip from a signed URL', async () => {
-    const uri = await secondPhone.services.events.getClipUri(
-      (await readLatestEvent(secondPhone)).event,
-    );
+    const uri = await secondPhone.services.api.fetchMediaUrl('event_clip', record.id);
 
     const {clipPath} = (await readLatestEvent(firstPhone)).event;
     const actual = new Uint8Array(await (await fetch(uri)).arrayBuffer());

@@ -18,10 +18,7 @@ import {type EventUploadState, getUploadState, isInCloud} from './uploadState';
 
 const UPLOAD_KINDS = ['event_record', 'event_clip'] as const;
 
-interface EventStoreDependencies extends Pick<
-  SyncServices,
-  'account' | 'api' | 'network' | 'uploadQueue'
-> {
+interface EventStoreDependencies extends Pick<SyncServices, 'account' | 'network' | 'uploadQueue'> {
   database: Database;
   fileSystem: FileSystem;
 }
@@ -74,15 +71,6 @@ export class EventStore {
     const event = await findEvent(database, eventId);
     const record = await findEventRecord(database, eventId);
     return event && record && {event, record};
-  }
-
-  /** The local file, else a signed URL of the cloud's, else `null`. Rejects when it needs the network. */
-  async getClipUri(event: TripEvent): Promise<string | null> {
-    const {api, fileSystem} = this.dependencies;
-    if (event.clipPath !== null && (await fileSystem.getSizeBytes(event.clipPath))) {
-      return fileSystem.getUri(event.clipPath);
-    }
-    return this.hasCloudClip(event) ? api.fetchMediaUrl('event_clip', event.id) : null;
   }
 
   /** Observable. */

@@ -44,6 +44,7 @@ export const ExportEvidenceButton = observer(function ExportEvidenceButton({
             : t('evidence.preparing', {percent: Math.floor(progress * 100)})
         }
         icon={FileDown}
+        isDisabled={event.isClipPending}
         isLoading={progress !== null}
         onPress={exportEvidence}
       />

@@ -34,8 +34,8 @@ export const events = {
     guest: 'Kept on this phone until you delete them.',
   },
   signIn: {
-    title: 'Back them up for free',
-    message: 'Keep the evidence even if this phone is lost.',
+    title: 'Free backup',
+    message: 'Keep the evidence even if you lose this phone.',
     action: 'Sign in',
   },
   empty: {

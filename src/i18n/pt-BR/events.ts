@@ -32,12 +32,12 @@ export const events: Translation<typeof en> = {
   retry: 'Tentar de novo',
   retryLabel: 'Tentar de novo o envio do momento das {{time}}',
   retention: {
-    account: 'Ficam na nuvem por {{dayCount}} dias e no celular que os gravou até você excluí-los.',
-    guest: 'Ficam neste celular até você excluí-los.',
+    account: 'Ficam na nuvem por {{dayCount}} dias e no celular que os gravou até você excluir.',
+    guest: 'Ficam neste celular até você excluir.',
   },
   signIn: {
-    title: 'Guarde na nuvem de graça',
-    message: 'Fique com as provas mesmo se perder este celular.',
+    title: 'Backup grátis',
+    message: 'Guarde as provas mesmo se perder o celular.',
     action: 'Entrar',
   },
   empty: {
