@@ -19,16 +19,13 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
   const isFieldFailure =
     failure === 'incomplete_code' || failure === 'invalid_code' || failure === 'code_expired';
   const requestFailure = isFieldFailure ? null : failure;
-  const resendLabel =
-    resendDelayS > 0
-      ? t('account.codeStep.resendIn', {time: formatters.formatElapsedTime(resendDelayS)})
-      : t('account.codeStep.resend');
+  const canRetry = requestFailure !== null && store.code.length === API_LIMITS.signInCodeLength;
   return (
     <Screen
       title={t('account.signIn')}
       footer={
         <Button
-          label={t(requestFailure ? 'common.retry' : 'account.signIn')}
+          label={t(canRetry ? 'common.retry' : 'account.signIn')}
           isLoading={pendingRequest === 'verify_code'}
           onPress={() => void store.verifyCode()}
         />
@@ -56,14 +53,19 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
       />
       <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
       <Stack gap="xs">
-        <Button
-          variant="secondaryAccent"
-          size="small"
-          label={resendLabel}
-          isDisabled={resendDelayS > 0}
-          isLoading={pendingRequest === 'send_code'}
-          onPress={() => void store.sendCode()}
-        />
+        {resendDelayS > 0 ? (
+          <Text variant="subhead" color="textSecondary" align="center">
+            {t('account.codeStep.resendIn', {time: formatters.formatElapsedTime(resendDelayS)})}
+          </Text>
+        ) : (
+          <Button
+            variant="secondaryAccent"
+            size="small"
+            label={t('account.codeStep.resend')}
+            isLoading={pendingRequest === 'send_code'}
+            onPress={() => void store.sendCode()}
+          />
+        )}
         <Button
           variant="text"
           size="small"

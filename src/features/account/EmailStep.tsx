@@ -40,7 +40,7 @@ export const EmailStep = observer(function EmailStep({store}: {store: SignInStor
       <TextField
         label={t('account.emailStep.label')}
         placeholder={t('account.emailStep.placeholder')}
-        hint={t('account.emailStep.hint')}
+        hint={requestFailure ? undefined : t('account.emailStep.hint')}
         error={isFieldFailure ? t(`account.failures.${failure}`) : null}
         value={store.email}
         onChangeText={email => store.setEmail(email)}

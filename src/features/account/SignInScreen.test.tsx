@@ -55,7 +55,7 @@ it('says that a code is wrong', async () => {
 it('allows a new code only after 30 s', async () => {
   const {advanceTime, sendCode} = await openSignIn();
   await sendCode();
-  expect(screen.getByRole('button', {name: /^Send a new code in/})).toBeDisabled();
+  expect(screen.queryByRole('button', {name: 'Send a new code'})).toBeNull();
 
   await advanceTime(30_000);
 

@@ -77,9 +77,18 @@ describe('setCode', () => {
     expect([store.failure, phone.services.account.accountId]).toEqual(['invalid_code', null]);
   });
 
+  it('clears a wrong code', async () => {
+    const {stubApi, store} = await createSignInStore();
+    stubApi.stubError(accountEndpoints.verifySignInCode, 'invalid_code');
+
+    await store.setCode('000000');
+
+    expect(store.code).toBe('');
+  });
+
   it('spends no attempt on a seventh digit', async () => {
     const {phone, stubApi, store} = await createSignInStore();
-    stubApi.stubError(accountEndpoints.verifySignInCode, 'invalid_code');
+    stubApi.stubError(accountEndpoints.verifySignInCode, 'service_unavailable');
     await store.setCode('000000');
 
     await store.setCode('0000001');

@@ -18,7 +18,7 @@ interface SignInStoreDependencies {
   clock: Clock;
 }
 
-/** One visit to the sign-in screen. A failure keeps what was typed, and the user stays a guest. */
+/** One visit to the sign-in screen. After a failure the user is still a guest. */
 export class SignInStore {
   step: 'email' | 'code' | 'signed_in' = 'email';
   code = '';
@@ -117,6 +117,10 @@ export class SignInStore {
     runInAction(() => {
       this.failure = failure;
       this.pendingRequest = null;
+      if (failure === 'invalid_code' || failure === 'code_expired') {
+        // A full field would ignore the next code that is pasted or autofilled.
+        this.code = '';
+      }
     });
   }
 
