@@ -1,6 +1,7 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import {action, computed, makeObservable, observable, reaction, runInAction} from 'mobx';
 
+import {startInterval} from '../../concurrency/startInterval';
 import type {Database} from '../../database/Database';
 import type {VideoOrientation} from '../../platform/camera';
 import type {Clock} from '../../platform/clock';
@@ -10,9 +11,9 @@ import type {Unsubscribe} from '../../platform/subscription';
 import type {PermissionsStore} from '../permissions/PermissionsStore';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {StorageStore} from '../storage/StorageStore';
+import {BatteryGuard} from './camera/BatteryGuard';
 import type {DualCameraAccess} from './camera/DualCameraAccess';
 import {TripVideo, type VideoWarning} from './camera/TripVideo';
-import {BatteryGuard} from './camera/BatteryGuard';
 import type {Trip, VideoSegment} from './entities';
 import {logFailure} from './logFailure';
 import type {RecordingNotifier} from './RecordingNotifier';
@@ -20,12 +21,11 @@ import {BackgroundGapMeter} from './route/BackgroundGapMeter';
 import {LocationTracker} from './route/LocationTracker';
 import {RouteLogger} from './route/RouteLogger';
 import {Telemetry} from './route/Telemetry';
-import {startInterval} from '../../concurrency/startInterval';
-import {writeWithRetry} from './writeWithRetry';
 import type {TouchLock} from './TouchLock';
 import type {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
 import type {TripReport} from './TripReportStore';
+import {writeWithRetry} from './writeWithRetry';
 
 const CONDITION_CHECK_INTERVAL_MS = 15_000;
 const PAUSE_BANNER_DURATION_MS = 15_000;

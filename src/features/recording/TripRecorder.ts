@@ -3,10 +3,10 @@ import {DateTime} from 'luxon';
 import {computed, makeObservable, observable, observableRef, runInAction} from 'mobx';
 
 import {SerialQueue} from '../../concurrency/SerialQueue';
+import {withTimeout} from '../../concurrency/withTimeout';
 import {ActiveTrip, type ActiveTripDependencies} from './ActiveTrip';
 import type {Trip} from './entities';
 import {logFailure} from './logFailure';
-import {withTimeout} from '../../concurrency/withTimeout';
 import {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';

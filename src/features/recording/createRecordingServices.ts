@@ -1,3 +1,4 @@
+import {withTimeout} from '../../concurrency/withTimeout';
 import type {Database} from '../../database/Database';
 import type {Localization} from '../../i18n/Localization';
 import type {Clock} from '../../platform/clock';
@@ -12,7 +13,6 @@ import type {Trip, VideoSegment} from './entities';
 import {logFailure} from './logFailure';
 import {PhotoExtractor} from './PhotoExtractor';
 import type {RecordingNotifier} from './RecordingNotifier';
-import {withTimeout} from '../../concurrency/withTimeout';
 import {TouchLock} from './TouchLock';
 import {TripRecorder} from './TripRecorder';
 import {TripRecovery} from './TripRecovery';

@@ -1,6 +1,6 @@
 import type {QueryExecutor} from '../../database/Database';
-import type {TripRange, VideoSegment} from './entities';
 import type {SqlValue} from '../../platform/sqlite';
+import type {TripRange, VideoSegment} from './entities';
 
 type SegmentRow = Omit<VideoSegment, 'hasAudio' | 'isProtected'> & {
   hasAudio: number;

@@ -1,5 +1,6 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 
+import {withTimeout} from '../../../concurrency/withTimeout';
 import type {
   CameraConfiguration,
   CameraProvider,
@@ -7,7 +8,6 @@ import type {
   CameraSessionEvent,
 } from '../../../platform/camera';
 import {logFailure} from '../logFailure';
-import {withTimeout} from '../../../concurrency/withTimeout';
 import type {CameraFaults} from './CameraFaults';
 import {SegmentLoop, type SegmentLoopDependencies} from './SegmentLoop';
 

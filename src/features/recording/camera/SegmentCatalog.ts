@@ -11,8 +11,8 @@ import type {VideoSegment} from '../entities';
 import {finalizeSegment, type OpenSegment} from '../finalizeSegment';
 import {logFailure} from '../logFailure';
 import {saveSegment} from '../segmentQueries';
-import {writeWithRetry} from '../writeWithRetry';
 import type {TripClock} from '../TripClock';
+import {writeWithRetry} from '../writeWithRetry';
 
 export interface SegmentCatalogDependencies {
   camera: Pick<CameraProvider, 'videoFileExtension'>;

@@ -1,10 +1,10 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 
+import {withTimeout} from '../../../concurrency/withTimeout';
 import type {CameraSession} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
 import type {FileSystem} from '../../../platform/fileSystem';
 import {SEGMENT_DURATION_S} from '../../storage/storageBudget';
-import {withTimeout} from '../../../concurrency/withTimeout';
 import type {RolloverHold} from './RolloverHold';
 import type {SegmentCatalog} from './SegmentCatalog';
 import {SegmentWriter} from './SegmentWriter';
