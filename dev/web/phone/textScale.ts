@@ -6,7 +6,7 @@ interface ReactNode {
 /** The outermost element of each `Text`, and each `TextInput`. */
 const TEXT_SELECTOR = '[dir="auto"]:not([dir="auto"] *):not(#system *)';
 /** From a DOM element up through the components of react-native-web to the app's `Text`. */
-const MAX_COMPONENT_DEPTH = 4;
+const MAX_COMPONENT_DEPTH = 5;
 
 let observer: MutationObserver | null = null;
 

@@ -22,7 +22,7 @@ const STATUS_ICONS = {recording: undefined, starting: Video, route_only: RouteIc
 
 /** Widths, at the default text size, from which each label of the lock chip fits. */
 const FULL_LOCK_LABEL_WIDTH = 190;
-const SHORT_LOCK_LABEL_WIDTH = 110;
+const SHORT_LOCK_LABEL_WIDTH = 120;
 
 export const DashboardHeader = observer(function DashboardHeader({
   activeTrip,

@@ -65,9 +65,11 @@ export const DashboardPreviews = observer(function DashboardPreviews({
       {video.configuration?.hasCabinCamera && (
         <View testID="cabin-preview" style={[styles.cabin, layout.cabinFrame]}>
           <CameraPreview camera="cabin" style={StyleSheet.absoluteFill} />
-          <Row style={styles.cabinLabel}>
-            <Chip tone="overlay" label={t('recording.cabin')} />
-          </Row>
+          {(layout.isLandscape || !layout.isCompact) && (
+            <Row style={styles.cabinLabel}>
+              <Chip tone="overlay" label={t('recording.cabin')} />
+            </Row>
+          )}
         </View>
       )}
     </>

@@ -48,7 +48,12 @@ export function HoldToStopButton({isStopping, onStop}: HoldToStopButtonProps): R
       ) : (
         <View style={styles.stopIcon} />
       )}
-      <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -48,7 +48,9 @@ export function selectFigures(
   const formatValue: Record<FigureName, () => Pick<Measurement, 'value' | 'unit'>> = {
     speed: () => formatters.formatSpeed(readings.speedMps, vehicleType),
     groundSpeed: () => formatters.formatSpeed(readings.speedMps, vehicleType),
-    topSpeed: () => formatters.formatSpeed(readings.maxSpeedMps, vehicleType),
+    // The statistic waits for later fixes to confirm a peak, and must not read below the speed.
+    topSpeed: () =>
+      formatters.formatSpeed(Math.max(readings.maxSpeedMps, readings.speedMps ?? 0), vehicleType),
     altitude: () => formatters.formatAltitude(readings.altitudeM),
     climb: () => formatters.formatAltitude(readings.elevationGainM),
     aboveLaunch: () => formatters.formatAltitudeChange(readings.heightAboveStartM),
