@@ -48,7 +48,7 @@ export const Instruments = observer(function Instruments({
           <Compass headingDeg={readings.headingDeg} size={gaugeSize} pointCount={isBoat ? 16 : 8} />
         )}
       </Row>
-      <Row align="flex-start">
+      <Row isWrapping align="flex-start">
         {smallFigures.map(({name, ...figure}) => (
           <Stack key={name} style={styles.smallFigure}>
             {name === 'topSpeed' && isEngineConnected ? (
@@ -66,5 +66,5 @@ export const Instruments = observer(function Instruments({
 const styles = StyleSheet.create({
   instruments: {paddingHorizontal: SPACING.sm},
   // The minimum keeps the columns still as values change; a long label may take more.
-  smallFigure: {flexGrow: 1, flexShrink: 1, minWidth: '27%'},
+  smallFigure: {flexGrow: 1, minWidth: '27%'},
 });
