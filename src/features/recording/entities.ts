@@ -2,7 +2,7 @@ import type {CameraRole} from '@dashcam/core/cameraRole';
 import type {VehicleType} from '@dashcam/core/vehicleType';
 
 /** `paused` means that the app is in the background: the route is logged, but no video. */
-export type TripState = 'recording' | 'paused' | 'ended';
+type TripState = 'recording' | 'paused' | 'ended';
 
 export interface TripTotals {
   distanceM: number;
@@ -46,8 +46,7 @@ export interface TrackChunk {
  * - `overwritten`: loop storage deleted the file.
  * - `deleted`: the user deleted the file.
  */
-export type SegmentState =
-  'prepared' | 'writing' | 'complete' | 'damaged' | 'overwritten' | 'deleted';
+type SegmentState = 'prepared' | 'writing' | 'complete' | 'damaged' | 'overwritten' | 'deleted';
 
 export interface VideoSegment {
   id: string;
