@@ -24,7 +24,7 @@ const MAX_JUMP_CONFIRMATION_MS = 120_000;
 const MIN_FALSE_ZERO_SPEED_MPS = 2;
 
 /** `unconfirmed` and `impossible_jump` fixes are returned later if the next ones bear them out. */
-export type RejectionReason =
+type RejectionReason =
   | 'invalid'
   | 'cached'
   | 'duplicate'
@@ -33,7 +33,7 @@ export type RejectionReason =
   | 'unconfirmed'
   | 'impossible_jump';
 
-export interface FilterResult {
+interface FilterResult {
   /** To append to the track: usually the fix alone, preceded by any held fixes that it confirms. */
   points: TrackPoint[];
   /** Set exactly when `points` is empty. */
