@@ -12,7 +12,6 @@ async function stopTrip(phone: Phone) {
   await phone.evaluate(({services}) => services.recorder.stopTrip());
   await phone.setConditions({motion: 'parked'});
   await phone.advanceTime(10_000);
-  await phone.evaluate(({services}) => services.notices.dismissCurrentNotice());
 }
 
 async function recordShock(phone: Phone, peakG: number) {
@@ -57,10 +56,10 @@ scene('events of an account', async ({phone, openPhone, capture}) => {
   await capture('events-offline');
 
   await phone.evaluate(({platform}) => {
-    platform.httpClient.uploadBytesPerSecond = 50_000;
+    platform.httpClient.uploadBytesPerSecond = 5000;
     platform.network.setConnectionType('metered');
   });
-  await phone.advanceTime(4000);
+  await phone.advanceTime(10_000);
   await capture('events-uploading');
 
   await phone.evaluate(({platform}) => {

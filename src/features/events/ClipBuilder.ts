@@ -10,9 +10,9 @@ import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
 import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
+import {clearDirectory, writeFile} from '../video/fileOperations';
 import {joinVideos} from '../video/joinVideos';
 import {probeVideo} from '../video/probeVideo';
-import {clearDirectory, writeFile} from '../video/fileOperations';
 import {
   findEvent,
   findEventRecord,

@@ -48,7 +48,7 @@ export class EvidenceExporter {
   async exportEvent(eventId: string): Promise<ExportResult> {
     const {events, platform} = this.dependencies;
     this.setProgress(0);
-    let result: ExportResult = 'failed';
+    let result: ExportResult;
     try {
       await this.deleteTemporaryFiles();
       const details = await events.findEventDetails(eventId);

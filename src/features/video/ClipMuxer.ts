@@ -66,10 +66,9 @@ export class ClipMuxer {
     const shiftS = this.durationS - firstPacket.timestamp;
     const audioTrack = hasAudio ? await input.getPrimaryAudioTrack() : null;
     const copyAudioUntil = audioTrack && (await this.createAudioCopier(audioTrack, shiftS));
-    for await (const packet of sink.packets(firstPacket)) {
-      if (packet.type === 'key' && packet.timestamp >= originS + range.endS) {
-        break;
-      }
+    // `sink.packets()` needs `Symbol.asyncIterator`, which not every Hermes version has.
+    let packet: EncodedPacket | null = firstPacket;
+    while (packet && (packet.type !== 'key' || packet.timestamp < originS + range.endS)) {
       // An open group of pictures starts with frames that refer to the group before it.
       if (packet.timestamp >= firstPacket.timestamp) {
         const timestamp = Math.max(0, packet.timestamp + shiftS);
@@ -77,6 +76,7 @@ export class ClipMuxer {
         this.durationS = Math.max(this.durationS, timestamp + packet.duration);
         await copyAudioUntil?.(this.durationS);
       }
+      packet = await sink.getNextPacket(packet);
     }
     return firstPacket.timestamp - originS;
   }

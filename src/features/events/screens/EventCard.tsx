@@ -5,7 +5,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -21,9 +21,6 @@ import {logFailure} from '../../recording/logFailure';
 import type {ListedEvent} from '../EventStore';
 import {formatPeakG} from '../formatPeakG';
 import {UploadStatus} from './UploadStatus';
-
-/** Below this window width at normal text size, the upload state does not fit beside the picture. */
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
 
 interface EventCardProps {
   event: ListedEvent;
@@ -43,14 +40,12 @@ export const EventCard = observer(function EventCard({
     [geocoder, latitude, longitude],
   );
   const time = formatters.formatTimestamp(event.timestamp, 'time', event.timeZone);
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const hasClip = event.clipPath !== null || events.hasCloudClip(event);
   const missingClipIcon = event.isClipPending ? Video : VideoOff;
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onPress()} testID="event-card" style={styles.content}>
+      <Touchable onPress={() => onPress()} testID="event-card">
         <Row gap="md">
           <Thumbnail
             uri={thumbnailPath && platform.fileSystem.getUri(thumbnailPath)}
@@ -70,10 +65,9 @@ export const EventCard = observer(function EventCard({
             <Text variant="caption" color="textSecondary">
               {place ?? t('events.unknownPlace')} · {t(`events.kinds.${event.kind}`)}
             </Text>
-            {!isNarrow && <UploadStatus event={event} />}
+            <UploadStatus event={event} />
           </Stack>
         </Row>
-        {isNarrow && <UploadStatus event={event} />}
       </Touchable>
       {events.getUploadState(event) === 'failed' && (
         <Button
@@ -89,7 +83,4 @@ export const EventCard = observer(function EventCard({
   );
 });
 
-const styles = StyleSheet.create({
-  card: {padding: SPACING.md, marginBottom: SPACING.sm},
-  content: {gap: SPACING.sm},
-});
+const styles = StyleSheet.create({card: {padding: SPACING.md, marginBottom: SPACING.sm}});
