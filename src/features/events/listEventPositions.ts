@@ -1,0 +1,10 @@
+import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
+
+import type {TripEvent} from './tripEvent';
+
+/** Leaves out the events that happened without a fix. */
+export function listEventPositions(events: readonly TripEvent[]): Coordinates[] {
+  return events.flatMap(({latitude, longitude}) =>
+    latitude === null || longitude === null ? [] : [{latitude, longitude}],
+  );
+}

@@ -1,0 +1,151 @@
+import {observer} from 'mobx-react-lite';
+import {memo, type ReactElement, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type GestureResponderEvent, View} from 'react-native';
+
+import {useFormatters} from '../../../i18n/useFormatters';
+import {Row, Stack} from '../../../ui/Stack';
+import {Text} from '../../../ui/Text';
+import {createStyles} from '../../../ui/theme/theme';
+import {RADII} from '../../../ui/theme/tokens';
+import {formatPeakG} from '../../events/formatPeakG';
+import {joinFacts} from '../../history/formatDate';
+import type {PlayerItem} from '../playerItem';
+import type {PlayerStore} from '../PlayerStore';
+import {buildScrubberBars, type ScrubberBar} from '../scrubberBars';
+
+const TRACK_HEIGHT = 60;
+const BAR_PITCH = 6.5;
+const BAR_WIDTH = 3.5;
+const MIN_BAR_HEIGHT = 6;
+/** Speed fills every bar, so it is drawn lower than a shock. */
+const MAX_BAR_HEIGHTS = {event: 52, segment: 30};
+const ADJUSTMENT_STEP_S = 2;
+const ADJUSTMENT_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+/** The g-force of an event or the speed of a segment, along which the user drags the clock. */
+export const Scrubber = observer(function Scrubber({
+  player,
+  item,
+}: {
+  player: PlayerStore;
+  item: PlayerItem;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const [width, setWidth] = useState(0);
+  const trackPageX = useRef(0);
+  const {playback, video} = player;
+  const {positionS, durationS} = playback;
+  const barCount = Math.floor(width / BAR_PITCH);
+  const bars = useMemo(
+    () => (video ? buildScrubberBars(item, video.spans, barCount) : []),
+    [item, video, barCount],
+  );
+  const fraction = durationS > 0 ? positionS / durationS : 0;
+  const [event] = item.events;
+
+  const scrubToX = (x: number): void => playback.scrubTo((x / width) * durationS);
+  // Android's `locationX` is unreliable once the finger leaves the view, so a drag uses `pageX`.
+  const startDrag = ({nativeEvent}: GestureResponderEvent): void => {
+    trackPageX.current = nativeEvent.pageX - nativeEvent.locationX;
+    scrubToX(nativeEvent.locationX);
+  };
+  const renderTime = (timeS: number): ReactElement => (
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
+      {formatters.formatElapsedTime(timeS)}
+    </Text>
+  );
+
+  return (
+    <Stack gap="xs">
+      <View
+        accessible
+        role="slider"
+        aria-label={t('player.position')}
+        aria-valuetext={formatters.formatElapsedTime(positionS)}
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={({nativeEvent: {actionName}}) =>
+          playback.seekTo(positionS + (actionName === 'increment' ? 1 : -1) * ADJUSTMENT_STEP_S)
+        }
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => width > 0}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={startDrag}
+        onResponderMove={({nativeEvent}) => scrubToX(nativeEvent.pageX - trackPageX.current)}
+        onResponderRelease={() => player.endScrub()}
+        onResponderTerminate={() => player.endScrub()}
+        style={styles.track}
+      >
+        <Bars
+          bars={bars}
+          playedCount={Math.round(fraction * barCount)}
+          maxHeight={MAX_BAR_HEIGHTS[item.kind]}
+        />
+        <View style={[styles.playhead, {left: fraction * width}]} />
+      </View>
+      <Row justify="space-between">
+        {renderTime(positionS)}
+        {event && (
+          <Text variant="caption" color="warningText" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {joinFacts([
+              t(`events.kinds.${event.kind}`),
+              event.peakG !== null && formatPeakG(formatters, event.peakG).text,
+            ])}
+          </Text>
+        )}
+        {renderTime(Math.round(durationS))}
+      </Row>
+    </Stack>
+  );
+});
+
+interface BarsProps {
+  bars: ScrubberBar[];
+  playedCount: number;
+  maxHeight: number;
+}
+
+const Bars = memo(function Bars({bars, playedCount, maxHeight}: BarsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bars}>
+      {bars.map(({level, isHighlighted}, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            index < playedCount && styles.playedBar,
+            isHighlighted && styles.highlightedBar,
+            {height: MIN_BAR_HEIGHT + level * (maxHeight - MIN_BAR_HEIGHT)},
+          ]}
+        />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createStyles(colors => ({
+  track: {height: TRACK_HEIGHT},
+  bars: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  bar: {width: BAR_WIDTH, borderRadius: RADII.pill, backgroundColor: colors.outline},
+  playedBar: {backgroundColor: colors.marker},
+  highlightedBar: {backgroundColor: colors.warningFill},
+  playhead: {
+    position: 'absolute',
+    width: 3,
+    height: TRACK_HEIGHT,
+    marginLeft: -1.5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.textPrimary,
+    pointerEvents: 'none',
+  },
+  time: {flexShrink: 0, fontVariant: ['tabular-nums']},
+}));

@@ -1,0 +1,69 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '../../../ui/Button';
+import {Icon} from '../../../ui/Icon';
+import {Text} from '../../../ui/Text';
+import {createStyles} from '../../../ui/theme/theme';
+import {SPACING} from '../../../ui/theme/tokens';
+import type {VideoProblem} from '../VideoSource';
+
+const PROBLEM_ICONS: Record<VideoProblem, LucideIcon> = {
+  saving: Hourglass,
+  not_recorded: VideoOff,
+  overwritten: RefreshCw,
+  deleted: Trash2,
+  missing: FileX,
+  damaged: TriangleAlert,
+  offline: CloudOff,
+  unreachable: CloudAlert,
+};
+
+interface VideoProblemViewProps {
+  problem: VideoProblem;
+  onRetry: () => void;
+}
+
+export function VideoProblemView({problem, onRetry}: VideoProblemViewProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const color = problem === 'damaged' ? 'warningText' : 'textSecondary';
+  return (
+    <View style={styles.problem}>
+      <Icon icon={PROBLEM_ICONS[problem]} color={color} size={28} />
+      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.2}>
+        {t(`player.problems.${problem}.title`)}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
+        {t(`player.problems.${problem}.message`)}
+      </Text>
+      {problem === 'unreachable' && (
+        <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  problem: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.lg,
+    // Leaves room for the speed and time.
+    paddingBottom: 56,
+    backgroundColor: colors.surface,
+  },
+}));

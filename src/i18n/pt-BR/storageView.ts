@@ -1,0 +1,48 @@
+import type {storageView as en} from '../en/storageView';
+import type {Translation} from '../translation';
+
+export const storageView: Translation<typeof en> = {
+  open: 'Liberar espaço',
+  title: 'Armazenamento',
+  used: 'Em uso, do limite de {{cap}}',
+  remaining: '{{duration}} de gravação até o vídeo mais antigo ser sobrescrito.',
+  full: 'As novas gravações sobrescrevem o vídeo desprotegido mais antigo.',
+  free: 'Liberar',
+  freeLabel: 'Liberar espaço: {{category}}',
+  categories: {
+    loopVideo: {
+      title: 'Vídeos das viagens',
+      description: 'Os mais antigos são sobrescritos quando o espaço acaba.',
+      question: 'Excluir os vídeos desprotegidos?',
+      consequence: 'Trajetos, fotos, vídeos protegidos e momentos importantes são mantidos.',
+    },
+    protectedVideo: {
+      title: 'Vídeos protegidos',
+      description: 'Guardados por você ou após um impacto ou queda. Nunca são sobrescritos.',
+      question: 'Excluir os vídeos protegidos?',
+      consequence:
+        'Eles podem ser o único registro de um acidente em alta qualidade: exporte antes o que precisar. Os vídeos dos momentos importantes são mantidos.',
+    },
+    eventClip: {
+      title: 'Momentos importantes',
+      description: 'O vídeo de cada momento. Nunca é sobrescrito.',
+      question: 'Excluir esses vídeos deste celular?',
+      consequence:
+        'Exporte antes as provas de que precisar. A hora, o local e as medições de cada momento são mantidos.',
+    },
+    photo: {
+      title: 'Fotos',
+      description: 'Uma por minuto, para rever o dia e para as miniaturas.',
+      question: 'Excluir as fotos deste celular?',
+      consequence: 'Os trajetos e os vídeos são mantidos.',
+    },
+  },
+  footnote:
+    'Liberar espaço não altera a nuvem. Ficam de fora a viagem em andamento, os momentos aguardando envio e as gravações de outras contas.',
+  confirm: 'Excluir {{size}}',
+  unbacked_one: '{{count}} arquivo não tem cópia na nuvem e será perdido para sempre.',
+  unbacked_other: '{{count}} arquivos não têm cópia na nuvem e serão perdidos para sempre.',
+  backedUp: 'As cópias na nuvem ficam até expirar.',
+  freed: 'Espaço liberado: {{size}}',
+  failed: 'Não foi possível excluir alguns arquivos. Tente de novo.',
+};
