@@ -2,6 +2,7 @@ import {hasFeature} from '@dashcam/core/plans/entitlement';
 
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
+import {CloudCopies} from '../features/cloudCopies/CloudCopies';
 import {
   createEventServices,
   type EventServices,
@@ -13,12 +14,15 @@ import {createObdServices, type ObdServices} from '../features/obd/createObdServ
 import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
+import {SegmentLibrary} from '../features/player/SegmentLibrary';
 import {
   createRecordingServices,
   type RecordingServices,
 } from '../features/recording/createRecordingServices';
+import {logFailure} from '../features/recording/logFailure';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
+import {StorageCleaner} from '../features/storageView/StorageCleaner';
 import {
   createSyncServices,
   startSync,
@@ -41,6 +45,8 @@ export interface Services extends SyncServices, RecordingServices, EventServices
   obd: ObdServices;
   currentPosition: CurrentPositionStore;
   history: TripHistory;
+  segmentLibrary: SegmentLibrary;
+  storageCleaner: StorageCleaner;
 }
 
 /** The composition root: builds every service and hands each the dependencies that it names. */
@@ -89,6 +95,16 @@ export async function createServices(platform: Platform): Promise<Services> {
     database,
     recordingNotifier,
   });
+  const reviewDependencies = {
+    ...syncServices,
+    ...recordingServices,
+    ...eventServices,
+    platform,
+    database,
+    history,
+  };
+  const cloudCopies = new CloudCopies({...reviewDependencies, recordingNotifier});
+  const segmentLibrary = new SegmentLibrary({...reviewDependencies, cloudCopies});
   const obd = await createObdServices({
     ...syncServices,
     platform,
@@ -99,6 +115,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
   resumeEvents(eventServices);
+  cloudCopies.startUpdates();
+  void logFailure('Deleting exported videos', segmentLibrary.deleteExports());
   startSync(platform, syncServices);
   return {
     ...syncServices,
@@ -113,6 +131,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     recordingNotifier,
     geocoder,
     history,
+    segmentLibrary,
+    storageCleaner: new StorageCleaner(reviewDependencies),
     obd,
     currentPosition: new CurrentPositionStore(platform.location),
   };

@@ -8,9 +8,11 @@ import {EngineScreen} from '../../features/obd/screens/EngineScreen';
 import {FaultHistoryScreen} from '../../features/obd/screens/FaultHistoryScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
+import {PlayerScreen} from '../../features/player/screen/PlayerScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
+import {StorageScreen} from '../../features/storageView/StorageScreen';
 import {useIsTouchLocked} from '../../ui/touchLock';
 import {useIsIdle, useIsOnboarding, useIsRecording} from './appPhase';
 import {Tabs} from './Tabs';
@@ -29,7 +31,10 @@ export const RootStack = createNativeStackNavigator({
     Events: EventsScreen,
     DayDetail: DayDetailScreen,
     DayPlay: {screen: DayPlayScreen, options: {animation: 'fade'}},
+    // iOS's swipe back would take a drag on the scrubber.
+    Player: {screen: PlayerScreen, options: {fullScreenGestureEnabled: false}},
     Settings: SettingsScreen,
+    Storage: StorageScreen,
     Permissions: PermissionsScreen,
     BackgroundLogging: BackgroundLoggingScreen,
     Engine: EngineScreen,

@@ -1,3 +1,4 @@
+import {cloudCopiesMigration} from './cloudCopies';
 import {eventsMigration} from './events';
 import {historyMigration} from './history';
 import type {Migration} from './migration';
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   eventsMigration,
   historyMigration,
   obdMigration,
+  cloudCopiesMigration,
 ];

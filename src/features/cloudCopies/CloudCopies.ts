@@ -8,12 +8,7 @@ import {logFailure} from '../recording/logFailure';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {SyncServices} from '../sync/createSyncServices';
 import {listPhotosWithoutCopy} from './backlogQueries';
-import {
-  CLOUD_COPY_KINDS,
-  getCopyPolicy,
-  getLightCopyPath,
-  LIGHT_COPY_DIRECTORY,
-} from './cloudCopy';
+import {CLOUD_COPY_KINDS, getCopyPolicy, getLightCopyPath, LIGHT_COPY_DIRECTORY} from './cloudCopy';
 import * as queries from './cloudCopyQueries';
 import {LightCopyTranscoder} from './LightCopyTranscoder';
 import {restoreCloudCopies} from './restoreCloudCopies';

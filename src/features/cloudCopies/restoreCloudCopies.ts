@@ -11,12 +11,7 @@ import type {RestoreContext} from '../sync/CloudRestore';
 import {fetchAllPages} from '../sync/fetchAllPages';
 import {hasRestoredTrip} from './backlogQueries';
 import {CLOUD_COPY_KINDS, type CloudCopyKind} from './cloudCopy';
-import {
-  findCloudCopy,
-  saveCloudCopy,
-  selectCloudCopies,
-  updateCloudCopy,
-} from './cloudCopyQueries';
+import {findCloudCopy, saveCloudCopy, selectCloudCopies, updateCloudCopy} from './cloudCopyQueries';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const MAX_RETENTION_MS = RECORDING_RETENTION_DAYS.pro * DAY_MS;

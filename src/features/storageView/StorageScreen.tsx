@@ -1,4 +1,3 @@
-import type {ColorName} from '@dashcam/core/design/colors';
 import type {LucideIcon} from 'lucide-react-native';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
@@ -22,6 +21,7 @@ import {SkeletonList} from '../../ui/Skeleton';
 import {Row, Stack} from '../../ui/Stack';
 import {Stat} from '../../ui/Stat';
 import {Text} from '../../ui/Text';
+import type {ColorName} from '../../ui/theme/theme';
 import type {Tone} from '../../ui/theme/tone';
 import {FreeCategorySheet} from './FreeCategorySheet';
 import {getCategoryBytes, STORAGE_CATEGORIES, type StorageCategory} from './storageCategories';

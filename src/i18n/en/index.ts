@@ -8,8 +8,10 @@ import {home} from './home';
 import {obd} from './obd';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
+import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
+import {storageView} from './storageView';
 
 export const en = {
   account,
@@ -22,6 +24,8 @@ export const en = {
   obd,
   onboarding,
   permissions,
+  player,
   recording,
   settings,
+  storageView,
 };

@@ -10,8 +10,10 @@ import {home} from './home';
 import {obd} from './obd';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
+import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
+import {storageView} from './storageView';
 
 export const ptBR: Translation<typeof en> = {
   account,
@@ -24,6 +26,8 @@ export const ptBR: Translation<typeof en> = {
   obd,
   onboarding,
   permissions,
+  player,
   recording,
   settings,
+  storageView,
 };

@@ -43,7 +43,8 @@ export const player: Translation<typeof en> = {
     confirm: 'Excluir vídeo',
     done: 'Vídeo excluído',
     failed: 'Não foi possível excluir. Tente de novo.',
-    in_use: 'Um momento importante desta viagem ainda está sendo salvo. Tente de novo em um minuto.',
+    in_use:
+      'Um momento importante desta viagem ainda está sendo salvo. Tente de novo em um minuto.',
   },
   problems: {
     saving: {title: 'Salvando o vídeo', message: 'Ele aparece aqui assim que ficar pronto.'},

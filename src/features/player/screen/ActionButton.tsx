@@ -1,11 +1,10 @@
-import type {ColorName} from '@dashcam/core/design/colors';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, useWindowDimensions} from 'react-native';
 
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
-import {createStyles, useColors} from '../../../ui/theme/theme';
+import {type ColorName, createStyles, useColors} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {Touchable} from '../../../ui/Touchable';
 

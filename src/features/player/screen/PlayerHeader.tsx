@@ -7,7 +7,7 @@ import {BackButton} from '../../../ui/ScreenHeader';
 import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
-import {joinFacts} from '../../history/formatDate';
+import {joinFacts} from '../../history/joinFacts';
 import {describePlace} from '../../places/describePlace';
 import type {PlayerItem} from '../playerItem';
 

@@ -9,7 +9,7 @@ import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
 import {RADII} from '../../../ui/theme/tokens';
 import {formatPeakG} from '../../events/formatPeakG';
-import {joinFacts} from '../../history/formatDate';
+import {joinFacts} from '../../history/joinFacts';
 import type {PlayerItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 import {buildScrubberBars, type ScrubberBar} from '../scrubberBars';

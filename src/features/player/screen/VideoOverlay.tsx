@@ -12,7 +12,7 @@ import {Chip} from '../../../ui/Chip';
 import {IconButton} from '../../../ui/IconButton';
 import {Row} from '../../../ui/Stack';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
-import {joinFacts} from '../../history/formatDate';
+import {joinFacts} from '../../history/joinFacts';
 import type {PlayerItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ListCard} from '../../../ui/Card';
 import {Section} from '../../../ui/Section';
+import {StorageViewRow} from '../../storageView/StorageViewRow';
 import {WifiOnlyRow} from '../../sync/WifiOnlyRow';
 import {StorageCapRow} from './StorageCapRow';
 
@@ -12,6 +13,7 @@ export function StorageSection(): ReactElement {
     <Section title={t('settings.storage.title')}>
       <ListCard>
         <StorageCapRow />
+        <StorageViewRow />
         <WifiOnlyRow />
       </ListCard>
     </Section>
