@@ -1,7 +1,7 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 import {getClipDurationS, getClipOffsetS, getClipTimestamp} from '@dashcam/core/events/clipSpans';
 import {getVertexAtTimestamp} from '@dashcam/core/tracks/interpolateRoute';
-import type {RouteVertex} from '@dashcam/core/tracks/route';
+import type {Route, RouteVertex} from '@dashcam/core/tracks/route';
 import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
 
 import type {Unsubscribe} from '../../platform/subscription';
@@ -55,14 +55,28 @@ export class PlayerStore {
   }
 
   get cursor(): RouteVertex | null {
-    return getVertexAtTimestamp(this.item?.route ?? [], this.timestamp);
+    return getVertexAtTimestamp(this.exactRoute, this.timestamp);
   }
 
   get speedMps(): number | null {
-    const point = findNearestPoint(this.item?.points ?? [], this.timestamp);
-    return point && Math.abs(point.timestamp - this.timestamp) <= MAX_SPEED_AGE_MS
-      ? (point.speedMps ?? this.cursor?.speedMps ?? null)
-      : null;
+    const {item, timestamp} = this;
+    const point = item && findNearestPoint(item.points, timestamp);
+    if (!point || Math.abs(point.timestamp - timestamp) > MAX_SPEED_AGE_MS) {
+      return null;
+    }
+    // The route estimates the speed where the receiver reported none.
+    return point.speedMps ?? getVertexAtTimestamp(item.route, timestamp)?.speedMps ?? null;
+  }
+
+  /** Every recorded point. The simplified route has the right shape, but not the right timing. */
+  private get exactRoute(): Route {
+    const {points = [], route = []} = this.item ?? {};
+    const gapEnds = new Set(route.flatMap(vertex => (vertex.isAfterGap ? [vertex.timestamp] : [])));
+    return points.map(point => ({
+      ...point,
+      distanceM: 0,
+      isAfterGap: gapEnds.has(point.timestamp),
+    }));
   }
 
   /** Loads the item and keeps it current until the returned function is called. */
