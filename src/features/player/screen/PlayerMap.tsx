@@ -9,7 +9,7 @@ import {RouteMap} from '../../../ui/map/RouteMap';
 import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
-import {listEventPositions} from '../../events/listEventPositions';
+import {listEventPositions} from '../../history/listEventPositions';
 import type {PlayerItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 
