@@ -1,0 +1,21 @@
+import {DAY_MS} from '../plans/entitlement';
+
+export const LINK_ID_LENGTH = 22;
+export const MAX_ACTIVE_LINK_COUNT = 50;
+export const MAX_LINK_LIFETIME_MS = 7 * DAY_MS;
+
+export const LINK_EXPIRIES = ['hour', 'day', 'week', 'period_end'] as const;
+
+export type LinkExpiry = (typeof LINK_EXPIRIES)[number];
+
+const LIFETIMES_MS = {hour: 3_600_000, day: DAY_MS, week: MAX_LINK_LIFETIME_MS};
+
+/** When a link made at `timestamp` expires; `null` when `expiry` does not suit `toTimestamp`. */
+export function getLinkExpiry(
+  expiry: LinkExpiry,
+  toTimestamp: number,
+  timestamp: number,
+): number | null {
+  const lifetimeMs = expiry === 'period_end' ? toTimestamp - timestamp : LIFETIMES_MS[expiry];
+  return lifetimeMs > 0 && lifetimeMs <= MAX_LINK_LIFETIME_MS ? timestamp + lifetimeMs : null;
+}

@@ -1,0 +1,25 @@
+import {DateTime} from 'luxon';
+
+import type {LinkSettings} from '../api/linkEndpoints';
+import {DAY_MS} from '../plans/entitlement';
+
+type LinkPeriod = Pick<LinkSettings, 'fromTimestamp' | 'toTimestamp' | 'timeZone'>;
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+export function isSingleDay({fromTimestamp, toTimestamp, timeZone: zone}: LinkPeriod): boolean {
+  const from = DateTime.fromMillis(fromTimestamp, {zone});
+  return from.hasSame(DateTime.fromMillis(toTimestamp, {zone}), 'day');
+}
+
+/** A duration in its most readable unit, rounded, and at least one minute. */
+export function getTimeLeft(durationMs: number): {count: number; unit: 'minute' | 'hour' | 'day'} {
+  if (durationMs >= 2 * DAY_MS) {
+    return {count: Math.round(durationMs / DAY_MS), unit: 'day'};
+  }
+  const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
+  return minuteCount >= 60
+    ? {count: Math.round(durationMs / HOUR_MS), unit: 'hour'}
+    : {count: minuteCount, unit: 'minute'};
+}

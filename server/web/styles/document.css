@@ -1,0 +1,2 @@
+/* Pages of text. */
+@import './base.css';
