@@ -47,6 +47,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...DEV_ENVIRONMENT,
     PORT: String(port),
     PUBLIC_URL: publicUrl ?? 'http://127.0.0.1',
+    MAP_TILEJSON_URL: `${publicUrl ?? 'http://127.0.0.1'}/basemap/tiles.json`,
+    MAP_ATTRIBUTION: '© OpenStreetMap',
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
     ...options.environment,

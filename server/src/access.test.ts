@@ -13,7 +13,15 @@ let records;
 
 /** Everything that the owner can read. */
 async function readOwnerState() {
-  const paths = ['account', 'trips', 'events', 'media/photo', 'media/event_clip', 'obd-snapshots'];
+  const paths = [
+    'account',
+    'trips',
+    'events',
+    'media/photo',
+    'media/event_clip',
+    'obd-snapshots',
+    'links',
+  ];
   const bodies = await Promise.all(
     paths.map(async path => (await owner.fetchPath(`/v1/${path}`)).text()),
   );
@@ -60,6 +68,22 @@ describe.each(Object.entries(ACCESS_TABLE))(
       expect((await sendRequest(client)).status).toBe(anonymousStatus);
     });
 
+    it('refuses the holder of a link', async () => {
+      const {path, ...init} = createRequest(records);
+      const url = new URL(path, server.url);
+      // The signature of the link's own route is valid there and nowhere else.
+      if (url.pathname !== new URL(records.routeUrl).pathname) {
+        new URL(records.routeUrl).searchParams.forEach((value, name) =>
+          url.searchParams.set(name, value),
+        );
+      }
+      const holder = new TestClient(server.url, records.link.id);
+
+      const response = await holder.fetchPath(url.pathname + url.search, init);
+
+      expect(response.status).toBe(anonymousStatus);
+    });
+
     it('reveals and changes nothing for another account', async () => {
       const expected = await readOwnerState();
 
@@ -69,7 +93,7 @@ describe.each(Object.entries(ACCESS_TABLE))(
       const body = await response.text();
       expect(response.status).toBe(strangerStatus);
       if (response.ok) {
-        ownerValues.push(records.trip.id, records.event.id, records.snapshot.id);
+        ownerValues.push(records.trip.id, records.event.id, records.snapshot.id, records.link.id);
       }
       expect(ownerValues.filter(value => body.includes(value))).toEqual([]);
       expect(await readOwnerState()).toEqual(expected);

@@ -13,10 +13,12 @@ import {ApiError} from './http/ApiError';
 import {sendError} from './http/errorHandler';
 import {createLoggingOptions, logRequest} from './http/logging';
 import {registerOpenApi} from './http/openApi';
+import {registerLinkRoutes} from './links/linkRoutes';
 import {registerDownloadRoutes} from './media/downloadRoutes';
 import {registerMediaRoutes} from './media/mediaRoutes';
 import {registerUploadRoutes} from './media/uploadRoutes';
 import {registerSnapshotRoutes} from './obd/snapshotRoutes';
+import {registerAssetRoutes} from './pages/assetRoutes';
 import {registerTripRoutes} from './tracks/tripRoutes';
 
 const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
@@ -33,6 +35,8 @@ const ROUTE_GROUPS = [
   registerUploadRoutes,
   registerDownloadRoutes,
   registerSnapshotRoutes,
+  registerAssetRoutes,
+  registerLinkRoutes,
 ];
 
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {

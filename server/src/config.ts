@@ -19,6 +19,8 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: z.string().default('loopback'),
   DATABASE_POOL_SIZE: countSchema.default(20),
   MEDIA_RESERVED_BYTES: z.coerce.number().int().min(0).default(1_000_000_000),
+  MAP_TILEJSON_URL: z.url({protocol: /^https?$/}).default('https://tiles.openfreemap.org/planet'),
+  MAP_ATTRIBUTION: z.string().default('OpenFreeMap © OpenMapTiles © OpenStreetMap'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(1200),
   // Carrier-grade NAT puts thousands of phones behind one address.
@@ -37,6 +39,11 @@ const configSchema = environmentSchema.transform(environment => ({
   trustedProxies: environment.TRUSTED_PROXIES,
   databasePoolSize: environment.DATABASE_POOL_SIZE,
   mediaReservedBytes: environment.MEDIA_RESERVED_BYTES,
+  map: {
+    tileJsonUrl: environment.MAP_TILEJSON_URL,
+    origin: new URL(environment.MAP_TILEJSON_URL).origin,
+    attribution: environment.MAP_ATTRIBUTION,
+  },
   logLevel: environment.LOG_LEVEL,
   accountRequestsPerMinute: environment.ACCOUNT_REQUESTS_PER_MINUTE,
   addressSignInsPerHour: environment.ADDRESS_SIGN_INS_PER_HOUR,

@@ -2,6 +2,7 @@ import type {Config} from './config';
 import type {Database} from './database/database';
 import type {Mailer} from './mail/mailer';
 import type {MediaVolume} from './media/MediaVolume';
+import type {WebAssets} from './pages/WebAssets';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -21,4 +22,5 @@ export interface ServerContext extends ServerDependencies {
   /** See `createPreparedDatabase`. */
   preparedDatabase: Database;
   mediaVolume: MediaVolume;
+  webAssets: WebAssets;
 }

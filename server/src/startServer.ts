@@ -5,6 +5,7 @@ import type {ServerContext, ServerDependencies} from './context';
 import {createDatabase, createPool, createPreparedDatabase} from './database/database';
 import {migrateDatabase} from './database/migrateDatabase';
 import {MediaVolume} from './media/MediaVolume';
+import {WebAssets} from './pages/WebAssets';
 import {startJobRunner} from './retention/jobRunner';
 
 /** Requests still open this long after `close` are cut off. Uploads resume from their offset. */
@@ -25,12 +26,14 @@ export async function startServer(
   const {config} = dependencies;
   await migrateDatabase(config.databaseUrl);
   const mediaVolume = await MediaVolume.open(config.mediaDirectory, config.mediaReservedBytes);
+  const webAssets = await WebAssets.build();
   const pool = createPool(config.databaseUrl, config.databasePoolSize);
   const context = {
     ...dependencies,
     database: createDatabase(pool),
     preparedDatabase: createPreparedDatabase(pool),
     mediaVolume,
+    webAssets,
   };
 
   const server = await buildServer(context);

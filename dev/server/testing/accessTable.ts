@@ -1,11 +1,13 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/api/endpoint';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
+import {createLinkRequest} from './testLinks';
 import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
 import {createPatchHeaders} from './testUploads';
 
@@ -44,11 +46,21 @@ function createSignedUrlEntry(
   return [`${method} ${route}`, {createRequest, anonymousStatus: 403, strangerStatus: 403}];
 }
 
+/** The caller knows the link's id except its last character. */
+function createLinkIdEntry(route: string): [string, AccessEntry] {
+  const createRequest: AccessEntry['createRequest'] = ({link: {id}}) => ({
+    method: 'GET',
+    path: route.replace(':linkId', id.slice(0, -1) + (id.endsWith('A') ? 'B' : 'A')),
+  });
+  return [`GET ${route}`, {createRequest, anonymousStatus: 404, strangerStatus: 404}];
+}
+
 /** Routes that serve no account's data. */
 export const PUBLIC_ROUTES = [
   'GET /health',
   'GET /ready',
   'GET /openapi.json',
+  'GET /assets/:fileName',
   'POST /v1/sign-in-codes',
   'POST /v1/sessions',
 ];
@@ -90,6 +102,12 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
     body: {...snapshot, clearedAt: TEST_TIMESTAMP},
   })),
   createSessionEntry(obdEndpoints.listSnapshots, 200),
+
+  createSessionEntry(linkEndpoints.createLink, 200, () => ({body: createLinkRequest()})),
+  createSessionEntry(linkEndpoints.listLinks, 200),
+  createSessionEntry(linkEndpoints.cancelLink, 204, ({link}) => ({params: {linkId: link.id}})),
+  createLinkIdEntry(linkEndpoints.getLinkStatus.path),
+  createSignedUrlEntry('GET', '/v1/shared-route', ({routeUrl}) => routeUrl),
 
   createSignedUrlEntry('GET', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),
   createSignedUrlEntry('HEAD', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),

@@ -1,4 +1,5 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {linkEndpoints, type ShareLink} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {CloudTrip} from '@dashcam/core/api/tripRoute';
@@ -7,6 +8,7 @@ import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
 import type {TestClient} from './TestClient';
+import {createLinkRequest} from './testLinks';
 import {
   createCloudTrip,
   createEventRecord,
@@ -26,6 +28,9 @@ export interface AccountRecords {
   /** Signed URLs of the photo and of a light copy that is half uploaded. */
   photoUrl: string;
   uploadUrl: string;
+  link: ShareLink;
+  /** The link's signed URL. */
+  routeUrl: string;
 }
 
 /** Gives the account a row in every table. The deletion test fails when one stays empty. */
@@ -55,5 +60,10 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
   const snapshot = createObdSnapshot();
   await client.callEndpoint(obdEndpoints.uploadSnapshot, {body: snapshot});
 
-  return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl};
+  const link = await client.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest()});
+  const {routeUrl} = await client.callEndpoint(linkEndpoints.getLinkStatus, {
+    params: {linkId: link.id},
+  });
+
+  return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl, link, routeUrl};
 }

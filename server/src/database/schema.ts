@@ -1,3 +1,4 @@
+import type {LinkSettings} from '@dashcam/core/api/linkEndpoints';
 import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
@@ -114,6 +115,16 @@ interface ObdSnapshotTable extends Omit<ObdSnapshot, 'faults'> {
   faults: JSONColumnType<Fault[]>;
 }
 
+export interface ShareLinkTable extends LinkSettings {
+  /** The secret in the link's URL. */
+  id: string;
+  /** The subject of the link's signed URLs. */
+  key: Generated<string>;
+  userId: string;
+  createdAt: number;
+  expiresAt: number;
+}
+
 export interface Schema {
   users: UserTable;
   sessions: SessionTable;
@@ -127,4 +138,5 @@ export interface Schema {
   mediaUploads: MediaUploadTable;
   fileDeletions: FileDeletionTable;
   obdSnapshots: ObdSnapshotTable;
+  shareLinks: ShareLinkTable;
 }

@@ -17,6 +17,7 @@ const EXPIRING_TABLES: (keyof Schema)[] = [
   'media',
   'mediaUploads',
   'rateLimits',
+  'shareLinks',
   'signInCodes',
   'tombstones',
 ];

@@ -1,6 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import type {FastifyInstance} from 'fastify';
 
 import type {ServerContext} from '../context';
@@ -9,20 +8,9 @@ import {createPage} from '../http/createPage';
 import {registerEndpoint} from '../http/registerEndpoint';
 import {deleteMediaRows} from '../media/mediaQueries';
 import {deleteRecord} from '../retention/tombstones';
-import type {Period} from './chunkQueries';
+import {assertValidPeriod} from './assertValidPeriod';
 import {storeRoute} from './routeUpload';
 import {deleteTrip, findPeriodRoutes, findTripRoute, listTrips} from './tripQueries';
-
-function assertValidPeriod({fromTimestamp, toTimestamp}: Period): void {
-  const durationMs = toTimestamp - fromTimestamp;
-  if (durationMs <= 0 || durationMs > API_LIMITS.maxRoutePeriodDays * DAY_MS) {
-    throw new ApiError(
-      'invalid_request',
-      `fromTimestamp (${fromTimestamp}) must be less than toTimestamp (${toTimestamp}), ` +
-        `by at most ${API_LIMITS.maxRoutePeriodDays} days`,
-    );
-  }
-}
 
 export function registerTripRoutes(server: FastifyInstance, context: ServerContext): void {
   const {database, clock} = context;

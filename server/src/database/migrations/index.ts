@@ -2,6 +2,7 @@ import {accountsMigration} from './accounts';
 import {eventsMigration} from './events';
 import {mediaMigration} from './media';
 import {obdSnapshotsMigration} from './obdSnapshots';
+import {shareLinksMigration} from './shareLinks';
 import {tripsMigration} from './trips';
 
 /**
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, string> = {
   '003_events': eventsMigration,
   '004_media': mediaMigration,
   '005_obd_snapshots': obdSnapshotsMigration,
+  '006_share_links': shareLinksMigration,
 };
