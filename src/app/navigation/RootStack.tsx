@@ -8,6 +8,7 @@ import {EngineScreen} from '../../features/obd/screens/EngineScreen';
 import {FaultHistoryScreen} from '../../features/obd/screens/FaultHistoryScreen';
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
+import {PlansScreen} from '../../features/plans/screens/PlansScreen';
 import {PlayerScreen} from '../../features/player/screen/PlayerScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
@@ -40,6 +41,7 @@ export const RootStack = createNativeStackNavigator({
     Engine: EngineScreen,
     FaultHistory: FaultHistoryScreen,
     SignIn: SignInScreen,
+    Plans: PlansScreen,
   },
 }).with(function RootNavigator({Navigator}) {
   const isTouchLocked = useIsTouchLocked();

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useState} from 'react';
@@ -48,6 +49,11 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
               subtitle={t('account.guestSubtitle')}
               onPress={() => navigation.navigate('SignIn')}
             />
+            <ListRow
+              icon={Sparkles}
+              title={t('plans.title')}
+              onPress={() => navigation.navigate('Plans')}
+            />
           </ListCard>
         ) : (
           <ListCard>
@@ -55,6 +61,7 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
               leading={<Avatar name={email} size={36} />}
               title={planLabel}
               subtitle={email}
+              onPress={() => navigation.navigate('Plans')}
             />
             <BackupStatusRow store={backupStatus} />
             {hasSession && guestTripCount > 0 && (

@@ -31,7 +31,7 @@ export const PlanBadge = observer(function PlanBadge(): ReactElement {
       tone="control"
       icon={account.entitlement.tier === 'free' ? Cloud : Sparkles}
       label={planLabel}
-      onPress={() => navigation.navigate('Settings')}
+      onPress={() => navigation.navigate('Plans')}
     />
   );
 });

@@ -8,6 +8,7 @@ import {home} from './home';
 import {obd} from './obd';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
+import {plans} from './plans';
 import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
@@ -24,6 +25,7 @@ export const en = {
   obd,
   onboarding,
   permissions,
+  plans,
   player,
   recording,
   settings,

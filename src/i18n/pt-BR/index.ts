@@ -10,6 +10,7 @@ import {home} from './home';
 import {obd} from './obd';
 import {onboarding} from './onboarding';
 import {permissions} from './permissions';
+import {plans} from './plans';
 import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
@@ -26,6 +27,7 @@ export const ptBR: Translation<typeof en> = {
   obd,
   onboarding,
   permissions,
+  plans,
   player,
   recording,
   settings,
