@@ -14,10 +14,13 @@ const MIN_TILT_DURATION_MS = 2000;
 const MIN_SPEED_MPS = 10 / 3.6;
 /** Short enough that parking and then unmounting the phone is no fall. */
 const MAX_TIME_SINCE_MOVING_MS = 3000;
+/** Most of the upright window must be riding, so that lifting the vehicle and leaving is no fall. */
+const MIN_RIDE_DURATION_MS = UPRIGHT_LEAD_MS + UPRIGHT_WINDOW_MS / 2;
 
 /** Finds a two-wheeler going down: a change of tilt that stays, right after moving. */
 export class FallDetector {
   private isMoving = false;
+  private rideStartMs = Infinity;
   private lastMovingMs = -Infinity;
   private nextCheckMs = -Infinity;
   private tilt: {startMs: number; upright: Vector} | null = null;
@@ -40,10 +43,8 @@ export class FallDetector {
       return null;
     }
     this.nextCheckMs = timestampMs + CHECK_INTERVAL_MS;
-    if (this.isMoving) {
-      this.lastMovingMs = timestampMs;
-    }
-    if (!this.tilt && timestampMs - this.lastMovingMs > MAX_TIME_SINCE_MOVING_MS) {
+    this.trackRide(timestampMs);
+    if (!this.tilt && timestampMs - this.rideStartMs < MIN_RIDE_DURATION_MS) {
       return null;
     }
 
@@ -57,6 +58,15 @@ export class FallDetector {
     this.resetOrientation(timestampMs);
     const peakG = this.history.getPeakG(tilt.startMs - UPRIGHT_LEAD_MS, timestampMs);
     return {kind: 'fall', timestamp: tilt.startMs, peakG};
+  }
+
+  private trackRide(timestampMs: number): void {
+    if (this.isMoving) {
+      this.rideStartMs = Math.min(this.rideStartMs, timestampMs);
+      this.lastMovingMs = timestampMs;
+    } else if (timestampMs - this.lastMovingMs > MAX_TIME_SINCE_MOVING_MS) {
+      this.rideStartMs = Infinity;
+    }
   }
 
   private getUpright(timestampMs: number): Vector {

@@ -167,6 +167,18 @@ describe('falls', () => {
     expect(detectKinds([REST, LYING_ON_SIDE], {vehicle: 'bicycle', speedMps: 2})).toEqual([]);
   });
 
+  it('ignores lifting the vehicle just before riding off', () => {
+    const onTrigger = jest.fn();
+    const detector = new MotionDetector('motorcycle', 'medium', onTrigger);
+
+    for (const sample of createTestSamples([LYING_ON_SIDE, REST])) {
+      detector.setSpeed(sample.timestampMs > LYING_ON_SIDE.durationMs + 1000 ? 11 : 0);
+      detector.addSample(sample);
+    }
+
+    expect(onTrigger).not.toHaveBeenCalled();
+  });
+
   it('ignores a tilt that does not stay', () => {
     const phases = [REST, {...LYING_ON_SIDE, durationMs: 1000}, REST];
 
