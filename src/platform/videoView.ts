@@ -10,7 +10,7 @@ export interface VideoViewProps {
   /** From `FileSystem.getUri`, or a signed HTTPS URL. */
   uri: string;
   isPaused: boolean;
-  onLoad: (durationS: number) => void;
+  onLoad: (video: {isPortrait: boolean}) => void;
   /** Called about ten times a second during playback. */
   onProgress: (positionS: number) => void;
   onEnd: () => void;

@@ -8,11 +8,13 @@ import {SqlJsConnection} from '../../fakes/SqlJsConnection';
 import {BlobFileContent} from './BlobFileContent';
 
 interface FileRecord {
-  blob: Blob;
+  /** A string is the key of a blob that several files share. */
+  blob: Blob | string;
   paddingBytes: number;
 }
 
 const FILE_KEY_PREFIX = 'file:';
+const SHARED_KEY_PREFIX = 'shared:';
 const SAVE_DELAY_MS = 500;
 
 /** One phone's database, files and secure store, saved to IndexedDB shortly after each change. */
@@ -24,6 +26,8 @@ export class PhoneDisk {
 
   private constructor(
     private readonly store: UseStore,
+    private readonly clock: FakeClock,
+    private readonly sharedKeys: Map<Blob, string>,
     readonly sqlite: SqlJsConnection,
     readonly fileSystem: FakeFileSystem,
     readonly secureStore: FakeSecureStore,
@@ -33,9 +37,11 @@ export class PhoneDisk {
     fileSystem.changes.subscribe(path =>
       this.markChanged(FILE_KEY_PREFIX + path, (): FileRecord | undefined => {
         const file = fileSystem.files.get(path);
-        return (
-          file && {blob: (file.content as BlobFileContent).blob, paddingBytes: file.paddingBytes}
-        );
+        if (!file) {
+          return undefined;
+        }
+        const {blob} = file.content as BlobFileContent;
+        return {blob: sharedKeys.get(blob) ?? blob, paddingBytes: file.paddingBytes};
       }),
     );
   }
@@ -44,17 +50,36 @@ export class PhoneDisk {
     const store = createStore(`phone:${phoneId}`, 'records');
     const records = new Map(await entries<string, unknown>(store));
     const fileSystem = new FakeFileSystem(new Map(), () => new BlobFileContent(clock));
+    const sharedKeys = new Map<Blob, string>();
     for (const [key, record] of records) {
-      if (key.startsWith(FILE_KEY_PREFIX)) {
+      if (key.startsWith(SHARED_KEY_PREFIX)) {
+        sharedKeys.set(record as Blob, key);
+      } else if (key.startsWith(FILE_KEY_PREFIX)) {
         const {blob, paddingBytes} = record as FileRecord;
-        const content = new BlobFileContent(clock, blob);
+        const content = new BlobFileContent(
+          clock,
+          typeof blob === 'string' ? (records.get(blob) as Blob) : blob,
+        );
         fileSystem.files.set(key.slice(FILE_KEY_PREFIX.length), {content, paddingBytes});
       }
     }
     const databaseFile = records.get('sqlite') as Uint8Array | undefined;
     const sqlite = await SqlJsConnection.open(databaseFile, {locateFile: () => sqlWasmUrl});
     const secureItems = records.get('secureStore') as Map<string, string> | undefined;
-    return new PhoneDisk(store, sqlite, fileSystem, new FakeSecureStore(secureItems));
+    const secureStore = new FakeSecureStore(secureItems);
+    return new PhoneDisk(store, clock, sharedKeys, sqlite, fileSystem, secureStore);
+  }
+
+  /** Creates a file of `sizeBytes` that starts with `blob`, which is saved once for all its files. */
+  linkFile(path: string, blob: Blob, sizeBytes: number): void {
+    if (!this.sharedKeys.has(blob)) {
+      const key = SHARED_KEY_PREFIX + crypto.randomUUID();
+      this.sharedKeys.set(blob, key);
+      this.markChanged(key, () => blob);
+    }
+    const content = new BlobFileContent(this.clock, blob);
+    this.fileSystem.files.set(path, {content, paddingBytes: Math.max(0, sizeBytes - blob.size)});
+    this.fileSystem.changes.emit(path);
   }
 
   /** Saves what a killed process leaves: an open transaction is lost and open files stay partial. */

@@ -2,6 +2,7 @@ import {reaction} from 'mobx';
 
 import {createServices, type Services} from '../../../src/app/createServices';
 import {createFakePlatform, type FakePlatform} from '../../fakes/createFakePlatform';
+import {SampleDataLoader} from '../../sampleData/SampleDataLoader';
 import {type DriveControls, DriveSimulator} from '../../simulator/DriveSimulator';
 import * as incidents from '../../simulator/incidents';
 import {VEHICLE_PROFILES} from '../../simulator/vehicleProfiles';
@@ -122,6 +123,13 @@ export class SimulatedPhone {
   async eraseApp(): Promise<void> {
     await this.disk.erase();
     await this.relaunchApp();
+  }
+
+  loadSampleData(): Promise<void> {
+    const loader = new SampleDataLoader(this.services, (path, blob, sizeBytes) =>
+      this.disk.linkFile(path, blob, sizeBytes),
+    );
+    return loader.loadSampleData();
   }
 
   getDriveControls(): DriveControls {

@@ -2,6 +2,11 @@ import type {QueryExecutor} from '../../database/Database';
 import type {SqlValue} from '../../platform/sqlite';
 import type {CloudCopy, CloudCopyKey} from './cloudCopy';
 
+/** The rows of `day_photos` that have a local file or a cloud copy. Takes the current time. */
+export const VIEWABLE_PHOTO_CONDITION = `(local_path IS NOT NULL OR EXISTS (
+  SELECT 1 FROM cloud_copies WHERE kind = 'photo' AND media_id = day_photos.id
+    AND cloud_copies.state = 'stored' AND expires_at > ?))`;
+
 /** `clauses` is constant SQL that follows `FROM cloud_copies`; values go in `parameters`. */
 export function selectCloudCopies(
   database: QueryExecutor,

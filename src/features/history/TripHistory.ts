@@ -61,8 +61,8 @@ export class TripHistory {
 
   /** @param month `YYYY-MM`. */
   loadMonth(month: string): Promise<CalendarMonth> {
-    const {database, account} = this.dependencies;
-    return loadCalendarMonth(database, account.accountId, month);
+    const {database, account, platform} = this.dependencies;
+    return loadCalendarMonth(database, account.accountId, month, platform.clock.getTimestamp());
   }
 
   /** @param date `YYYY-MM-DD`, in each trip's own time zone. */

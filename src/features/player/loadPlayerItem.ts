@@ -7,7 +7,7 @@ import {listTripEvents} from '../events/eventQueries';
 import type {EventStore} from '../events/EventStore';
 import {getClipRange} from '../events/tripEvent';
 import {getTripTimeZone} from '../history/summaries/localDays';
-import type {SegmentState, VideoSegment} from '../recording/entities';
+import type {VideoSegment} from '../recording/entities';
 import {readTrackPoints} from '../recording/readTrackPoints';
 import {findSegment, listSegmentsInRange, selectSegments} from '../recording/segmentQueries';
 import {findTrip} from '../recording/tripQueries';
@@ -23,7 +23,7 @@ import type {
 /** The map shows this much of the route before and after a segment. */
 const ROUTE_MARGIN_MS = 20_000;
 
-const ABSENCE_REASONS: Record<SegmentState, AbsenceReason> = {
+const ABSENCE_REASONS: Record<VideoSegment['state'], AbsenceReason> = {
   prepared: 'saving',
   writing: 'saving',
   complete: 'missing',

@@ -22,7 +22,9 @@ export function createVideoView(previews: PreviewOutputStore): ComponentType<Vid
         // On iOS the player would switch the audio session to playback and mute a running trip.
         disableAudioSessionManagement={previews.isSessionOpen}
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
-        onLoad={event => callbacks.onLoad(event.duration)}
+        onLoad={({naturalSize}) =>
+          callbacks.onLoad({isPortrait: naturalSize.orientation === 'portrait'})
+        }
         onProgress={event => callbacks.onProgress(event.currentTime)}
         onEnd={callbacks.onEnd}
         onError={() => callbacks.onError()}

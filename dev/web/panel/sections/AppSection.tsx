@@ -1,12 +1,19 @@
-import {AppWindow, RotateCcw, Trash2} from 'lucide-react';
+import {AppWindow, CalendarPlus, RotateCcw, Trash2} from 'lucide-react';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {DEFAULT_CONDITIONS} from '../../phoneConditions';
 import {ActionButton, ActionRow, bindCondition, ChoiceRow, PanelSection} from '../controls';
 import type {SectionProps} from '../PhoneHandle';
 
 export const AppSection = observer(function AppSection({phone}: SectionProps): ReactElement {
+  const [isLoadingSamples, setIsLoadingSamples] = useState(false);
+  const loadSampleData = async (): Promise<void> => {
+    if (!isLoadingSamples && phone.instance) {
+      setIsLoadingSamples(true);
+      await phone.instance.loadSampleData().finally(() => setIsLoadingSamples(false));
+    }
+  };
   const reinstallApp = async (): Promise<void> => {
     if (confirm(`Erase the app’s trips, videos and settings from ${phone.label}?`)) {
       phone.conditions.updateConditions({permissions: DEFAULT_CONDITIONS.permissions});
@@ -31,6 +38,11 @@ export const AppSection = observer(function AppSection({phone}: SectionProps): R
           onClick={() => phone.instance?.relaunchApp()}
         />
         <ActionButton icon={Trash2} label="Reinstall" onClick={reinstallApp} />
+        <ActionButton
+          icon={CalendarPlus}
+          label={isLoadingSamples ? 'Loading…' : 'Load sample data'}
+          onClick={loadSampleData}
+        />
       </ActionRow>
     </PanelSection>
   );

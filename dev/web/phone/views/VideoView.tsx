@@ -51,7 +51,9 @@ export function VideoView({
         className="fill"
         src={uri}
         playsInline
-        onLoadedData={event => onLoad(event.currentTarget.duration)}
+        onLoadedData={({currentTarget: video}) =>
+          onLoad({isPortrait: video.videoHeight > video.videoWidth})
+        }
         onEnded={onEnd}
         onError={onError}
       />

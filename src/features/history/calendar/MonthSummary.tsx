@@ -5,7 +5,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Card, ListCard} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
@@ -13,6 +12,7 @@ import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {Stat, StatRow} from '../../../ui/Stat';
 import {Thumbnail} from '../../../ui/Thumbnail';
+import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
 import {formatDate} from '../formatDate';
 import {joinFacts} from '../joinFacts';
 import type {CalendarMonth, RecentDay} from './calendarQueries';
@@ -77,7 +77,7 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
   const {t} = useTranslation();
   const formatters = useFormatters();
   const navigation = useNavigation();
-  const {fileSystem} = useServices().platform;
+  const {uri: photoUri} = usePhotoUri(day.photo);
   const isNarrow = useIsNarrowScreen();
   const ageInDays = parseDate(today).diff(parseDate(day.date), 'days').days;
   const relativeName = [t('common.today'), t('common.yesterday')][ageInDays];
@@ -85,7 +85,7 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
     <ListRow
       leading={
         <Thumbnail
-          uri={day.photoPath && fileSystem.getUri(day.photoPath)}
+          uri={photoUri}
           width={isNarrow ? 52 : 72}
           aspectRatio={isNarrow ? 1 : 4 / 3}
           fallbackIcon={RouteIcon}

@@ -1,5 +1,7 @@
 import type {QueryExecutor} from '../../../database/Database';
 import {VISIBLE_TRIP_CONDITION} from '../../account/tripVisibility';
+import {VIEWABLE_PHOTO_CONDITION} from '../../cloudCopies/cloudCopyQueries';
+import type {DayPhoto} from '../../recording/entities';
 
 const RECENT_DAY_COUNT = 7;
 
@@ -19,7 +21,7 @@ export interface CalendarDay extends Totals {
 }
 
 export interface RecentDay extends CalendarDay {
-  photoPath: string | null;
+  photo: Pick<DayPhoto, 'id' | 'localPath'> | null;
 }
 
 export interface CalendarMonth extends Totals {
@@ -38,6 +40,7 @@ export async function loadCalendarMonth(
   database: QueryExecutor,
   accountId: string | null,
   month: string,
+  currentTimestamp: number,
 ): Promise<CalendarMonth> {
   const monthParameters = [accountId, `${month}-01`, `${month}-31`];
   // Read first: a trip that is summarized between the queries then shows as pending or as a day.
@@ -67,7 +70,7 @@ export async function loadCalendarMonth(
     recentDays: await Promise.all(
       days.slice(0, RECENT_DAY_COUNT).map(async day => ({
         ...day,
-        photoPath: await findDayPhotoPath(database, accountId, day.date),
+        photo: await findDayPhoto(database, accountId, day.date, currentTimestamp),
       })),
     ),
     firstDate: await findOutermostDate(database, accountId, 'ASC'),
@@ -89,17 +92,18 @@ async function findOutermostDate(
 }
 
 /** Skips the day's first photos where it can, since they tend to show a garage. */
-async function findDayPhotoPath(
+async function findDayPhoto(
   database: QueryExecutor,
   accountId: string | null,
   date: string,
-): Promise<string | null> {
-  const rows = await database.executeQuery<{localPath: string}>(
-    `SELECT local_path AS localPath FROM ${VISIBLE_TRIP_DAYS}
+  currentTimestamp: number,
+): Promise<RecentDay['photo']> {
+  const rows = await database.executeQuery<RecentDay['photo']>(
+    `SELECT day_photos.id, local_path AS localPath FROM ${VISIBLE_TRIP_DAYS}
     CROSS JOIN day_photos ON day_photos.trip_id = trips.id
       AND timestamp >= day_started_at AND timestamp < day_ended_at
-    WHERE date = ? AND local_path IS NOT NULL LIMIT 4`,
-    [accountId, date],
+    WHERE date = ? AND ${VIEWABLE_PHOTO_CONDITION} LIMIT 4`,
+    [accountId, date, currentTimestamp],
   );
-  return rows.at(-1)?.localPath ?? null;
+  return rows.at(-1) ?? null;
 }

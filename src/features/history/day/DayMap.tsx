@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RouteMap} from '../../../ui/map/RouteMap';
 import {BackButton} from '../../../ui/ScreenHeader';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
+import {listEventPositions} from '../listEventPositions';
 import type {DayCursor} from './DayCursor';
 import type {Day} from './dayQueries';
 
@@ -27,15 +28,7 @@ export const DayMap = observer(function DayMap({
 }: DayMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const routes = useMemo(() => day?.trips.map(trip => trip.route), [day]);
-  const events = useMemo(
-    () =>
-      day?.trips
-        .flatMap(trip => trip.events)
-        .flatMap(({latitude, longitude}) =>
-          latitude === null || longitude === null ? [] : [{latitude, longitude}],
-        ),
-    [day],
-  );
+  const events = useMemo(() => day?.trips.flatMap(trip => listEventPositions(trip.events)), [day]);
   const {position} = cursor;
   const isCursorOnDay = day?.trips.some(trip => trip.tripId === position?.tripId);
   return (

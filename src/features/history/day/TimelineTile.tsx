@@ -10,7 +10,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useServices} from '../../../app/servicesContext';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Chip} from '../../../ui/Chip';
 import {Icon} from '../../../ui/Icon';
@@ -21,6 +20,7 @@ import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
 import {formatPeakG} from '../../events/formatPeakG';
 import type {TripEvent} from '../../events/tripEvent';
+import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
 import {joinFacts} from '../joinFacts';
 import type {MissingVideoItem, VideoItem} from './tripTimeline';
 
@@ -40,8 +40,8 @@ export function VideoTile({item, timeZone, isCurrent, onPress}: VideoTileProps):
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const {fileSystem} = useServices().platform;
   const {segment, photo, event} = item;
+  const {uri: photoUri} = usePhotoUri(photo);
   const {state} = segment;
   const time = formatters.formatTimestamp(item.startedAt, 'time', timeZone);
   const status = (state === 'damaged' || state === 'writing') && t(`history.timeline.${state}`);
@@ -60,13 +60,16 @@ export function VideoTile({item, timeZone, isCurrent, onPress}: VideoTileProps):
     >
       <View>
         <Thumbnail
-          uri={photo?.localPath ? fileSystem.getUri(photo.localPath) : null}
+          uri={photoUri}
           width={TILE_WIDTH}
           fallbackIcon={state === 'damaged' ? TriangleAlert : playableIcon}
         >
           {event && <EventChip event={event} />}
           {!event && segment.isProtected && (
             <Chip tone="overlay" icon={Lock} label={t('history.timeline.protected')} isIconOnly />
+          )}
+          {state === 'complete' && segment.localPath === null && photoUri !== null && (
+            <Chip tone="overlay" icon={Cloud} label={t('player.cloudCopy')} isIconOnly />
           )}
         </Thumbnail>
         {isCurrent && <View style={styles.currentOutline} />}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
@@ -17,6 +18,7 @@ import {SPACING} from '../../../ui/theme/tokens';
 import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
 import {formatPeakG} from '../../events/formatPeakG';
 import {describePlace} from '../../places/describePlace';
+import type {PlayerTarget} from '../../player/playerItem';
 import {joinFacts} from '../joinFacts';
 import type {DayCursor} from './DayCursor';
 import type {DayTrip} from './dayQueries';
@@ -32,12 +34,19 @@ interface TripSectionProps {
 export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
+  const navigation = useNavigation();
   const {geocoder} = useServices();
   const formatTime = (timestamp: number): string =>
     formatters.formatTimestamp(timestamp, 'time', trip.timeZone);
   const period = {start: formatTime(trip.startedAt), end: formatTime(trip.endedAt)};
   const isRunning = trip.tripEndedAt === null;
   const videoCount = trip.timeline.filter(item => item.kind === 'video').length;
+
+  /** Moves the cursor too, so that the day shows where the user was on their return. */
+  function openPlayer(target: PlayerTarget, timestamp: number): void {
+    void cursor.selectTimestamp(trip, timestamp);
+    navigation.navigate('Player', target);
+  }
 
   return (
     <Stack gap="md" style={styles.section}>
@@ -69,8 +78,8 @@ export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): Re
       <TimelineStrip
         trip={trip}
         cursor={cursor}
-        onPressVideo={({startedAt, endedAt}) =>
-          void cursor.selectTimestamp(trip, (startedAt + endedAt) / 2)
+        onPressVideo={({segment, startedAt, endedAt}) =>
+          openPlayer({segmentId: segment.id}, (startedAt + endedAt) / 2)
         }
       />
       {trip.events.length > 0 && (
@@ -89,8 +98,7 @@ export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): Re
                   </Text>
                 )
               }
-              hasChevron={false}
-              onPress={() => void cursor.selectTimestamp(trip, event.timestamp)}
+              onPress={() => openPlayer({eventId: event.id}, event.timestamp)}
             />
           ))}
         </ListCard>

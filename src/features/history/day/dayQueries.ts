@@ -3,6 +3,8 @@ import type {VehicleType} from '@dashcam/core/vehicleType';
 
 import type {QueryExecutor} from '../../../database/Database';
 import {VISIBLE_TRIP_CONDITION} from '../../account/tripVisibility';
+import {applyCloudCopies} from '../../cloudCopies/applyCloudCopies';
+import {listStoredMediaIds, VIEWABLE_PHOTO_CONDITION} from '../../cloudCopies/cloudCopyQueries';
 import {selectEvents} from '../../events/eventQueries';
 import type {TripEvent} from '../../events/tripEvent';
 import type {DayPhoto} from '../../recording/entities';
@@ -59,7 +61,7 @@ export async function loadDay(
       startedAt: Math.max(row.tripStartedAt, row.dayStartedAt),
       endedAt: Math.min(row.tripEndedAt ?? currentTimestamp, row.dayEndedAt),
     };
-    const media = await loadTripMedia(database, row, period);
+    const media = await loadTripMedia(database, row, period, currentTimestamp);
     trips.push({...row, ...period, ...media, route: parseRoute(routeJson)});
   }
   const [longestTrip] = [...trips].sort((left, right) => right.distanceM - left.distanceM);
@@ -70,20 +72,23 @@ async function loadTripMedia(
   database: QueryExecutor,
   {tripId, dayStartedAt, dayEndedAt}: TripDayRow,
   period: Period,
+  currentTimestamp: number,
 ): Promise<Pick<DayTrip, 'timeline' | 'events' | 'photos'>> {
   const parameters = [tripId, dayStartedAt, dayEndedAt];
-  const clauses = 'WHERE trip_id = ? AND timestamp >= ? AND timestamp < ? ORDER BY timestamp';
-  const events = await selectEvents(database, clauses, parameters);
+  const clauses = 'trip_id = ? AND timestamp >= ? AND timestamp < ? ORDER BY timestamp';
+  const events = await selectEvents(database, `WHERE ${clauses}`, parameters);
   const photos = await database.executeQuery<DayPhoto>(
-    `SELECT ${PHOTO_COLUMNS} FROM day_photos ${clauses}`,
-    parameters,
+    `SELECT ${PHOTO_COLUMNS} FROM day_photos WHERE ${VIEWABLE_PHOTO_CONDITION} AND ${clauses}`,
+    [currentTimestamp, ...parameters],
   );
   // A segment that spans midnight is listed on both days.
-  const segments = await selectSegments(
+  const recordedSegments = await selectSegments(
     database,
     `WHERE trip_id = ? AND (state = 'writing' OR started_at + duration_s * 1000 > ?)
       AND started_at < ? AND camera = 'road' AND state <> 'prepared' ORDER BY started_at`,
     parameters,
   );
+  const storedIds = await listStoredMediaIds(database, tripId, currentTimestamp);
+  const segments = applyCloudCopies(recordedSegments, storedIds);
   return {events, photos, timeline: buildTripTimeline(period, {segments, photos, events})};
 }

@@ -7,21 +7,26 @@ import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
 import {SPACING} from '../../../ui/theme/tokens';
+import {type PhotoFile, usePhotoUri} from '../../cloudCopies/usePhotoUri';
 
 interface SlidePhotoProps {
-  uri: string;
+  photo: PhotoFile;
   /** A hidden photo is already decoding, so that it appears without a flash. */
   isVisible: boolean;
 }
 
 /** Fills the screen with a photo of its orientation, and shows any other whole, over a blur. */
-export function SlidePhoto({uri, isVisible}: SlidePhotoProps): ReactElement {
+export function SlidePhoto({photo, isVisible}: SlidePhotoProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const screen = useWindowDimensions();
+  const {uri, isLoading} = usePhotoUri(photo);
   const [status, setStatus] = useState<'loading' | 'portrait' | 'landscape' | 'failed'>('loading');
 
   useEffect(() => {
+    if (uri === null) {
+      return;
+    }
     Image.getSize(
       uri,
       (width, height) => setStatus(width > height ? 'landscape' : 'portrait'),
@@ -30,16 +35,21 @@ export function SlidePhoto({uri, isVisible}: SlidePhotoProps): ReactElement {
   }, [uri]);
 
   const fillsScreen = status === (screen.width > screen.height ? 'landscape' : 'portrait');
-  const imageProps = {source: {uri}, fadeDuration: 0, style: StyleSheet.absoluteFill};
+  const hasFailed = uri === null ? !isLoading : status === 'failed';
+  const imageProps = {
+    source: {uri: uri ?? undefined},
+    fadeDuration: 0,
+    style: StyleSheet.absoluteFill,
+  };
   return (
     <View aria-hidden={!isVisible} style={[styles.frame, !isVisible && styles.hidden]}>
-      {status === 'failed' && (
+      {hasFailed && (
         <>
           <Icon icon={ImageOff} color="textTertiary" size={40} />
           <Text color="textSecondary">{t('history.dayPlay.unavailable')}</Text>
         </>
       )}
-      {(status === 'portrait' || status === 'landscape') && (
+      {uri !== null && (status === 'portrait' || status === 'landscape') && (
         <>
           {!fillsScreen && (
             <Image {...imageProps} resizeMode="cover" blurRadius={30} style={styles.backdrop} />

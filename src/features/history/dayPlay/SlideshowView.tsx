@@ -50,7 +50,7 @@ export const SlideshowView = observer(function SlideshowView({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
-  const {clock, fileSystem} = useServices().platform;
+  const {clock} = useServices().platform;
   const slideshow = useMemo(() => new Slideshow(clock, slides.length), [clock, slides.length]);
 
   useEffect(() => {
@@ -71,8 +71,8 @@ export const SlideshowView = observer(function SlideshowView({
   };
   return (
     <View style={styles.screen}>
-      {slides.slice(Math.max(0, index - 1), index + 2).map(({path}) => (
-        <SlidePhoto key={path} uri={fileSystem.getUri(path)} isVisible={path === slide?.path} />
+      {slides.slice(Math.max(0, index - 1), index + 2).map(photo => (
+        <SlidePhoto key={photo.id} photo={photo} isVisible={photo.id === slide?.id} />
       ))}
       <Scrim />
       <Stack isFlexible justify="space-between" style={margins}>

@@ -36,7 +36,7 @@ export const VideoStage = observer(function VideoStage({
           ref={playback.attachView}
           uri={state.uri}
           isPaused={playback.isPaused || playback.isScrubbing}
-          onLoad={() => player.handleLoad(false)}
+          onLoad={({isPortrait}) => player.handleLoad(isPortrait)}
           onProgress={player.handleProgress}
           onEnd={player.handleEnd}
           onError={player.handleError}

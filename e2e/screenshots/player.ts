@@ -1,0 +1,56 @@
+import {expect} from '../support/fixtures';
+import type {Phone} from '../support/Phone';
+import {scene} from '../support/scene';
+
+async function pauseAt(phone: Phone, fraction: number): Promise<void> {
+  await phone.getButton('Pause').click();
+  const scrubber = phone.page.getByRole('slider', {name: 'Position in the video'});
+  const {width, height} = (await scrubber.boundingBox())!;
+  await scrubber.click({position: {x: width * fraction, y: height / 2}});
+}
+
+async function openSampleCalendar(phone: Phone): Promise<void> {
+  await phone.completeOnboarding();
+  await phone.evaluate(simulatedPhone => simulatedPhone.loadSampleData());
+  await phone.page.getByRole('tab', {name: 'Calendar'}).click();
+}
+
+scene('player', async ({phone, capture}) => {
+  await openSampleCalendar(phone);
+  await capture('calendar-sample');
+  await phone.getButton(/^Yesterday/).click();
+
+  await phone.getButton(/^Impact/).click();
+  await pauseAt(phone, 0.36);
+  await capture('player-event');
+  await phone.getButton('Full screen').click();
+  await capture('player-full-screen');
+  await phone.getButton('Exit full screen').click();
+  await phone.getButton('Back').click();
+
+  await phone.getButton(/^Video at 0?5:28/).click();
+  await pauseAt(phone, 0.3);
+  await capture('player-segment');
+  await phone.getButton('Delete').click();
+  await capture('player-deletion');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
+
+  await phone.getButton(/Damaged/).click();
+  await expect(phone.getText('This video is damaged')).toBeVisible();
+  await capture('player-damaged');
+});
+
+scene('long day and storage', async ({phone, capture}) => {
+  await openSampleCalendar(phone);
+  await phone.getButton(/^Monday, January 4/).click();
+  await phone.page.getByRole('slider').click();
+  await capture('day-detail-ten-hours');
+
+  await phone.relaunch();
+  await phone.getButton('Settings').click();
+  await phone.getButton('Free up space').click();
+  await capture('storage');
+  await phone.getButton('Free space: Protected videos').click();
+  await capture('storage-confirmation');
+});

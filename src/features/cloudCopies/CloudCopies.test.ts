@@ -1,0 +1,298 @@
+import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DateTime} from 'luxon';
+
+import {FakeClock} from '../../../dev/fakes/FakeClock';
+import {startServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {PlayerStore} from '../player/PlayerStore';
+
+const UPLOAD_DURATION_MS = 30_000;
+
+let server;
+let email;
+
+beforeAll(async () => {
+  server = await startServerProcess();
+});
+
+afterAll(() => server.close());
+
+beforeEach(() => {
+  email = `${crypto.randomUUID()}@example.com`;
+});
+
+async function launchGuestPhone() {
+  const timeZone = DateTime.utc().hour < 12 ? 'Etc/GMT-6' : 'Etc/GMT+6';
+  const clock = new FakeClock({timestamp: Date.now(), timeZone});
+  return RecordingHarness.create({serverUrl: server.url, clock});
+}
+
+async function signIn({services, platform}) {
+  await services.accountManager.requestSignInCode(email, 'en');
+  await services.accountManager.signIn(email, await server.getSignInCode(email));
+  await platform.clock.settle();
+}
+
+/** A new account is on the Pro trial. */
+async function launchSignedInPhone() {
+  const phone = await launchGuestPhone();
+  await signIn(phone);
+  return phone;
+}
+
+async function recordTrip(phone, durationS = 10) {
+  await phone.startTrip();
+  await phone.drive(durationS);
+  await phone.services.recorder.stopTrip();
+  await phone.platform.clock.advance(UPLOAD_DURATION_MS);
+}
+
+async function listCloudIds({services}, kind) {
+  const page = await services.api.callEndpoint(mediaEndpoints.listMedia, {
+    params: {kind},
+    query: {},
+  });
+  return page.items.map(media => media.id);
+}
+
+function listLightCopyFiles({platform}) {
+  return platform.fileSystem.listFiles('light-copies');
+}
+
+async function loadLastDayTrip(phone) {
+  const {startedAt, timeZone} = await phone.readLastTrip();
+  await phone.services.history.summarizer.refreshSummaries();
+  const date = DateTime.fromMillis(startedAt, {zone: timeZone}).toISODate();
+  return (await phone.services.history.loadDay(date)).trips[0];
+}
+
+/** Makes each transcode run until it is aborted, and returns their signals. */
+function stallTranscodes({platform}) {
+  const signals = [];
+  platform.videoProcessor.transcodeVideo = (_input, _output, _options, signal) => {
+    signals.push(signal);
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  };
+  return signals;
+}
+
+describe('photos', () => {
+  it('uploads a photo during the trip, on cellular', async () => {
+    const phone = await launchSignedInPhone();
+    phone.platform.network.setConnectionType('metered');
+    await phone.startTrip();
+
+    await phone.drive(64);
+
+    expect(await listCloudIds(phone, 'photo')).toHaveLength(1);
+  });
+
+  it('uploads the photos of guest trips once they are adopted', async () => {
+    const phone = await launchGuestPhone();
+    await recordTrip(phone);
+    await signIn(phone);
+
+    await phone.services.accountManager.adoptGuestTrips();
+    await phone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    expect(await listCloudIds(phone, 'photo')).toHaveLength(1);
+  });
+});
+
+describe('light copies', () => {
+  it('uploads one for each segment after the trip', async () => {
+    const phone = await launchSignedInPhone();
+
+    await recordTrip(phone, 70);
+
+    const expectedIds = (await phone.readSegments()).map(segment => segment.id).sort();
+    expect(expectedIds).toHaveLength(2);
+    expect(await listCloudIds(phone, 'light_copy')).toEqual(expectedIds);
+  });
+
+  it('deletes the file after its upload', async () => {
+    const phone = await launchSignedInPhone();
+
+    await recordTrip(phone);
+
+    expect(await listLightCopyFiles(phone)).toEqual([]);
+  });
+
+  it('makes none during a trip', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.startTrip();
+
+    await phone.drive(64);
+
+    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
+  });
+
+  it('makes none without a plan', async () => {
+    const phone = await launchSignedInPhone();
+    const {account} = phone.services;
+    const {serverTimestamp, profile} = account;
+    await account.updateAccount({account: {...profile, trialEndsAt: 1}, serverTimestamp});
+    account.refreshAccount = async () => false;
+
+    await recordTrip(phone);
+
+    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
+  });
+
+  it('makes none on a low battery until the phone is plugged in', async () => {
+    const phone = await launchSignedInPhone();
+    phone.platform.battery.setStatus({level: 0.2, isPluggedIn: false});
+    await recordTrip(phone);
+    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
+
+    phone.platform.battery.setStatus({level: 0.2, isPluggedIn: true});
+    await phone.platform.clock.settle();
+
+    expect(phone.platform.videoProcessor.transcodes).toHaveLength(1);
+  });
+
+  it('transcodes an event clip before any light copy', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.startTrip();
+    await phone.drive(12);
+    phone.services.eventRecorder.saveMoment();
+
+    await phone.services.recorder.stopTrip();
+    await phone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    const directories = phone.platform.videoProcessor.transcodes.map(
+      ({outputPath}) => outputPath.split('/')[0],
+    );
+    expect(directories).toEqual(['temporary', 'light-copies']);
+  });
+
+  it('aborts a transcode when a trip starts', async () => {
+    const phone = await launchSignedInPhone();
+    const signals = stallTranscodes(phone);
+    await recordTrip(phone);
+
+    await phone.startTrip();
+
+    expect(signals.map(signal => signal.aborted)).toEqual([true]);
+  });
+
+  it('finishes at the next launch a transcode that a kill interrupted', async () => {
+    const phone = await launchSignedInPhone();
+    stallTranscodes(phone);
+    await recordTrip(phone);
+
+    const relaunchedPhone = await phone.relaunch();
+    await relaunchedPhone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    expect(await listCloudIds(relaunchedPhone, 'light_copy')).toHaveLength(1);
+  });
+
+  it('gives up a segment after three failed transcodes', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const phone = await launchSignedInPhone();
+    const transcodeVideo = jest.fn(() => Promise.reject(new Error('Unsupported codec')));
+    phone.platform.videoProcessor.transcodeVideo = transcodeVideo;
+
+    await recordTrip(phone);
+    await phone.platform.clock.advance(10 * 60_000);
+
+    expect(transcodeVideo).toHaveBeenCalledTimes(3);
+  });
+
+  it('waits on cellular and uploads on Wi-Fi, although the segment is gone by then', async () => {
+    const phone = await launchSignedInPhone();
+    phone.platform.network.setConnectionType('metered');
+    await recordTrip(phone);
+    await phone.services.storageCleaner.freeCategory('loopVideo');
+    expect(await listCloudIds(phone, 'light_copy')).toEqual([]);
+
+    phone.platform.network.setConnectionType('unmetered');
+    await phone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    expect(await listCloudIds(phone, 'light_copy')).toHaveLength(1);
+  });
+
+  it('deletes a waiting copy with its trip', async () => {
+    const phone = await launchSignedInPhone();
+    phone.platform.network.setConnectionType('offline');
+    await recordTrip(phone);
+    expect(await listLightCopyFiles(phone)).toHaveLength(1);
+
+    await phone.services.history.deleteTrip((await phone.readLastTrip()).id);
+    await phone.platform.clock.settle();
+
+    expect(await listLightCopyFiles(phone)).toEqual([]);
+    expect((await phone.services.uploadQueue.readJobStatuses('light_copy')).size).toBe(0);
+  });
+
+  it('deletes the cloud copy of a deleted segment', async () => {
+    const phone = await launchSignedInPhone();
+    await recordTrip(phone);
+
+    const trip = await phone.readLastTrip();
+    await phone.services.segmentLibrary.deleteSegments(trip, await phone.readSegments());
+    await phone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    expect(await listCloudIds(phone, 'light_copy')).toEqual([]);
+  });
+});
+
+describe('restore', () => {
+  async function restoreOnSecondPhone() {
+    const firstPhone = await launchSignedInPhone();
+    await recordTrip(firstPhone);
+    const secondPhone = await launchSignedInPhone();
+    await secondPhone.services.cloudRestore.restoreAll();
+    return {firstPhone, secondPhone};
+  }
+
+  it('lists the day’s video and photo on a second phone', async () => {
+    const {secondPhone} = await restoreOnSecondPhone();
+
+    const {timeline} = await loadLastDayTrip(secondPhone);
+
+    expect(timeline).toMatchObject([
+      {kind: 'video', segment: {localPath: null}, photo: {localPath: null}},
+    ]);
+  });
+
+  it('plays the light copy on a second phone', async () => {
+    const {secondPhone} = await restoreOnSecondPhone();
+    const [segment] = await secondPhone.readSegments();
+
+    const player = new PlayerStore(secondPhone.services, {segmentId: segment.id});
+    await player.loadItem();
+    await secondPhone.platform.clock.settle();
+
+    expect((await fetch(player.source.state.uri)).headers.get('content-type')).toMatch(/mp4/);
+  });
+
+  it('keeps a video on the day when its local file is gone', async () => {
+    const phone = await launchSignedInPhone();
+    await recordTrip(phone);
+
+    await phone.services.storageCleaner.freeCategory('loopVideo');
+
+    expect((await loadLastDayTrip(phone)).timeline).toMatchObject([{kind: 'video'}]);
+  });
+
+  it('forgets a video that the first phone deleted', async () => {
+    const {firstPhone, secondPhone} = await restoreOnSecondPhone();
+    const trip = await firstPhone.readLastTrip();
+    await firstPhone.services.segmentLibrary.deleteSegments(trip, await firstPhone.readSegments());
+    await firstPhone.platform.clock.advance(UPLOAD_DURATION_MS);
+
+    await secondPhone.services.cloudRestore.restoreAll();
+
+    expect((await loadLastDayTrip(secondPhone)).timeline).toEqual([]);
+  });
+
+  it('shows no copy past its expiry', async () => {
+    const {secondPhone} = await restoreOnSecondPhone();
+
+    secondPhone.platform.clock.jumpWallClock(16 * DAY_MS);
+
+    expect(await loadLastDayTrip(secondPhone)).toMatchObject({timeline: [], photos: []});
+  });
+});
