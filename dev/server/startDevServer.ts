@@ -10,6 +10,9 @@ const DEV_ENVIRONMENT: Environment = {
   SERVER_SECRET: 'development-secret-that-protects-nothing',
   SMTP_URL: 'smtp://127.0.0.1',
   MAIL_FROM: 'dashcam@example.com',
+  OPERATOR_NAME: 'Example Operator Ltda.',
+  OPERATOR_ADDRESS: 'Rua Exemplo, 100, São Paulo, SP',
+  OPERATOR_EMAIL: 'privacy@example.com',
   LOG_LEVEL: 'warn',
   MEDIA_RESERVED_BYTES: '0',
   // Every caller is on loopback, and simulated drives run faster than real time.

@@ -3,6 +3,7 @@ import type {Endpoint, EndpointOutput} from '@dashcam/core/api/endpoint';
 import {ERROR_STATUSES, type ErrorCode} from '@dashcam/core/api/errors';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {getTrialEnd} from '@dashcam/core/plans/entitlement';
+import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import type {FakePlatform} from '../fakes/createFakePlatform';
 
@@ -37,6 +38,7 @@ export class StubApi {
       plan: 'none',
       planPeriod: null,
       planExpiresAt: null,
+      consentVersion: CONSENT_VERSION,
     };
     httpClient.fetchResponse = async (url, request) => this.answerRequest(url, request);
 

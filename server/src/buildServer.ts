@@ -19,6 +19,8 @@ import {registerMediaRoutes} from './media/mediaRoutes';
 import {registerUploadRoutes} from './media/uploadRoutes';
 import {registerSnapshotRoutes} from './obd/snapshotRoutes';
 import {registerAssetRoutes} from './pages/assetRoutes';
+import {registerExportRoutes} from './privacy/export/exportRoutes';
+import {registerPrivacyRoutes} from './privacy/privacyRoutes';
 import {registerTripRoutes} from './tracks/tripRoutes';
 
 const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
@@ -37,6 +39,8 @@ const ROUTE_GROUPS = [
   registerSnapshotRoutes,
   registerAssetRoutes,
   registerLinkRoutes,
+  registerPrivacyRoutes,
+  registerExportRoutes,
 ];
 
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {

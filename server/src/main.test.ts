@@ -17,6 +17,9 @@ const ENVIRONMENT = {
   SERVER_SECRET: 's'.repeat(32),
   PUBLIC_URL: 'http://127.0.0.1',
   MAIL_FROM: 'login@example.com',
+  OPERATOR_NAME: 'Example Operator Ltda.',
+  OPERATOR_ADDRESS: 'Rua Exemplo, 100, São Paulo, SP',
+  OPERATOR_EMAIL: 'privacy@example.com',
 };
 
 /** Runs the production entry point. */

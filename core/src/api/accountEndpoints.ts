@@ -30,6 +30,9 @@ export const displayNameSchema = z
   .max(API_LIMITS.maxDisplayNameLength)
   .regex(/^\P{Cc}*$/u, 'Must not contain control characters');
 
+/** A value of `CONSENT_VERSION`. */
+export const consentVersionSchema = z.int().min(1).max(32_767);
+
 /** Each field is a column of the server's `users` table. */
 export const accountSchema = z.object({
   id: idSchema,
@@ -41,6 +44,8 @@ export const accountSchema = z.object({
   plan: z.enum(PLANS),
   planPeriod: z.enum(PLAN_PERIODS).nullable(),
   planExpiresAt: timestampSchema.nullable(),
+  /** Of the consent to cloud backup; `null` without one. */
+  consentVersion: consentVersionSchema.nullable(),
 });
 
 /** The server's time, not the phone's, decides the entitlement. */
@@ -67,6 +72,8 @@ export const accountEndpoints = {
       code: signInCodeSchema,
       /** Used only when the account is created. */
       vehicleType: z.enum(VEHICLE_TYPES),
+      /** Of the consent statement that the user saw. Without it, no consent is recorded. */
+      consentVersion: consentVersionSchema.optional(),
     }),
     response: accountResponseSchema.extend({token: z.string()}),
   },

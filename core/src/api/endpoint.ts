@@ -10,6 +10,8 @@ export interface Endpoint {
   summary: string;
   /** `session` requires `Authorization: Bearer <token>`. */
   access: 'public' | 'session';
+  /** The request uploads recordings or a position, which needs the consent to cloud backup. */
+  requiresConsent?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -14,10 +14,14 @@ export const ERROR_STATUSES = {
   plan_required: 402,
   /** The signed URL is altered, expired or revoked: request a fresh one. */
   invalid_signature: 403,
+  /** The account has no consent to cloud backup: keep the upload until it has. */
+  consent_required: 403,
   not_found: 404,
   /** `Upload-Offset` is not the server's offset: read it and continue from there. */
   offset_mismatch: 409,
   quota_exceeded: 409,
+  /** The new email belongs to another account. */
+  email_in_use: 409,
   /** The owner deleted the record, so it cannot be uploaded again. */
   record_deleted: 410,
   /** The record is already past its retention. */

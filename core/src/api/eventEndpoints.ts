@@ -22,6 +22,7 @@ export const eventEndpoints = {
     path: '/v1/events',
     summary: 'Store an event record, unless its revision or a later one is already stored.',
     access: 'session',
+    requiresConsent: true,
     body: eventRecordSchema,
     response: eventReceiptSchema,
   },

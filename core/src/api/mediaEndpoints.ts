@@ -69,6 +69,7 @@ export const mediaEndpoints = {
     path: '/v1/media/:kind/:mediaId',
     summary: 'Start or resume an upload. A stored file is replaced only once the new one is whole.',
     access: 'session',
+    requiresConsent: true,
     params: mediaParamsSchema,
     body: mediaDeclarationSchema,
     response: mediaUploadSchema,

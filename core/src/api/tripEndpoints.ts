@@ -27,6 +27,7 @@ export const tripEndpoints = {
     path: '/v1/routes',
     summary: 'Store a trip and any of its chunks. Chunks that are past retention are dropped.',
     access: 'session',
+    requiresConsent: true,
     binary: 'body',
     body: tripRouteCodec,
   },

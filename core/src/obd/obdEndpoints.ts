@@ -8,6 +8,7 @@ export const obdEndpoints = {
     path: '/v1/obd-snapshots',
     summary: 'Store an engine snapshot. A repeated upload can only add `clearedAt`.',
     access: 'session',
+    requiresConsent: true,
     body: obdSnapshotSchema,
   },
   listSnapshots: {

@@ -3,11 +3,13 @@ import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/ap
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
 import {createLinkRequest} from './testLinks';
+import {createTestEmail} from './signIn';
 import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
 import {createPatchHeaders} from './testUploads';
 
@@ -73,6 +75,22 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
     body: {displayName: 'Stranger'},
   })),
   createSessionEntry(accountEndpoints.deleteAccount, 204),
+
+  createSessionEntry(privacyEndpoints.getPrivacySummary, 200),
+  createSessionEntry(privacyEndpoints.updateConsent, 200, () => ({body: {consentVersion: 2}})),
+  createSessionEntry(privacyEndpoints.requestEmailChangeCode, 204, () => ({
+    body: {email: createTestEmail(), language: 'en' as const},
+  })),
+  createSessionEntry(privacyEndpoints.changeEmail, 400, () => ({
+    body: {email: createTestEmail(), language: 'en' as const, code: '123456'},
+  })),
+  createSessionEntry(privacyEndpoints.signOutOtherSessions, 204),
+  createSessionEntry(privacyEndpoints.createExportUrl, 200, () => ({
+    body: {scope: 'everything' as const},
+  })),
+  createSignedUrlEntry('GET', '/v1/exports/:scope', ({photoUrl}) =>
+    photoUrl.replace(/\/v1\/[^?]+/, '/v1/exports/everything'),
+  ),
 
   createSessionEntry(tripEndpoints.uploadRoute, 204, ({trip}) => ({
     body: {trip: {...trip, endedAt: TEST_TIMESTAMP}, chunks: [createRouteChunk(trip, 1)]},

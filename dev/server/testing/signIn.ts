@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import type {ServerProcess} from './startServerProcess';
 import {TestClient} from './TestClient';
@@ -19,7 +20,12 @@ export async function signIn(
   const anonymous = new TestClient(server.url);
   await anonymous.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
   const {token, account} = await anonymous.callEndpoint(accountEndpoints.verifySignInCode, {
-    body: {email, code: await server.getSignInCode(email), vehicleType: 'car'},
+    body: {
+      email,
+      code: await server.getSignInCode(email),
+      vehicleType: 'car',
+      consentVersion: CONSENT_VERSION,
+    },
   });
   return Object.assign(new TestClient(server.url, token), {account});
 }

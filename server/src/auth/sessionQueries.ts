@@ -35,3 +35,15 @@ export async function createSession(
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
+
+export async function deleteOtherSessions(
+  database: Database,
+  userId: string,
+  keptSessionId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', keptSessionId)
+    .execute();
+}

@@ -7,7 +7,7 @@ import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {areHashesEqual, computeEmailHash, computeKeyedHash} from './keyedHash';
 import {enforceRateLimit, HOUR_MS, type RateLimit} from './rateLimit';
-import {createSignInMail} from './signInMail';
+import {type CodePurpose, createSignInMail} from './signInMail';
 
 const {signInCodeLength, signInCodeLifetimeMs, maxSignInAttempts} = API_LIMITS;
 
@@ -17,8 +17,13 @@ const EMAIL_LIMITS: RateLimit[] = [
   {name: 'email_codes_per_day', maxCount: 20, windowMs: 24 * HOUR_MS},
 ];
 
-function computeCodeHash(secret: string, email: string, code: string): string {
-  return computeKeyedHash(secret, 'code', `${email}\n${code}`);
+function computeCodeHash(
+  secret: string,
+  email: string,
+  code: string,
+  purpose: CodePurpose,
+): string {
+  return computeKeyedHash(secret, 'code', `${purpose}\n${email}\n${code}`);
 }
 
 function createCodeExpiredError(): ApiError {
@@ -30,6 +35,7 @@ export async function sendSignInCode(
   context: ServerContext,
   email: string,
   language: Language,
+  purpose: CodePurpose,
 ): Promise<void> {
   const {database, config, clock, mailer} = context;
   const emailHash = computeEmailHash(config.secret, email);
@@ -39,7 +45,7 @@ export async function sendSignInCode(
 
   const code = String(randomInt(10 ** signInCodeLength)).padStart(signInCodeLength, '0');
   const values = {
-    codeHash: computeCodeHash(config.secret, email, code),
+    codeHash: computeCodeHash(config.secret, email, code, purpose),
     attemptCount: 0,
     expiresAt: clock.getTimestamp() + signInCodeLifetimeMs,
   };
@@ -48,17 +54,18 @@ export async function sendSignInCode(
     .values({emailHash, ...values})
     .onConflict(conflict => conflict.column('emailHash').doUpdateSet(values))
     .execute();
-  await mailer.sendMail(createSignInMail(email, language, code));
+  await mailer.sendMail(createSignInMail(email, language, code, purpose));
 }
 
 /**
- * Proves that the caller reads the mail of `email`. A code passes once.
+ * Proves that the caller reads the mail of `email`. A code passes once, and only for its `purpose`.
  * @throws ApiError `invalid_code` or `code_expired`.
  */
 export async function consumeSignInCode(
   {database, config, clock}: ServerContext,
   email: string,
   code: string,
+  purpose: CodePurpose,
 ): Promise<void> {
   const emailHash = computeEmailHash(config.secret, email);
   // One statement both checks and takes an attempt, so concurrent guesses cannot exceed the limit.
@@ -73,7 +80,7 @@ export async function consumeSignInCode(
   if (attempt === undefined) {
     throw createCodeExpiredError();
   }
-  if (!areHashesEqual(attempt.codeHash, computeCodeHash(config.secret, email, code))) {
+  if (!areHashesEqual(attempt.codeHash, computeCodeHash(config.secret, email, code, purpose))) {
     throw attempt.attemptCount < maxSignInAttempts
       ? new ApiError('invalid_code', 'code does not match')
       : createCodeExpiredError();

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 
 /** Connection failure, read-only standby, deadlock, no resources, database closed, shutdown. */
 const TRANSIENT_SQL_STATE = /^(08|25006|40|53|55|57)/;
@@ -14,6 +15,10 @@ export function isTransientDatabaseError(error: Error & {code?: string}): boolea
   return error instanceof pg.DatabaseError
     ? TRANSIENT_SQL_STATE.test(code)
     : SOCKET_ERROR_CODE.test(code) || DRIVER_ERROR_MESSAGE.test(error.message);
+}
+
+export function isUniqueViolationError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
 }
 
 /** The account was deleted after the request had been authenticated. */

@@ -19,6 +19,15 @@ interface UserTable {
   plan: Generated<Plan>;
   planPeriod: PlanPeriod | null;
   planExpiresAt: number | null;
+  consentVersion: number | null;
+}
+
+interface ConsentRecordTable {
+  id: Generated<number>;
+  userId: string;
+  /** `null` records a withdrawal. */
+  consentVersion: number | null;
+  timestamp: number;
 }
 
 interface SessionTable {
@@ -127,6 +136,7 @@ export interface ShareLinkTable extends LinkSettings {
 
 export interface Schema {
   users: UserTable;
+  consentRecords: ConsentRecordTable;
   sessions: SessionTable;
   signInCodes: SignInCodeTable;
   rateLimits: RateLimitTable;

@@ -10,6 +10,7 @@ import {z} from 'zod';
 
 import {authenticateToken, type Session} from '../auth/authentication';
 import type {ServerContext} from '../context';
+import {assertBackupConsent} from '../privacy/consent';
 
 const BINARY_RESPONSE = {
   content: {[BINARY_CONTENT_TYPE]: {schema: z.string().meta({format: 'binary'})}},
@@ -39,8 +40,8 @@ function createRouteSchema(endpoint: Endpoint): FastifySchema {
 }
 
 /**
- * Serves `endpoint`: authenticates and rate-limits the caller before the body is read, validates
- * the input, and encodes what `handle` returns with the response schema.
+ * Serves `endpoint`: authenticates, rate-limits and checks consent before the body is read,
+ * validates the input, and encodes what `handle` returns with the response schema.
  */
 export function registerEndpoint<E extends Endpoint>(
   server: FastifyInstance,
@@ -58,6 +59,9 @@ export function registerEndpoint<E extends Endpoint>(
         endpoint.access === 'session'
           ? await authenticateToken(context, request.headers.authorization)
           : {address: request.ip};
+      if (endpoint.requiresConsent && 'account' in caller) {
+        assertBackupConsent(caller.account);
+      }
       callers.set(request, caller);
     },
     async handler(request, reply) {

@@ -7,6 +7,7 @@ import {authenticateSessionId} from '../auth/authentication';
 import {createSignedUrl, signedQuerySchema, verifySignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
+import {assertBackupConsent} from '../privacy/consent';
 import {PostgresLocker} from './PostgresLocker';
 import {UploadStore} from './UploadStore';
 
@@ -70,7 +71,8 @@ export function registerUploadRoutes(server: FastifyInstance, context: ServerCon
       }),
     },
     async onRequest(request) {
-      await authenticateSessionId(context, verifySignedUrl(context, request));
+      const {account} = await authenticateSessionId(context, verifySignedUrl(context, request));
+      assertBackupConsent(account);
     },
     async handler(request, reply) {
       await tusServer.handle(request.raw, reply.raw);

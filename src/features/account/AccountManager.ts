@@ -1,4 +1,5 @@
-import {accountEndpoints, type Language} from '@dashcam/core/api/accountEndpoints';
+import {type Account, accountEndpoints, type Language} from '@dashcam/core/api/accountEndpoints';
+import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {SettingsStore} from '../settings/SettingsStore';
@@ -49,21 +50,32 @@ export class AccountManager {
     await api.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language}});
   }
 
+  /** Also records the consent to cloud backup, which the sign-in screen states. */
   async signIn(email: string, code: string): Promise<void> {
-    const {api, account, database, settings} = this.dependencies;
+    const {api, account, settings} = this.dependencies;
     this.assertCanSignIn(email);
     const session = await api.callEndpoint(accountEndpoints.verifySignInCode, {
-      body: {email, code, vehicleType: settings.values.vehicleType},
+      body: {
+        email,
+        code,
+        vehicleType: settings.values.vehicleType,
+        consentVersion: CONSENT_VERSION,
+      },
     });
-    await database.runTransaction(async transaction => {
+    await this.saveAccountEmail(session.account);
+    await account.startSession(session);
+  }
+
+  /** Call it when the email changes, or a new account with the earlier one would take the trips. */
+  saveAccountEmail({id, email}: Account): Promise<void> {
+    return this.dependencies.database.runTransaction(async transaction => {
       // A new id for a known email means that the earlier account was deleted from elsewhere.
-      const knownAccountId = await findKnownAccountId(transaction, session.account.email);
-      if (knownAccountId !== null && knownAccountId !== session.account.id) {
+      const knownAccountId = await findKnownAccountId(transaction, email);
+      if (knownAccountId !== null && knownAccountId !== id) {
         await this.releaseLocalData(transaction, knownAccountId);
       }
-      await saveKnownAccount(transaction, session.account.email, session.account.id);
+      await saveKnownAccount(transaction, email, id);
     });
-    await account.startSession(session);
   }
 
   /** Works offline. The account's trips and queued uploads stay, hidden until it signs in again. */

@@ -1,5 +1,6 @@
 import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {type Entitlement, getEntitlement, getTrialDaysLeft} from '@dashcam/core/plans/entitlement';
+import {hasBackupConsent} from '@dashcam/core/privacy/consent';
 import {computedStruct, makeAutoObservable, observableRef} from 'mobx';
 import type {z} from 'zod';
 
@@ -84,9 +85,13 @@ export class AccountStore {
     return this.cache !== null && this.dependencies.session.token !== null;
   }
 
-  /** The one gate for sending this account's recordings to the cloud. */
+  get hasBackupConsent(): boolean {
+    return this.profile !== null && hasBackupConsent(this.profile);
+  }
+
+  /** The one gate for sending this account's recordings and position to the cloud. */
   get canUpload(): boolean {
-    return this.hasSession;
+    return this.hasSession && this.hasBackupConsent;
   }
 
   get entitlement(): Entitlement {

@@ -32,6 +32,8 @@ interface ApiClientDependencies {
   httpClient: HttpClient;
   timers: BackgroundTimers;
   session: Pick<SessionStore, 'token' | 'discardRevokedToken'>;
+  /** Runs when the server refuses an upload because another phone has withdrawn the consent. */
+  onConsentRequired: () => Promise<unknown>;
 }
 
 interface CallOptions {
@@ -63,6 +65,9 @@ export class ApiClient {
     const error = readError(response);
     if (token && hasErrorCode(error, 'unauthorized')) {
       await session.discardRevokedToken(token);
+    }
+    if (hasErrorCode(error, 'consent_required')) {
+      await this.dependencies.onConsentRequired();
     }
     throw error;
   }

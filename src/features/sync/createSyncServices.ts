@@ -45,7 +45,13 @@ export async function createSyncServices(dependencies: SyncDependencies): Promis
   recordingNotifier.subscribe('fixReceived', () => timers.runDueTimers());
   const network = await NetworkStore.load(platform.network);
   const session = new SessionStore(platform.secureStore);
-  const api = new ApiClient({serverUrl, httpClient, timers, session});
+  const api: ApiClient = new ApiClient({
+    serverUrl,
+    httpClient,
+    timers,
+    session,
+    onConsentRequired: () => account.refreshAccount(),
+  });
   const account = await AccountStore.load({database, api, session, clock, timers});
   const syncNotifier = new SyncNotifier();
   const uploadQueue = new UploadQueue({database, timers, network, settings, account});
@@ -61,7 +67,7 @@ export async function createSyncServices(dependencies: SyncDependencies): Promis
 
 /** Refreshes from the cloud now, and on each reconnection and return to the foreground. */
 export function startSync(platform: Pick<Platform, 'appLifecycle'>, services: SyncServices): void {
-  const {account, cloudRestore, network, routeBackup, uploadQueue} = services;
+  const {account, accountManager, cloudRestore, network, routeBackup, uploadQueue} = services;
   const refreshFromCloud = async (): Promise<void> => {
     if (await account.refreshAccount()) {
       await cloudRestore.restoreIfStale();
@@ -81,6 +87,20 @@ export function startSync(platform: Pick<Platform, 'appLifecycle'>, services: Sy
   reaction(
     () => network.isOnline,
     isOnline => isOnline && void refreshFromCloud(),
+  );
+  reaction(
+    () => account.profile,
+    (profile, previousProfile) => {
+      if (
+        profile &&
+        profile.id === previousProfile?.id &&
+        profile.email !== previousProfile.email
+      ) {
+        accountManager
+          .saveAccountEmail(profile)
+          .catch((error: unknown) => console.warn('Saving the changed email failed', error));
+      }
+    },
   );
   reaction(
     () => account.entitlement,

@@ -1,4 +1,4 @@
-import {ApiError, NetworkError, PermanentUploadError} from './requestErrors';
+import {ApiError, hasErrorCode, NetworkError, PermanentUploadError} from './requestErrors';
 import type {UploadStatus} from './uploadJob';
 
 const MAX_RETRY_COUNT = 5;
@@ -39,6 +39,10 @@ export function classifyFailure(error: unknown, previousFailureCount: number): U
 }
 
 function isPermanentError(error: unknown): boolean {
+  if (hasErrorCode(error, 'consent_required')) {
+    // The job waits for the consent to be given again.
+    return false;
+  }
   if (error instanceof ApiError) {
     return (
       error.status >= 400 && error.status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(error.status)

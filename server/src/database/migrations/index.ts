@@ -1,4 +1,5 @@
 import {accountsMigration} from './accounts';
+import {consentsMigration} from './consents';
 import {eventsMigration} from './events';
 import {mediaMigration} from './media';
 import {obdSnapshotsMigration} from './obdSnapshots';
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, string> = {
   '004_media': mediaMigration,
   '005_obd_snapshots': obdSnapshotsMigration,
   '006_share_links': shareLinksMigration,
+  '007_consents': consentsMigration,
 };

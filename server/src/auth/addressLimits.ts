@@ -1,0 +1,21 @@
+import {API_LIMITS} from '@dashcam/core/api/limits';
+
+import type {ServerContext} from '../context';
+import {enforceRateLimit, getAddressSubject, HOUR_MS} from './rateLimit';
+
+const REQUESTS_PER_SIGN_IN = {address_codes: 1, address_attempts: API_LIMITS.maxSignInAttempts};
+
+/**
+ * Counts an anonymous request for a code, or an attempt at one, against its network address.
+ * @throws ApiError `rate_limited`.
+ */
+export function enforceAddressLimit(
+  context: ServerContext,
+  name: keyof typeof REQUESTS_PER_SIGN_IN,
+  address: string,
+): Promise<void> {
+  const {addressSignInsPerHour, secret} = context.config;
+  const maxCount = addressSignInsPerHour * REQUESTS_PER_SIGN_IN[name];
+  const limit = {name, maxCount, windowMs: HOUR_MS};
+  return enforceRateLimit(context, limit, getAddressSubject(secret, address));
+}

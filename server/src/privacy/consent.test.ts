@@ -1,0 +1,125 @@
+import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
+import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
+
+import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
+import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
+import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
+import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {downloadFile, sendPatch, uploadFile} from '../../../dev/server/testing/testUploads';
+
+const UPLOAD_ROUTES = [
+  'POST /v1/routes',
+  'POST /v1/events',
+  'PUT /v1/media/:kind/:mediaId',
+  'POST /v1/obd-snapshots',
+];
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+afterAll(() => server.close());
+
+function updateConsent(client, consentVersion) {
+  return client.callEndpoint(privacyEndpoints.updateConsent, {body: {consentVersion}});
+}
+
+function listRecords(client) {
+  return server.context.database
+    .selectFrom('consentRecords')
+    .select(['consentVersion', 'timestamp'])
+    .where('userId', '=', client.account.id)
+    .orderBy('id')
+    .execute();
+}
+
+describe('signing in', () => {
+  it('records the version and the time once', async () => {
+    const client = await signIn(server);
+    await signIn(server, client.account.email);
+
+    const expected = [{consentVersion: CONSENT_VERSION, timestamp: TEST_TIMESTAMP}];
+    expect(await listRecords(client)).toEqual(expected);
+  });
+
+  it('records no consent without consentVersion', async () => {
+    const client = new TestClient(server.url);
+    const email = createTestEmail();
+    await client.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+
+    const {account} = await client.callEndpoint(accountEndpoints.verifySignInCode, {
+      body: {email, code: await server.getSignInCode(email), vehicleType: 'car'},
+    });
+
+    expect(account.consentVersion).toBeNull();
+  });
+
+  it('does not undo a withdrawal', async () => {
+    const client = await signIn(server);
+    await updateConsent(client, null);
+
+    const {account} = await signIn(server, client.account.email);
+
+    expect(account.consentVersion).toBeNull();
+  });
+});
+
+it('keeps a record of each withdrawal and grant', async () => {
+  const client = await signIn(server);
+
+  await updateConsent(client, null);
+  await updateConsent(client, 2);
+
+  const versions = (await listRecords(client)).map(record => record.consentVersion);
+  expect(versions).toEqual([CONSENT_VERSION, null, 2]);
+});
+
+it('accepts uploads again after a new grant', async () => {
+  const client = await signIn(server);
+  const photo = createTestFile('photo');
+  await updateConsent(client, null);
+
+  await updateConsent(client, CONSENT_VERSION);
+  await uploadFile(client, photo);
+
+  expect(await downloadFile(client, photo)).toEqual(photo.bytes);
+});
+
+describe('after a withdrawal', () => {
+  let client;
+  let records;
+
+  beforeAll(async () => {
+    client = await signIn(server);
+    records = await populateAccount(client);
+    await updateConsent(client, null);
+  });
+
+  function sendRequest(route) {
+    const {path, ...init} = ACCESS_TABLE[route].createRequest(records);
+    return client.fetchPath(path, init);
+  }
+
+  it.each(UPLOAD_ROUTES)('refuses %s', async route => {
+    expect(await readErrorCode(await sendRequest(route))).toBe('consent_required');
+  });
+
+  it('refuses bytes for an upload URL that was issued before', async () => {
+    const response = await sendPatch(records.uploadUrl, 0, Buffer.alloc(1));
+
+    expect(await readErrorCode(response)).toBe('consent_required');
+  });
+
+  it('still serves stored files', async () => {
+    expect(await downloadFile(client, records.clip)).toEqual(records.clip.bytes);
+  });
+
+  it('still deletes records', async () => {
+    expect((await sendRequest('DELETE /v1/trips/:tripId')).status).toBe(204);
+  });
+});

@@ -1,0 +1,53 @@
+import type {Account, Language} from '@dashcam/core/api/accountEndpoints';
+
+import {updateAccount} from '../account/accountQueries';
+import {consumeSignInCode} from '../auth/signInCodes';
+import type {ServerContext} from '../context';
+import {isUniqueViolationError} from '../database/databaseErrors';
+import {ApiError} from '../http/ApiError';
+import type {MailMessage} from '../mail/mailer';
+
+const NOTICE_TEMPLATES: Record<Language, (contactEmail: string) => Omit<MailMessage, 'to'>> = {
+  en: contactEmail => ({
+    subject: 'Your Dashcam GPS email was changed',
+    text: [
+      'Your Dashcam GPS account now uses another email address.',
+      `If you didn't change it, write to ${contactEmail} right away.`,
+    ].join('\n\n'),
+  }),
+  'pt-BR': contactEmail => ({
+    subject: 'O e-mail da sua conta do Dashcam GPS foi alterado',
+    text: [
+      'Sua conta do Dashcam GPS agora usa outro endereço de e-mail.',
+      `Se não foi você, escreva agora mesmo para ${contactEmail}.`,
+    ].join('\n\n'),
+  }),
+};
+
+/**
+ * The code is checked first, so only the reader of `email` learns that it has an account.
+ * @throws ApiError `invalid_code`, `code_expired` or `email_in_use`.
+ */
+export async function changeEmail(
+  context: ServerContext,
+  userId: string,
+  {email, code}: {email: string; code: string},
+): Promise<Account> {
+  await consumeSignInCode(context, email, code, 'email_change');
+  try {
+    return await updateAccount(context.database, userId, {email});
+  } catch (error) {
+    throw isUniqueViolationError(error)
+      ? new ApiError('email_in_use', 'email belongs to another account')
+      : error;
+  }
+}
+
+/** Warns the owner when someone else has used one of their phones to take the account. */
+export function sendEmailChangeNotice(
+  {mailer, config}: ServerContext,
+  previousEmail: string,
+  language: Language,
+): Promise<void> {
+  return mailer.sendMail({to: previousEmail, ...NOTICE_TEMPLATES[language](config.operator.email)});
+}
