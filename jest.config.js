@@ -33,6 +33,8 @@ const compilation = {
       },
     ],
   },
+  // Jest's sandbox makes each global lookup slow, which dominates the geometry tests.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
 };
 
