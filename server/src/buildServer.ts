@@ -14,6 +14,7 @@ import {sendError} from './http/errorHandler';
 import {createLoggingOptions, logRequest} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import {registerLinkRoutes} from './links/linkRoutes';
+import {registerSharePageRoutes} from './links/sharePageRoutes';
 import {registerDownloadRoutes} from './media/downloadRoutes';
 import {registerMediaRoutes} from './media/mediaRoutes';
 import {registerUploadRoutes} from './media/uploadRoutes';
@@ -39,6 +40,7 @@ const ROUTE_GROUPS = [
   registerSnapshotRoutes,
   registerAssetRoutes,
   registerLinkRoutes,
+  registerSharePageRoutes,
   registerPrivacyRoutes,
   registerExportRoutes,
 ];

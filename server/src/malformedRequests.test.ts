@@ -91,7 +91,7 @@ function mutatePath(path) {
   );
 }
 
-/** Returns the variants of the request that get a 5xx, or an error without a code. */
+/** Returns the variants of the request that get a 5xx, or an error that is no page and has no code. */
 async function findFailures(client, {path, ...init}) {
   const requests = [
     ...mutatePath(path).map(variant => [variant, init]),
@@ -103,7 +103,8 @@ async function findFailures(client, {path, ...init}) {
     const response = await client.fetchPath(requestPath, requestInit);
     const text = await response.text();
     const hasErrorCode = init.method === 'HEAD' || /^{"code":"[a-z_]+"/.test(text);
-    if (response.status >= 500 || (!response.ok && !hasErrorCode)) {
+    const isPage = text.startsWith('<!doctype html>');
+    if (response.status >= 500 || !(response.ok || hasErrorCode || isPage)) {
       failures.push({requestPath, body: requestInit.body, text});
     }
   }

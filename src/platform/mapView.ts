@@ -1,18 +1,12 @@
 import type {MapTileSource} from '@dashcam/core/design/baseMapStyle';
 import type {MapOverlay} from '@dashcam/core/design/mapOverlays';
-import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
+import type {MapCamera} from '@dashcam/core/design/viewport';
 import type {MapProps} from '@maplibre/maplibre-react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 export type MapStyle = Exclude<MapProps['mapStyle'], string>;
 
-export type {MapOverlay, MapTileSource};
-
-/** North is up. `zoom` is MapLibre's: the world is 512 × 2^zoom points wide. */
-export interface MapCamera {
-  center: Coordinates;
-  zoom: number;
-}
+export type {MapCamera, MapOverlay, MapTileSource};
 
 export interface MapViewProps {
   mapStyle: MapStyle;

@@ -12,7 +12,7 @@ const VALUE_TICK_COUNT = 3;
 export type ProfileMetric = keyof typeof MIN_SPANS;
 
 /** A position on one of a profile's routes. */
-interface ProfileCursor {
+export interface ProfileCursor {
   routeIndex: number;
   vertex: RouteVertex;
 }

@@ -125,6 +125,7 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
   createSessionEntry(linkEndpoints.listLinks, 200),
   createSessionEntry(linkEndpoints.cancelLink, 204, ({link}) => ({params: {linkId: link.id}})),
   createLinkIdEntry(linkEndpoints.getLinkStatus.path),
+  createLinkIdEntry('/s/:linkId'),
   createSignedUrlEntry('GET', '/v1/shared-route', ({routeUrl}) => routeUrl),
 
   createSignedUrlEntry('GET', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),

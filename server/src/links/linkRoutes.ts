@@ -10,6 +10,7 @@ import {registerEndpoint} from '../http/registerEndpoint';
 import {createLink} from './createLink';
 import {deleteLink, findActiveLink, type LinkRow, listActiveLinks} from './linkQueries';
 import {loadLinkStatus, loadSharedTrips, SHARED_ROUTE_PATH} from './sharedRoute';
+import {SHARE_PAGE_PATH} from './sharePageRoutes';
 
 /** For each address. An open page loads the route about once a minute during a trip. */
 const ROUTE_LOAD_LIMIT: RateLimit = {name: 'shared_route', maxCount: 120, windowMs: MINUTE_MS};
@@ -21,7 +22,10 @@ export async function registerLinkRoutes(
   const {database, clock, config} = context;
   await server.register(fastifyCompress, {globalDecompression: false});
 
-  const addUrl = (link: LinkRow): ShareLink => ({...link, url: `${config.publicUrl}/s/${link.id}`});
+  const addUrl = (link: LinkRow): ShareLink => ({
+    ...link,
+    url: `${config.publicUrl}${SHARE_PAGE_PATH}/${link.id}`,
+  });
 
   registerEndpoint(server, context, linkEndpoints.createLink, async ({account, body}) =>
     addUrl(await createLink(context, account, body)),

@@ -13,6 +13,10 @@ const WEB_DIRECTORY = fileURLToPath(new URL('../../web', import.meta.url));
 const ENTRY_POINTS = {
   'icon.svg': '../../assets/icon.svg',
   'document.css': './styles/document.css',
+  'share.css': './share/share.css',
+  'share.js': './share/main.tsx',
+  'map.css': 'maplibre-gl/dist/maplibre-gl.css',
+  'mapWorker.js': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
 } as const;
 
 export type AssetName = keyof typeof ENTRY_POINTS;
@@ -35,7 +39,7 @@ export class WebAssets {
       splitting: true,
       minify: true,
       format: 'esm',
-      target: ['chrome100', 'firefox100', 'safari15.4'],
+      target: ['chrome111', 'firefox115', 'safari16.4'],
       loader: {'.svg': 'copy', '.woff': 'file', '.woff2': 'file'},
       banner: {css: createThemeCss()},
     });

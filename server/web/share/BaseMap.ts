@@ -28,7 +28,10 @@ export class BaseMap {
   constructor(private readonly options: BaseMapOptions) {
     const {container, source, label, camera, colorScheme} = options;
     document.head.append(
-      Object.assign(document.createElement('link'), {rel: 'stylesheet', href: source.stylesheetUrl}),
+      Object.assign(document.createElement('link'), {
+        rel: 'stylesheet',
+        href: source.stylesheetUrl,
+      }),
     );
     setWorkerUrl(source.workerUrl);
     this.map = new MapLibreMap({

@@ -39,7 +39,13 @@ interface ProfileChartProps {
 }
 
 /** Altitude or speed over distance. A pointer or the keyboard moves the cursor. */
-export function ProfileChart({totals, metric, status, cursor, onMoveCursor}: ProfileChartProps): VNode {
+export function ProfileChart({
+  totals,
+  metric,
+  status,
+  cursor,
+  onMoveCursor,
+}: ProfileChartProps): VNode {
   const {messages, formatters} = usePage();
   const {routes, vehicleType} = totals;
   const chartRef = useRef<HTMLDivElement>(null);
@@ -75,7 +81,10 @@ export function ProfileChart({totals, metric, status, cursor, onMoveCursor}: Pro
     [
       metric === 'altitudeM' && formatters.formatAltitude(cursor.vertex.altitudeM).text,
       formatters.formatSpeed(cursor.vertex.speedMps, vehicleType).text,
-      formatters.formatTimestamp(cursor.vertex.timestamp, isSingleDay(status) ? 'time' : 'dateTime'),
+      formatters.formatTimestamp(
+        cursor.vertex.timestamp,
+        isSingleDay(status) ? 'time' : 'dateTime',
+      ),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -18,7 +18,12 @@ function findCursor(routes: Route[], timestamp: number): ProfileCursor | null {
   return vertex && {routeIndex, vertex};
 }
 
-export function SharePage({status, trips, hasFailed, onRetry}: LinkState & {onRetry: () => void}): VNode {
+export function SharePage({
+  status,
+  trips,
+  hasFailed,
+  onRetry,
+}: LinkState & {onRetry: () => void}): VNode {
   const {messages} = usePage();
   const [cursorTimestamp, setCursorTimestamp] = useState<number | null>(null);
   const totals = useMemo(() => sumSharedTrips(trips ?? []), [trips]);

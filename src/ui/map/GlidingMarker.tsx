@@ -1,11 +1,11 @@
 import type {MapMark} from '@dashcam/core/design/mapOverlays';
+import type {ScreenPoint} from '@dashcam/core/design/viewport';
 import type {ReactElement} from 'react';
 import {Animated, StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 
 import {useAnimatedTarget} from '../useAnimatedTarget';
 import {MarkShape} from './MarkShape';
-import type {ScreenPoint} from './viewport';
 
 const HALF_SIZE = 40;
 

@@ -1,9 +1,9 @@
 import {type MapMark, MARK_HALO_OPACITY, MARK_TEXT_SIZE} from '@dashcam/core/design/mapOverlays';
+import type {ScreenPoint} from '@dashcam/core/design/viewport';
 import type {ReactElement} from 'react';
 import {Circle, G, Text} from 'react-native-svg';
 
 import {TYPOGRAPHY} from '../theme/tokens';
-import type {ScreenPoint} from './viewport';
 
 /** The SVG form of a mark. MapLibre draws a circle's stroke outside its radius, and so does this. */
 export function MarkShape({mark, x, y}: ScreenPoint & {mark: MapMark}): ReactElement {

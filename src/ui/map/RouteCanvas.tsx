@@ -1,7 +1,7 @@
 import {MAP_COLORS} from '@dashcam/core/design/colors';
 import type {RouteStroke} from '@dashcam/core/design/mapOverlays';
 import type {LinePosition, RouteLines} from '@dashcam/core/design/routeLines';
-import {projectToMercator} from '@dashcam/core/tracks/mapProjection';
+import {formatLinePath, projectToScreen, type Size} from '@dashcam/core/design/viewport';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 import {memo, type ReactElement, useContext, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -11,7 +11,6 @@ import type {MapCamera} from '../../platform/mapView';
 import {ColorSchemeContext} from '../theme/theme';
 import {MarkShape} from './MarkShape';
 import type {RouteScene} from './useRouteScene';
-import {getWorldSize, projectToScreen, type Size} from './viewport';
 
 const GRID_SPACING = 24;
 
@@ -103,17 +102,8 @@ const LinePaths = memo(function LinePaths({
   origin,
   zoom,
 }: LinesProps & {origin: LinePosition; zoom: number}): ReactElement {
-  const originPoint = projectToMercator(toCoordinates(origin));
-  const worldSize = getWorldSize(zoom);
-
-  function formatPoint(position: LinePosition): string {
-    const {x, y} = projectToMercator(toCoordinates(position));
-    return `${((x - originPoint.x) * worldSize).toFixed(1)} ${((y - originPoint.y) * worldSize).toFixed(1)}`;
-  }
-
-  function formatPath(pathLines: LinePosition[][]): string {
-    return pathLines.map(line => `M${line.map(formatPoint).join('L')}`).join('');
-  }
+  const formatPath = (pathLines: LinePosition[][]): string =>
+    formatLinePath(pathLines, toCoordinates(origin), zoom);
 
   return (
     <G fill="none" strokeLinejoin="round">

@@ -1,5 +1,6 @@
 import {type ColorScheme, MAP_COLORS} from '@dashcam/core/design/colors';
 import {createPositionMark, type MapMark} from '@dashcam/core/design/mapOverlays';
+import {projectToScreen, type Size} from '@dashcam/core/design/viewport';
 import {type PropsWithChildren, type ReactElement, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
@@ -17,7 +18,6 @@ import {RouteCanvas} from './RouteCanvas';
 import {type MapCameraProps, useMapCamera} from './useMapCamera';
 import {useMapStatus} from './useMapStatus';
 import {type RouteSceneProps, useRouteScene} from './useRouteScene';
-import {projectToScreen, type Size} from './viewport';
 
 /** One GPS interval, so that a following camera never stands still between fixes. */
 const FOLLOW_ANIMATION_MS = 1000;

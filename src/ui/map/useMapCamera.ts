@@ -1,10 +1,15 @@
+import {
+  createFitCamera,
+  createFollowCamera,
+  type Padding,
+  type Size,
+} from '@dashcam/core/design/viewport';
 import {getBounds} from '@dashcam/core/tracks/mapProjection';
 import type {LiveRoute, Route} from '@dashcam/core/tracks/route';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 import {useMemo} from 'react';
 
 import type {MapCamera} from '../../platform/mapView';
-import {createFitCamera, createFollowCamera, type Padding, type Size} from './viewport';
 
 export interface MapCameraProps {
   /** `follow` keeps `marker` in the middle; `fit` shows all of `routes`. */

@@ -1,4 +1,4 @@
-import {getBounds} from '@dashcam/core/tracks/mapProjection';
+import {getBounds} from '../tracks/mapProjection';
 
 import {createFitCamera, createFollowCamera, projectToScreen} from './viewport';
 

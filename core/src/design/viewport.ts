@@ -1,12 +1,13 @@
-import {unwrapLongitude} from '@dashcam/core/tracks/geodesy';
-import {
-  type Bounds,
-  projectToMercator,
-  unprojectFromMercator,
-} from '@dashcam/core/tracks/mapProjection';
-import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
+import {unwrapLongitude} from '../tracks/geodesy';
+import {type Bounds, projectToMercator, unprojectFromMercator} from '../tracks/mapProjection';
+import type {Coordinates} from '../tracks/trackPoint';
+import type {LinePosition} from './routeLines';
 
-import type {MapCamera} from '../../platform/mapView';
+/** North is up. `zoom` is MapLibre's: the world is 512 × 2^zoom points wide. */
+export interface MapCamera {
+  center: Coordinates;
+  zoom: number;
+}
 
 export interface Size {
   width: number;
@@ -31,7 +32,7 @@ const MAX_FIT_ZOOM = 16;
 /** The share of the uncovered area that a fitted route fills, which leaves room for its marks. */
 const FIT_FILL_RATIO = 0.8;
 
-export function getWorldSize(zoom: number): number {
+function getWorldSize(zoom: number): number {
   return 512 * 2 ** zoom;
 }
 
@@ -82,4 +83,16 @@ export function projectToScreen(
     x: (point.x - origin.x) * worldSize + size.width / 2,
     y: (point.y - origin.y) * worldSize + size.height / 2,
   };
+}
+
+/** SVG path data for `lines` at `zoom`, in points from `origin`. */
+export function formatLinePath(lines: LinePosition[][], origin: Coordinates, zoom: number): string {
+  const originPoint = projectToMercator(origin);
+  const worldSize = getWorldSize(zoom);
+  const formatOffset = (offset: number): string => (offset * worldSize).toFixed(1);
+  const formatPoint = ([longitude, latitude]: LinePosition): string => {
+    const {x, y} = projectToMercator({latitude, longitude});
+    return `${formatOffset(x - originPoint.x)} ${formatOffset(y - originPoint.y)}`;
+  };
+  return lines.map(line => `M${line.map(formatPoint).join('L')}`).join('');
 }
