@@ -144,6 +144,7 @@ test('exports the evidence of a saved moment offline as a guest', async ({phone}
   await advanceUntilText(phone, 'On this phone only', 30);
 
   await phone.getButton(/Saved by you/).click();
+  await phone.getButton('Export').click();
   await phone.getButton('Export evidence').click();
 
   const readSharedItem = () =>

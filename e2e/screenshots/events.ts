@@ -36,9 +36,11 @@ scene('events of a guest', async ({phone, capture}) => {
 
   await phone.getButton(/Impact/).click();
   await phone.evaluate(({platform}) => platform.fileSystem.setFreeBytes(1e6));
+  await phone.getButton('Export').click();
   await phone.getButton('Export evidence').click();
   await capture('events-export-failed');
 
+  await phone.page.keyboard.press('Escape');
   await phone.getButton('Delete').click();
   await capture('events-delete');
 });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Zap from 'lucide-react-native/icons/zap';
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useCallback, useEffect, useState} from 'react';
+import {type ReactElement, useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
@@ -12,26 +12,25 @@ import {EmptyState} from '../../../ui/EmptyState';
 import {ErrorState} from '../../../ui/Explainer';
 import {Screen} from '../../../ui/Screen';
 import {SkeletonList} from '../../../ui/Skeleton';
-import {EventActionsSheet} from './EventActionsSheet';
 import {EventList} from './EventList';
 
 export const EventsScreen = observer(function EventsScreen(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {cloudRestore, events} = useServices();
   const query = useQuery(useCallback(() => events.listEvents(), [events]));
-  const [selectedId, setSelectedId] = useState<string | null>(null);
 
   // Someone whose other phone has just been lost expects its last event at once.
   useEffect(() => void cloudRestore.restoreAll(), [cloudRestore]);
 
   if (query.status === 'loaded' && query.value.length > 0) {
-    const selectedEvent = query.value.find(event => event.id === selectedId);
     return (
       <Screen title={t('events.title')} isScrollable={false}>
-        <EventList events={query.value} header={<BackupBanner />} onSelect={setSelectedId} />
-        {selectedEvent && (
-          <EventActionsSheet event={selectedEvent} onClose={() => setSelectedId(null)} />
-        )}
+        <EventList
+          events={query.value}
+          header={<BackupBanner />}
+          onSelect={eventId => navigation.navigate('Player', {eventId})}
+        />
       </Screen>
     );
   }

@@ -48,6 +48,7 @@ export function PlayerActions({player, item}: ActionProps): ReactElement {
         <ActionButton
           label={t('player.export')}
           icon={FileDown}
+          isDisabled={item.event.isClipPending}
           onPress={() => showSheet('export')}
         />
       ) : (
