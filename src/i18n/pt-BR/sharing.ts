@@ -1,0 +1,78 @@
+import type {sharing as en} from '../en/sharing';
+import type {Translation} from '../translation';
+
+export const sharing: Translation<typeof en> = {
+  title: 'Compartilhar rota',
+  settingsRow: 'Links compartilhados',
+  from: 'De',
+  to: 'Até',
+  create: 'Criar link',
+  uploading: 'Enviando sua rota',
+  footnote: 'Quem tiver o link vê a rota, nunca vídeos, fotos ou seu e-mail.',
+  offline: 'Conecte-se à internet para criar ou cancelar um link.',
+  guest: {
+    title: 'Envie sua rota por link',
+    message:
+      'Ele abre em qualquer navegador e expira sozinho. Entre para compartilhar: contas novas ganham 30 dias de Pro, sem cartão.',
+  },
+  upgrade: {
+    title: 'Compartilhe rotas com o Essencial',
+    message: 'Envie um link que abre em qualquer navegador e expira sozinho. O Pro também inclui.',
+  },
+  backupOff: {
+    title: 'O backup na nuvem está desativado',
+    message: 'O link mostra a rota que está na nuvem. Ative o backup para compartilhar.',
+    action: 'Revisar',
+  },
+  expiredDay: {
+    title: 'Esse dia não está mais na nuvem',
+    message: 'Você pode compartilhar rotas dos últimos {{dayCount}} dias.',
+  },
+  future: {
+    title: 'Este período ainda não terminou',
+    message: 'O link mostrará novos trechos conforme você se desloca, até o fim do período.',
+  },
+  hideEnds: {
+    title: 'Ocultar os {{radiusM}} m iniciais e finais',
+    subtitle: 'De cada viagem, para proteger endereços',
+  },
+  preview: {
+    empty: 'Nenhuma rota para mostrar neste período',
+    failed: 'Não foi possível desenhar a prévia',
+    guestTrips_one: '{{count}} viagem está só neste celular e fica fora do link.',
+    guestTrips_other: '{{count}} viagens estão só neste celular e ficam fora do link.',
+  },
+  expiry: {
+    title: 'O link expira após',
+    hour: '1 h',
+    day: '24 h',
+    week: '7 d',
+    period_end: 'O período',
+  },
+  failures: {
+    title: 'O link não foi criado',
+    route_not_uploaded:
+      'Não foi possível enviar sua rota mais recente. Verifique a conexão e tente de novo.',
+    request_failed: 'Verifique a conexão e tente de novo.',
+    plan_required: 'Para criar links, você precisa do plano Essencial ou Pro.',
+    quota_exceeded: 'Você tem links ativos demais. Cancele um e tente de novo.',
+  },
+  links: {
+    title: 'Links ativos',
+    empty: 'Você não tem links ativos.',
+    offline: 'Seus links aparecem quando a conexão voltar.',
+    loadFailed: 'Não foi possível carregar seus links',
+    shareLabel: 'Enviar o link de {{period}}',
+    cancelLabel: 'Cancelar o link de {{period}}',
+    cancelled: 'Link cancelado',
+    cancelFailed: 'Não foi possível cancelar o link',
+    expiresIn: {
+      minute_one: 'Expira em {{count}} minuto',
+      minute_other: 'Expira em {{count}} minutos',
+      hour_one: 'Expira em {{count}} hora',
+      hour_other: 'Expira em {{count}} horas',
+      day_one: 'Expira em {{count}} dia',
+      day_other: 'Expira em {{count}} dias',
+    },
+  },
+};
