@@ -13,6 +13,7 @@ import {PlayerScreen} from '../../features/player/screen/PlayerScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
+import {ShareScreen} from '../../features/sharing/ShareScreen';
 import {StorageScreen} from '../../features/storageView/StorageScreen';
 import {useIsTouchLocked} from '../../ui/touchLock';
 import {useIsIdle, useIsOnboarding, useIsRecording} from './appPhase';
@@ -34,6 +35,7 @@ export const RootStack = createNativeStackNavigator({
     DayPlay: {screen: DayPlayScreen, options: {animation: 'fade'}},
     // iOS's swipe back would take a drag on the scrubber.
     Player: {screen: PlayerScreen, options: {fullScreenGestureEnabled: false}},
+    Share: ShareScreen,
     Settings: SettingsScreen,
     Storage: StorageScreen,
     Permissions: PermissionsScreen,

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Link from 'lucide-react-native/icons/link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -70,6 +71,13 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
                 title={t('account.guestTrips.title')}
                 subtitle={t('account.guestTrips.subtitle', {count: guestTripCount})}
                 onPress={() => setOpenSheet('guestTrips')}
+              />
+            )}
+            {hasSession && (
+              <ListRow
+                icon={Link}
+                title={t('sharing.settingsRow')}
+                onPress={() => navigation.navigate('Share')}
               />
             )}
             <ListRow

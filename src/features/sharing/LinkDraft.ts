@@ -35,7 +35,9 @@ export class LinkDraft {
     requestedPeriod?: Period,
   ) {
     this.openedAt = clock.getTimestamp();
-    const startOfToday = DateTime.fromMillis(this.openedAt, {zone: clock.getTimeZone()}).startOf('day');
+    const startOfToday = DateTime.fromMillis(this.openedAt, {zone: clock.getTimeZone()}).startOf(
+      'day',
+    );
     const today = {fromTimestamp: startOfToday.toMillis(), toTimestamp: this.openedAt};
     const period = requestedPeriod ?? today;
     this.isRequestedPeriodExpired = period.toTimestamp <= this.minTimestamp;

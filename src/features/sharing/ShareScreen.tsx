@@ -78,7 +78,10 @@ const AccountLinks = observer(function AccountLinks({period}: {period?: Period})
           icon={CloudOff}
           title={t('sharing.backupOff.title')}
           message={t('sharing.backupOff.message')}
-          action={{label: t('sharing.backupOff.action'), onPress: () => navigation.navigate('Privacy')}}
+          action={{
+            label: t('sharing.backupOff.action'),
+            onPress: () => navigation.navigate('Settings'),
+          }}
         />
       )}
       {hasPlan && canUpload && <LinkForm period={period} store={store} />}

@@ -12,6 +12,7 @@ import {plans} from './plans';
 import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
+import {sharing} from './sharing';
 import {storageView} from './storageView';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   player,
   recording,
   settings,
+  sharing,
   storageView,
 };

@@ -19,7 +19,7 @@ export const sharing = {
   backupOff: {
     title: 'Cloud backup is off',
     message: 'A link shows the route in your cloud. Turn on backup to share one.',
-    action: 'Review',
+    action: 'Settings',
   },
   expiredDay: {
     title: 'That day is no longer in the cloud',
@@ -48,7 +48,8 @@ export const sharing = {
   },
   failures: {
     title: 'The link was not created',
-    route_not_uploaded: 'Your latest route could not be uploaded. Check your connection and try again.',
+    route_not_uploaded:
+      'Your latest route could not be uploaded. Check your connection and try again.',
     request_failed: 'Check your connection and try again.',
     plan_required: 'Links need the Essential or Pro plan.',
     quota_exceeded: 'You have too many active links. Cancel one and try again.',

@@ -14,6 +14,7 @@ import {plans} from './plans';
 import {player} from './player';
 import {recording} from './recording';
 import {settings} from './settings';
+import {sharing} from './sharing';
 import {storageView} from './storageView';
 
 export const ptBR: Translation<typeof en> = {
@@ -31,5 +32,6 @@ export const ptBR: Translation<typeof en> = {
   player,
   recording,
   settings,
+  sharing,
   storageView,
 };

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RouteMap} from '../../../ui/map/RouteMap';
 import {BackButton} from '../../../ui/ScreenHeader';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
+import {ShareButton} from '../../sharing/ShareButton';
 import {listEventPositions} from '../listEventPositions';
 import type {DayCursor} from './DayCursor';
 import type {Day} from './dayQueries';
@@ -46,6 +47,7 @@ export const DayMap = observer(function DayMap({
         style={[styles.buttons, {top: insets.top + SPACING.sm, left: insets.left + SPACING.lg}]}
       >
         <BackButton />
+        {day && <ShareButton trips={day.trips} />}
       </View>
     </RouteMap>
   );
