@@ -42,7 +42,7 @@ export class RouteLogger {
       return;
     }
     const processing = this.queue.enqueueOperation(async () => {
-      for (const fix of await this.convertFixes(fixes)) {
+      for (const fix of this.convertFixes(fixes)) {
         await this.processFix(fix);
       }
     });
@@ -69,7 +69,7 @@ export class RouteLogger {
   }
 
   /** Returns the valid fixes in order, on the trip's clock and with altitude above sea level. */
-  private async convertFixes(fixes: readonly LocationFix[]): Promise<TrackPoint[]> {
+  private convertFixes(fixes: readonly LocationFix[]): TrackPoint[] {
     const {tripClock} = this.dependencies;
     const convertedFixes: TrackPoint[] = [];
     for (const fix of fixes) {
@@ -78,7 +78,7 @@ export class RouteLogger {
         convertedFixes.push({
           ...point,
           timestamp: tripClock.convertFixTimestamp(point.timestamp),
-          altitudeM: await convertAltitude({...point, altitudeDatum: fix.altitudeDatum}),
+          altitudeM: convertAltitude({...point, altitudeDatum: fix.altitudeDatum}),
         });
       }
     }
