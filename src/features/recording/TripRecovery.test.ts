@@ -48,6 +48,23 @@ it('reports what was recovered', async () => {
   });
 });
 
+it('keeps the report when the process that recovered the trip ends unseen', async () => {
+  const backgroundLaunch = await harness.relaunch();
+  await backgroundLaunch.platform.clock.advance(0);
+  const next = await backgroundLaunch.relaunch();
+
+  expect(next.services.tripReports.report).toMatchObject({type: 'recovered'});
+});
+
+it('does not repeat a dismissed report', async () => {
+  const first = await harness.relaunch();
+  first.services.tripReports.dismissReport();
+  await first.platform.clock.advance(0);
+  const second = await first.relaunch();
+
+  expect(second.services.tripReports.report).toBeNull();
+});
+
 it('reports a kill in the background as such', async () => {
   harness.platform.appLifecycle.setForeground(false);
   await harness.drive(1);

@@ -36,7 +36,7 @@ export class TripRecovery {
 
   /** Call it once at launch, after every listener has subscribed and before any trip starts. */
   async recoverTrips(): Promise<void> {
-    const {clock, database, fileSystem, location, storage} = this.dependencies;
+    const {clock, database, fileSystem, location, storage, tripReports} = this.dependencies;
     await logFailure('Stopping leftover location updates', location.stopTracking());
     const segments = await selectSegments(
       database,
@@ -53,6 +53,7 @@ export class TripRecovery {
     for (const trip of trips) {
       await writeWithRetry(clock, () => this.endTrip(trip));
     }
+    await logFailure('Loading the recovery report', tripReports.loadRecoveryReport());
     await logFailure('Reading storage usage', storage.refreshUsage());
   }
 
@@ -84,17 +85,16 @@ export class TripRecovery {
     );
     const totals = {distanceM, maxSpeedMps, elevationGainM};
     const trip: Trip = {...unfinishedTrip, ...totals, state: 'ended', endedAt};
-    await saveTrip(database, trip);
-    await notifier.notifyListeners('tripEnded', {trip, isRecovered: true});
-    tripReports.showReport({
-      type: 'recovered',
-      trip,
+    await tripReports.saveRecoveryReport({
+      tripId: trip.id,
       wasInBackground: unfinishedTrip.state === 'paused',
       videoDurationS: segments
         .filter(segment => segment.camera === 'road' && segment.state === 'complete')
         .reduce((totalS, segment) => totalS + segment.durationS, 0),
       damagedSegmentCount: segments.filter(segment => segment.state === 'damaged').length,
     });
+    await saveTrip(database, trip);
+    await notifier.notifyListeners('tripEnded', {trip, isRecovered: true});
   }
 
   private async sealTail(trip: Trip): Promise<void> {

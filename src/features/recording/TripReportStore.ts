@@ -1,8 +1,24 @@
 import {makeAutoObservable, observableRef} from 'mobx';
+import {z} from 'zod';
 
+import type {Database} from '../../database/Database';
+import {readPreference, writePreference} from '../../database/preferenceQueries';
 import type {Localization} from '../../i18n/Localization';
 import type {NoticeQueue} from '../../ui/notices/NoticeQueue';
 import type {Trip} from './entities';
+import {logFailure} from './logFailure';
+import {findTrip} from './tripQueries';
+
+const PREFERENCE_KEY = 'recoveryReport';
+
+const recoveryReportSchema = z.object({
+  tripId: z.string(),
+  videoDurationS: z.number(),
+  damagedSegmentCount: z.number(),
+  wasInBackground: z.boolean(),
+});
+
+type RecoveryReport = z.infer<typeof recoveryReportSchema>;
 
 /** What the user is told about a trip that has ended. */
 export type TripReport =
@@ -10,18 +26,13 @@ export type TripReport =
   /** The database rejects writes, and the end of the route is still in memory. */
   | {type: 'unsaved'; trip: Trip}
   | {type: 'background_gap'; trip: Trip; gapMs: number}
-  | {
-      type: 'recovered';
-      trip: Trip;
-      videoDurationS: number;
-      damagedSegmentCount: number;
-      wasInBackground: boolean;
-    };
+  | ({type: 'recovered'; trip: Trip} & RecoveryReport);
 
 /** A report that stays on screen until it is dismissed. */
 export type TripProblemReport = Exclude<TripReport, {type: 'saved'}>;
 
 interface Dependencies {
+  database: Database;
   localization: Pick<Localization, 't' | 'formatters'>;
   notices: Pick<NoticeQueue, 'showNotice'>;
 }
@@ -55,7 +66,28 @@ export class TripReportStore {
     });
   }
 
+  /**
+   * The OS relaunches a killed app in the background to deliver fixes, and may end that process
+   * before any screen is shown. A recovery's report is therefore stored until it is dismissed.
+   */
+  saveRecoveryReport(report: RecoveryReport | null): Promise<void> {
+    return writePreference(this.dependencies.database, PREFERENCE_KEY, report);
+  }
+
+  /** Shows the stored report of a recovery, if there is one. */
+  async loadRecoveryReport(): Promise<void> {
+    const {database} = this.dependencies;
+    const report = await readPreference(database, PREFERENCE_KEY, recoveryReportSchema);
+    const trip = report && (await findTrip(database, report.tripId));
+    if (trip) {
+      this.showReport({type: 'recovered', trip, ...report});
+    }
+  }
+
   dismissReport(): void {
+    if (this.report?.type === 'recovered') {
+      void logFailure('Deleting the recovery report', this.saveRecoveryReport(null));
+    }
     this.report = null;
   }
 }
