@@ -25,20 +25,22 @@ export class NativeCameraSession implements CameraSession {
 
   async start(onEvent: (event: CameraSessionEvent) => void): Promise<void> {
     const {session, streams} = this;
-    this.subscriptions = [
-      session.addOnErrorListener(error => onEvent({type: 'error', error})),
-      session.addOnInterruptionStartedListener(reason => onEvent(toInterruptionEvent(reason))),
-      session.addOnInterruptionEndedListener(() => onEvent({type: 'resumed'})),
-    ];
+    // First, because on Android a view that attaches to a running camera restarts its stream.
+    this.previews.setOutputs(
+      Object.fromEntries(streams.map(stream => [stream.role, stream.previewOutput])),
+    );
     await session.configure(
       streams.map(stream => stream.connection),
       {allowBackgroundAudioPlayback: true, allowHapticsAndSystemSoundsPlayback: true},
     );
     // iOS defaults to HEVC and accepts a codec only on a connected output. Android ignores this.
     await Promise.all(streams.map(stream => stream.videoOutput.setOutputSettings({codec: 'h264'})));
-    this.previews.setOutputs(
-      Object.fromEntries(streams.map(stream => [stream.role, stream.previewOutput])),
-    );
+    // After `configure`, during which Android replays the last error of an earlier session.
+    this.subscriptions = [
+      session.addOnErrorListener(error => onEvent({type: 'error', error})),
+      session.addOnInterruptionStartedListener(reason => onEvent(toInterruptionEvent(reason))),
+      session.addOnInterruptionEndedListener(() => onEvent({type: 'resumed'})),
+    ];
     await session.start();
   }
 
