@@ -31,7 +31,14 @@ export function Text({
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[TYPOGRAPHY[variant], {color: colors[color], textAlign: align, flexShrink: 1}, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        {color: colors[color], textAlign: align, flexShrink: 1},
+        // A fixed line height does not shrink with the font, so on a phone a rounding error in the
+        // view's height would shrink the text to 4 pt.
+        textProps.adjustsFontSizeToFit && {lineHeight: undefined},
+        style,
+      ]}
       {...textProps}
     />
   );

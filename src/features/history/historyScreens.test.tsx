@@ -70,7 +70,7 @@ describe('Calendar', () => {
 
 describe('Day Detail', () => {
   function layOutProfile() {
-    const profile = screen.getByRole('slider');
+    const profile = screen.getByRole('adjustable');
     fireEvent(profile, 'layout', {nativeEvent: {layout: {width: 344, height: 132}}});
     return profile;
   }
@@ -102,7 +102,7 @@ describe('Day Detail', () => {
   it('charts speed on a day without altitude', async () => {
     await openDay(services => saveMorningTrip(services, undefined, false));
 
-    expect(screen.getByRole('slider', {name: 'Speed along the route'})).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', {name: 'Speed along the route'})).toBeOnTheScreen();
   });
 
   it('names the stretches that have no video', async () => {

@@ -104,7 +104,8 @@ export const ProfileCard = observer(function ProfileCard({
       </Row>
       <View
         accessible
-        role="slider"
+        // iOS maps no trait to `role="slider"`, which VoiceOver therefore cannot adjust.
+        accessibilityRole="adjustable"
         aria-label={t('history.profile.label', {metric: t(`history.profile.${metric}`)})}
         aria-valuetext={joinFacts([mainFact, ...otherFacts])}
         accessibilityActions={ADJUSTMENT_ACTIONS}
