@@ -1,7 +1,14 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 
-import {ACCESS_TABLE, PUBLIC_ROUTES} from '../../dev/server/testing/accessTable';
+import {ACCESS_TABLE, PAID_ROUTES, PUBLIC_ROUTES} from '../../dev/server/testing/accessTable';
 import {populateAccount} from '../../dev/server/testing/populateAccount';
+import {
+  endTrial,
+  fetchFollowedPeople,
+  populateFamily,
+  signInWithName,
+} from '../../dev/server/testing/populateFamily';
 import {signIn} from '../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../dev/server/testing/startTestServer';
 import {TestClient} from '../../dev/server/testing/TestClient';
@@ -10,8 +17,9 @@ import {sendHead} from '../../dev/server/testing/testUploads';
 let server: TestServer;
 let owner;
 let records;
+let expectedOwnerState;
 
-/** Everything that the owner can read. */
+/** Everything that the owner and the owner's first viewer can read. */
 async function readOwnerState() {
   const paths = [
     'account',
@@ -21,18 +29,56 @@ async function readOwnerState() {
     'media/event_clip',
     'obd-snapshots',
     'links',
+    'family/viewers',
   ];
   const bodies = await Promise.all(
     paths.map(async path => (await owner.fetchPath(`/v1/${path}`)).text()),
   );
   const offset = (await sendHead(records.uploadUrl)).headers.get('upload-offset');
-  return {bodies, offset, files: await server.listFiles(owner.account.id)};
+  const sharedState = await fetchFollowedPeople(records.viewer);
+  return {bodies, offset, sharedState, files: await server.listFiles(owner.account.id)};
+}
+
+async function populateOwner(client) {
+  return {...(await populateAccount(client)), ...(await populateFamily(server, client))};
+}
+
+/** Bypasses invites, whose daily limit is below the number of routes. Returns the grant's id. */
+async function insertGrant(viewer) {
+  const grant = await server.context.database
+    .insertInto('familyGrants')
+    .values({userId: owner.account.id, viewerUserId: viewer.account.id, createdAt: 0})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return grant.id;
+}
+
+function removeViewer(grantId) {
+  return owner.callEndpoint(familyEndpoints.deleteGrant, {params: {grantId}});
+}
+
+/** The owner's values in `response` that no other account may read. */
+async function findPrivateValues(response, sharedValues = []) {
+  const ownerValues = [owner.account.id, owner.account.email, records.photo.body.sha256];
+  if (response.ok) {
+    const {trip, event, snapshot, link, liveUpdate} = records;
+    ownerValues.push(trip.id, event.id, snapshot.id, link.id, liveUpdate.tripId);
+    ownerValues.push(...getSharedValues());
+  }
+  const body = await response.text();
+  return ownerValues.filter(value => body.includes(value) && !sharedValues.includes(value));
+}
+
+function getSharedValues() {
+  const {liveUpdate, sharedPhoto} = records;
+  return ['Marina', String(liveUpdate.position.latitude), sharedPhoto.params.mediaId];
 }
 
 beforeAll(async () => {
   server = await startTestServer();
   owner = await signIn(server);
-  records = await populateAccount(owner);
+  records = await populateOwner(owner);
+  expectedOwnerState = await readOwnerState();
 });
 
 afterAll(() => server.close());
@@ -51,7 +97,7 @@ it('has a table entry for every route of the server', async () => {
 
 describe.each(Object.entries(ACCESS_TABLE))(
   '%s',
-  (_route, {createRequest, anonymousStatus, strangerStatus}) => {
+  (route, {createRequest, anonymousStatus, strangerStatus}) => {
     function sendRequest(client) {
       const {path, ...init} = createRequest(records);
       return client.fetchPath(path, init);
@@ -85,18 +131,45 @@ describe.each(Object.entries(ACCESS_TABLE))(
     });
 
     it('reveals and changes nothing for another account', async () => {
-      const expected = await readOwnerState();
+      const response = await sendRequest(await signInWithName(server, 'Ana'));
 
-      const response = await sendRequest(await signIn(server));
-
-      const ownerValues = [owner.account.id, owner.account.email, records.photo.body.sha256];
-      const body = await response.text();
       expect(response.status).toBe(strangerStatus);
-      if (response.ok) {
-        ownerValues.push(records.trip.id, records.event.id, records.snapshot.id, records.link.id);
-      }
-      expect(ownerValues.filter(value => body.includes(value))).toEqual([]);
-      expect(await readOwnerState()).toEqual(expected);
+      expect(await findPrivateValues(response)).toEqual([]);
+      expect(await readOwnerState()).toEqual(expectedOwnerState);
+    });
+
+    it('reveals only name, position and photos to a viewer, and changes nothing', async () => {
+      const viewer = await signInWithName(server, 'Ana');
+      const grantId = await insertGrant(viewer);
+
+      const response = await sendRequest(viewer);
+
+      await removeViewer(grantId);
+      expect(response.status).toBe(strangerStatus);
+      expect(await findPrivateValues(response, getSharedValues())).toEqual([]);
+      expect(await readOwnerState()).toEqual(expectedOwnerState);
+    });
+
+    it('reveals and changes nothing for a removed viewer', async () => {
+      const viewer = await signInWithName(server, 'Ana');
+      await removeViewer(await insertGrant(viewer));
+
+      const response = await sendRequest(viewer);
+
+      expect(response.status).toBe(strangerStatus);
+      expect(await findPrivateValues(response)).toEqual([]);
+      expect(await readOwnerState()).toEqual(expectedOwnerState);
+    });
+
+    it('asks a lapsed owner for a plan only if the route is paid', async () => {
+      const lapsedOwner = await signIn(server);
+      const {path, ...init} = createRequest(await populateOwner(lapsedOwner));
+      await endTrial(server, lapsedOwner);
+
+      const {status} = await lapsedOwner.fetchPath(path, init);
+
+      expect(status === 402).toBe(PAID_ROUTES.includes(route));
+      expect(status).toBeLessThan(500);
     });
   },
 );

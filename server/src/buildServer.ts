@@ -8,6 +8,7 @@ import {registerAccountRoutes} from './account/accountRoutes';
 import {registerAuthRoutes} from './auth/authRoutes';
 import type {ServerContext} from './context';
 import {registerEventRoutes} from './events/eventRoutes';
+import {registerFamilyRoutes} from './family/familyRoutes';
 import {registerHealthRoutes} from './health/healthRoutes';
 import {ApiError} from './http/ApiError';
 import {sendError} from './http/errorHandler';
@@ -40,6 +41,7 @@ const ROUTE_GROUPS = [
   registerSnapshotRoutes,
   registerAssetRoutes,
   registerLinkRoutes,
+  registerFamilyRoutes,
   registerSharePageRoutes,
   registerPrivacyRoutes,
   registerExportRoutes,

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 
 import {ACCESS_TABLE} from '../../dev/server/testing/accessTable';
 import {populateAccount} from '../../dev/server/testing/populateAccount';
+import {populateFamily} from '../../dev/server/testing/populateFamily';
 import {signIn} from '../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../dev/server/testing/TestClient';
@@ -46,7 +47,8 @@ let records;
 
 beforeAll(async () => {
   server = await startTestServer();
-  records = await populateAccount(await signIn(server));
+  const owner = await signIn(server);
+  records = {...(await populateAccount(owner)), ...(await populateFamily(server, owner))};
 });
 
 afterAll(() => server.close());

@@ -3,12 +3,14 @@ import {z} from 'zod';
 /** Every error code of the API, with its HTTP status. Codes are stable; messages are not. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
-  /** The sign-in code is wrong and attempts remain. */
+  /** The sign-in code is wrong and attempts remain, or the invite code is not a valid one. */
   invalid_code: 400,
   /** The sign-in code is expired, used or out of attempts: request a new one. */
   code_expired: 400,
   /** The mail server refuses the address. */
   email_rejected: 400,
+  /** The invite code was issued by the caller. */
+  own_invite: 400,
   /** The token is missing, unknown or revoked. */
   unauthorized: 401,
   plan_required: 402,

@@ -1,6 +1,7 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/api/endpoint';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
@@ -8,14 +9,17 @@ import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
+import type {FamilyRecords} from './populateFamily';
 import {createLinkRequest} from './testLinks';
 import {createTestEmail} from './signIn';
 import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
 import {createPatchHeaders} from './testUploads';
 
+type OwnerRecords = AccountRecords & FamilyRecords;
+
 interface AccessEntry {
   /** A well-formed request for the owner's records. The malformed-request test mutates it. */
-  createRequest(records: AccountRecords): {path: string; method: string};
+  createRequest(records: OwnerRecords): {path: string; method: string};
   anonymousStatus: number;
   /** For another account. A success must concern only that account's own data. */
   strangerStatus: number;
@@ -24,7 +28,7 @@ interface AccessEntry {
 function createSessionEntry<E extends Endpoint>(
   endpoint: E,
   strangerStatus: number,
-  createInput: (records: AccountRecords) => EndpointInput<E> = () => ({}) as EndpointInput<E>,
+  createInput: (records: OwnerRecords) => EndpointInput<E> = () => ({}) as EndpointInput<E>,
 ): [string, AccessEntry] {
   const createRequest: AccessEntry['createRequest'] = records =>
     encodeRequest(endpoint, createInput(records));
@@ -38,7 +42,7 @@ function createSessionEntry<E extends Endpoint>(
 function createSignedUrlEntry(
   method: string,
   route: string,
-  getUrl: (records: AccountRecords) => string,
+  getUrl: (records: OwnerRecords) => string,
 ): [string, AccessEntry] {
   const createRequest: AccessEntry['createRequest'] = records => {
     const url = new URL(getUrl(records));
@@ -66,6 +70,9 @@ export const PUBLIC_ROUTES = [
   'POST /v1/sign-in-codes',
   'POST /v1/sessions',
 ];
+
+/** Routes whose request in `ACCESS_TABLE` needs a plan. Its photo is already stored. */
+export const PAID_ROUTES = ['POST /v1/links', 'POST /v1/family/invites', 'PUT /v1/family/position'];
 
 /** Every other route. The access test fails when the server has a route that is in neither. */
 export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
@@ -127,6 +134,23 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
   createLinkIdEntry(linkEndpoints.getLinkStatus.path),
   createLinkIdEntry('/s/:linkId'),
   createSignedUrlEntry('GET', '/v1/shared-route', ({routeUrl}) => routeUrl),
+
+  createSessionEntry(familyEndpoints.createInvite, 200),
+  createSessionEntry(familyEndpoints.acceptInvite, 400, () => ({body: {code: '000000000'}})),
+  createSessionEntry(familyEndpoints.deleteGrant, 204, ({grantId}) => ({params: {grantId}})),
+  createSessionEntry(familyEndpoints.listViewers, 200),
+  createSessionEntry(familyEndpoints.listFollowedPeople, 200),
+  createSessionEntry(familyEndpoints.updateLivePosition, 200, ({liveUpdate}) => ({
+    body: {...liveUpdate, position: {...liveUpdate.position, latitude: 0}},
+  })),
+  createSessionEntry(familyEndpoints.endLiveTrip, 204, ({liveUpdate: {tripId, timestamp}}) => ({
+    body: {tripId, timestamp},
+  })),
+  createSignedUrlEntry(
+    'GET',
+    '/v1/family/grants/:grantId/photos/:photoId',
+    ({sharedPhotoUrl}) => sharedPhotoUrl,
+  ),
 
   createSignedUrlEntry('GET', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),
   createSignedUrlEntry('HEAD', '/v1/files/:ownerId/:kind/:mediaId', ({photoUrl}) => photoUrl),

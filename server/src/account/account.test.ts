@@ -7,6 +7,7 @@ import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
@@ -86,12 +87,14 @@ describe('deleteAccount', () => {
       const {database, config} = emptyServer.context;
       const client = await signIn(emptyServer);
       await populateAccount(client);
+      const {viewer} = await populateFamily(emptyServer, client);
       const body = {email: client.account.email, language: 'en'};
       await client.callEndpoint(accountEndpoints.requestSignInCode, {body});
       const dataTables = (await listTables(database)).filter(name => name !== 'file_deletions');
       expect(await listNonEmptyTables(database)).toEqual(dataTables);
 
       await client.callEndpoint(accountEndpoints.deleteAccount);
+      await viewer.callEndpoint(accountEndpoints.deleteAccount);
 
       await database.deleteFrom('rateLimits').where('name', 'like', 'address_%').execute();
       expect(await listNonEmptyTables(database)).toEqual([]);

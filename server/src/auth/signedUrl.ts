@@ -25,8 +25,9 @@ export function createSignedUrl(
   {config, clock}: ServerContext,
   path: string,
   subject: string,
+  issuedAt = clock.getTimestamp(),
 ): string {
-  const expires = clock.getTimestamp() + API_LIMITS.signedUrlLifetimeMs;
+  const expires = issuedAt + API_LIMITS.signedUrlLifetimeMs;
   const signature = computeSignature(config.secret, path, subject, expires);
   return `${config.publicUrl}${path}?subject=${subject}&expires=${expires}&signature=${signature}`;
 }

@@ -1,4 +1,5 @@
 import type {LinkSettings} from '@dashcam/core/api/linkEndpoints';
+import type {LivePosition} from '@dashcam/core/api/familyEndpoints';
 import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
@@ -134,6 +135,29 @@ export interface ShareLinkTable extends LinkSettings {
   expiresAt: number;
 }
 
+interface FamilyInviteTable {
+  codeHash: string;
+  userId: string;
+  expiresAt: number;
+}
+
+interface FamilyGrantTable {
+  id: Generated<string>;
+  /** The owner. */
+  userId: string;
+  viewerUserId: string;
+  createdAt: number;
+}
+
+interface LivePositionTable {
+  userId: string;
+  tripId: string;
+  timestamp: number;
+  /** `null` once the trip has ended. */
+  position: LivePosition | null;
+  expiresAt: number;
+}
+
 export interface Schema {
   users: UserTable;
   consentRecords: ConsentRecordTable;
@@ -148,5 +172,8 @@ export interface Schema {
   mediaUploads: MediaUploadTable;
   fileDeletions: FileDeletionTable;
   obdSnapshots: ObdSnapshotTable;
+  familyInvites: FamilyInviteTable;
+  familyGrants: FamilyGrantTable;
+  livePositions: LivePositionTable;
   shareLinks: ShareLinkTable;
 }

@@ -14,6 +14,8 @@ const ABANDONED_UPLOAD_AGE_MS = 7 * DAY_MS;
 /** Tables with an `expires_at` column, other than the two of `purgeRoutes`. */
 const EXPIRING_TABLES: (keyof Schema)[] = [
   'events',
+  'familyInvites',
+  'livePositions',
   'media',
   'mediaUploads',
   'rateLimits',

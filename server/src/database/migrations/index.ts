@@ -1,6 +1,7 @@
 import {accountsMigration} from './accounts';
 import {consentsMigration} from './consents';
 import {eventsMigration} from './events';
+import {familyMigration} from './family';
 import {mediaMigration} from './media';
 import {obdSnapshotsMigration} from './obdSnapshots';
 import {shareLinksMigration} from './shareLinks';
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, string> = {
   '005_obd_snapshots': obdSnapshotsMigration,
   '006_share_links': shareLinksMigration,
   '007_consents': consentsMigration,
+  '008_family': familyMigration,
 };
