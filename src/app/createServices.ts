@@ -15,6 +15,7 @@ import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {SegmentLibrary} from '../features/player/SegmentLibrary';
+import {DataExporter} from '../features/privacy/DataExporter';
 import {
   createRecordingServices,
   type RecordingServices,
@@ -45,6 +46,7 @@ export interface Services extends SyncServices, RecordingServices, EventServices
   obd: ObdServices;
   currentPosition: CurrentPositionStore;
   history: TripHistory;
+  dataExporter: DataExporter;
   segmentLibrary: SegmentLibrary;
   storageCleaner: StorageCleaner;
 }
@@ -134,6 +136,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     segmentLibrary,
     storageCleaner: new StorageCleaner(reviewDependencies),
     obd,
+    dataExporter: new DataExporter({...syncServices, platform}),
     currentPosition: new CurrentPositionStore(platform.location),
   };
 }

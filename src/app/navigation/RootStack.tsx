@@ -10,6 +10,9 @@ import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/PermissionsScreen';
 import {PlansScreen} from '../../features/plans/screens/PlansScreen';
 import {PlayerScreen} from '../../features/player/screen/PlayerScreen';
+import {CreditsScreen} from '../../features/privacy/credits/CreditsScreen';
+import {ChangeEmailScreen} from '../../features/privacy/screens/ChangeEmailScreen';
+import {PrivacyScreen} from '../../features/privacy/screens/PrivacyScreen';
 import {DashboardScreen} from '../../features/recording/dashboard/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/BackgroundLoggingScreen';
 import {SettingsScreen} from '../../features/settings/SettingsScreen';
@@ -43,6 +46,9 @@ export const RootStack = createNativeStackNavigator({
     Engine: EngineScreen,
     FaultHistory: FaultHistoryScreen,
     SignIn: SignInScreen,
+    Privacy: PrivacyScreen,
+    ChangeEmail: ChangeEmailScreen,
+    Credits: CreditsScreen,
     Plans: PlansScreen,
   },
 }).with(function RootNavigator({Navigator}) {

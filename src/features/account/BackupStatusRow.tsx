@@ -16,6 +16,7 @@ import type {BackupState, BackupStatusStore} from './BackupStatusStore';
 
 const STATE_ICONS: Record<BackupState, {icon: LucideIcon; iconTone: Tone}> = {
   paused: {icon: CloudOff, iconTone: 'warning'},
+  turned_off: {icon: CloudOff, iconTone: 'warning'},
   offline: {icon: CloudOff, iconTone: 'neutral'},
   uploading: {icon: CloudUpload, iconTone: 'accent'},
   failed: {icon: CloudAlert, iconTone: 'danger'},
@@ -35,6 +36,7 @@ export const BackupStatusRow = observer(function BackupStatusRow({
   const {state, itemCount: count} = store;
   const actions: Partial<Record<BackupState, () => void>> = {
     paused: () => navigation.navigate('SignIn'),
+    turned_off: () => navigation.navigate('Privacy'),
     failed: () => store.retryBackup(),
     restore_failed: () => store.retryBackup(),
   };
@@ -44,7 +46,7 @@ export const BackupStatusRow = observer(function BackupStatusRow({
       title={t('account.backup.title')}
       subtitle={store.counts ? t(`account.backup.${state}`, {count}) : t('common.loading')}
       onPress={actions[state]}
-      hasChevron={state === 'paused'}
+      hasChevron={state === 'paused' || state === 'turned_off'}
     />
   );
 });

@@ -12,6 +12,7 @@ import type {AccountStore} from './AccountStore';
 /** Each has a message under `account.backup`. */
 export type BackupState =
   | 'paused'
+  | 'turned_off'
   | 'offline'
   | 'uploading'
   | 'failed'
@@ -28,7 +29,7 @@ interface BackupCounts {
 
 interface BackupStatusDependencies {
   database: Database;
-  account: Pick<AccountStore, 'accountId' | 'canUpload'>;
+  account: Pick<AccountStore, 'accountId' | 'hasSession' | 'canUpload'>;
   network: Pick<NetworkStore, 'isOnline'>;
   uploadQueue: UploadQueue;
   cloudRestore: CloudRestore;
@@ -57,7 +58,7 @@ export class BackupStatusStore {
     const {account, cloudRestore, network, uploadQueue} = this.dependencies;
     const jobCounts = this.counts?.jobCounts ?? [];
     if (!account.canUpload) {
-      return 'paused';
+      return account.hasSession ? 'turned_off' : 'paused';
     }
     if (!network.isOnline) {
       return this.itemCount > 0 ? 'offline' : 'complete';

@@ -10,9 +10,21 @@ import {Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {TextField} from '../../ui/TextField';
 import {FailureBanner} from './FailureBanner';
-import type {SignInStore} from './SignInStore';
+import type {EmailCodeStore} from './EmailCodeStore';
 
-export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}): ReactElement {
+export interface CodeStepProps {
+  store: EmailCodeStore;
+  /** Of the screen, and the label of its last button. */
+  title: string;
+  /** What did not happen when a request fails. */
+  failureTitle: string;
+}
+
+export const CodeStep = observer(function CodeStep({
+  store,
+  title,
+  failureTitle,
+}: CodeStepProps): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {failure, pendingRequest, resendDelayS} = store;
@@ -22,10 +34,10 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
   const canRetry = requestFailure !== null && store.code.length === API_LIMITS.signInCodeLength;
   return (
     <Screen
-      title={t('account.signIn')}
+      title={title}
       footer={
         <Button
-          label={t(canRetry ? 'common.retry' : 'account.signIn')}
+          label={canRetry ? t('common.retry') : title}
           isLoading={pendingRequest === 'verify_code'}
           onPress={() => void store.verifyCode()}
         />
@@ -51,7 +63,7 @@ export const CodeStep = observer(function CodeStep({store}: {store: SignInStore}
         autoComplete="one-time-code"
         autoFocus
       />
-      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
+      <FailureBanner title={failureTitle} failure={requestFailure} />
       <Stack gap="xs">
         {resendDelayS > 0 ? (
           <Text variant="subhead" color="textSecondary" align="center">

@@ -1,33 +1,37 @@
-import Route from 'lucide-react-native/icons/route';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Zap from 'lucide-react-native/icons/zap';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../ui/Button';
-import {ListCard} from '../../ui/Card';
-import {ListRow} from '../../ui/ListRow';
 import {Screen} from '../../ui/Screen';
-import {Text} from '../../ui/Text';
 import {TextField} from '../../ui/TextField';
+import type {CodeStepProps} from './CodeStep';
 import {FailureBanner} from './FailureBanner';
-import type {SignInStore} from './SignInStore';
 
-const BENEFITS = [
-  {name: 'events', icon: Zap, tone: 'warning'},
-  {name: 'routes', icon: Route, tone: 'success'},
-  {name: 'trial', icon: Sparkles, tone: 'accent'},
-] as const;
+interface EmailStepProps extends CodeStepProps, PropsWithChildren {
+  /** Above the field; `children` go below it. */
+  heading: ReactNode;
+  label: string;
+  hint: string;
+}
 
-export const EmailStep = observer(function EmailStep({store}: {store: SignInStore}): ReactElement {
+export const EmailStep = observer(function EmailStep({
+  store,
+  title,
+  failureTitle,
+  heading,
+  label,
+  hint,
+  children,
+}: EmailStepProps): ReactElement {
   const {t} = useTranslation();
   const {failure} = store;
-  const isFieldFailure = failure === 'invalid_email' || failure === 'email_rejected';
+  const isFieldFailure =
+    failure === 'invalid_email' || failure === 'email_rejected' || failure === 'email_in_use';
   const requestFailure = isFieldFailure ? null : failure;
   return (
     <Screen
-      title={t('account.signIn')}
+      title={title}
       footer={
         <Button
           label={t(requestFailure ? 'common.retry' : 'account.emailStep.sendCode')}
@@ -36,11 +40,11 @@ export const EmailStep = observer(function EmailStep({store}: {store: SignInStor
         />
       }
     >
-      <Text variant="title">{t('account.emailStep.title')}</Text>
+      {heading}
       <TextField
-        label={t('account.emailStep.label')}
+        label={label}
         placeholder={t('account.emailStep.placeholder')}
-        hint={requestFailure ? undefined : t('account.emailStep.hint')}
+        hint={requestFailure ? undefined : hint}
         error={isFieldFailure ? t(`account.failures.${failure}`) : null}
         value={store.email}
         onChangeText={email => store.setEmail(email)}
@@ -51,18 +55,8 @@ export const EmailStep = observer(function EmailStep({store}: {store: SignInStor
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FailureBanner title={t('account.notSignedIn')} failure={requestFailure} />
-      <ListCard>
-        {BENEFITS.map(({name, icon, tone}) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            iconTone={tone}
-            title={t(`account.benefits.${name}.title`)}
-            subtitle={t(`account.benefits.${name}.subtitle`)}
-          />
-        ))}
-      </ListCard>
+      <FailureBanner title={failureTitle} failure={requestFailure} />
+      {children}
     </Screen>
   );
 });

@@ -10,9 +10,10 @@ interface FailureBannerProps {
   /** What did not happen; `failure` gives the reason. */
   title: string;
   failure: AccountFailure | null;
+  onRetry?: () => void;
 }
 
-export function FailureBanner({title, failure}: FailureBannerProps): ReactElement | null {
+export function FailureBanner({title, failure, onRetry}: FailureBannerProps): ReactElement | null {
   const {t} = useTranslation();
   return (
     failure && (
@@ -20,6 +21,7 @@ export function FailureBanner({title, failure}: FailureBannerProps): ReactElemen
         icon={failure === 'offline' ? WifiOff : TriangleAlert}
         title={title}
         message={t(`account.failures.${failure}`)}
+        action={onRetry && {label: t('common.retry'), onPress: onRetry}}
       />
     )
   );

@@ -31,6 +31,17 @@ it('returns to Home with the trial badge after a pasted code', async () => {
   expect(screen.getByRole('button', {name: 'Pro trial · 30 days'})).toBeOnTheScreen();
 });
 
+it('states the consent and links the policy before the code is sent', async () => {
+  const {platform} = await openSignIn();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Privacy policy'}));
+
+  expect(screen.getByText(/you agree to cloud backup/)).toBeOnTheScreen();
+  expect(platform.shareSheet.sharedItems).toMatchObject([
+    {url: `${platform.serverUrl}/privacy?lang=en`},
+  ]);
+});
+
 it('offers a retry when the server is slow', async () => {
   const {platform, advanceTime, sendCode} = await openSignIn();
   platform.httpClient.selectFault = () => 'stalled';

@@ -1,29 +1,37 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {useServices} from '../../app/servicesContext';
+import {Text} from '../../ui/Text';
+import {ConsentStatement} from '../privacy/ConsentStatement';
+import {AccountBenefits} from './AccountBenefits';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {GuestTripsSheet} from './GuestTripsSheet';
-import {SignInStore} from './SignInStore';
+import {useEmailCodeStore} from './useEmailCodeStore';
 
 export const SignInScreen = observer(function SignInScreen(): ReactElement {
   const navigation = useNavigation();
-  const {account, accountManager, localization, network, notices, platform} = useServices();
-  const [store] = useState(
-    () =>
-      new SignInStore(
-        {accountManager, localization, network, clock: platform.clock},
-        account.email ?? '',
-      ),
+  const {t} = useTranslation();
+  const {account, accountManager, localization, notices} = useServices();
+  const [guestTripCount, setGuestTripCount] = useState<number | null>(null);
+  const store = useEmailCodeStore(
+    {
+      requestCode: email => accountManager.requestSignInCode(email, localization.language),
+      async submitCode(email, code) {
+        await accountManager.signIn(email, code);
+        setGuestTripCount(await accountManager.countGuestTrips());
+      },
+    },
+    account.email ?? '',
   );
+  const stepProps = {store, title: t('account.signIn'), failureTitle: t('account.notSignedIn')};
   const [isQuestionAnswered, setIsQuestionAnswered] = useState(false);
-  const isSignedIn = store.step === 'signed_in';
-  const isFinished = isSignedIn && (store.guestTripCount === 0 || isQuestionAnswered);
-
-  useEffect(() => () => store.stopCountdown(), [store]);
+  const isSignedIn = guestTripCount !== null;
+  const isFinished = isSignedIn && (guestTripCount === 0 || isQuestionAnswered);
 
   useEffect(() => {
     if (isSignedIn) {
@@ -41,10 +49,22 @@ export const SignInScreen = observer(function SignInScreen(): ReactElement {
 
   return (
     <>
-      {store.step === 'email' ? <EmailStep store={store} /> : <CodeStep store={store} />}
+      {store.step === 'email' ? (
+        <EmailStep
+          {...stepProps}
+          heading={<Text variant="title">{t('account.emailStep.title')}</Text>}
+          label={t('account.emailStep.label')}
+          hint={t('account.emailStep.hint')}
+        >
+          <ConsentStatement />
+          <AccountBenefits />
+        </EmailStep>
+      ) : (
+        <CodeStep {...stepProps} />
+      )}
       <GuestTripsSheet
         isVisible={isSignedIn && !isFinished}
-        tripCount={store.guestTripCount}
+        tripCount={guestTripCount ?? 0}
         onClose={() => setIsQuestionAnswered(true)}
       />
     </>

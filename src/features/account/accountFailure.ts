@@ -3,6 +3,7 @@ import {TripActiveError} from './AccountManager';
 
 const API_FAILURES = [
   'email_rejected',
+  'email_in_use',
   'invalid_code',
   'code_expired',
   'rate_limited',

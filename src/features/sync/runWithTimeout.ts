@@ -2,7 +2,7 @@ import type {BackgroundTimers} from './BackgroundTimers';
 import {NetworkError} from './requestErrors';
 
 interface TimeoutOptions {
-  timers: BackgroundTimers;
+  timers: Pick<BackgroundTimers, 'setTimeout'>;
   timeoutMs: number;
   signal?: AbortSignal;
 }

@@ -40,6 +40,7 @@ export const account = {
   failures: {
     invalid_email: 'Enter an email address like you@example.com.',
     email_rejected: 'We can’t deliver to this address. Check it for typos.',
+    email_in_use: 'This email already has an account. Use another one.',
     incomplete_code: 'Enter all 6 digits.',
     invalid_code: 'That code isn’t right. Check the latest email.',
     code_expired: 'That code no longer works. Send a new one.',
@@ -54,6 +55,7 @@ export const account = {
     title: 'Cloud backup',
     complete: 'Up to date',
     paused: 'Paused: your session ended. Sign in again to resume.',
+    turned_off: 'Off: nothing leaves this phone. Turn it on in Privacy.',
     offline_one: '{{count}} item is waiting for a connection',
     offline_other: '{{count}} items are waiting for a connection',
     uploading_one: 'Backing up · {{count}} item left',

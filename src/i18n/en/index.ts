@@ -10,6 +10,7 @@ import {onboarding} from './onboarding';
 import {permissions} from './permissions';
 import {plans} from './plans';
 import {player} from './player';
+import {privacy} from './privacy';
 import {recording} from './recording';
 import {settings} from './settings';
 import {sharing} from './sharing';
@@ -28,6 +29,7 @@ export const en = {
   permissions,
   plans,
   player,
+  privacy,
   recording,
   settings,
   sharing,

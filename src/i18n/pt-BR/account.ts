@@ -43,6 +43,7 @@ export const account: Translation<typeof en> = {
   failures: {
     invalid_email: 'Digite um e-mail como voce@exemplo.com.',
     email_rejected: 'Não conseguimos enviar para esse e-mail. Confira se está certo.',
+    email_in_use: 'Esse e-mail já tem uma conta. Use outro.',
     incomplete_code: 'Digite os 6 dígitos.',
     invalid_code: 'Código incorreto. Confira o e-mail mais recente.',
     code_expired: 'Esse código não vale mais. Peça um novo.',
@@ -57,6 +58,7 @@ export const account: Translation<typeof en> = {
     title: 'Backup na nuvem',
     complete: 'Em dia',
     paused: 'Pausado: sua sessão terminou. Entre de novo para continuar.',
+    turned_off: 'Desativado: nada sai deste celular. Ative em Privacidade.',
     offline_one: '{{count}} item aguardando conexão',
     offline_other: '{{count}} itens aguardando conexão',
     uploading_one: 'Enviando · falta {{count}} item',

@@ -12,6 +12,7 @@ import {onboarding} from './onboarding';
 import {permissions} from './permissions';
 import {plans} from './plans';
 import {player} from './player';
+import {privacy} from './privacy';
 import {recording} from './recording';
 import {settings} from './settings';
 import {sharing} from './sharing';
@@ -30,6 +31,7 @@ export const ptBR: Translation<typeof en> = {
   permissions,
   plans,
   player,
+  privacy,
   recording,
   settings,
   sharing,

@@ -5,8 +5,8 @@ import type {Database} from '../../database/database';
 
 /** Compressed GPX is about twice the size of the stored chunks. */
 const GPX_BYTES_PER_STORED_BYTE = 2;
-/** The JSON files of a small account, compressed. */
-const RECORD_SIZE_BYTES = 10_000;
+/** An allowance for the compressed JSON files. */
+const RECORD_SIZE_BYTES = 1_000_000;
 
 export async function estimateExportSizes(
   database: Database,

@@ -2,6 +2,7 @@ import {getDisplayUnits, UNIT_SYSTEMS} from '@dashcam/core/units';
 import {useNavigation} from '@react-navigation/native';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Languages from 'lucide-react-native/icons/languages';
+import Lock from 'lucide-react-native/icons/lock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {observer} from 'mobx-react-lite';
@@ -65,6 +66,11 @@ export const GeneralSection = observer(function GeneralSection(): ReactElement {
           icon={BatteryCharging}
           title={t('settings.backgroundLogging.title')}
           onPress={() => navigation.navigate('BackgroundLogging')}
+        />
+        <ListRow
+          icon={Lock}
+          title={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
         />
       </ListCard>
     </Section>

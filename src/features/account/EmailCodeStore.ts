@@ -2,36 +2,35 @@ import {emailSchema} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {makeAutoObservable, runInAction} from 'mobx';
 
-import type {Localization} from '../../i18n/Localization';
 import type {Clock} from '../../platform/clock';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {NetworkStore} from '../sync/NetworkStore';
 import {type AccountFailure, getAccountFailure} from './accountFailure';
-import type {AccountManager} from './AccountManager';
 
 const RESEND_DELAY_MS = 30_000;
 
-interface SignInStoreDependencies {
-  accountManager: AccountManager;
+export interface CodeRequests {
+  requestCode: (email: string) => Promise<void>;
+  submitCode: (email: string, code: string) => Promise<void>;
+}
+
+interface EmailCodeStoreDependencies extends CodeRequests {
   network: Pick<NetworkStore, 'isOnline'>;
-  localization: Pick<Localization, 'language'>;
   clock: Clock;
 }
 
-/** One visit to the sign-in screen. After a failure the user is still a guest. */
-export class SignInStore {
-  step: 'email' | 'code' | 'signed_in' = 'email';
+/** One attempt to prove an email with a mailed code: to sign in, or to change the email. */
+export class EmailCodeStore {
+  step: 'email' | 'code' | 'verified' = 'email';
   code = '';
   pendingRequest: 'send_code' | 'verify_code' | null = null;
   failure: AccountFailure | null = null;
   resendDelayS = 0;
-  /** Known once `step` is `signed_in`. */
-  guestTripCount = 0;
 
   private cancelCountdown: Unsubscribe | null = null;
 
   constructor(
-    private readonly dependencies: SignInStoreDependencies,
+    private readonly dependencies: EmailCodeStoreDependencies,
     public email = '',
   ) {
     makeAutoObservable<this, 'dependencies' | 'cancelCountdown'>(this, {
@@ -64,14 +63,14 @@ export class SignInStore {
   }
 
   async sendCode(): Promise<void> {
-    const {accountManager, clock, localization} = this.dependencies;
+    const {clock, requestCode} = this.dependencies;
     const email = emailSchema.safeParse(this.email).data;
     if (email === undefined) {
       this.failure = 'invalid_email';
       return;
     }
     await this.runRequest('send_code', async () => {
-      await accountManager.requestSignInCode(email, localization.language);
+      await requestCode(email);
       runInAction(() => {
         this.email = email;
         this.code = '';
@@ -82,18 +81,13 @@ export class SignInStore {
   }
 
   async verifyCode(): Promise<void> {
-    const {accountManager} = this.dependencies;
     if (this.code.length < API_LIMITS.signInCodeLength) {
       this.failure = 'incomplete_code';
       return;
     }
     await this.runRequest('verify_code', async () => {
-      await accountManager.signIn(this.email, this.code);
-      const guestTripCount = await accountManager.countGuestTrips();
-      runInAction(() => {
-        this.guestTripCount = guestTripCount;
-        this.step = 'signed_in';
-      });
+      await this.dependencies.submitCode(this.email, this.code);
+      runInAction(() => (this.step = 'verified'));
     });
   }
 
@@ -102,7 +96,7 @@ export class SignInStore {
   }
 
   private async runRequest(
-    name: SignInStore['pendingRequest'],
+    name: EmailCodeStore['pendingRequest'],
     sendRequest: () => Promise<void>,
   ): Promise<void> {
     if (this.pendingRequest !== null) {
@@ -120,6 +114,9 @@ export class SignInStore {
       if (failure === 'invalid_code' || failure === 'code_expired') {
         // A full field would ignore the next code that is pasted or autofilled.
         this.code = '';
+      }
+      if (failure === 'email_in_use') {
+        this.step = 'email';
       }
     });
   }

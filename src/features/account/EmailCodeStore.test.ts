@@ -2,18 +2,27 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 
 import {TEST_EMAIL} from '../../../dev/testing/StubApi';
 import {launchStubbedPhone} from '../../../dev/testing/SyncTestPhone';
-import {SignInStore} from './SignInStore';
+import {EmailCodeStore} from './EmailCodeStore';
 
-async function createSignInStore(email = TEST_EMAIL) {
+async function createEmailCodeStore(email = TEST_EMAIL) {
   const {phone, stubApi} = await launchStubbedPhone();
   const {clock} = phone.platform;
-  const store = new SignInStore({...phone.services, clock, localization: {language: 'en'}}, email);
+  const {accountManager, network} = phone.services;
+  const store = new EmailCodeStore(
+    {
+      requestCode: address => accountManager.requestSignInCode(address, 'en'),
+      submitCode: (address, code) => accountManager.signIn(address, code),
+      network,
+      clock,
+    },
+    email,
+  );
   return {phone, stubApi, clock, store};
 }
 
 describe('sendCode', () => {
   it('normalizes the case and spaces of the email', async () => {
-    const {store} = await createSignInStore(' Ana@Example.COM ');
+    const {store} = await createEmailCodeStore(' Ana@Example.COM ');
 
     await store.sendCode();
 
@@ -21,7 +30,7 @@ describe('sendCode', () => {
   });
 
   it('refuses a malformed email without a request', async () => {
-    const {phone, store} = await createSignInStore('ana@example');
+    const {phone, store} = await createEmailCodeStore('ana@example');
 
     await store.sendCode();
 
@@ -29,7 +38,7 @@ describe('sendCode', () => {
   });
 
   it('reports that the phone is offline', async () => {
-    const {phone, store} = await createSignInStore();
+    const {phone, store} = await createEmailCodeStore();
     phone.platform.network.setConnectionType('offline');
 
     await store.sendCode();
@@ -38,7 +47,7 @@ describe('sendCode', () => {
   });
 
   it('gives up on a slow server and allows a retry', async () => {
-    const {phone, clock, store} = await createSignInStore();
+    const {phone, clock, store} = await createEmailCodeStore();
     phone.platform.httpClient.selectFault = () => 'stalled';
 
     await Promise.all([store.sendCode(), clock.advance(20_000)]);
@@ -47,7 +56,7 @@ describe('sendCode', () => {
   });
 
   it('counts down to the next code', async () => {
-    const {clock, store} = await createSignInStore();
+    const {clock, store} = await createEmailCodeStore();
     await store.sendCode();
 
     await clock.advance(12_000);
@@ -60,16 +69,16 @@ describe('setCode', () => {
   it.each(['123456', '123 456', ' 123-456\n', 'Your code is 123456.'])(
     'signs in with %j',
     async text => {
-      const {store} = await createSignInStore();
+      const {store} = await createEmailCodeStore();
 
       await store.setCode(text);
 
-      expect(store).toMatchObject({code: '123456', step: 'signed_in'});
+      expect(store).toMatchObject({code: '123456', step: 'verified'});
     },
   );
 
   it('leaves the user a guest when the code is wrong', async () => {
-    const {phone, stubApi, store} = await createSignInStore();
+    const {phone, stubApi, store} = await createEmailCodeStore();
     stubApi.stubError(accountEndpoints.verifySignInCode, 'invalid_code');
 
     await store.setCode('000000');
@@ -78,7 +87,7 @@ describe('setCode', () => {
   });
 
   it('clears a wrong code', async () => {
-    const {stubApi, store} = await createSignInStore();
+    const {stubApi, store} = await createEmailCodeStore();
     stubApi.stubError(accountEndpoints.verifySignInCode, 'invalid_code');
 
     await store.setCode('000000');
@@ -87,7 +96,7 @@ describe('setCode', () => {
   });
 
   it('spends no attempt on a seventh digit', async () => {
-    const {phone, stubApi, store} = await createSignInStore();
+    const {phone, stubApi, store} = await createEmailCodeStore();
     stubApi.stubError(accountEndpoints.verifySignInCode, 'service_unavailable');
     await store.setCode('000000');
 

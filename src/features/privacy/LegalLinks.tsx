@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../ui/Button';
+import {Row} from '../../ui/Stack';
+import {useOpenPage} from './useOpenUrl';
+
+export function LegalLinks(): ReactElement {
+  const {t} = useTranslation();
+  const openPage = useOpenPage();
+  return (
+    <Row isWrapping justify="center">
+      {(['policy', 'terms'] as const).map(page => (
+        <Button
+          key={page}
+          variant="text"
+          size="small"
+          label={t(`privacy.pages.${page}`)}
+          onPress={() => openPage(page)}
+        />
+      ))}
+    </Row>
+  );
+}
