@@ -36,8 +36,7 @@ export const RootStack = createNativeStackNavigator({
     Events: EventsScreen,
     DayDetail: DayDetailScreen,
     DayPlay: {screen: DayPlayScreen, options: {animation: 'fade'}},
-    // iOS's swipe back would take a drag on the scrubber.
-    Player: {screen: PlayerScreen, options: {fullScreenGestureEnabled: false}},
+    Player: PlayerScreen,
     Share: ShareScreen,
     Settings: SettingsScreen,
     Storage: StorageScreen,
@@ -53,7 +52,16 @@ export const RootStack = createNativeStackNavigator({
   },
 }).with(function RootNavigator({Navigator}) {
   const isTouchLocked = useIsTouchLocked();
-  return <Navigator screenOptions={{headerShown: false, gestureEnabled: !isTouchLocked}} />;
+  return (
+    <Navigator
+      screenOptions={{
+        headerShown: false,
+        gestureEnabled: !isTouchLocked,
+        // From iOS 26 the swipe back starts anywhere, and would take drags on maps, charts and scrubbers.
+        fullScreenGestureEnabled: false,
+      }}
+    />
+  );
 });
 
 type RootStackType = typeof RootStack;
