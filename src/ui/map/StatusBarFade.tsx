@@ -1,7 +1,7 @@
 import {MAP_COLORS} from '@dashcam/core/design/colors';
 import {type ReactElement, useContext, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {ColorSchemeContext} from '../theme/theme';
@@ -9,18 +9,19 @@ import {ColorSchemeContext} from '../theme/theme';
 /** A child of a map that reaches the top of the screen. It keeps street names off the status bar. */
 export function StatusBarFade(): ReactElement {
   const {land} = MAP_COLORS[useContext(ColorSchemeContext)];
+  const {width} = useSafeAreaFrame();
   const height = useSafeAreaInsets().top * 1.6;
   const gradientId = useId();
   return (
     <View style={styles.fade}>
-      <Svg width="100%" height={height}>
+      <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0.3} stopColor={land} stopOpacity={0.9} />
             <Stop offset={1} stopColor={land} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
+        <Rect width={width} height={height} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

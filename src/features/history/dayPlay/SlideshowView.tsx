@@ -9,7 +9,7 @@ import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {useServices} from '../../../app/servicesContext';
@@ -144,8 +144,10 @@ const SlideshowControls = observer(function SlideshowControls({
 
 function Scrim(): ReactElement {
   const {background} = useColors();
+  // On Android a shape sized in percent keeps its first size after a rotation.
+  const {width, height} = useSafeAreaFrame();
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id="slideScrim" x1={0} y1={0} x2={0} y2={1}>
           {SCRIM_STOPS.map(({offset, opacity}) => (
@@ -153,7 +155,7 @@ function Scrim(): ReactElement {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#slideScrim)" />
+      <Rect width={width} height={height} fill="url(#slideScrim)" />
     </Svg>
   );
 }
