@@ -62,7 +62,7 @@ export const Scrubber = observer(function Scrubber({
     <Stack gap="xs">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuetext={formatters.formatElapsedTime(positionS)}
         accessibilityActions={ADJUSTMENT_ACTIONS}
