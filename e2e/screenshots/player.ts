@@ -43,7 +43,7 @@ scene('player', async ({phone, capture}) => {
 
 scene('long day and storage', async ({phone, capture}) => {
   await openSampleCalendar(phone);
-  await phone.getButton(/^Monday, January 4/).click();
+  await phone.getButton(/^Monday, January 4,/).click();
   await phone.page.getByRole('slider').click();
   await capture('day-detail-ten-hours');
 

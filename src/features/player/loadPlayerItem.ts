@@ -20,7 +20,7 @@ import type {
   SegmentItem,
 } from './playerItem';
 
-/** The map shows this much of the route before and after a segment. */
+/** The map shows this much of the route before and after the video. */
 const ROUTE_MARGIN_MS = 20_000;
 
 const ABSENCE_REASONS: Record<VideoSegment['state'], AbsenceReason> = {
@@ -70,6 +70,9 @@ async function loadEventItem(
     cloudKind: events.hasCloudClip(event) ? 'event_clip' : null,
     absenceReason: hasClip ? 'missing' : reasonWithoutClip,
   } as const;
+  const points = record.route.filter(
+    point => point.timestamp >= range.fromTimestamp - ROUTE_MARGIN_MS,
+  );
   return {
     kind: 'event',
     id: eventId,
@@ -77,8 +80,8 @@ async function loadEventItem(
     record,
     timeZone: record.timeZone,
     vehicleType: record.vehicleType,
-    points: record.route,
-    route: buildRoute(record.route),
+    points,
+    route: buildRoute(points),
     events: [event],
     videos: {road: {location, spans}},
     segments: await listSegmentsInRange(database, range),

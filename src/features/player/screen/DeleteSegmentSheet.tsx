@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -26,7 +27,6 @@ export function DeleteSegmentSheet({
   const sentences = [
     t(trip.accountId === null ? 'player.deletion.local' : 'player.deletion.cloud'),
     videos.cabin && t('player.deletion.cabin'),
-    segments.some(segment => segment.isProtected) && t('player.deletion.protected'),
     t(events.length > 0 ? 'player.deletion.keepsEvent' : 'player.deletion.keepsRoute'),
   ];
 
@@ -57,6 +57,9 @@ export function DeleteSegmentSheet({
       isLoading={state === 'deleting'}
       onConfirm={() => void deleteSegments()}
     >
+      {segments.some(segment => segment.isProtected) && (
+        <Banner icon={Lock} title={t('player.deletion.protected')} />
+      )}
       {(state === 'failed' || state === 'in_use') && (
         <Banner icon={CircleAlert} tone="danger" title={t(`player.deletion.${state}`)} />
       )}
