@@ -1,5 +1,7 @@
 import {type Environment, parseConfig} from '../../server/src/config';
 import {type RunningServer, startServer} from '../../server/src/startServer';
+import {FakeStoreGateway} from '../billing/FakeStoreGateway';
+import {registerFakeStoreRoutes} from '../billing/fakeStoreRoutes';
 import {registerDevRoutes} from './devRoutes';
 import {FakeMailer} from './FakeMailer';
 import {createMissingDatabase, getDatabaseUrl} from './localDatabase';
@@ -40,7 +42,7 @@ export interface DevServer extends RunningServer {
 }
 
 /**
- * Starts the real server on loopback with a fake mailer and a movable clock.
+ * Starts the real server on loopback with a fake mailer, a fake store and a movable clock.
  * @throws Error that says what to set when PostgreSQL cannot be reached.
  */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
@@ -58,10 +60,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   const clock = new MovableClock(() => options.fixedTimestamp ?? Date.now());
   const mailer = new FakeMailer(clock);
+  const fakeStore = new FakeStoreGateway(clock);
+  const storeGateways = {app_store: fakeStore, play_store: fakeStore};
 
-  const server = await startServer({config, clock, mailer}, (fastify, context) =>
-    registerDevRoutes(fastify, context, {mailer, clock}),
-  );
+  const server = await startServer({config, clock, mailer, storeGateways}, (fastify, context) => {
+    registerDevRoutes(fastify, context, {mailer, clock});
+    registerFakeStoreRoutes(fastify, fakeStore);
+  });
   // With port 0, the server's own address is known only now.
   config.publicUrl = publicUrl ?? server.url;
   return {...server, mailer, clock};

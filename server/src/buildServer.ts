@@ -6,6 +6,7 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 
 import {registerAccountRoutes} from './account/accountRoutes';
 import {registerAuthRoutes} from './auth/authRoutes';
+import {registerBillingRoutes} from './billing/billingRoutes';
 import type {ServerContext} from './context';
 import {registerEventRoutes} from './events/eventRoutes';
 import {registerFamilyRoutes} from './family/familyRoutes';
@@ -39,6 +40,7 @@ const ROUTE_GROUPS = [
   registerUploadRoutes,
   registerDownloadRoutes,
   registerSnapshotRoutes,
+  registerBillingRoutes,
   registerAssetRoutes,
   registerLinkRoutes,
   registerFamilyRoutes,

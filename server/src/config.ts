@@ -64,9 +64,12 @@ export type Environment = Record<string, string | undefined>;
  * An empty variable counts as unset.
  * @throws Error that names each missing or invalid variable, without its value.
  */
-export function parseConfig(environment: Environment): Config {
+export function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: Environment,
+): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configSchema.safeParse(variables, {
+  const result = schema.safeParse(variables, {
     error: issue => (issue.input === undefined ? 'must be set' : undefined),
   });
   if (!result.success) {
@@ -74,4 +77,8 @@ export function parseConfig(environment: Environment): Config {
     throw new Error(['Invalid configuration:', ...lines].join('\n'));
   }
   return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
 }

@@ -1,3 +1,4 @@
+import type {StoreGateways} from './billing/storeGateway';
 import type {Config} from './config';
 import type {Database} from './database/database';
 import type {Mailer} from './mail/mailer';
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   config: Config;
   clock: Clock;
   mailer: Mailer;
+  storeGateways: StoreGateways;
 }
 
 /** What routes and jobs work with. Nothing in it holds state between requests. */

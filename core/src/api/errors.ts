@@ -22,6 +22,8 @@ export const ERROR_STATUSES = {
   /** `Upload-Offset` is not the server's offset: read it and continue from there. */
   offset_mismatch: 409,
   quota_exceeded: 409,
+  /** The purchase is genuine and belongs to another account. */
+  purchase_conflict: 409,
   /** The new email belongs to another account. */
   email_in_use: 409,
   /** The owner deleted the record, so it cannot be uploaded again. */
@@ -33,11 +35,15 @@ export const ERROR_STATUSES = {
   range_not_satisfiable: 416,
   /** The bytes do not have the declared SHA-256. The server has discarded them. */
   checksum_mismatch: 422,
+  /** The store does not confirm the purchase as a subscription of this app. */
+  invalid_purchase: 422,
   /** `Retry-After` gives the delay in seconds. */
   rate_limited: 429,
   internal_error: 500,
-  /** The database or the mail server cannot be reached. Retry. */
+  /** The database, the mail server or a store cannot be reached. Retry. */
   service_unavailable: 503,
+  /** The server has no credentials for the purchase's store. */
+  store_not_configured: 503,
   /** The server's media volume is full. Retry later. */
   storage_full: 507,
 } as const;

@@ -1,4 +1,5 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import {encodeRequest, type Endpoint, type EndpointInput} from '@dashcam/core/api/endpoint';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
@@ -127,6 +128,24 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
     body: {...snapshot, clearedAt: TEST_TIMESTAMP},
   })),
   createSessionEntry(obdEndpoints.listSnapshots, 200),
+
+  createSessionEntry(billingEndpoints.getBillingState, 200),
+  createSessionEntry(billingEndpoints.submitPurchase, 409, ({purchaseToken}) => ({
+    body: {store: 'app_store' as const, purchaseToken},
+  })),
+  [
+    'POST /v1/store-notifications/:store',
+    {
+      createRequest: ({purchaseToken}: AccountRecords) => ({
+        method: 'POST',
+        path: '/v1/store-notifications/app_store',
+        headers: {'content-type': 'application/json'},
+        body: JSON.stringify({id: 'forged', subscriptionId: purchaseToken}),
+      }),
+      anonymousStatus: 401,
+      strangerStatus: 401,
+    },
+  ],
 
   createSessionEntry(linkEndpoints.createLink, 200, () => ({body: createLinkRequest()})),
   createSessionEntry(linkEndpoints.listLinks, 200),

@@ -7,6 +7,7 @@ import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
+import {buySubscription} from '../../billing/testing/billingRequests';
 import type {TestClient} from './TestClient';
 import {createLinkRequest} from './testLinks';
 import {
@@ -25,6 +26,7 @@ export interface AccountRecords {
   clip: TestFile;
   photo: TestFile;
   snapshot: ObdSnapshot;
+  purchaseToken: string;
   /** Signed URLs of the photo and of a light copy that is half uploaded. */
   photoUrl: string;
   uploadUrl: string;
@@ -65,5 +67,7 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
     params: {linkId: link.id},
   });
 
-  return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl, link, routeUrl};
+  const {id: purchaseToken} = await buySubscription(client);
+
+  return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl, link, routeUrl, purchaseToken};
 }

@@ -8,6 +8,8 @@ import type {Plan, PlanPeriod} from '@dashcam/core/plans/entitlement';
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {Generated, JSONColumnType} from 'kysely';
 
+import type {StoreNotificationTable, SubscriptionTable} from '../billing/billingTables';
+
 // Timestamps are milliseconds since the Unix epoch, from the injected Clock.
 
 interface UserTable {
@@ -176,4 +178,6 @@ export interface Schema {
   familyGrants: FamilyGrantTable;
   livePositions: LivePositionTable;
   shareLinks: ShareLinkTable;
+  subscriptions: SubscriptionTable;
+  storeNotifications: StoreNotificationTable;
 }

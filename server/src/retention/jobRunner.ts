@@ -2,6 +2,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import {Logger, run, type Runner} from 'graphile-worker';
 import type pg from 'pg';
 
+import {refreshDueSubscriptions} from '../billing/synchronizeSubscription';
 import type {ServerContext} from '../context';
 import {deleteQueuedFiles} from '../media/fileDeletions';
 import {purgeExpiredRecords} from './purge';
@@ -13,6 +14,7 @@ import {purgeExpiredRecords} from './purge';
 const CRONTAB = `
 0 6 * * * purge ?fill=1d&jobKey=purge
 * * * * * delete_files ?max=1&jobKey=delete_files
+* * * * * refresh_subscriptions ?max=1&jobKey=refresh_subscriptions
 `;
 
 const POLL_INTERVAL_MS = 10_000;
@@ -39,6 +41,7 @@ export function startJobRunner(
         log.info('purge finished');
       },
       delete_files: () => deleteQueuedFiles(context),
+      refresh_subscriptions: () => refreshDueSubscriptions({...context, log}),
     },
   });
 }

@@ -21,6 +21,7 @@ const EXPIRING_TABLES: (keyof Schema)[] = [
   'rateLimits',
   'shareLinks',
   'signInCodes',
+  'storeNotifications',
   'tombstones',
 ];
 

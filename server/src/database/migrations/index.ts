@@ -5,6 +5,7 @@ import {familyMigration} from './family';
 import {mediaMigration} from './media';
 import {obdSnapshotsMigration} from './obdSnapshots';
 import {shareLinksMigration} from './shareLinks';
+import {subscriptionsMigration} from './subscriptions';
 import {tripsMigration} from './trips';
 
 /**
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, string> = {
   '006_share_links': shareLinksMigration,
   '007_consents': consentsMigration,
   '008_family': familyMigration,
+  '009_subscriptions': subscriptionsMigration,
 };

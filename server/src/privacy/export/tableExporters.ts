@@ -70,6 +70,21 @@ export const TABLE_EXPORTERS = {
       .where('expiresAt', '>', timestamp)
       .execute(),
   ),
+  // A subscription's id is a credential.
+  subscriptions: createJsonExporter('subscriptions.json', ({database, account}) =>
+    database
+      .selectFrom('subscriptions')
+      .select(['store', 'productId', 'nextProductId', 'status', 'expiresAt', 'willRenew'])
+      .where('userId', '=', account.id)
+      .execute(),
+  ),
+  storeNotifications: createJsonExporter('store-notifications.json', ({database, account}) =>
+    database
+      .selectFrom('storeNotifications')
+      .select(['store', 'id', 'expiresAt'])
+      .where('userId', '=', account.id)
+      .execute(),
+  ),
   tombstones: createRecordListExporter('deleted-records.json', 'tombstones'),
   mediaUploads: createRecordListExporter('unfinished-uploads.json', 'mediaUploads'),
   obdSnapshots: exportSnapshots,

@@ -1,0 +1,44 @@
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import type {Store} from '@dashcam/core/plans/products';
+
+import {ApiError} from '../http/ApiError';
+import type {StoreNotification} from './storeGateway';
+import {type BillingContext, synchronizeSubscription} from './synchronizeSubscription';
+
+/** Both stores stop redelivering within about 7 days. */
+const NOTIFICATION_RETENTION_MS = 14 * DAY_MS;
+
+/** A notification is recorded only after it is applied, so a redelivery makes up for a failure. */
+export async function applyNotification(
+  context: BillingContext,
+  store: Store,
+  {id, subscriptionId}: StoreNotification,
+): Promise<void> {
+  const {database, clock} = context;
+  const duplicate = await database
+    .selectFrom('storeNotifications')
+    .select('id')
+    .where(eb => eb.and({store, id}))
+    .executeTakeFirst();
+  if (duplicate) {
+    return;
+  }
+
+  const userId = await synchronizeSubscription(context, {store, id: subscriptionId}).catch(
+    (error: unknown) => {
+      if (error instanceof ApiError && error.code === 'invalid_purchase') {
+        // No redelivery can succeed.
+        context.log.warn({err: error}, 'notification ignored');
+        return null;
+      }
+      throw error;
+    },
+  );
+  if (userId !== null) {
+    await database
+      .insertInto('storeNotifications')
+      .values({store, id, userId, expiresAt: clock.getTimestamp() + NOTIFICATION_RETENTION_MS})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}

@@ -1,0 +1,107 @@
+import {grantsPlan} from '@dashcam/core/api/billingEndpoints';
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {sql} from 'kysely';
+import {z} from 'zod';
+
+import {MINUTE_MS} from '../auth/rateLimit';
+import type {ServerContext} from '../context';
+import type {Database} from '../database/database';
+import {deriveAccountPlan} from './currentSubscription';
+import type {StoreSubscription} from './storeGateway';
+
+export const RETRY_DELAY_MS = 15 * MINUTE_MS;
+
+interface SaveOptions {
+  fetchNumber: number;
+  /** Becomes the owner of a subscription that has none. */
+  claimantId: string | null;
+}
+
+/**
+ * Stores what the store reported and derives the plan of each account that it concerns. Resolves to
+ * the owner, or to `null` when there is none: then nothing is stored.
+ */
+export function saveSubscription(
+  {database, clock}: ServerContext,
+  subscription: StoreSubscription,
+  {fetchNumber, claimantId}: SaveOptions,
+): Promise<string | null> {
+  return database.transaction().execute(async transaction => {
+    // One lock for all: a write can concern two accounts, and none waits for a store while held.
+    await sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`.execute(transaction);
+    const holderIds = await listChainHolders(transaction, subscription);
+    const ownerId = (await findBuyer(transaction, subscription)) ?? holderIds[0] ?? claimantId;
+    if (ownerId === null) {
+      return null;
+    }
+
+    const timestamp = clock.getTimestamp();
+    const {store, id, previousId, productId, nextProductId, status, expiresAt, willRenew} =
+      subscription;
+    const state = {productId, nextProductId, status, expiresAt, willRenew};
+    const refreshAt = getRefreshTimestamp(subscription, timestamp);
+    // Google stops reporting a resubscription's predecessor once it is acknowledged.
+    const link = previousId === null ? {} : {previousId};
+    const columns = {...state, ...link, userId: ownerId, fetchNumber, refreshAt};
+    await transaction
+      .insertInto('subscriptions')
+      .values({store, id, ...columns})
+      .onConflict(conflict =>
+        conflict
+          .columns(['store', 'id'])
+          .doUpdateSet(columns)
+          .where('subscriptions.fetchNumber', '<', fetchNumber),
+      )
+      .execute();
+    for (const userId of new Set([ownerId, ...holderIds])) {
+      await deriveAccountPlan(transaction, userId, timestamp);
+    }
+    return ownerId;
+  });
+}
+
+/** The account that made the latest payment, unless it has been deleted. */
+async function findBuyer(
+  database: Database,
+  {accountToken}: StoreSubscription,
+): Promise<string | undefined> {
+  const userId = z.uuid().safeParse(accountToken).data;
+  if (userId === undefined) {
+    return undefined;
+  }
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user?.id;
+}
+
+/** The accounts that hold this subscription, its predecessor or its successor; its own first. */
+async function listChainHolders(
+  database: Database,
+  {store, id, previousId}: StoreSubscription,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('subscriptions')
+    .select('userId')
+    .where('store', '=', store)
+    .where(eb => eb.or([eb('id', 'in', [id, previousId ?? id]), eb('previousId', '=', id)]))
+    .orderBy(eb => eb('id', '=', id), 'desc')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+/** At the end of the period and at least daily, so that a lost notification is made up for. */
+function getRefreshTimestamp(subscription: StoreSubscription, timestamp: number): number | null {
+  if (subscription.status === 'ended') {
+    return null;
+  }
+  if (!grantsPlan(subscription)) {
+    return timestamp + DAY_MS;
+  }
+  if (subscription.needsAcknowledgement || subscription.expiresAt <= timestamp) {
+    return timestamp + RETRY_DELAY_MS;
+  }
+  return Math.min(subscription.expiresAt, timestamp + DAY_MS);
+}
