@@ -3,7 +3,9 @@ import initSqlJs, {type Database, type SqlJsConfig, type SqlJsStatic} from 'sql.
 import type {SqliteConnection, SqlRow, SqlValue} from '../../src/platform/sqlite';
 import {Emitter} from './Emitter';
 
-const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|WITH)\b/i;
+/** `CREATE TABLE IF NOT EXISTS` runs at each launch, and writes nothing after the first. */
+const WRITE_STATEMENT =
+  /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE(?! TABLE IF NOT EXISTS)|ALTER|DROP|WITH)\b/i;
 const TRANSACTION_STATEMENT = /^\s*(BEGIN|COMMIT|ROLLBACK)\b/i;
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
@@ -54,7 +56,7 @@ export class SqlJsConnection implements SqliteConnection {
     }
   }
 
-  /** The committed database file. sql.js rolls back an open transaction to export it. */
+  /** The database file. Throws while a transaction is open. */
   exportDatabase(): Uint8Array {
     const databaseFile = this.database.export();
     // `export` reopens the connection, which resets its pragmas.
@@ -64,6 +66,9 @@ export class SqlJsConnection implements SqliteConnection {
 
   /** Ends the connection as a process kill does, and returns what remains on disk. */
   kill(): Uint8Array {
+    if (this.isInTransaction) {
+      this.database.run('ROLLBACK');
+    }
     const databaseFile = this.exportDatabase();
     this.isClosed = true;
     this.database.close();
