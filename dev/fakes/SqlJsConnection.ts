@@ -12,12 +12,13 @@ let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 
 /** Real SQLite, compiled to WebAssembly and held in memory. */
 export class SqlJsConnection implements SqliteConnection {
-  /** While true, statements that write reject as they do on a full disk. */
+  /** While true, statements that write and commits of earlier writes reject as they do on a full disk. */
   isDiskFull = false;
   isInTransaction = false;
   readonly writes = new Emitter<void>();
 
   private isClosed = false;
+  private hasUncommittedWrites = false;
 
   private constructor(private readonly database: Database) {}
 
@@ -34,7 +35,8 @@ export class SqlJsConnection implements SqliteConnection {
       return new Promise(() => undefined);
     }
     const isWrite = WRITE_STATEMENT.test(sql);
-    if (isWrite && this.isDiskFull) {
+    const isCommitOfWrites = this.hasUncommittedWrites && /^\s*COMMIT\b/i.test(sql);
+    if ((isWrite || isCommitOfWrites) && this.isDiskFull) {
       throw new Error('database or disk is full');
     }
     const statement = this.database.prepare(sql);
@@ -47,6 +49,7 @@ export class SqlJsConnection implements SqliteConnection {
       if (TRANSACTION_STATEMENT.test(sql)) {
         this.isInTransaction = /BEGIN/i.test(sql);
       }
+      this.hasUncommittedWrites = this.isInTransaction && (this.hasUncommittedWrites || isWrite);
       if (isWrite) {
         this.writes.emit();
       }

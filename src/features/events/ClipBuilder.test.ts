@@ -166,6 +166,59 @@ describe('files', () => {
   });
 });
 
+describe('faults', () => {
+  async function relaunchPhone(whileClosed?) {
+    phone = await phone.relaunch(whileClosed);
+    await phone.platform.clock.settle();
+  }
+
+  it('builds the clip once a full disk has room again', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(phone.platform.fileSystem, 'openWriter').mockRejectedValueOnce(new Error('ENOSPC'));
+    await recordImpact(phone);
+
+    await phone.platform.clock.advance(60_000);
+
+    expect(await readClipCoverage()).toEqual({beforeS: 10, afterS: 11});
+  });
+
+  it('keeps the clip of an event whose deletion fails to commit', async () => {
+    const {id} = await recordImpact(phone);
+    const {sqlite} = phone.platform;
+    const execute = sqlite.execute.bind(sqlite);
+    jest.spyOn(sqlite, 'execute').mockImplementation((sql, parameters) => {
+      sqlite.isDiskFull = sql === 'COMMIT';
+      return execute(sql, parameters);
+    });
+
+    await expect(phone.services.events.deleteEvent(id)).rejects.toThrow('disk is full');
+
+    expect(await readClipCoverage()).toEqual({beforeS: 10, afterS: 11});
+  });
+
+  it('deletes at launch the files that belong to no event', async () => {
+    await recordImpact(phone);
+    const expectedPaths = [...phone.platform.fileSystem.files.keys()];
+
+    await relaunchPhone(({fileSystem}) => {
+      fileSystem.padFile('events/deleted.mp4', 1);
+      fileSystem.padFile('temporary/clips/unscaled.mp4', 1);
+    });
+
+    expect([...phone.platform.fileSystem.files.keys()]).toEqual(expectedPaths);
+  });
+
+  it('extracts a missing thumbnail at launch', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    phone.platform.videoProcessor.isFailing = true;
+    await recordImpact(phone);
+
+    await relaunchPhone();
+
+    expect((await readLatestEvent(phone)).event.thumbnailPath).not.toBeNull();
+  });
+});
+
 describe('segments', () => {
   it('protects those that an impact overlaps', async () => {
     await driveIntoShock(124);

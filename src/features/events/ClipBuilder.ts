@@ -8,11 +8,13 @@ import type {FileEntry} from '../../platform/fileSystem';
 import type {Platform} from '../../platform/platform';
 import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
+import {writeWithRetry} from '../recording/writeWithRetry';
 import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
 import {clearDirectory, writeFile} from '../video/fileOperations';
 import {joinVideos} from '../video/joinVideos';
 import {probeVideo} from '../video/probeVideo';
+import {deleteOrphanedEventFiles, getClipPath, getThumbnailPath} from './eventFiles';
 import {
   findEvent,
   findEventRecord,
@@ -33,6 +35,8 @@ const TRANSCODE_OPTIONS = {maxDimensionPx: 854, bitrateBps: 1_000_000};
 /** Past this, uploading the larger file is quicker than waiting for the encoder. */
 const TRANSCODE_TIMEOUT_MS = 45_000;
 const MAX_TRANSCODE_LOSS_S = 1;
+/** Each attempt cuts and transcodes the video again. */
+const BUILD_RETRY_INTERVAL_MS = 60_000;
 
 interface ClipBuilderDependencies {
   platform: Pick<Platform, 'fileSystem' | 'videoProcessor'>;
@@ -52,30 +56,44 @@ export class ClipBuilder {
 
   constructor(private readonly dependencies: ClipBuilderDependencies) {}
 
-  /** Finishes the clips that an earlier process left. Call it at launch, after trip recovery. */
+  /** Finishes the work that an earlier process left. Call it at launch, after trip recovery. */
   async buildPendingClips(): Promise<void> {
-    const {database} = this.dependencies;
+    const {database, platform} = this.dependencies;
+    const cleanup = this.builds.enqueueOperation(async () => {
+      await clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY);
+      await deleteOrphanedEventFiles(database, platform.fileSystem);
+    });
     const events = await selectEvents(
       database,
-      'WHERE is_clip_pending = 1 ORDER BY timestamp DESC',
+      `WHERE is_clip_pending = 1 OR (clip_path IS NOT NULL AND thumbnail_path IS NULL)
+      ORDER BY is_clip_pending DESC, timestamp DESC`,
     );
+    await logFailure('Deleting leftover event files', cleanup);
     for (const event of events) {
       await this.buildClip(event.id);
     }
   }
 
-  /** Never rejects: after a failure, such as a full disk, the clip stays pending and pinned. */
-  buildClip(eventId: string): Promise<void> {
-    const {database, platform} = this.dependencies;
-    const build = this.builds.enqueueOperation(async () => {
-      const record = await findEventRecord(database, eventId);
-      if (record?.clipSpans === null) {
-        await this.finishEvent(record).finally(() =>
-          clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
-        );
-      }
-    });
-    return logFailure(`Building the clip of event (${eventId})`, build);
+  /** Never rejects: after a failure, such as a full disk, the clip stays pinned and is retried. */
+  async buildClip(eventId: string): Promise<void> {
+    const {platform, timers} = this.dependencies;
+    const build = (): Promise<void> =>
+      this.buildMissingFiles(eventId).finally(() =>
+        clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
+      );
+    await writeWithRetry(
+      timers,
+      () => this.builds.enqueueOperation(build),
+      BUILD_RETRY_INTERVAL_MS,
+    );
+  }
+
+  private async buildMissingFiles(eventId: string): Promise<void> {
+    const record = await findEventRecord(this.dependencies.database, eventId);
+    if (record?.clipSpans === null) {
+      await this.finishEvent(record);
+    }
+    await this.saveThumbnail(eventId);
   }
 
   private async finishEvent(record: EventRecord): Promise<void> {
@@ -87,7 +105,7 @@ export class ClipBuilder {
         return;
       }
       if (clip) {
-        const path = `events/${record.id}.mp4`;
+        const path = getClipPath(record.id);
         await platform.fileSystem.moveFile(clip.path, path);
         await saveClipFile(transaction, record.id, {path, sizeBytes: clip.sizeBytes});
       } else {
@@ -97,7 +115,6 @@ export class ClipBuilder {
       await saveEvent(transaction, uploadQueue, {...record, clipSpans: clip?.spans ?? []});
     });
     events.publishChange();
-    await this.saveThumbnail(record.id, getClipOffsetS(clip?.spans ?? [], record.timestamp));
   }
 
   /** Returns a temporary file, or `null` when no video covers the event. */
@@ -150,16 +167,24 @@ export class ClipBuilder {
   }
 
   /** Runs after the upload has been queued, which must not wait for a picture. */
-  private async saveThumbnail(eventId: string, offsetS: number): Promise<void> {
+  private async saveThumbnail(eventId: string): Promise<void> {
     const {database, events, platform} = this.dependencies;
     const event = await findEvent(database, eventId);
-    if (!event?.clipPath) {
+    const spans = (await findEventRecord(database, eventId))?.clipSpans;
+    if (!event?.clipPath || !spans) {
       return;
     }
-    await platform.videoProcessor.extractFrame(event.clipPath, offsetS, THUMBNAIL_PATH);
+    try {
+      const offsetS = getClipOffsetS(spans, event.timestamp);
+      await platform.videoProcessor.extractFrame(event.clipPath, offsetS, THUMBNAIL_PATH);
+    } catch (error) {
+      // The decoder may never accept this clip, so the next attempt waits for the next launch.
+      console.warn(`Extracting the thumbnail of event (${eventId}) failed`, error);
+      return;
+    }
     await database.runTransaction(async transaction => {
       if (await findEvent(transaction, eventId)) {
-        const path = `events/${eventId}.jpg`;
+        const path = getThumbnailPath(eventId);
         await platform.fileSystem.moveFile(THUMBNAIL_PATH, path);
         await saveThumbnailPath(transaction, eventId, path);
       }

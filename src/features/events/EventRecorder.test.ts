@@ -118,6 +118,31 @@ it('stores the event after the post-roll when its first write failed', async () 
   expect(await listKinds()).toEqual(['impact']);
 });
 
+it('stores the event when the disk stays full past its post-roll', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  phone.platform.sqlite.isDiskFull = true;
+  await driveThrough(phone);
+  await phone.drive(120);
+  phone.platform.sqlite.isDiskFull = false;
+
+  await phone.drive(10);
+
+  const {record} = await readLatestEvent(phone);
+  expect(Math.max(...record.accelerationTrace.magnitudesG)).toBeCloseTo(6, 0);
+});
+
+it('builds the clip of the first event while later events keep coming', async () => {
+  await driveThrough(phone);
+
+  for (let momentCount = 0; momentCount < 10; momentCount++) {
+    await phone.drive(8);
+    phone.services.eventRecorder.saveMoment();
+  }
+
+  const firstEvent = (await phone.services.events.listEvents()).at(-1);
+  expect(firstEvent).toMatchObject({kind: 'impact', clipPath: expect.any(String)});
+});
+
 it('does not bring back an event that was deleted during its post-roll', async () => {
   await driveThrough(phone);
   await phone.services.events.deleteEvent((await readLatestEvent(phone)).event.id);

@@ -14,7 +14,9 @@ import type {Platform} from '../../platform/platform';
 import type {Trip} from '../recording/entities';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {TripRecorder} from '../recording/TripRecorder';
+import {writeWithRetry} from '../recording/writeWithRetry';
 import type {SettingsStore} from '../settings/SettingsStore';
+import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
 import type {ClipBuilder} from './ClipBuilder';
 import {findEvent} from './eventQueries';
@@ -28,6 +30,7 @@ interface EventRecorderDependencies {
   settings: Pick<SettingsStore, 'values'>;
   recorder: Pick<TripRecorder, 'getTimestamp' | 'finalizeSegmentsAt'>;
   recordingNotifier: RecordingNotifier;
+  timers: BackgroundTimers;
   uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
   events: Pick<EventStore, 'publishChange'>;
   clipBuilder: Pick<ClipBuilder, 'buildClip'>;
@@ -88,25 +91,42 @@ export class EventRecorder {
   }
 
   private async recordTrigger(sensors: TripSensors, trigger: EventTrigger): Promise<void> {
-    const {clipBuilder, recorder} = this.dependencies;
+    const {recorder} = this.dependencies;
     const event = this.mergeOrOpenEvent(sensors, trigger);
     const triggerCount = ++event.triggerCount;
     // The segment also stays open for the merge window, so no later trigger falls in a rollover gap.
     const segmentsFinalized = recorder.finalizeSegmentsAt(
       Math.max(getClipWindow(event.record).toTimestamp, event.record.timestamp + MERGE_WINDOW_MS),
     );
-    const isSaved = await this.storeEvent(event);
+    captureTrace(event);
+    // The write that closes the event makes up for a failure of this one.
+    const isSaved = await this.storeEvent(event).then(
+      () => true,
+      (error: unknown) => {
+        console.warn(`Storing event (${event.record.id}) failed`, error);
+        return false;
+      },
+    );
     const {id, kind, peakG} = event.record;
     runInAction(() => (this.notice = {id, kind, peakG, isSaved}));
 
     await segmentsFinalized;
-    if (event.triggerCount !== triggerCount) {
-      return;
+    if (event.triggerCount === triggerCount) {
+      await this.closeEvent(event);
     }
+  }
+
+  /** While the disk is full, the event stays in memory and its write is repeated. */
+  private async closeEvent(event: OpenEvent): Promise<void> {
+    const {clipBuilder, timers} = this.dependencies;
+    const {id} = event.record;
     this.latestEvent = this.latestEvent === event ? null : this.latestEvent;
-    await this.storeEvent(event);
+    captureTrace(event);
+    await writeWithRetry(timers, async () => {
+      await this.storeEvent(event);
+      void clipBuilder.buildClip(id);
+    });
     runInAction(() => (this.notice = this.notice?.id === id ? null : this.notice));
-    await clipBuilder.buildClip(id);
   }
 
   private mergeOrOpenEvent(sensors: TripSensors, trigger: EventTrigger): OpenEvent {
@@ -122,27 +142,18 @@ export class EventRecorder {
     return this.latestEvent;
   }
 
-  /** Resolves to false when the write failed; the next write of the event makes up for it. */
-  private storeEvent(event: OpenEvent): Promise<boolean> {
+  private storeEvent(event: OpenEvent): Promise<void> {
     const {database, events, uploadQueue} = this.dependencies;
     return this.operations.enqueueOperation(async () => {
-      const {fromTimestamp, toTimestamp} = getClipWindow(event.record);
-      const accelerationTrace = event.sensors.readTrace(fromTimestamp, toTimestamp);
-      const record = {...event.record, accelerationTrace};
-      try {
-        await database.runTransaction(async transaction => {
-          const isDeleted = record.revision > 0 && !(await findEvent(transaction, record.id));
-          if (!isDeleted) {
-            await saveEvent(transaction, uploadQueue, record);
-          }
-        });
-      } catch (error) {
-        console.warn(`Storing event (${record.id}) failed`, error);
-        return false;
-      }
+      const {record} = event;
+      await database.runTransaction(async transaction => {
+        const isDeleted = record.revision > 0 && !(await findEvent(transaction, record.id));
+        if (!isDeleted) {
+          await saveEvent(transaction, uploadQueue, record);
+        }
+      });
       event.record = {...event.record, revision: record.revision + 1};
       events.publishChange();
-      return true;
     });
   }
 
@@ -150,6 +161,13 @@ export class EventRecorder {
   private waitForWrites(): Promise<void> {
     return this.operations.enqueueOperation(() => Promise.resolve());
   }
+}
+
+/** The sensors keep only a few minutes of samples, which a repeated write could outlast. */
+function captureTrace(event: OpenEvent): void {
+  const {fromTimestamp, toTimestamp} = getClipWindow(event.record);
+  const accelerationTrace = event.sensors.readTrace(fromTimestamp, toTimestamp);
+  event.record = {...event.record, accelerationTrace};
 }
 
 function createRecord(id: string, trip: Trip, trigger: EventTrigger): EventRecord {

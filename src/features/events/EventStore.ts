@@ -6,6 +6,7 @@ import type {FileSystem} from '../../platform/fileSystem';
 import {unpinSegments} from '../storage/pinQueries';
 import type {SyncServices} from '../sync/createSyncServices';
 import type {UploadStatus} from '../sync/uploadJob';
+import {getClipPath, getThumbnailPath} from './eventFiles';
 import {
   deleteEventRow,
   findEvent,
@@ -119,7 +120,7 @@ export class EventStore {
       for (const kind of UPLOAD_KINDS) {
         await uploadQueue.cancelJob(transaction, kind, eventId);
       }
-      const {accountId, clipPath, thumbnailPath} = event;
+      const {accountId} = event;
       if (accountId !== null) {
         await uploadQueue.enqueueJob(transaction, {
           accountId,
@@ -127,11 +128,11 @@ export class EventStore {
           entityId: eventId,
         });
       }
-      // Before the commit, so that a kill cannot leave a file without a row.
-      for (const path of [clipPath, thumbnailPath].filter(path => path !== null)) {
-        await fileSystem.deleteFile(path);
-      }
     });
     this.publishChange();
+    // After the commit, so that no event remains without its clip. A launch deletes leftovers.
+    for (const path of [getClipPath(eventId), getThumbnailPath(eventId)]) {
+      await fileSystem.deleteFile(path);
+    }
   }
 }

@@ -37,6 +37,17 @@ it('keeps the playable part of the interrupted segment and drops the prepared on
   ]);
 });
 
+it('dates a segment whose start was never written from the end of the previous one', async () => {
+  const {startedAt: expectedStart} = (await harness.readSegments()).at(-1)!;
+  await harness.services.database.executeQuery(
+    "UPDATE video_segments SET state = 'prepared', started_at = started_at - 60000 WHERE state = 'writing'",
+  );
+
+  const next = await harness.relaunch();
+
+  expect((await next.readSegments()).at(-1)).toMatchObject({startedAt: expectedStart});
+});
+
 it('reports what was recovered', async () => {
   const next = await harness.relaunch();
 

@@ -13,7 +13,7 @@ import {logFailure} from './logFailure';
 import {readTrackPoints} from './readTrackPoints';
 import type {RecordingNotifier} from './RecordingNotifier';
 import {sealChunk} from './route/sealChunk';
-import {listSegmentsInRange, selectSegments} from './segmentQueries';
+import {listSegmentsInRange, readEarliestStart, selectSegments} from './segmentQueries';
 import {listTailPoints} from './trackQueries';
 import {findTrip, listUnfinishedTrips, saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';
@@ -60,8 +60,14 @@ export class TripRecovery {
   private async recoverSegment({localPath, ...openSegment}: VideoSegment): Promise<void> {
     const {database, fileSystem, publishSegment} = this.dependencies;
     const trip = await findTrip(database, openSegment.tripId);
+    // A segment whose start was never written has the time at which it was prepared.
+    const startedAt =
+      openSegment.state === 'prepared'
+        ? await readEarliestStart(database, openSegment)
+        : openSegment.startedAt;
     const segment =
-      localPath && (await finalizeSegment(database, fileSystem, {...openSegment, localPath}));
+      localPath &&
+      (await finalizeSegment(database, fileSystem, {...openSegment, localPath, startedAt}));
     if (trip && segment) {
       await publishSegment(trip, segment);
     }

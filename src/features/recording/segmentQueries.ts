@@ -74,6 +74,19 @@ export function listSegmentsInRange(
   ]);
 }
 
+/** A prepared segment cannot have started before the end of the camera's previous one. */
+export async function readEarliestStart(
+  database: QueryExecutor,
+  {tripId, camera, startedAt}: Pick<VideoSegment, 'tripId' | 'camera' | 'startedAt'>,
+): Promise<number> {
+  const [row] = await database.executeQuery<{endedAt: number | null}>(
+    `SELECT MAX(started_at + duration_s * 1000) AS endedAt FROM video_segments
+    WHERE trip_id = ? AND camera = ?`,
+    [tripId, camera],
+  );
+  return Math.round(Math.max(startedAt, row?.endedAt ?? 0));
+}
+
 /** Affects only segments that have started, so call it again once the range is over. */
 export async function protectSegmentsInRange(
   database: QueryExecutor,

@@ -9,13 +9,14 @@ const WRITE_RETRY_INTERVAL_MS = 10_000;
 export async function writeWithRetry(
   clock: Pick<Clock, 'setTimeout'>,
   write: () => Promise<void>,
+  retryIntervalMs = WRITE_RETRY_INTERVAL_MS,
 ): Promise<boolean> {
   try {
     await write();
     return true;
   } catch (error) {
-    console.warn(`A write failed and is retried in ${WRITE_RETRY_INTERVAL_MS} ms`, error);
-    clock.setTimeout(() => void writeWithRetry(clock, write), WRITE_RETRY_INTERVAL_MS);
+    console.warn(`A write failed and is retried in ${retryIntervalMs} ms`, error);
+    clock.setTimeout(() => void writeWithRetry(clock, write, retryIntervalMs), retryIntervalMs);
     return false;
   }
 }

@@ -67,6 +67,17 @@ it('restarts a failed job when another job shows that the server is reachable ag
   expect(getAttemptedIds().slice(-2)).toEqual(['trip', 'clip']);
 });
 
+it('restarts a job that failed on a full media volume when another job succeeds', async () => {
+  const {attempts, enqueueJob, getAttemptedIds} = await createQueueWithFailedJob(
+    new ApiError(507, 'storage_full', 'The media volume is full'),
+  );
+  await enqueueJob('route', 'trip');
+
+  await attempts.at(-1)!.resolve();
+
+  expect(getAttemptedIds().slice(-2)).toEqual(['trip', 'clip']);
+});
+
 it('waits for Retry-After before any job of the kind runs', async () => {
   const {platform, attempts, enqueueJob} = await createTestUploadQueue();
   await enqueueJob('photo', 'first');

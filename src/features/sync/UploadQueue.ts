@@ -54,7 +54,7 @@ export class UploadQueue {
   private readonly dispatches = new SerialQueue();
   private isDispatchQueued = false;
   private cancelDispatchTimer: Unsubscribe | null = null;
-  private wasServerUnreachable = false;
+  private hadOutage = false;
 
   constructor(private readonly dependencies: UploadQueueDependencies) {
     makeObservable(this, {revision: observable});
@@ -245,8 +245,8 @@ export class UploadQueue {
   private async recordSuccess(job: queries.StoredUploadJob): Promise<void> {
     await queries.deleteJob(this.dependencies.database, job.id);
     // Regained signal and the end of a server outage report no connection change.
-    if (this.wasServerUnreachable) {
-      this.wasServerUnreachable = false;
+    if (this.hadOutage) {
+      this.hadOutage = false;
       this.resetJobs(['failed']);
     }
   }
@@ -255,7 +255,7 @@ export class UploadQueue {
     const {database, timers} = this.dependencies;
     const failure = classifyFailure(error, job.failureCount);
     const monotonicMs = timers.getMonotonicMs();
-    this.wasServerUnreachable ||= failure.isServerUnreachable;
+    this.hadOutage ||= failure.isOutage;
     this.resumeMonotonicMsByKind.set(job.kind, monotonicMs + failure.kindDelayMs);
     try {
       await queries.updateJobStatus(

@@ -7,7 +7,8 @@ const MAX_RETRY_AFTER_MS = 3_600_000;
 
 /** Client-error statuses that a later attempt can get past. */
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 423, 425, 429];
-const GATEWAY_STATUSES = [502, 503, 504];
+/** The server is down or its media volume is full, which says nothing about the job. */
+const OUTAGE_STATUSES = [502, 503, 504, 507];
 
 export interface UploadFailure {
   status: UploadStatus;
@@ -15,7 +16,7 @@ export interface UploadFailure {
   jobDelayMs: number;
   /** Time until any job of the same kind starts, so that an outage does not drain a backlog. */
   kindDelayMs: number;
-  isServerUnreachable: boolean;
+  isOutage: boolean;
 }
 
 /** A 4xx or a `PermanentUploadError` rejects the job. Anything else retries after 2, 4 … 32 s. */
@@ -24,7 +25,7 @@ export function classifyFailure(error: unknown, previousFailureCount: number): U
   const errorCode = getErrorCode(error);
   if (isPermanentError(error)) {
     const status = {state: 'rejected', failureCount, errorCode} as const;
-    return {status, jobDelayMs: 0, kindDelayMs: 0, isServerUnreachable: false};
+    return {status, jobDelayMs: 0, kindDelayMs: 0, isOutage: false};
   }
   const apiError = error instanceof ApiError ? error : null;
   const retryAfterMs = Math.min(apiError?.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
@@ -32,9 +33,7 @@ export function classifyFailure(error: unknown, previousFailureCount: number): U
     status: {state: failureCount > MAX_RETRY_COUNT ? 'failed' : 'pending', failureCount, errorCode},
     jobDelayMs: Math.max(FIRST_RETRY_DELAY_MS * 2 ** previousFailureCount, retryAfterMs),
     kindDelayMs: Math.max(FIRST_RETRY_DELAY_MS, retryAfterMs),
-    isServerUnreachable: apiError
-      ? GATEWAY_STATUSES.includes(apiError.status)
-      : error instanceof NetworkError,
+    isOutage: apiError ? OUTAGE_STATUSES.includes(apiError.status) : error instanceof NetworkError,
   };
 }
 
