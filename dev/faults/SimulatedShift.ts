@@ -2,7 +2,11 @@ import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 
 import type {Services} from '../../src/app/createServices';
-import {createFakePlatform, type FakePlatform, relaunchFakePlatform} from '../fakes/createFakePlatform';
+import {
+  createFakePlatform,
+  type FakePlatform,
+  relaunchFakePlatform,
+} from '../fakes/createFakePlatform';
 import {FakeClock} from '../fakes/FakeClock';
 import {createSyntheticVideoSource} from '../fakes/syntheticVideoSource';
 import type {ServerProcess} from '../server/testing/startServerProcess';
@@ -45,7 +49,10 @@ export class SimulatedShift {
   }
 
   /** Resolves to the last process, once the faults are over and it has had time to catch up. */
-  async runPlan({steps, networkFaults}: ShiftPlan): Promise<{services: Services; platform: FakePlatform}> {
+  async runPlan({
+    steps,
+    networkFaults,
+  }: ShiftPlan): Promise<{services: Services; platform: FakePlatform}> {
     await this.installApp();
     this.network.faults = networkFaults;
     for (const {action, durationS, fault} of steps) {

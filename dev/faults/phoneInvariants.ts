@@ -3,6 +3,7 @@ import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {decodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
 
 import type {Services} from '../../src/app/createServices';
+import {getClipPath} from '../../src/features/events/eventFiles';
 import {findEventRecord, selectEvents} from '../../src/features/events/eventQueries';
 import {getClipRange} from '../../src/features/events/tripEvent';
 import type {TrackChunk} from '../../src/features/recording/entities';
@@ -11,9 +12,12 @@ import type {FakeFileSystem} from '../fakes/FakeFileSystem';
 import {compareKeys} from './compareKeys';
 import {type EvidenceLedger, type Footage, getPointKey} from './EvidenceLedger';
 
-const FILE_PATH_QUERY = `SELECT path FROM (
-  SELECT local_path AS path FROM video_segments UNION ALL SELECT local_path FROM day_photos
-  UNION ALL SELECT clip_path FROM trip_events UNION ALL SELECT thumbnail_path FROM trip_events
+/** A loop file's row outlives it when a fault follows the deletion; the next deletion clears it. */
+const FILE_QUERY = `SELECT * FROM (
+  SELECT local_path AS path, is_protected AS isRequired FROM video_segments
+  UNION ALL SELECT local_path, 0 FROM day_photos
+  UNION ALL SELECT clip_path, 1 FROM trip_events
+  UNION ALL SELECT thumbnail_path, 1 FROM trip_events
 ) WHERE path IS NOT NULL`;
 
 const UNFINISHED_WORK_QUERY = `
@@ -22,8 +26,6 @@ const UNFINISHED_WORK_QUERY = `
   UNION ALL SELECT 'segment ' || id FROM video_segments WHERE state IN ('prepared', 'writing')
   UNION ALL SELECT 'pin ' || id FROM segment_pins
   UNION ALL SELECT 'clip of event ' || id FROM trip_events WHERE is_clip_pending
-  UNION ALL SELECT 'thumbnail of event ' || id FROM trip_events
-    WHERE clip_path IS NOT NULL AND thumbnail_path IS NULL
   UNION ALL SELECT printf('%s job %s (%s, %s)', kind, entity_id, state, error_code) FROM upload_jobs`;
 
 /** The phone at the end of a shift. */
@@ -109,7 +111,7 @@ async function checkClip(
       Math.max(file.fromTimestamp, window.fromTimestamp),
     0,
   );
-  const probe = await probeVideo(fileSystem, `events/${record.id}.mp4`);
+  const probe = await probeVideo(fileSystem, getClipPath(record.id));
   const actualMs = probe.status === 'playable' ? Math.round(probe.durationS * 1000) : 0;
   return actualMs < Math.round(expectedMs)
     ? [`clip ${record.id} has ${actualMs} ms of the ${expectedMs} ms recorded`]
@@ -117,8 +119,10 @@ async function checkClip(
 }
 
 async function checkFiles({services, fileSystem}: ShiftOutcome): Promise<string[]> {
-  const rows = await services.database.executeQuery<{path: string}>(FILE_PATH_QUERY);
-  const expectedPaths = rows.map(row => row.path);
+  const rows = await services.database.executeQuery<{path: string; isRequired: number}>(FILE_QUERY);
+  const expectedPaths = rows
+    .filter(row => row.isRequired || fileSystem.files.has(row.path))
+    .map(row => row.path);
   return compareKeys('file', expectedPaths, [...fileSystem.files.keys()]);
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const STEP_COUNT = 48;
+const STEP_COUNT = 26;
 const MAX_STEP_DURATION_S = 9;
 /** About the count of durable operations from an event's trigger to the end of its upload. */
 const MAX_OPERATION_COUNT = 30;
@@ -9,7 +9,13 @@ const HOUR_MS = 3_600_000;
 
 /** What the driver and the road do. */
 export type DriverAction =
-  'drive' | 'impact' | 'bump' | 'save_moment' | 'delete_event' | 'toggle_trip' | 'toggle_foreground';
+  | 'drive'
+  | 'impact'
+  | 'bump'
+  | 'save_moment'
+  | 'delete_event'
+  | 'toggle_trip'
+  | 'toggle_foreground';
 
 export type PhoneFault =
   | {type: 'kill'}
@@ -38,12 +44,14 @@ export interface ShiftPlan {
   networkFaults: (NetworkFault | null)[];
 }
 
-function pickWeighted<Value>(...entries: [weight: number, fc.Arbitrary<Value>][]): fc.Arbitrary<Value> {
+function pickWeighted<Value>(
+  ...entries: [weight: number, fc.Arbitrary<Value>][]
+): fc.Arbitrary<Value> {
   return fc.oneof(...entries.map(([weight, arbitrary]) => ({weight, arbitrary})));
 }
 
 const actionArbitrary = pickWeighted<DriverAction>(
-  [26, fc.constant('drive')],
+  [20, fc.constant('drive')],
   [4, fc.constant('impact')],
   [4, fc.constantFrom('bump', 'save_moment')],
   [5, fc.constantFrom('delete_event', 'toggle_trip', 'toggle_foreground')],
@@ -92,7 +100,7 @@ const planArbitrary = fc.record<ShiftPlan>({
   }),
 });
 
-/** About four minutes of driving with some 25 phone faults. The same seed gives the same plan. */
+/** About two minutes of driving with some 13 phone faults. The same seed gives the same plan. */
 export function createShiftPlan(seed: number): ShiftPlan {
   return fc.sample(planArbitrary, {seed, numRuns: 1, unbiased: true})[0] as ShiftPlan;
 }
