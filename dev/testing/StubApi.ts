@@ -1,6 +1,7 @@
 import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import type {Endpoint, EndpointOutput} from '@dashcam/core/api/endpoint';
 import {ERROR_STATUSES, type ErrorCode} from '@dashcam/core/api/errors';
+import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {getTrialEnd} from '@dashcam/core/plans/entitlement';
 import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
@@ -54,6 +55,11 @@ export class StubApi {
     this.stubOutput(accountEndpoints.deleteAccount, () => undefined);
     this.stubOutput(tripEndpoints.uploadRoute, () => undefined);
     this.stubOutput(tripEndpoints.listTrips, () => ({items: [], nextCursor: null}));
+    this.stubOutput(familyEndpoints.listViewers, () => ({
+      viewers: [],
+      hasOpenInvite: false,
+      serverTimestamp: clock.getTimestamp(),
+    }));
   }
 
   /** For an endpoint that returns JSON or nothing. The latest stub of an endpoint wins. */

@@ -8,6 +8,7 @@ import {
   type EventServices,
   resumeEvents,
 } from '../features/events/createEventServices';
+import {createFamilyServices, type FamilyServices} from '../features/family/createFamilyServices';
 import {TripHistory} from '../features/history/TripHistory';
 import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
 import {createObdServices, type ObdServices} from '../features/obd/createObdServices';
@@ -44,6 +45,7 @@ export interface Services extends SyncServices, RecordingServices, EventServices
   recordingNotifier: RecordingNotifier;
   geocoder: Geocoder;
   obd: ObdServices;
+  family: FamilyServices;
   currentPosition: CurrentPositionStore;
   history: TripHistory;
   dataExporter: DataExporter;
@@ -113,6 +115,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     database,
     isTripActive: () => recordingServices.recorder.isTripActive,
   });
+  const family = createFamilyServices({
+    ...syncServices,
+    ...recordingServices,
+    platform,
+    recordingNotifier,
+  });
 
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
@@ -136,6 +144,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     segmentLibrary,
     storageCleaner: new StorageCleaner(reviewDependencies),
     obd,
+    family,
     dataExporter: new DataExporter({...syncServices, platform}),
     currentPosition: new CurrentPositionStore(platform.location),
   };

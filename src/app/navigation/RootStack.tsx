@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {SignInScreen} from '../../features/account/SignInScreen';
 import {EventsScreen} from '../../features/events/screens/EventsScreen';
+import {FollowedPersonScreen} from '../../features/family/screens/FollowedPersonScreen';
 import {DayDetailScreen} from '../../features/history/day/DayDetailScreen';
 import {DayPlayScreen} from '../../features/history/dayPlay/DayPlayScreen';
 import {EngineScreen} from '../../features/obd/screens/EngineScreen';
@@ -38,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
     DayPlay: {screen: DayPlayScreen, options: {animation: 'fade'}},
     Player: PlayerScreen,
     Share: ShareScreen,
+    FollowedPerson: FollowedPersonScreen,
     Settings: SettingsScreen,
     Storage: StorageScreen,
     Permissions: PermissionsScreen,

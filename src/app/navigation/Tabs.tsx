@@ -1,7 +1,9 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapIcon from 'lucide-react-native/icons/map';
+import Users from 'lucide-react-native/icons/users';
 
+import {FamilyScreen} from '../../features/family/screens/FamilyScreen';
 import {CalendarScreen} from '../../features/history/calendar/CalendarScreen';
 import {HomeScreen} from '../../features/home/HomeScreen';
 import {createTabOptions, TabBar} from './TabBar';
@@ -15,5 +17,6 @@ export const Tabs = createBottomTabNavigator({
       screen: CalendarScreen,
       options: createTabOptions(CalendarDays, t => t('history.calendar.title')),
     },
+    Family: {screen: FamilyScreen, options: createTabOptions(Users, t => t('family.title'))},
   },
 });

@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {events} from './events';
 import {evidence} from './evidence';
+import {family} from './family';
 import {faultCodes} from './faultCodes';
 import {history} from './history';
 import {home} from './home';
@@ -21,6 +22,7 @@ export const en = {
   common,
   events,
   evidence,
+  family,
   faultCodes,
   history,
   home,

@@ -4,6 +4,7 @@ import {account} from './account';
 import {common} from './common';
 import {events} from './events';
 import {evidence} from './evidence';
+import {family} from './family';
 import {faultCodes} from './faultCodes';
 import {history} from './history';
 import {home} from './home';
@@ -23,6 +24,7 @@ export const ptBR: Translation<typeof en> = {
   common,
   events,
   evidence,
+  family,
   faultCodes,
   history,
   home,

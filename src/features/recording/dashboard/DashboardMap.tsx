@@ -9,6 +9,7 @@ import {Chip} from '../../../ui/Chip';
 import {RouteMap} from '../../../ui/map/RouteMap';
 import {Row} from '../../../ui/Stack';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
+import {ViewerChip} from '../../family/ViewerChip';
 import type {ActiveTrip} from '../ActiveTrip';
 
 /** Shows roughly the last few minutes of travel at the vehicle's usual speed. */
@@ -41,6 +42,7 @@ export const DashboardMap = observer(function DashboardMap({
         {!telemetry.readings.hasSignal && (
           <Chip tone="warning" icon={Satellite} label={t('recording.searchingGps')} />
         )}
+        <ViewerChip />
       </Row>
     </RouteMap>
   );

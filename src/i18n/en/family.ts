@@ -1,0 +1,100 @@
+export const family = {
+  title: 'Family',
+  visibleTo: 'Visible to {{names}}',
+  offline: 'Positions and photos come back when you reconnect.',
+  refreshFailure: {
+    title: 'Can’t update right now',
+    message: 'The server isn’t answering. We’ll keep trying.',
+  },
+  guest: {
+    title: 'Know they got there',
+    message: 'Sign in to follow your family’s trips live, and to let them follow yours.',
+    sessionEnded: 'Your session has ended. Sign in again to see your family and share your trips.',
+  },
+  following: {
+    title: 'People I follow',
+    empty: 'Ask someone for their invite code to see their trips live. Following is free.',
+  },
+  status: {
+    live: 'Live',
+    noSignal: 'No signal',
+    active: '{{place}} · {{age}} ago',
+    ended: 'Trip ended {{age}} ago',
+    timed_out: 'No signal for {{age}}',
+    idle: 'Not on a trip',
+    paused: 'Sharing is paused',
+  },
+  person: {
+    photos: 'Latest photos',
+    photosOf: 'Latest photos from {{name}}',
+    noPhotos: 'Photos from the road camera appear here during a trip.',
+    unavailable: {
+      title: 'No longer shared',
+      message: 'You can’t see this person’s trips anymore. A new invite code restores access.',
+    },
+  },
+  viewers: {
+    title: 'People who can see me',
+    empty: 'Nobody can see you yet',
+    since: 'Since {{date}}',
+    footnote: 'They see your position and photos, never videos.',
+    paused: 'Sharing is paused',
+    needsPlan: 'These people will see you again when you’re back on Pro.',
+    needsBackup: 'These people will see you again when cloud backup is back on.',
+  },
+  upgrade: {
+    title: 'Share your trips live with Pro',
+    message: 'People you invite see your position and road photos while you’re on a trip.',
+  },
+  invite: {
+    title: 'Invite by code',
+    message:
+      'Whoever enters the code sees your position and speed during trips, and road photos taken from then on. You can remove them at any time.',
+    create: 'Create code',
+    failure: 'No code was created',
+    instructions: 'Send it to one person you trust. They enter it in the app’s Family tab.',
+    expiry: 'Works once, until {{expiry}}',
+    share: 'Share code',
+    shareFailure: 'The code wasn’t shared',
+    shareText:
+      'Follow my trips live on Dashcam GPS. Open the Family tab, tap “Enter a code” and type {{code}} (valid for 24 hours).',
+    done: 'Done',
+  },
+  enterCode: {
+    title: 'Enter a code',
+    message: 'The person you want to follow creates it in their Family tab.',
+    label: 'Invite code',
+    confirm: 'Follow',
+    failure: 'You’re not following yet',
+  },
+  name: {
+    title: 'Change your name',
+    label: 'Your name',
+    hint: 'This is how your family sees you.',
+    invalid: 'Enter your name.',
+    confirm: 'Save',
+    failure: 'Your name wasn’t saved',
+  },
+  remove: {
+    label: 'Remove {{name}}',
+    question: 'Remove {{name}}?',
+    message: 'They stop seeing your position and photos right away.',
+    confirm: 'Remove',
+    failure: '{{name}} can still see you',
+  },
+  leave: {
+    question: 'Stop following {{name}}?',
+    message: 'You’ll need a new invite code to follow again.',
+    confirm: 'Stop following',
+    failure: 'You’re still following {{name}}',
+  },
+  failures: {
+    malformed_code: 'A code has 9 letters and numbers.',
+    invalid_code: 'This code is wrong, used or expired. Check it or ask for a new one.',
+    own_invite: 'This is your own code. Send it to the person who will follow you.',
+    quota_exceeded:
+      'An account can follow 10 people and be seen by 10. Someone has to leave first.',
+    plan_required: 'Inviting needs the Pro plan.',
+    rate_limited: 'Too many attempts. Try again later.',
+  },
+} as const;

@@ -1,0 +1,105 @@
+import type {family as en} from '../en/family';
+import type {Translation} from '../translation';
+
+export const family: Translation<typeof en> = {
+  title: 'Família',
+  visibleTo: 'Visível para {{names}}',
+  offline: 'As posições e as fotos voltam quando você se conectar.',
+  refreshFailure: {
+    title: 'Não foi possível atualizar',
+    message: 'O servidor não está respondendo. Vamos continuar tentando.',
+  },
+  guest: {
+    title: 'Saiba que chegaram bem',
+    message: 'Entre para acompanhar ao vivo as viagens da família e compartilhar as suas.',
+    sessionEnded:
+      'Sua sessão terminou. Entre de novo para ver sua família e compartilhar suas viagens.',
+  },
+  following: {
+    title: 'Pessoas que eu acompanho',
+    empty: 'Peça o código de convite de alguém para ver as viagens ao vivo. Acompanhar é grátis.',
+  },
+  status: {
+    live: 'Ao vivo',
+    noSignal: 'Sem sinal',
+    active: '{{place}} · há {{age}}',
+    ended: 'Viagem encerrada há {{age}}',
+    timed_out: 'Sem sinal há {{age}}',
+    idle: 'Não está em viagem',
+    paused: 'Compartilhamento pausado',
+  },
+  person: {
+    photos: 'Últimas fotos',
+    photosOf: 'Últimas fotos de {{name}}',
+    noPhotos: 'As fotos da câmera da via aparecem aqui durante a viagem.',
+    unavailable: {
+      title: 'Acesso encerrado',
+      message:
+        'Você não vê mais as viagens desta pessoa. Um novo código de convite devolve o acesso.',
+    },
+  },
+  viewers: {
+    title: 'Pessoas que podem me ver',
+    empty: 'Ninguém pode ver você ainda',
+    since: 'Desde {{date}}',
+    footnote: 'Elas veem sua posição e suas fotos, nunca os vídeos.',
+    paused: 'Compartilhamento pausado',
+    needsPlan: 'Estas pessoas voltam a ver você quando você voltar ao Pro.',
+    needsBackup: 'Estas pessoas voltam a ver você quando o backup na nuvem for reativado.',
+  },
+  upgrade: {
+    title: 'Compartilhe viagens ao vivo com o Pro',
+    message: 'Quem você convidar vê sua posição e as fotos da via enquanto você viaja.',
+  },
+  invite: {
+    title: 'Convidar por código',
+    message:
+      'Quem digitar o código vê sua posição e velocidade durante as viagens, e as fotos da via tiradas a partir daí. Você pode remover a pessoa quando quiser.',
+    create: 'Criar código',
+    failure: 'O código não foi criado',
+    instructions: 'Envie para uma pessoa de confiança. Ela digita o código na aba Família do app.',
+    expiry: 'Vale uma vez, até {{expiry}}',
+    share: 'Compartilhar código',
+    shareFailure: 'O código não foi compartilhado',
+    shareText:
+      'Acompanhe minhas viagens ao vivo no Dashcam GPS. Abra a aba Família, toque em “Digitar um código” e use {{code}} (vale por 24 horas).',
+    done: 'Pronto',
+  },
+  enterCode: {
+    title: 'Digitar um código',
+    message: 'A pessoa que você quer acompanhar cria o código na aba Família dela.',
+    label: 'Código de convite',
+    confirm: 'Acompanhar',
+    failure: 'Você ainda não está acompanhando',
+  },
+  name: {
+    title: 'Alterar seu nome',
+    label: 'Seu nome',
+    hint: 'É assim que sua família vê você.',
+    invalid: 'Digite seu nome.',
+    confirm: 'Salvar',
+    failure: 'Seu nome não foi salvo',
+  },
+  remove: {
+    label: 'Remover {{name}}',
+    question: 'Remover {{name}}?',
+    message: 'A pessoa deixa de ver sua posição e suas fotos na hora.',
+    confirm: 'Remover',
+    failure: '{{name}} ainda pode ver você',
+  },
+  leave: {
+    question: 'Deixar de acompanhar {{name}}?',
+    message: 'Para voltar a acompanhar, você vai precisar de um novo código de convite.',
+    confirm: 'Deixar de acompanhar',
+    failure: 'Você ainda acompanha {{name}}',
+  },
+  failures: {
+    malformed_code: 'O código tem 9 letras e números.',
+    invalid_code: 'Este código está errado, já foi usado ou venceu. Confira ou peça outro.',
+    own_invite: 'Este código é seu. Envie para quem vai acompanhar você.',
+    quota_exceeded:
+      'Cada conta pode acompanhar 10 pessoas e ser vista por 10. Alguém precisa sair antes.',
+    plan_required: 'Para convidar, é preciso ter o plano Pro.',
+    rate_limited: 'Muitas tentativas. Tente de novo mais tarde.',
+  },
+};
