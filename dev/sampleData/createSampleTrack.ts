@@ -41,10 +41,21 @@ export function createSampleTrack(
     distanceM += speedMps;
     return {
       ...course.getPosition(distanceM),
+      ...(trip.hasMountains && {altitudeM: getMountainAltitudeM(distanceM)}),
       timestamp: startedAt + elapsedS * 1000,
       speedMps,
       accuracyM: 5,
       headingDeg: null,
     };
   });
+}
+
+function getMountainAltitudeM(distanceM: number): number {
+  const distanceKm = distanceM / 1000;
+  return (
+    620 -
+    380 * Math.cos(distanceKm / 75) +
+    110 * Math.sin(distanceKm / 17) +
+    18 * Math.sin(distanceKm / 3)
+  );
 }

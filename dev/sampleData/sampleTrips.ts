@@ -16,6 +16,8 @@ export interface SampleTrip {
   vehicleType: VehicleType;
   events?: SampleEvent[];
   hasCabinCamera?: boolean;
+  /** Replaces the course's hills, which would repeat with every lap of a long trip. */
+  hasMountains?: boolean;
   /** The app is in the background during these minutes, so they have no video. */
   backgroundMinutes?: number[];
   damagedMinute?: number;
@@ -59,6 +61,7 @@ export const SAMPLE_TRIPS: SampleTrip[] = [
     startTime: '07:00',
     minuteCount: 600,
     vehicleType: 'truck',
+    hasMountains: true,
     events: [
       {kind: 'minor_shock', minute: 140, peakG: 3.6},
       {kind: 'manual', minute: 415, peakG: 1.1},

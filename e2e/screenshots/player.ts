@@ -51,6 +51,6 @@ scene('long day and storage', async ({phone, capture}) => {
   await phone.getButton('Settings').click();
   await phone.getButton('Free up space').click();
   await capture('storage');
-  await phone.getButton('Free space: Protected videos').click();
+  await phone.getButton('Free up: Protected videos').click();
   await capture('storage-confirmation');
 });

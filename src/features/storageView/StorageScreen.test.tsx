@@ -4,7 +4,7 @@ import {renderScreen} from '../../../dev/testing/renderScreen';
 import {savePlayableTrip} from '../../../dev/testing/savePlayableTrip';
 import {StorageScreen} from './StorageScreen';
 
-const FREE_LOOP_VIDEO = {name: 'Free space: Trip videos'};
+const FREE_LOOP_VIDEO = {name: 'Free up: Trip videos'};
 
 it('warns of the files that have no cloud copy', async () => {
   await renderScreen(<StorageScreen />, {prepare: savePlayableTrip});

@@ -6,6 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../app/servicesContext';
 import {useQuery} from '../../app/useQuery';
@@ -104,9 +105,9 @@ const CategoryCard = observer(function CategoryCard({
   const title = t(`storageView.categories.${category}.title`);
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <IconTile icon={icon} tone={tone} />
-        <Stack isFlexible>
+        <Stack style={styles.categoryText}>
           <Text variant="bodyMedium">{title}</Text>
           <Text variant="figureSmall">
             {formatters.formatBytes(getCategoryBytes(usage, category)).text}
@@ -126,4 +127,9 @@ const CategoryCard = observer(function CategoryCard({
       </Text>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  // The button wraps below the text when less than this width is left beside it.
+  categoryText: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
 });

@@ -4,8 +4,8 @@ export const storageView = {
   used: 'Used of your {{cap}} limit',
   remaining: '{{duration}} of recording before the oldest video is overwritten.',
   full: 'New recordings overwrite the oldest unprotected video.',
-  free: 'Free',
-  freeLabel: 'Free space: {{category}}',
+  free: 'Free up',
+  freeLabel: 'Free up: {{category}}',
   categories: {
     loopVideo: {
       title: 'Trip videos',
