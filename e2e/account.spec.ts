@@ -5,11 +5,12 @@ import {
   recordShortTrip,
   signInThroughScreen,
 } from './flows/accountFlows';
+import {createLink} from './flows/linkFlows';
 import {expect, test} from './support/fixtures';
 import {createTestEmail, type Phone} from './support/Phone';
 
 /** The server's tables that the deletion test fills before it deletes the account. */
-const FILLED_TABLES = ['trips', 'events', 'media', 'sessions'];
+const FILLED_TABLES = ['trips', 'events', 'media', 'share_links', 'sessions'];
 
 async function countVisibleTrips(phone: Phone): Promise<number> {
   const sql = `SELECT id FROM trips WHERE ${VISIBLE_TRIP_CONDITION}`;
@@ -25,11 +26,14 @@ test(
     const deletedAccountId = await getAccountId(phone);
     await recordShortTrip(phone, {shockG: 4});
     await phone.advanceTime(10_000);
+    await phone.getButton('Settings').click();
+    await phone.getButton('Shared links').click();
+    const linkUrl = await createLink(phone);
+    await phone.getButton('Back').click();
     for (const table of FILLED_TABLES) {
       await expect.poll(() => countServerRows(server, table, deletedAccountId), table).not.toBe(0);
     }
 
-    await phone.getButton('Settings').click();
     await phone.getButton('Delete account').click();
     await phone.page.getByLabel('Type DELETE to confirm').fill(' delete ');
     await phone.getButton('Delete my account').click();
@@ -42,9 +46,10 @@ test(
     for (const table of FILLED_TABLES) {
       expect(await countServerRows(server, table, deletedAccountId), table).toBe(0);
     }
-    for (const table of ['trips', 'events', 'media']) {
+    for (const table of ['trips', 'events', 'media', 'share_links']) {
       expect(await countServerRows(server, table, await getAccountId(phone)), table).toBe(0);
     }
+    expect(await (await fetch(linkUrl)).text()).toContain('This link is no longer available.');
   },
 );
 

@@ -1,7 +1,11 @@
 import type {Page} from '@playwright/test';
+import pg from 'pg';
 
+import {getAccountId} from './flows/accountFlows';
 import {createLink, openRecipientPage, openShareScreen, recordDrive} from './flows/linkFlows';
 import {expect, test as base} from './support/fixtures';
+import type {Phone} from './support/Phone';
+import type {TestServer} from './support/startTestServer';
 
 const UNAVAILABLE_MESSAGE = 'This link is no longer available.';
 
@@ -26,6 +30,20 @@ test.beforeEach(async ({phone}) => {
   await phone.completeOnboarding({unitSystem: 'metric'});
   await phone.signIn();
 });
+
+/** Ends the account's trial and gives it a month of Essential. */
+async function grantEssential(phone: Phone, server: TestServer): Promise<void> {
+  const client = new pg.Client(server.databaseUrl);
+  await client.connect();
+  await client.query(
+    `UPDATE users SET plan = 'essential', plan_period = 'monthly', plan_expires_at = trial_ends_at,
+      trial_ends_at = created_at WHERE id = $1`,
+    [await getAccountId(phone)],
+  );
+  await client.end();
+  await phone.evaluate(({services}) => services.account.refreshAccount());
+  await expect(phone.getButton(/^Essential/)).toBeVisible();
+}
 
 function readDistance(page: Page): Promise<string> {
   return page.getByRole('definition').first().innerText();

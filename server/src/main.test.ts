@@ -2,11 +2,13 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {SMTPServer} from 'smtp-server';
 
 import {createTestStorage} from '../../dev/server/testing/createTestStorage';
 import {signIn} from '../../dev/server/testing/signIn';
 import {readErrorCode} from '../../dev/server/testing/TestClient';
+import {createLinkRequest} from '../../dev/server/testing/testLinks';
 import {createEventRecord, createTestFile} from '../../dev/server/testing/testRecords';
 import {sendHead, startUpload} from '../../dev/server/testing/testUploads';
 import {waitUntil} from '../../dev/server/testing/waitUntil';
@@ -97,6 +99,16 @@ describe('with a valid configuration', () => {
     const secrets = [email, id, client.token, searchParams.get('signature'), '23.551234'];
     expect(secrets.filter(secret => server.output.includes(secret))).toEqual([]);
     expect(server.output).not.toMatch(new RegExp(`"[^":,]*${await getSignInCode()}`));
+  });
+
+  it('logs no link id', async () => {
+    const client = await signIn({url, getSignInCode});
+    const {id} = await client.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest()});
+    await (await fetch(`${url}/s/${id}`)).text();
+    await client.callEndpoint(linkEndpoints.getLinkStatus, {params: {linkId: id}});
+    await waitUntil(() => server.output.includes('/v1/links/:linkId/status'));
+
+    expect(server.output).not.toContain(id);
   });
 
   it('exits with code 0 on SIGTERM', async () => {

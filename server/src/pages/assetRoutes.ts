@@ -5,8 +5,8 @@ import type {FastifyInstance} from 'fastify';
 
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
-import {ASSET_PATH} from './WebAssets';
 import {createContentSecurityPolicy} from './sendPage';
+import {ASSET_PATH} from './WebAssets';
 
 const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css; charset=utf-8',

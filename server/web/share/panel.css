@@ -60,6 +60,13 @@
   margin-bottom: 6px;
 }
 
+/* Always two lines where the readout might wrap, so the chart never moves under a finger. */
+@media (max-width: 374px) {
+  .profile-heading {
+    flex-direction: column;
+  }
+}
+
 .profile-heading span {
   font-size: 0.8125rem;
 }

@@ -17,6 +17,7 @@
   z-index: 1;
   margin-top: calc(-1 * var(--overlap));
   padding: 18px 20px 20px;
+  border-top: 1px solid var(--border);
   border-radius: 28px 28px 0 0;
   background: var(--surface);
   box-shadow: 0 0 28px var(--shadow);

@@ -5,16 +5,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../app/servicesContext';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {Card, ListCard} from '../../ui/Card';
 import {IconButton} from '../../ui/IconButton';
-import {ListRow} from '../../ui/ListRow';
 import {Section} from '../../ui/Section';
 import {SkeletonList} from '../../ui/Skeleton';
+import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {SPACING} from '../../ui/theme/tokens';
 import type {ShareLinksStore} from './ShareLinksStore';
 import {usePeriodLabels} from './usePeriodLabels';
 
@@ -83,10 +85,14 @@ const LinkRow = observer(function LinkRow({
   }
 
   return (
-    <ListRow
-      title={period}
-      subtitle={t(`sharing.links.expiresIn.${unit}`, {count})}
-      leading={
+    <Row isWrapping justify="flex-end" gap="xs" style={styles.row}>
+      <Stack style={styles.text}>
+        <Text variant="bodyMedium">{period}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`sharing.links.expiresIn.${unit}`, {count})}
+        </Text>
+      </Stack>
+      <Row gap="xs">
         <IconButton
           icon={Share}
           variant="plain"
@@ -94,8 +100,6 @@ const LinkRow = observer(function LinkRow({
           accessibilityLabel={t('sharing.links.shareLabel', {period})}
           onPress={() => void store.shareLink(link)}
         />
-      }
-      trailing={
         <Button
           size="small"
           variant="textDanger"
@@ -105,7 +109,13 @@ const LinkRow = observer(function LinkRow({
           isDisabled={!network.isOnline}
           onPress={() => void cancelLink()}
         />
-      }
-    />
+      </Row>
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  // The buttons wrap below the text when it would be narrower than its basis.
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
 });

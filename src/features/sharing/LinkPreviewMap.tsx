@@ -14,7 +14,7 @@ import {SPACING} from '../../ui/theme/tokens';
 import type {LinkDraft} from './LinkDraft';
 import {loadLinkPreview} from './previewQueries';
 
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = 216;
 
 /** The route and totals that the link will show. */
 export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
@@ -45,13 +45,13 @@ export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
         camera="fit"
         routes={preview?.routes}
         vehicleType={preview?.vehicleType}
-        padding={{top: SPACING.xxl}}
+        padding={{top: SPACING.lg}}
         style={styles.map}
       >
         {preview?.routes.length ? (
           <Row style={styles.totals}>
             <Chip
-              tone="control"
+              tone="overlay"
               label={[
                 formatters.formatDistance(preview.distanceM, preview.vehicleType).text,
                 formatters.formatDuration(preview.movingTimeS).text,

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../app/servicesContext';
 import {useFormatters} from '../../i18n/useFormatters';
 import {ListRow} from '../../ui/ListRow';
+import {SPACING} from '../../ui/theme/tokens';
 import {useIsTouchLocked} from '../../ui/touchLock';
 import type {LinkDraft} from './LinkDraft';
 import {usePeriodLabels} from './usePeriodLabels';
@@ -60,4 +61,4 @@ export const PeriodRow = observer(function PeriodRow({
   );
 });
 
-const styles = StyleSheet.create({picker: {alignItems: 'center'}});
+const styles = StyleSheet.create({picker: {alignItems: 'center', paddingBottom: SPACING.md}});

@@ -31,7 +31,7 @@ export const sharing = {
   },
   hideEnds: {
     title: 'Hide the first and last {{radiusM}} m',
-    subtitle: 'Of each trip, to keep addresses private',
+    subtitle: 'Of each trip',
   },
   preview: {
     empty: 'No route to show in this period',

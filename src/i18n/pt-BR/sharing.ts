@@ -34,7 +34,7 @@ export const sharing: Translation<typeof en> = {
   },
   hideEnds: {
     title: 'Ocultar os {{radiusM}} m iniciais e finais',
-    subtitle: 'De cada viagem, para proteger endereços',
+    subtitle: 'De cada viagem',
   },
   preview: {
     empty: 'Nenhuma rota para mostrar neste período',
