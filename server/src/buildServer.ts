@@ -23,6 +23,8 @@ import {registerUploadRoutes} from './media/uploadRoutes';
 import {registerSnapshotRoutes} from './obd/snapshotRoutes';
 import {registerAssetRoutes} from './pages/assetRoutes';
 import {registerExportRoutes} from './privacy/export/exportRoutes';
+import {registerDeletionRoutes} from './privacy/pages/deletionRoutes';
+import {registerDocumentRoutes} from './privacy/pages/documentRoutes';
 import {registerPrivacyRoutes} from './privacy/privacyRoutes';
 import {registerTripRoutes} from './tracks/tripRoutes';
 
@@ -47,6 +49,8 @@ const ROUTE_GROUPS = [
   registerSharePageRoutes,
   registerPrivacyRoutes,
   registerExportRoutes,
+  registerDocumentRoutes,
+  registerDeletionRoutes,
 ];
 
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {

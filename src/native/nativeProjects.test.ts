@@ -114,6 +114,38 @@ describe('iOS project', () => {
     expect(actual.sort()).toEqual(expected.sort());
   });
 
+  it('keeps the documents directory out of backups', () => {
+    const appDelegate = readFileSync('ios/DashcamGPS/AppDelegate.swift', 'utf8');
+
+    expect(appDelegate).toMatch(/^\s+excludeDocumentsFromBackup\(\)$/m);
+    expect(appDelegate).toContain('isExcludedFromBackup = true');
+  });
+
+  it('declares in its privacy manifest what the server stores, and no tracking', () => {
+    const privacyManifest = plist.parse(
+      readFileSync('ios/DashcamGPS/PrivacyInfo.xcprivacy', 'utf8'),
+    );
+    const expected = [
+      'AudioData',
+      'EmailAddress',
+      'Name',
+      'OtherDataTypes',
+      'PhotosorVideos',
+      'PreciseLocation',
+      'PurchaseHistory',
+      'UserID',
+    ].map(name => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+      NSPrivacyCollectedDataTypeLinked: true,
+      NSPrivacyCollectedDataTypeTracking: false,
+    }));
+
+    expect(privacyManifest).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: expected,
+    });
+  });
+
   it('runs in the background for location only', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['location']);
   });

@@ -68,6 +68,10 @@ export const PUBLIC_ROUTES = [
   'GET /ready',
   'GET /openapi.json',
   'GET /assets/:fileName',
+  'GET /privacy',
+  'GET /terms',
+  'GET /delete-account',
+  'POST /delete-account',
   'POST /v1/sign-in-codes',
   'POST /v1/sessions',
 ];

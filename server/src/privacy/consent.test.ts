@@ -4,6 +4,7 @@ import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
@@ -15,6 +16,7 @@ const UPLOAD_ROUTES = [
   'POST /v1/events',
   'PUT /v1/media/:kind/:mediaId',
   'POST /v1/obd-snapshots',
+  'PUT /v1/family/position',
 ];
 
 let server: TestServer;
@@ -96,7 +98,7 @@ describe('after a withdrawal', () => {
 
   beforeAll(async () => {
     client = await signIn(server);
-    records = await populateAccount(client);
+    records = {...(await populateAccount(client)), ...(await populateFamily(server, client))};
     await updateConsent(client, null);
   });
 

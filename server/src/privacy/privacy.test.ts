@@ -2,6 +2,7 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
@@ -88,10 +89,12 @@ it('signs out every session of the account except the caller', async () => {
 it('summarizes who has access', async () => {
   const client = await signIn(server);
   await populateAccount(client);
+  await populateFamily(server, client);
   await signIn(server, client.account.email);
 
   expect(await client.callEndpoint(privacyEndpoints.getPrivacySummary)).toMatchObject({
     consentChangedAt: TEST_TIMESTAMP,
+    viewerNames: [expect.any(String)],
     activeLinkCount: 1,
     otherSessionCount: 1,
   });

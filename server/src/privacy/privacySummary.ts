@@ -2,6 +2,7 @@ import type {PrivacySummary} from '@dashcam/core/api/privacyEndpoints';
 
 import type {Session} from '../auth/authentication';
 import type {Database} from '../database/database';
+import {listViewers} from '../family/grantQueries';
 import {listActiveLinks} from '../links/linkQueries';
 import {findConsentChangeTimestamp} from './consent';
 import {estimateExportSizes} from './export/estimateExportSizes';
@@ -22,9 +23,10 @@ export async function readPrivacySummary(
   timestamp: number,
 ): Promise<PrivacySummary> {
   const userId = session.account.id;
+  const {viewers} = await listViewers(database, userId, timestamp);
   return {
     consentChangedAt: await findConsentChangeTimestamp(database, userId),
-    viewerNames: [],
+    viewerNames: viewers.map(viewer => viewer.displayName),
     activeLinkCount: (await listActiveLinks(database, userId, timestamp)).length,
     otherSessionCount: await countOtherSessions(database, session),
     exportSizesBytes: await estimateExportSizes(database, userId, timestamp),

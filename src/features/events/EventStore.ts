@@ -92,6 +92,7 @@ export class EventStore {
       isUploading: this.getUploadProgress(event.id) !== null,
       isOnline: network.isOnline,
       canUpload: account.canUpload,
+      hasSession: account.hasSession,
       serverTimestamp: account.serverTimestamp,
     });
   }

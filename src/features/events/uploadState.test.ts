@@ -12,7 +12,13 @@ it.each([
   ['uploading', 'whose clip is in transfer', {}, {jobStatuses: [PENDING_JOB], isUploading: true}],
   ['failed', 'with one failed job', {}, {jobStatuses: [PENDING_JOB, FAILED_JOB]}],
   ['offline', 'with a failed job and no network', {}, {jobStatuses: [FAILED_JOB], isOnline: false}],
-  ['paused', 'of a revoked session', {}, {jobStatuses: [PENDING_JOB], canUpload: false}],
+  [
+    'paused',
+    'of a revoked session',
+    {},
+    {jobStatuses: [PENDING_JOB], canUpload: false, hasSession: false},
+  ],
+  ['turned_off', 'without consent', {}, {jobStatuses: [PENDING_JOB], canUpload: false}],
 ])('is %s for an event %s', (expected, _, event, conditions) => {
   const actual = getUploadState(
     {isClipPending: false, expiresAt: 2000, ...event},
@@ -21,6 +27,7 @@ it.each([
       isUploading: false,
       isOnline: true,
       canUpload: true,
+      hasSession: true,
       serverTimestamp: 1000,
       ...conditions,
     },

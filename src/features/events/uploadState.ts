@@ -4,10 +4,19 @@ import type {TripEvent} from './tripEvent';
 /**
  * - `local`: not in the cloud and not going there: a guest's event, or one that has expired.
  * - `saving`: the clip is not ready yet.
- * - `paused`: the account may not upload, as after its session was revoked.
+ * - `paused`: the account may not upload, because its session was revoked.
+ * - `turned_off`: the account has withdrawn its consent to cloud backup.
  */
 export type EventUploadState =
-  'local' | 'saving' | 'pending' | 'offline' | 'paused' | 'uploading' | 'failed' | 'done';
+  | 'local'
+  | 'saving'
+  | 'pending'
+  | 'offline'
+  | 'paused'
+  | 'turned_off'
+  | 'uploading'
+  | 'failed'
+  | 'done';
 
 interface UploadConditions {
   /** Of the event's unfinished record and clip jobs. */
@@ -15,6 +24,7 @@ interface UploadConditions {
   isUploading: boolean;
   isOnline: boolean;
   canUpload: boolean;
+  hasSession: boolean;
   serverTimestamp: number;
 }
 
@@ -36,9 +46,10 @@ export function isInCloud({expiresAt}: TripEvent, serverTimestamp: number): bool
   return expiresAt !== null && expiresAt > serverTimestamp;
 }
 
-function getWaitingState({canUpload, isOnline, jobStatuses}: UploadConditions): EventUploadState {
+function getWaitingState(conditions: UploadConditions): EventUploadState {
+  const {canUpload, hasSession, isOnline, jobStatuses} = conditions;
   if (!canUpload) {
-    return 'paused';
+    return hasSession ? 'turned_off' : 'paused';
   }
   if (!isOnline) {
     return 'offline';

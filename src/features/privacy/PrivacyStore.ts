@@ -1,4 +1,3 @@
-import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {privacyEndpoints, type PrivacySummary} from '@dashcam/core/api/privacyEndpoints';
 import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 import {makeAutoObservable, observableRef, runInAction} from 'mobx';
@@ -45,12 +44,6 @@ export class PrivacyStore {
     const body = {consentVersion: isGranted ? CONSENT_VERSION : null};
     await account.updateAccount(await api.callEndpoint(privacyEndpoints.updateConsent, {body}));
     await this.refreshSummary();
-  }
-
-  async saveDisplayName(displayName: string): Promise<void> {
-    const {api, account} = this.dependencies;
-    const body = {displayName};
-    await account.updateAccount(await api.callEndpoint(accountEndpoints.updateAccount, {body}));
   }
 
   async requestEmailChangeCode(email: string): Promise<void> {

@@ -21,6 +21,7 @@ export const events = {
     pending: 'Waiting to upload',
     offline: 'Waiting for network',
     paused: 'Backup paused',
+    turned_off: 'Backup is off',
     uploading: 'Uploading {{percent}}%',
     failed: 'Upload failed',
     done: 'Backed up',

@@ -80,11 +80,6 @@ export const privacy = {
   name: {
     title: 'Name',
     none: 'Not set',
-    question: 'Your name',
-    message: 'Only the people you follow and who follow you see it.',
-    invalid: 'Enter a name.',
-    confirm: 'Save',
-    failure: 'Your name wasn’t saved',
   },
   email: {
     title: 'Change email',

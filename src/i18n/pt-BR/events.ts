@@ -24,6 +24,7 @@ export const events: Translation<typeof en> = {
     pending: 'Na fila de envio',
     offline: 'Aguardando rede',
     paused: 'Backup pausado',
+    turned_off: 'Backup desativado',
     uploading: 'Enviando {{percent}}%',
     failed: 'Falha no envio',
     done: 'Na nuvem',

@@ -83,11 +83,6 @@ export const privacy: Translation<typeof en> = {
   name: {
     title: 'Nome',
     none: 'Não informado',
-    question: 'Seu nome',
-    message: 'Ele aparece só para quem você acompanha e para quem acompanha você.',
-    invalid: 'Digite um nome.',
-    confirm: 'Salvar',
-    failure: 'Seu nome não foi salvo',
   },
   email: {
     title: 'Alterar e-mail',

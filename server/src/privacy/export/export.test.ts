@@ -8,6 +8,7 @@ import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {strFromU8, unzipSync} from 'fflate';
 
 import {populateAccount} from '../../../../dev/server/testing/populateAccount';
+import {populateFamily} from '../../../../dev/server/testing/populateFamily';
 import {signIn} from '../../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../../dev/server/testing/startTestServer';
 import {
@@ -32,7 +33,7 @@ let records;
 beforeAll(async () => {
   server = await startTestServer();
   owner = await signIn(server);
-  records = await populateAccount(owner);
+  records = {...(await populateAccount(owner)), ...(await populateFamily(server, owner))};
 });
 
 afterEach(() => {
@@ -114,11 +115,18 @@ describe('the archive', () => {
   it('holds the bytes of each file under the name that media.json gives', () => {
     const files = parseJson(archive['media.json']).map(({file}) => Buffer.from(archive[file]));
 
-    expect(files).toEqual([records.clip.bytes, records.photo.bytes]);
+    const expected = [records.clip, records.photo, records.sharedPhoto].map(file => file.bytes);
+    expect(files.sort(Buffer.compare)).toEqual(expected.sort(Buffer.compare));
+  });
+
+  it('holds no email of a family member', () => {
+    expect(readAllText(archive).match(/[\w-]+@example\.com/g)).toEqual([owner.account.email]);
   });
 
   it('holds no credential', () => {
-    expect(readAllText(archive)).not.toMatch(new RegExp(`${records.link.id}|token|hash`, 'i'));
+    expect(readAllText(archive)).not.toMatch(
+      new RegExp(`${records.link.id}|${records.purchaseToken}|token|hash`, 'i'),
+    );
   });
 });
 

@@ -11,6 +11,7 @@ import {
   readPages,
   type TableExporter,
 } from './exportEntry';
+import {exportGrants, exportInvites, exportLivePosition} from './familyExporters';
 import {exportEvents, exportMedia, exportRoutes, exportTrips} from './recordingExporters';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -85,6 +86,9 @@ export const TABLE_EXPORTERS = {
       .where('userId', '=', account.id)
       .execute(),
   ),
+  familyGrants: exportGrants,
+  familyInvites: exportInvites,
+  livePositions: exportLivePosition,
   tombstones: createRecordListExporter('deleted-records.json', 'tombstones'),
   mediaUploads: createRecordListExporter('unfinished-uploads.json', 'mediaUploads'),
   obdSnapshots: exportSnapshots,

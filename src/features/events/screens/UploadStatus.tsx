@@ -24,6 +24,7 @@ const CHIP_STYLES: Record<EventUploadState, {tone: Tone; icon: LucideIcon}> = {
   pending: {tone: 'accent', icon: CloudUpload},
   offline: {tone: 'warning', icon: CloudOff},
   paused: {tone: 'warning', icon: CloudOff},
+  turned_off: {tone: 'warning', icon: CloudOff},
   uploading: {tone: 'accent', icon: CloudUpload},
   failed: {tone: 'danger', icon: CloudAlert},
   done: {tone: 'success', icon: CloudCheck},

@@ -80,7 +80,7 @@ const AccessList = observer(function AccessList({
         subtitle={hasViewers ? viewerNames.join(', ') : t('privacy.access.noViewers')}
         onPress={
           canOpenFamily
-            ? () => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true})
+            ? () => navigation.navigate('Tabs', {screen: 'Family'}, {pop: true})
             : undefined
         }
       />
@@ -93,7 +93,7 @@ const AccessList = observer(function AccessList({
             ? t('privacy.access.activeLinks', {count: activeLinkCount})
             : t('privacy.access.noLinks')
         }
-        onPress={hasLinks ? () => navigation.navigate('Settings') : undefined}
+        onPress={hasLinks ? () => navigation.navigate('Share') : undefined}
       />
       <ListRow
         icon={Smartphone}

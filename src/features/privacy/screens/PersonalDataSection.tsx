@@ -12,7 +12,7 @@ import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {DeleteAccountSheet} from '../../account/DeleteAccountSheet';
-import {DisplayNameSheet} from '../DisplayNameSheet';
+import {RenameSheet} from '../../family/screens/RenameSheet';
 import type {PrivacyStore} from '../PrivacyStore';
 import {ExportSheet} from './ExportSheet';
 
@@ -61,7 +61,7 @@ export const PersonalDataSection = observer(function PersonalDataSection({
           onPress={() => setOpenSheet('deletion')}
         />
       </ListCard>
-      <DisplayNameSheet isVisible={openSheet === 'name'} onClose={closeSheet} />
+      {openSheet === 'name' && <RenameSheet onClose={closeSheet} />}
       <ExportSheet store={store} isVisible={openSheet === 'export'} onClose={closeSheet} />
       <DeleteAccountSheet isVisible={openSheet === 'deletion'} onClose={closeSheet} />
     </Section>
