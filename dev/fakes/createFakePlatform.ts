@@ -1,4 +1,5 @@
 import type {Platform} from '../../src/platform/platform';
+import {FakeBillingProvider} from '../billing/FakeBillingProvider';
 import {FakeBluetoothProvider} from '../obd/FakeBluetoothProvider';
 import {FakeAccelerometer} from './FakeAccelerometer';
 import {FakeAppLifecycle} from './FakeAppLifecycle';
@@ -21,6 +22,7 @@ export interface FakePlatform extends Platform {
   accelerometer: FakeAccelerometer;
   appLifecycle: FakeAppLifecycle;
   battery: FakeBatteryMonitor;
+  billing: FakeBillingProvider;
   bluetooth: FakeBluetoothProvider;
   camera: FakeCameraProvider;
   clock: FakeClock;
@@ -71,6 +73,7 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
     accelerometer: new FakeAccelerometer(device, appLifecycle),
     appLifecycle,
     battery: new FakeBatteryMonitor(),
+    billing: new FakeBillingProvider(clock),
     bluetooth: new FakeBluetoothProvider(clock),
     camera: new FakeCameraProvider(clock, fileSystem, permissions, videoSource),
     clock,
@@ -94,7 +97,7 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
 
 /**
  * Kills the process that runs on `platform` and returns the platform of the next launch. Files,
- * committed rows, the secure store, the date, the permissions and the connection carry over.
+ * committed rows, the secure store, purchases, the date, the permissions and the connection carry over.
  */
 export async function relaunchFakePlatform(platform: FakePlatform): Promise<FakePlatform> {
   const {clock, fileSystem} = platform;
@@ -108,6 +111,7 @@ export async function relaunchFakePlatform(platform: FakePlatform): Promise<Fake
     sqlite: await SqlJsConnection.open(databaseFile),
     videoSource: platform.camera.videoSource,
   });
+  nextPlatform.billing.account = platform.billing.account;
   nextPlatform.fileSystem.capacityBytes = fileSystem.capacityBytes;
   nextPlatform.httpClient.fetchResponse = platform.httpClient.fetchResponse;
   nextPlatform.location.lastKnownFix = platform.location.lastKnownFix;

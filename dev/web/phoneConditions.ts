@@ -1,6 +1,7 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import {action, makeObservable, observableRef} from 'mobx';
 
+import type {StoreAccount, StoreBehavior} from '../billing/FakeBillingProvider';
 import type {CameraFault} from '../fakes/FakeCameraProvider';
 import {createPermissionStatuses, type PermissionStatuses} from '../fakes/FakePermissionProvider';
 import {DEFAULT_OBD_CONDITIONS, type ObdConditions} from '../obd/obdConditions';
@@ -36,6 +37,9 @@ export interface PhoneConditions extends ObdConditions {
 
   network: 'wifi' | 'cellular' | 'flaky' | 'offline';
   isMapFailing: boolean;
+
+  storeBehavior: StoreBehavior;
+  storeAccount: StoreAccount;
 }
 
 export const DEFAULT_CONDITIONS: PhoneConditions = {
@@ -65,6 +69,9 @@ export const DEFAULT_CONDITIONS: PhoneConditions = {
 
   network: 'wifi',
   isMapFailing: false,
+
+  storeBehavior: 'approve',
+  storeAccount: {subscription: null, isFinished: true},
 };
 
 /** Width and height in points, in portrait. */

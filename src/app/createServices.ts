@@ -15,6 +15,7 @@ import {createObdServices, type ObdServices} from '../features/obd/createObdServ
 import {PermissionsStore} from '../features/permissions/PermissionsStore';
 import type {Geocoder} from '../features/places/geocoder';
 import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
+import {createPlanServices, type PlanServices} from '../features/plans/createPlanServices';
 import {SegmentLibrary} from '../features/player/SegmentLibrary';
 import {DataExporter} from '../features/privacy/DataExporter';
 import {
@@ -35,7 +36,7 @@ import type {Platform} from '../platform/platform';
 import {NoticeQueue} from '../ui/notices/NoticeQueue';
 
 /** The stores and long-lived objects that screens use. */
-export interface Services extends SyncServices, RecordingServices, EventServices {
+export interface Services extends SyncServices, PlanServices, RecordingServices, EventServices {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
@@ -121,6 +122,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     platform,
     recordingNotifier,
   });
+  const planServices = createPlanServices({...syncServices, platform, database});
 
   // Recovery notifies listeners, so every feature is built before it.
   await recordingServices.recovery.recoverTrips();
@@ -130,6 +132,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   startSync(platform, syncServices);
   return {
     ...syncServices,
+    ...planServices,
     ...recordingServices,
     ...eventServices,
     platform,

@@ -2,6 +2,7 @@ import {Platform as OperatingSystem} from 'react-native';
 
 import type {MapTileSource} from '../platform/mapView';
 import type {Platform} from '../platform/platform';
+import {NativeBillingProvider} from './billing/NativeBillingProvider';
 import {NativeCameraProvider} from './camera/NativeCameraProvider';
 import {PreviewOutputStore} from './camera/PreviewOutputStore';
 import {NativeFileSystem} from './files/NativeFileSystem';
@@ -36,6 +37,7 @@ export function createNativePlatform(): Platform {
     accelerometer: nativeAccelerometer,
     appLifecycle: nativeAppLifecycle,
     battery: nativeBatteryMonitor,
+    billing: new NativeBillingProvider(OperatingSystem.OS === 'ios' ? 'app_store' : 'play_store'),
     bluetooth: new NativeBluetoothProvider(),
     camera: new NativeCameraProvider(previews),
     clock: nativeClock,

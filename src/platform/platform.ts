@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {Accelerometer} from './accelerometer';
 import type {AppLifecycle} from './appLifecycle';
 import type {BatteryMonitor} from './battery';
+import type {BillingProvider} from './billing';
 import type {BluetoothProvider} from './bluetooth';
 import type {CameraPreviewProps, CameraProvider} from './camera';
 import type {Clock} from './clock';
@@ -29,6 +30,7 @@ export interface Platform {
   accelerometer: Accelerometer;
   appLifecycle: AppLifecycle;
   battery: BatteryMonitor;
+  billing: BillingProvider;
   bluetooth: BluetoothProvider;
   camera: CameraProvider;
   clock: Clock;

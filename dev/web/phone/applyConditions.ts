@@ -2,6 +2,7 @@ import {compareStructural, reaction} from 'mobx';
 import {Appearance} from 'react-native';
 
 import type {ConnectionType} from '../../../src/platform/network';
+import {connectFakeStore} from '../../billing/connectFakeStore';
 import type {FakePlatform} from '../../fakes/createFakePlatform';
 import {createFlakyFaultSelector} from '../../fakes/FakeHttpClient';
 import {followObdConditions} from '../../obd/obdConditions';
@@ -54,6 +55,7 @@ export function applyConditions(conditions: ConditionsStore, platform: FakePlatf
     isSupported => (camera.isDualCameraSupported = isSupported),
   );
   followObdConditions(followCondition, platform.bluetooth);
+  connectFakeStore(conditions, platform.billing);
 
   followCondition('network', network => {
     httpClient.selectFault = network === 'flaky' ? createFlakyFaultSelector() : () => null;

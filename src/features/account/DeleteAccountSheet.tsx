@@ -1,12 +1,11 @@
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../app/servicesContext';
-import {Banner} from '../../ui/Banner';
 import {ConfirmationSheet} from '../../ui/ConfirmationSheet';
 import {TextField} from '../../ui/TextField';
+import {RenewalWarning} from '../plans/screens/RenewalWarning';
 import {FailureBanner} from './FailureBanner';
 import {matchesConfirmationWord} from './matchesConfirmationWord';
 import {useAccountAction} from './useAccountAction';
@@ -21,10 +20,9 @@ export const DeleteAccountSheet = observer(function DeleteAccountSheet({
   onClose,
 }: DeleteAccountSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {account, accountManager, notices} = useServices();
+  const {accountManager, notices} = useServices();
   const [typedText, setTypedText] = useState('');
   const word = t('account.deletion.word');
-  const hasSubscription = (account.profile?.planExpiresAt ?? 0) > account.serverTimestamp;
   const action = useAccountAction(
     async () => {
       await accountManager.deleteAccount();
@@ -52,13 +50,7 @@ export const DeleteAccountSheet = observer(function DeleteAccountSheet({
       onConfirm={action.runAction}
       onClose={action.closeSheet}
     >
-      {hasSubscription && (
-        <Banner
-          icon={CreditCard}
-          title={t('account.deletion.subscription')}
-          message={t('account.deletion.subscriptionMessage')}
-        />
-      )}
+      <RenewalWarning />
       <TextField
         label={t('account.deletion.label', {word})}
         value={typedText}

@@ -8,6 +8,7 @@ import {useServices} from '../../app/servicesContext';
 import {Card} from '../../ui/Card';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {PlanEndBanner} from '../plans/screens/PlanEndBanner';
 import {logFailure} from '../recording/logFailure';
 import {GpsChip} from './GpsChip';
 import {RecordingHint} from './RecordingHint';
@@ -45,6 +46,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
             </Text>
           </Stack>
           <RecordingHint />
+          <PlanEndBanner />
           {hasVideo && <StorageSummary />}
         </Stack>
       </ScrollView>

@@ -10,6 +10,7 @@ import {IncidentSection} from './IncidentSection';
 import {MailboxSection} from './MailboxSection';
 import {NetworkSection} from './NetworkSection';
 import {PermissionSection} from './PermissionSection';
+import {StoreSection} from './StoreSection';
 import {TimeSection} from './TimeSection';
 
 /** In display order. */
@@ -20,6 +21,7 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   IncidentSection,
   AppSection,
   NetworkSection,
+  StoreSection,
   DisplaySection,
   HardwareSection,
   EngineSection,

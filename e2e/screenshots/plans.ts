@@ -1,0 +1,53 @@
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
+
+import {triggerStoreEvent} from '../flows/planFlows';
+import {expect} from '../support/fixtures';
+import {scene} from '../support/scene';
+
+scene('plans', async ({phone, capture}) => {
+  const captureOutcome = async (name: string): Promise<void> => {
+    await expect(phone.getButton('Got it')).toBeVisible();
+    await capture(name);
+    await phone.getButton('Got it').click();
+  };
+  await phone.completeOnboarding();
+  await phone.setConditions({storeBehavior: 'unavailable'});
+  await phone.getButton('Settings').click();
+  await phone.getButton('Plans').click();
+  await capture('plans-guest-unavailable');
+
+  await phone.setConditions({storeBehavior: 'failed'});
+  await phone.signIn();
+  await capture('plans-trial');
+  await phone.setConditions({network: 'offline'});
+  await capture('plans-offline');
+  await phone.setConditions({network: 'wifi'});
+  await phone.page.getByRole('radio', {name: 'Yearly'}).click();
+  await phone.getButton('Choose Pro').click();
+  await captureOutcome('plans-failed');
+
+  await phone.setConditions({storeBehavior: 'pending'});
+  await phone.getButton('Choose Pro').click();
+  await phone.getButton('Got it').click();
+  await capture('plans-pending');
+
+  await phone.setConditions({storeBehavior: 'approve'});
+  await triggerStoreEvent(phone, 'pay');
+  await expect(phone.getText('Pro yearly renews on')).toBeVisible();
+  await capture('plans-subscribed');
+  await capture('plans-terms', {
+    prepare: () => phone.page.mouse.wheel(0, 2000),
+  });
+  await phone.getButton('Choose Essential').click();
+  await captureOutcome('plans-scheduled');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Delete account').click();
+  await capture('plans-deletion-warning');
+
+  await phone.jumpTime(31 * DAY_MS);
+  await phone.relaunch();
+  await triggerStoreEvent(phone, 'refund');
+  await expect(phone.getText('Your Pro plan has ended')).toBeVisible();
+  await capture('plans-ended');
+});
