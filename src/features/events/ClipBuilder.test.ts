@@ -208,6 +208,16 @@ describe('faults', () => {
     expect([...phone.platform.fileSystem.files.keys()]).toEqual(expectedPaths);
   });
 
+  it('keeps at launch the thumbnail of a clip that the user freed', async () => {
+    await recordImpact(phone);
+    await phone.services.database.executeQuery('UPDATE trip_events SET clip_path = NULL');
+
+    await relaunchPhone();
+
+    const {thumbnailPath} = (await readLatestEvent(phone)).event;
+    expect(phone.platform.fileSystem.files.has(thumbnailPath)).toBe(true);
+  });
+
   it('extracts a missing thumbnail at launch', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     phone.platform.videoProcessor.isFailing = true;

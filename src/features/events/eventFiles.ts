@@ -17,7 +17,7 @@ export async function deleteOrphanedEventFiles(
   database: QueryExecutor,
   fileSystem: Pick<FileSystem, 'listFiles' | 'deleteFile'>,
 ): Promise<void> {
-  const events = await selectEvents(database, 'WHERE clip_path IS NOT NULL');
+  const events = await selectEvents(database, '');
   const knownPaths = new Set(events.flatMap(event => [event.clipPath, event.thumbnailPath]));
   for (const {path} of await fileSystem.listFiles(EVENT_DIRECTORY)) {
     if (!knownPaths.has(path)) {

@@ -8,6 +8,7 @@ import {findNearestPoint} from '../events/findNearestPoint';
 import {readTrackPoints} from '../recording/readTrackPoints';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import {findTrip} from '../recording/tripQueries';
+import {requestReconciliation} from '../storage/reconcileMediaFiles';
 import type {RouteBackup} from '../sync/RouteBackup';
 import type {SyncNotifier} from '../sync/SyncNotifier';
 import {type CalendarMonth, loadCalendarMonth} from './calendar/calendarQueries';
@@ -106,6 +107,7 @@ export class TripHistory {
         return null;
       }
       await routeBackup.enqueueTripDeletion(transaction, trip);
+      await requestReconciliation(transaction);
       return deleteTripRows(transaction, tripId);
     });
     if (paths === null) {

@@ -48,6 +48,18 @@ it('dates a segment whose start was never written from the end of the previous o
   expect((await next.readSegments()).at(-1)).toMatchObject({startedAt: expectedStart});
 });
 
+it('deletes the files that an interrupted trip deletion left', async () => {
+  const {platform, services} = harness;
+  await services.recorder.stopTrip();
+  jest.spyOn(platform.fileSystem, 'deleteFile').mockReturnValue(new Promise(() => undefined));
+  void services.history.deleteTrip((await harness.readLastTrip()).id);
+  await platform.clock.settle();
+
+  const next = await harness.relaunch();
+
+  expect([...next.platform.fileSystem.files.keys()]).toEqual([]);
+});
+
 it('reports what was recovered', async () => {
   const next = await harness.relaunch();
 

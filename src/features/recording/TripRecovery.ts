@@ -5,7 +5,7 @@ import type {Database} from '../../database/Database';
 import type {Clock} from '../../platform/clock';
 import type {FileSystem} from '../../platform/fileSystem';
 import type {LocationProvider} from '../../platform/location';
-import {reconcileMediaFiles} from '../storage/reconcileMediaFiles';
+import {isReconciliationRequested, reconcileMediaFiles} from '../storage/reconcileMediaFiles';
 import type {StorageStore} from '../storage/StorageStore';
 import type {Trip, TripRange, VideoSegment} from './entities';
 import {finalizeSegment} from './finalizeSegment';
@@ -46,8 +46,8 @@ export class TripRecovery {
       await writeWithRetry(clock, () => this.recoverSegment(segment));
     }
     const trips = await listUnfinishedTrips(database);
-    // Rows and files disagree only after an interruption, so an ordinary launch lists no files.
-    if (trips.length > 0) {
+    // Rows and files disagree only after an interrupted trip or deletion, so an ordinary launch lists no files.
+    if (trips.length > 0 || (await isReconciliationRequested(database))) {
       await logFailure('Reconciling files', reconcileMediaFiles(database, fileSystem));
     }
     for (const trip of trips) {
