@@ -44,7 +44,7 @@ const tripStatusSchema = z.discriminatedUnion('state', [
   z.object({state: z.literal('active'), timestamp: timestampSchema, position: livePositionSchema}),
   /** `timed_out`: the phone stopped sending at `timestamp` without ending its trip. */
   z.object({state: z.enum(['ended', 'timed_out']), timestamp: timestampSchema}),
-  /** `paused`: the owner has no Pro. */
+  /** `paused`: the owner has no Pro, or has withdrawn consent. */
   z.object({state: z.enum(['idle', 'paused'])}),
 ]);
 

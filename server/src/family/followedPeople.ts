@@ -1,19 +1,20 @@
 import type {FollowedPerson, TripStatus} from '@dashcam/core/api/familyEndpoints';
-import {getEntitlement, hasFeature, type PlanState} from '@dashcam/core/plans/entitlement';
+import {getEntitlement, hasFeature} from '@dashcam/core/plans/entitlement';
+import {hasBackupConsent} from '@dashcam/core/privacy/consent';
 
 import type {Session} from '../auth/authentication';
 import {MINUTE_MS} from '../auth/rateLimit';
 import {createSignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
-import {type FollowedOwnerRow, listFollowedOwners} from './followingQueries';
+import {type FollowedOwnerRow, listFollowedOwners, type SharingState} from './followingQueries';
 
 /** Outlasts a long tunnel. After it, the phone may be off and its trip over. */
 const POSITION_TIMEOUT_MS = 15 * MINUTE_MS;
 /** A photo keeps its URL for this long, so that a viewer does not download it on every poll. */
 const PHOTO_URL_PERIOD_MS = 5 * MINUTE_MS;
 
-export function isSharingAllowed(owner: PlanState, timestamp: number): boolean {
-  return hasFeature(getEntitlement(owner, timestamp).tier, 'familyLive');
+export function isSharingAllowed(owner: SharingState, timestamp: number): boolean {
+  return hasBackupConsent(owner) && hasFeature(getEntitlement(owner, timestamp).tier, 'familyLive');
 }
 
 function getTripStatus(

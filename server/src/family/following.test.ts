@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
@@ -227,6 +228,13 @@ describe('grants', () => {
 
     const {tripStatus, photos} = await fetchPerson();
     expect({tripStatus, photos}).toEqual({tripStatus: {state: 'paused'}, photos: []});
+    expect(await fetchPhotoStatus()).toBe(404);
+  });
+
+  it('shares nothing once the owner has withdrawn consent', async () => {
+    await owner.callEndpoint(privacyEndpoints.updateConsent, {body: {consentVersion: null}});
+
+    expect(await fetchPerson()).toMatchObject({tripStatus: {state: 'paused'}, photos: []});
     expect(await fetchPhotoStatus()).toBe(404);
   });
 

@@ -1,3 +1,4 @@
+import type {Account} from '@dashcam/core/api/accountEndpoints';
 import type {LivePosition} from '@dashcam/core/api/familyEndpoints';
 import type {PlanState} from '@dashcam/core/plans/entitlement';
 import {type RawBuilder, sql} from 'kysely';
@@ -6,7 +7,13 @@ import type {Database} from '../database/database';
 
 const LATEST_PHOTO_COUNT = 4;
 
-export interface FollowedOwnerRow extends PlanState {
+const SHARING_COLUMNS = sql`
+  users.plan, users.plan_expires_at, users.trial_ends_at, users.consent_version`;
+
+/** The fields of an owner that decide whether their grants are in effect. */
+export type SharingState = PlanState & Pick<Account, 'consentVersion'>;
+
+export interface FollowedOwnerRow extends SharingState {
   grantId: string;
   displayName: string;
   createdAt: number;
@@ -29,7 +36,7 @@ function buildPhotoCondition(timestamp: number): RawBuilder<unknown> {
     and media.expires_at > ${timestamp}`;
 }
 
-/** The caller must check each owner's plan. */
+/** The caller must check each owner's `SharingState`. */
 export async function listFollowedOwners(
   database: Database,
   viewerId: string,
@@ -37,7 +44,7 @@ export async function listFollowedOwners(
 ): Promise<FollowedOwnerRow[]> {
   const {rows} = await sql<FollowedOwnerRow>`
     select grants.id as grant_id, grants.created_at,
-      users.display_name, users.plan, users.plan_expires_at, users.trial_ends_at,
+      users.display_name, ${SHARING_COLUMNS},
       live.timestamp as update_timestamp, live.position, trips.ended_at as trip_ended_at,
       (select coalesce(json_agg(photo order by photo.timestamp desc), '[]') from (
         select media.id, media.timestamp from media where ${buildPhotoCondition(timestamp)}
@@ -53,14 +60,14 @@ export async function listFollowedOwners(
   return rows;
 }
 
-/** The photo's file with its owner's plan, which the caller must check. */
+/** The photo's file with its owner's `SharingState`, which the caller must check. */
 export async function findSharedPhoto(
   database: Database,
   {viewerId, grantId, photoId}: {viewerId: string; grantId: string; photoId: string},
   timestamp: number,
-): Promise<(PlanState & {storageKey: string}) | undefined> {
-  const {rows} = await sql<PlanState & {storageKey: string}>`
-    select media.storage_key, users.plan, users.plan_expires_at, users.trial_ends_at
+): Promise<(SharingState & {storageKey: string}) | undefined> {
+  const {rows} = await sql<SharingState & {storageKey: string}>`
+    select media.storage_key, ${SHARING_COLUMNS}
     from family_grants as grants
     join users on users.id = grants.user_id
     join media on media.id = ${photoId} and ${buildPhotoCondition(timestamp)}

@@ -13,7 +13,8 @@ export const family = {
   },
   following: {
     title: 'People I follow',
-    empty: 'Ask someone for their invite code to see their trips live. Following is free.',
+    emptyTitle: 'Nobody here yet',
+    emptyMessage: 'Ask someone for their invite code to see their trips live. Following is free.',
   },
   status: {
     live: 'Live',

@@ -17,7 +17,9 @@ export const family: Translation<typeof en> = {
   },
   following: {
     title: 'Pessoas que eu acompanho',
-    empty: 'Peça o código de convite de alguém para ver as viagens ao vivo. Acompanhar é grátis.',
+    emptyTitle: 'Ninguém por aqui ainda',
+    emptyMessage:
+      'Peça o código de convite de alguém para ver as viagens ao vivo. Acompanhar é grátis.',
   },
   status: {
     live: 'Ao vivo',
@@ -59,7 +61,7 @@ export const family: Translation<typeof en> = {
     failure: 'O código não foi criado',
     instructions: 'Envie para uma pessoa de confiança. Ela digita o código na aba Família do app.',
     expiry: 'Vale uma vez, até {{expiry}}',
-    share: 'Compartilhar código',
+    share: 'Enviar código',
     shareFailure: 'O código não foi compartilhado',
     shareText:
       'Acompanhe minhas viagens ao vivo no Dashcam GPS. Abra a aba Família, toque em “Digitar um código” e use {{code}} (vale por 24 horas).',

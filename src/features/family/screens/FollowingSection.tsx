@@ -1,10 +1,12 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Users from 'lucide-react-native/icons/users';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
+import {EmptyState} from '../../../ui/EmptyState';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {SkeletonList} from '../../../ui/Skeleton';
@@ -22,12 +24,18 @@ export const FollowingSection = observer(function FollowingSection(): ReactEleme
         <FollowedPersonCard key={person.grantId} person={person} />
       ))}
       <ListCard>
+        {people?.length === 0 && (
+          <EmptyState
+            icon={Users}
+            title={t('family.following.emptyTitle')}
+            message={t('family.following.emptyMessage')}
+          />
+        )}
         <ListRow
           icon={KeyRound}
           iconTone="accent"
           title={t('family.enterCode.title')}
           titleColor="accentText"
-          subtitle={people?.length === 0 ? t('family.following.empty') : undefined}
           onPress={() => setIsEnteringCode(true)}
         />
       </ListCard>

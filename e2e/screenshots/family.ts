@@ -1,0 +1,69 @@
+import {connectFamily, openFamilyTab} from '../flows/familyFlows';
+import {expect} from '../support/fixtures';
+import {scene} from '../support/scene';
+
+const TRIAL_DURATION_MS = 30 * 86_400_000;
+
+scene('family-setup', async ({phone, capture}) => {
+  await phone.completeOnboarding();
+  await openFamilyTab(phone);
+  await capture('family-guest');
+
+  await phone.signIn();
+  await expect(phone.getText('Nobody can see you yet')).toBeVisible();
+  await capture('family-empty');
+
+  await phone.getButton(/^Invite by code/).click();
+  await phone.page.getByLabel('Your name', {exact: true}).fill('Marina');
+  await capture('family-invite');
+  await phone.getButton('Create code').click();
+  await expect(phone.getButton('Share code')).toBeVisible();
+  await capture('family-invite-code');
+  await phone.getButton('Done').click();
+
+  await phone.getButton(/^Enter a code/).click();
+  await phone.page.getByLabel('Invite code').fill('WMW-4KP-W9M');
+  await phone.getButton('Follow').click();
+  await expect(phone.getText('This code is wrong')).toBeVisible();
+  await capture('family-code-wrong');
+});
+
+scene('family-live', async ({phone: viewer, openPhone, capture}) => {
+  const owner = await openPhone();
+  for (const phone of [owner, viewer]) {
+    await phone.completeOnboarding();
+    await phone.signIn();
+  }
+  await connectFamily(owner, viewer);
+  await owner.getButton('Start').click();
+  await expect(owner.getText('Visible to João')).toBeVisible();
+  await owner.setSpeed(47);
+  await owner.advanceTime(130_000);
+  await capture('family-dashboard', {phone: owner});
+
+  await viewer.advanceTime(5000);
+  await capture('family-live');
+  await viewer.getButton(/^Marina/).click();
+  await capture('family-person');
+  await viewer.getButton('Back').click();
+
+  await viewer.jumpTime(5 * 60_000);
+  await viewer.advanceTime(5000);
+  await capture('family-no-signal');
+
+  await viewer.setConditions({network: 'offline'});
+  await viewer.advanceTime(15_000);
+  await capture('family-offline');
+
+  await owner.evaluate(async ({services, clockDriver}) => {
+    await Promise.all([services.recorder.stopTrip(), clockDriver.advanceTime(2000)]);
+  });
+  await openFamilyTab(owner);
+  await owner.getButton('Remove João').click();
+  await capture('family-remove', {phone: owner});
+  await owner.getButton('Cancel').click();
+
+  await owner.jumpTime(TRIAL_DURATION_MS);
+  await owner.advanceTime(60_000);
+  await capture('family-needs-plan', {phone: owner});
+});
