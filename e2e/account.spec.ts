@@ -5,12 +5,21 @@ import {
   recordShortTrip,
   signInThroughScreen,
 } from './flows/accountFlows';
+import {connectFamily} from './flows/familyFlows';
 import {createLink} from './flows/linkFlows';
 import {expect, test} from './support/fixtures';
 import {createTestEmail, type Phone} from './support/Phone';
 
 /** The server's tables that the deletion test fills before it deletes the account. */
-const FILLED_TABLES = ['trips', 'events', 'media', 'share_links', 'sessions'];
+const FILLED_TABLES = [
+  'trips',
+  'events',
+  'media',
+  'share_links',
+  'family_grants',
+  'live_positions',
+  'sessions',
+];
 
 async function countVisibleTrips(phone: Phone): Promise<number> {
   const sql = `SELECT id FROM trips WHERE ${VISIBLE_TRIP_CONDITION}`;
@@ -20,9 +29,13 @@ async function countVisibleTrips(phone: Phone): Promise<number> {
 test(
   'deleting the account leaves nothing in the cloud for the same email',
   {tag: '@acceptance-12'},
-  async ({phone, server}) => {
+  async ({phone, openPhone, server}) => {
     await phone.completeOnboarding();
     const email = await phone.signIn();
+    const viewer = await openPhone();
+    await viewer.completeOnboarding();
+    await viewer.signIn();
+    await connectFamily(phone, viewer);
     const deletedAccountId = await getAccountId(phone);
     await recordShortTrip(phone, {shockG: 4});
     await phone.advanceTime(10_000);
@@ -46,10 +59,12 @@ test(
     for (const table of FILLED_TABLES) {
       expect(await countServerRows(server, table, deletedAccountId), table).toBe(0);
     }
-    for (const table of ['trips', 'events', 'media', 'share_links']) {
+    for (const table of ['trips', 'events', 'media', 'share_links', 'family_grants']) {
       expect(await countServerRows(server, table, await getAccountId(phone)), table).toBe(0);
     }
     expect(await (await fetch(linkUrl)).text()).toContain('This link is no longer available.');
+    await viewer.advanceTime(5000);
+    await expect(viewer.getText('Ask someone for their invite code')).toBeVisible();
   },
 );
 
