@@ -24,7 +24,7 @@ const RETRY_DELAY_MS = 60_000;
 const MIN_FREE_BYTES = BYTES_PER_GB / 2;
 const MIN_UNPLUGGED_BATTERY_LEVEL = 0.3;
 
-export interface LightCopyTranscoderDependencies {
+interface LightCopyTranscoderDependencies {
   platform: Pick<Platform, 'appLifecycle' | 'battery' | 'clock' | 'fileSystem' | 'videoProcessor'>;
   database: Database;
   account: CopyAccount & {readonly canUpload: boolean};

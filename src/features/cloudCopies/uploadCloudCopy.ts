@@ -8,7 +8,7 @@ import {findPhoto} from './backlogQueries';
 import {type CloudCopy, type CloudCopyKey, getLightCopyPath} from './cloudCopy';
 import {findCloudCopy, updateCloudCopy} from './cloudCopyQueries';
 
-export interface UploadDependencies {
+interface UploadDependencies {
   platform: {fileSystem: Pick<FileSystem, 'deleteFile' | 'getSizeBytes'>};
   database: Database;
   mediaUploader: Pick<MediaUploader, 'uploadMedia'>;

@@ -7,7 +7,7 @@ import type {AbsenceReason, VideoLocation} from './playerItem';
 
 export type VideoProblem = AbsenceReason | 'offline' | 'unreachable';
 
-export type SourceState =
+type SourceState =
   | {status: 'loading'}
   | {status: 'ready'; uri: string; isCloudCopy: boolean}
   | {status: 'unavailable'; problem: VideoProblem};

@@ -8,7 +8,7 @@ export const STORAGE_CATEGORIES = ['loopVideo', 'protectedVideo', 'eventClip', '
 
 export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 
-export interface DeletableFile extends StoredFile {
+interface DeletableFile extends StoredFile {
   /** 1 when the cloud has a copy. */
   isBackedUp: number;
 }
