@@ -37,7 +37,8 @@ const COLUMNS: readonly Column[] = [
   {field: 'headingDeg', scale: 1, isLinear: false},
 ];
 
-type DecodedColumns = [number[], number[], number[], ...(number | null)[][]];
+/** `NaN` stands for `null`, so that the engine stores the numbers unboxed. */
+type DecodedColumns = [number[], number[], number[], number[], number[], number[], number[]];
 
 /**
  * Encodes 1 to `MAX_TRACK_CHUNK_POINT_COUNT` points in ascending order of time.
@@ -67,11 +68,15 @@ export function decodeTrackChunk(bytes: Uint8Array): TrackPoint[] {
     timestamp,
     latitude: latitudes[index] as number,
     longitude: longitudes[index] as number,
-    altitudeM: altitudes?.[index] ?? null,
-    speedMps: speeds?.[index] ?? null,
-    accuracyM: accuracies?.[index] ?? null,
-    headingDeg: headings?.[index] ?? null,
+    altitudeM: toNullable(altitudes[index] as number),
+    speedMps: toNullable(speeds[index] as number),
+    accuracyM: toNullable(accuracies[index] as number),
+    headingDeg: toNullable(headings[index] as number),
   }));
+}
+
+function toNullable(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
 }
 
 /** A value is stored as its steps above this origin, which leaves 0 to stand for `null`. */
@@ -96,26 +101,30 @@ function encodeColumn(column: Column, points: readonly TrackPoint[]): number[] {
   });
 }
 
-function decodeColumn(column: Column, zigzagDeltas: number[]): (number | null)[] {
+function decodeColumn(column: Column, zigzagDeltas: number[]): number[] {
   const {scale, isLinear} = column;
   const origin = getColumnOrigin(column);
   const maxCode = TRACK_POINT_RANGES[column.field].max * scale - origin;
   const minCode = isLinear ? 1 : 0;
+  const values = new Array<number>(zigzagDeltas.length);
   let code = 0;
   let slope = 0;
-  return zigzagDeltas.map((zigzag, index) => {
+  // A plain loop: a callback would keep `code` and `slope` on the heap.
+  for (let index = 0; index < zigzagDeltas.length; index++) {
+    const zigzag = zigzagDeltas[index] as number;
     // Undone here because pbf's signed reader makes two calls a value, which is slow without a JIT.
-    const step = slope + (zigzag % 2 === 0 ? zigzag / 2 : (zigzag + 1) / -2);
+    const step = slope + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
     code += step;
     slope = isLinear && index > 0 ? step : 0;
     if (code < minCode || code > maxCode) {
       throw createRangeError(column, index, (code + origin) / scale);
     }
-    return code === 0 ? null : (code + origin) / scale;
-  });
+    values[index] = code === 0 ? NaN : (code + origin) / scale;
+  }
+  return values;
 }
 
-function readColumns(bytes: Uint8Array): (number | null)[][] {
+function readColumns(bytes: Uint8Array): number[][] {
   if (bytes.length === 0 || bytes.length > MAX_TRACK_CHUNK_SIZE_BYTES) {
     throw new TrackChunkError(
       `sizeBytes (${bytes.length}) must be between 1 and ${MAX_TRACK_CHUNK_SIZE_BYTES}`,
