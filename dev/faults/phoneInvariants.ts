@@ -16,6 +16,8 @@ import {type EvidenceLedger, type Footage, getPointKey} from './EvidenceLedger';
 const FILE_QUERY = `SELECT * FROM (
   SELECT local_path AS path, is_protected AS isRequired FROM video_segments
   UNION ALL SELECT local_path, 0 FROM day_photos
+  UNION ALL SELECT 'light-copies/' || media_id || '.mp4', state = 'queued' FROM cloud_copies
+    WHERE kind = 'light_copy' AND state IN ('transcoding', 'queued')
   UNION ALL SELECT clip_path, 1 FROM trip_events
   UNION ALL SELECT thumbnail_path, 1 FROM trip_events
 ) WHERE path IS NOT NULL`;

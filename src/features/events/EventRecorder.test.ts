@@ -131,6 +131,20 @@ it('stores the event when the disk stays full past its post-roll', async () => {
   expect(Math.max(...record.accelerationTrace.magnitudesG)).toBeCloseTo(6, 0);
 });
 
+it('keeps the video of an event from loop deletion while the event cannot be stored', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const {fileSystem, sqlite} = phone.platform;
+  await phone.drive(42);
+  const [preRollSegment] = await phone.readSegments();
+  sqlite.isDiskFull = true;
+  fileSystem.setFreeBytes(0);
+
+  await driveThrough(phone);
+  await phone.drive(60);
+
+  expect(fileSystem.files.has(preRollSegment.localPath)).toBe(true);
+});
+
 it('builds the clip of the first event while later events keep coming', async () => {
   await driveThrough(phone);
 

@@ -11,17 +11,20 @@ import {makeObservable, observableRef, runInAction} from 'mobx';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
+import type {Unsubscribe} from '../../platform/subscription';
 import type {Trip} from '../recording/entities';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {TripRecorder} from '../recording/TripRecorder';
 import {writeWithRetry} from '../recording/writeWithRetry';
 import type {SettingsStore} from '../settings/SettingsStore';
+import type {StorageStore} from '../storage/StorageStore';
 import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
 import type {ClipBuilder} from './ClipBuilder';
 import {findEvent} from './eventQueries';
 import type {EventStore} from './EventStore';
 import {saveEvent} from './saveEvent';
+import {getClipRange} from './tripEvent';
 import {TripSensors} from './TripSensors';
 
 interface EventRecorderDependencies {
@@ -30,6 +33,7 @@ interface EventRecorderDependencies {
   settings: Pick<SettingsStore, 'values'>;
   recorder: Pick<TripRecorder, 'getTimestamp' | 'finalizeSegmentsAt'>;
   recordingNotifier: RecordingNotifier;
+  storage: Pick<StorageStore, 'retainSegments'>;
   timers: BackgroundTimers;
   uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
   events: Pick<EventStore, 'publishChange'>;
@@ -42,6 +46,8 @@ interface OpenEvent {
   sensors: TripSensors;
   /** Increases with each trigger, so that only the last trigger's post-roll closes the event. */
   triggerCount: number;
+  /** Call it once the stored event pins its segments. */
+  releaseSegments: Unsubscribe;
 }
 
 interface EventNotice extends Pick<EventRecord, 'id' | 'kind' | 'peakG'> {
@@ -124,21 +130,23 @@ export class EventRecorder {
     captureTrace(event);
     await writeWithRetry(timers, async () => {
       await this.storeEvent(event);
+      event.releaseSegments();
       void clipBuilder.buildClip(id);
     });
     runInAction(() => (this.notice = this.notice?.id === id ? null : this.notice));
   }
 
   private mergeOrOpenEvent(sensors: TripSensors, trigger: EventTrigger): OpenEvent {
-    const {device} = this.dependencies.platform;
+    const {platform, storage} = this.dependencies;
     const event = this.latestEvent;
     if (event && canMergeTrigger(event.record, trigger)) {
       event.record = {...event.record, ...mergeTrigger(event.record, trigger)};
       return event;
     }
-    device.playHaptic('warning');
-    const record = createRecord(device.createUuid(), sensors.trip, trigger);
-    this.latestEvent = {record, sensors, triggerCount: 0};
+    platform.device.playHaptic('warning');
+    const record = createRecord(platform.device.createUuid(), sensors.trip, trigger);
+    const releaseSegments = storage.retainSegments(getClipRange(record));
+    this.latestEvent = {record, sensors, triggerCount: 0, releaseSegments};
     return this.latestEvent;
   }
 

@@ -4,6 +4,7 @@ import {makeAutoObservable, observableRef, runInAction} from 'mobx';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database} from '../../database/Database';
 import type {FileSystem} from '../../platform/fileSystem';
+import type {Unsubscribe} from '../../platform/subscription';
 import type {TripRange} from '../recording/entities';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {
@@ -37,11 +38,14 @@ export class StorageStore {
   private freeBytes = Infinity;
   /** Concurrent runs would each delete the whole excess. */
   private readonly reclaimQueue = new SerialQueue();
+  /** Oldest first. */
+  private readonly retainedRanges = new Set<TripRange>();
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'totals' | 'reclaimQueue'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'totals' | 'reclaimQueue' | 'retainedRanges'>(this, {
       dependencies: false,
       reclaimQueue: false,
+      retainedRanges: false,
       totals: observableRef,
     });
   }
@@ -80,6 +84,12 @@ export class StorageStore {
   /** Event clips count toward the cap and are never deleted here. */
   setEventClipBytes(totalBytes: number): void {
     this.eventClipBytes = totalBytes;
+  }
+
+  /** Keeps the trip's segments from `range` on, with no write, which a full disk would refuse. */
+  retainSegments(range: TripRange): Unsubscribe {
+    this.retainedRanges.add(range);
+    return () => this.retainedRanges.delete(range);
   }
 
   async refreshUsage(): Promise<void> {
@@ -125,7 +135,8 @@ export class StorageStore {
    */
   private deleteOldestSegment(preRoll: TripRange | null): Promise<number | null> {
     return this.dependencies.database.runTransaction(async transaction => {
-      const segment = await findOldestDeletableSegment(transaction, preRoll);
+      const [retainedRange = preRoll] = this.retainedRanges;
+      const segment = await findOldestDeletableSegment(transaction, retainedRange);
       if (!segment) {
         return null;
       }

@@ -41,6 +41,17 @@ it("uploads the trip's end", async () => {
   expect(await fetchCloudTrips(phone)).toMatchObject([{endedAt}]);
 });
 
+it('uploads on return to the foreground a chunk whose upload was never enqueued', async () => {
+  const phone = await launchConnectedPhone(server);
+  await phone.storeChunk(await phone.startTrip(), 0);
+
+  phone.platform.appLifecycle.setForeground(false);
+  phone.platform.appLifecycle.setForeground(true);
+  await phone.platform.clock.settle();
+
+  expect(await fetchCloudTrips(phone)).toMatchObject([{chunkCount: 1}]);
+});
+
 it('uploads ten offline hours in five requests', async () => {
   const phone = await launchConnectedPhone(server);
   phone.platform.network.setConnectionType('offline');

@@ -56,7 +56,7 @@ export class RouteBackup {
     );
   }
 
-  /** Call at launch: a kill can fall between a chunk's commit and its notification. */
+  /** A kill or a full disk can fall between a chunk's commit and the enqueueing of its upload. */
   enqueueIncompleteRoutes(): Promise<void> {
     return this.dependencies.database.runTransaction(async transaction =>
       this.enqueueRoutes(transaction, await selectIncompleteTripIds(transaction)),

@@ -73,13 +73,17 @@ export function startSync(platform: Pick<Platform, 'appLifecycle'>, services: Sy
       await cloudRestore.restoreIfStale();
     }
   };
+  const enqueueIncompleteRoutes = (): void => {
+    routeBackup
+      .enqueueIncompleteRoutes()
+      .catch((error: unknown) => console.warn('Enqueueing incomplete routes failed', error));
+  };
 
-  routeBackup
-    .enqueueIncompleteRoutes()
-    .catch((error: unknown) => console.warn('Enqueueing incomplete routes failed', error));
+  enqueueIncompleteRoutes();
   void refreshFromCloud();
   platform.appLifecycle.subscribe(isForeground => {
     if (isForeground) {
+      enqueueIncompleteRoutes();
       uploadQueue.restartCycle();
       void refreshFromCloud();
     }
