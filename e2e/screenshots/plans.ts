@@ -36,7 +36,7 @@ scene('plans', async ({phone, capture}) => {
   await expect(phone.getText('Pro yearly renews on')).toBeVisible();
   await capture('plans-subscribed');
   await capture('plans-terms', {
-    prepare: () => phone.page.mouse.wheel(0, 2000),
+    prepare: () => phone.getButton(/./).last().scrollIntoViewIfNeeded(),
   });
   await phone.getButton('Choose Essential').click();
   await captureOutcome('plans-scheduled');

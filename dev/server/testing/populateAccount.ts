@@ -67,7 +67,7 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
     params: {linkId: link.id},
   });
 
-  const {id: purchaseToken} = await buySubscription(client);
+  const {id: purchaseToken} = await buySubscription(client, {status: 'ended'});
 
   return {trip, event, clip, photo, snapshot, photoUrl, uploadUrl, link, routeUrl, purchaseToken};
 }

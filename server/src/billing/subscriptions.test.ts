@@ -1,9 +1,14 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {createStoreSubscription, sendFakeStoreUpdate} from '../../../dev/billing/fakeStoreUpdate';
 import {buySubscription, fetchAccount} from '../../../dev/billing/testing/billingRequests';
+import {TestCertificateChain} from '../../../dev/billing/testing/TestCertificateChain';
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
@@ -131,6 +136,27 @@ describe('the derived plan', () => {
 describe('configuration', () => {
   it('leaves out a store without variables', () => {
     expect(createStoreGateways({}, server.url, server.clock)).toEqual({});
+  });
+
+  it('builds a gateway for each store from its variables and files', async () => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'dashcam-stores-'));
+    const [keyPath, rootPath] = ['key.json', 'root.cer'].map(name => path.join(directory, name));
+    await writeFile(keyPath, JSON.stringify({client_email: 'api@example.com', private_key: 'key'}));
+    await writeFile(rootPath, new TestCertificateChain().rootCertificate);
+    const environment = {
+      APP_STORE_APPLE_ID: '1234',
+      APP_STORE_ISSUER_ID: 'issuer-id',
+      APP_STORE_KEY_ID: 'key-id',
+      APP_STORE_KEY_FILE: keyPath,
+      APP_STORE_ROOT_CERTIFICATE_FILES: `${rootPath}, ${rootPath}`,
+      PLAY_STORE_KEY_FILE: keyPath,
+      PLAY_STORE_PUSH_ACCOUNT: 'push@example.com',
+    };
+
+    const gateways = createStoreGateways(environment, server.url, server.clock);
+
+    await rm(directory, {recursive: true});
+    expect(Object.keys(gateways)).toEqual(['app_store', 'play_store']);
   });
 
   it('names the missing variable of a store that is configured in part', () => {

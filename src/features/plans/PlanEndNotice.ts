@@ -1,5 +1,5 @@
 import {grantsPlan} from '@dashcam/core/api/billingEndpoints';
-import {makeAutoObservable, runInAction} from 'mobx';
+import {compareStructural, makeAutoObservable, runInAction} from 'mobx';
 import {z} from 'zod';
 
 import {SerialQueue} from '../../concurrency/SerialQueue';
@@ -49,6 +49,10 @@ export class PlanEndNotice {
     const {database, subscriptions} = this.dependencies;
     return this.changes.enqueueOperation(async () => {
       const knownPlan = await readPreference(database, PREFERENCE_KEY, knownPlanSchema);
+      if (compareStructural(knownPlan, this.currentPlan)) {
+        runInAction(() => (this.endedPlan = null));
+        return;
+      }
       if (getEndedPlan(knownPlan, this.currentPlan) === null) {
         await this.saveCurrentPlan();
         return;

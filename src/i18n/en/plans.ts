@@ -35,6 +35,7 @@ export const plans = {
   change: 'Starts at your next renewal. Nothing to pay today.',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
+  manageShort: 'Manage',
   dismiss: 'Got it',
   renewalTerms: {
     app_store:
@@ -117,7 +118,7 @@ export const plans = {
     trial: 'Your Pro trial has ended',
     essential: 'Your Essential plan has ended',
     pro: 'Your Pro plan has ended',
-    toFree: 'Recording and the backup of important moments stay free.',
+    toFree: 'Recording and crash backup stay free.',
     toPlan: 'Your Essential plan carries on.',
     action: 'See plans',
   },

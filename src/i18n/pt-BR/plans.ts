@@ -39,6 +39,7 @@ export const plans: Translation<typeof en> = {
   change: 'Começa na próxima renovação. Nada a pagar hoje.',
   restore: 'Restaurar compras',
   manage: 'Gerenciar assinatura',
+  manageShort: 'Gerenciar',
   dismiss: 'Entendi',
   renewalTerms: {
     app_store:
@@ -124,7 +125,7 @@ export const plans: Translation<typeof en> = {
     trial: 'Seu período de Pro grátis terminou',
     essential: 'Seu plano Essencial terminou',
     pro: 'Seu plano Pro terminou',
-    toFree: 'A gravação e o backup dos momentos importantes continuam grátis.',
+    toFree: 'Gravação e backup de acidentes seguem grátis.',
     toPlan: 'Seu plano Essencial continua.',
     action: 'Ver planos',
   },

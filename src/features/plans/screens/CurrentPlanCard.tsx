@@ -102,7 +102,7 @@ function AccentGradient(): ReactElement {
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id="currentPlan" x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={accentFill} stopOpacity={0.45} />
+            <Stop offset="0" stopColor={accentFill} stopOpacity={0.32} />
             <Stop offset="0.8" stopColor={accentFill} stopOpacity={0.04} />
           </LinearGradient>
         </Defs>

@@ -41,6 +41,8 @@ export const PlanCard = observer(function PlanCard({
   const name = t(`account.plans.${plan}`);
   const savingPercent = period === 'yearly' ? store.getYearlySavingPercent(plan) : 0;
   const isCurrent = subscription?.productId === productId && subscription.status !== 'suspended';
+  const canPurchase =
+    price !== undefined && network.isOnline && subscriptions.unfinishedPurchase !== 'pending';
   const isScheduled = subscription?.nextProductId === productId && subscription.willRenew;
 
   return (
@@ -53,7 +55,7 @@ export const PlanCard = observer(function PlanCard({
         {prices === null && <Skeleton width={120} height={28} />}
         {price && <Stat value={price.text} unit={t(`plans.pricePeriods.${period}`)} />}
       </Row>
-      <Stack gap="sm">
+      <Stack gap="xs">
         {BENEFITS[plan].map(benefit => (
           <Row key={benefit}>
             <Icon icon={Check} color="successText" size={18} />
@@ -73,7 +75,7 @@ export const PlanCard = observer(function PlanCard({
             variant={plan === 'pro' ? 'primary' : 'secondary'}
             label={t('plans.choose', {plan: name})}
             isLoading={runningAction === productId}
-            isDisabled={!price || !network.isOnline || runningAction !== null}
+            isDisabled={!canPurchase || runningAction !== null}
             onPress={onChoose}
           />
           {subscription?.status === 'active' && (

@@ -86,7 +86,7 @@ describe('RenewalWarning', () => {
     subscribe({store: 'play_store'});
     await renderSignedIn(<RenewalWarning />);
 
-    fireEvent.press(screen.getByRole('button', {name: 'Manage subscription'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Manage'}));
 
     expect(platform.shareSheet.sharedItems).toEqual([
       {type: 'url', url: 'https://play.google.com/store/account/subscriptions'},

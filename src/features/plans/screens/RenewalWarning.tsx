@@ -23,7 +23,7 @@ export const RenewalWarning = observer(function RenewalWarning(): ReactElement |
       icon={CreditCard}
       title={t('account.deletion.subscription')}
       message={t('account.deletion.subscriptionMessage')}
-      action={{label: t('plans.manage'), onPress: openManagement}}
+      action={{label: t('plans.manageShort'), onPress: openManagement}}
     />
   ) : null;
 });
