@@ -74,9 +74,6 @@ export async function createUpload(
       `sizeBytes (${sizeBytes}) must be at most ${maxSizeBytes}`,
     );
   }
-  const hasSpace = await mediaVolume.hasSpace(sizeBytes, {
-    canUseReserve: key.kind === 'event_clip',
-  });
   const timestamp = clock.getTimestamp();
 
   return runWithAccountLock(database, account.id, async transaction => {
@@ -95,7 +92,8 @@ export async function createUpload(
     if (expiresAt <= timestamp) {
       throw new ApiError('record_expired', `${key.kind} (${key.id}) expired at ${expiresAt}`);
     }
-    if (!hasSpace) {
+    const remainingBytes = sizeBytes - (upload?.offsetBytes ?? 0);
+    if (!(await mediaVolume.hasSpace(remainingBytes, {canUseReserve: key.kind === 'event_clip'}))) {
       throw new ApiError('storage_full', 'The media volume is full');
     }
 

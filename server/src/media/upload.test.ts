@@ -193,3 +193,14 @@ it('answers storage_full on ENOSPC and resumes once there is space', async () =>
   await uploadFile(client, file);
   expect((await downloadFile(client, file)).equals(file.bytes)).toBe(true);
 });
+
+it('resumes an upload on a volume that has room only for the remaining bytes', async () => {
+  const file = createTestFile('light_copy', {sizeBytes: 1000});
+  const {uploadUrl} = await startUpload(client, file);
+  await sendPatch(uploadUrl, 0, file.bytes.subarray(0, 600));
+  jest
+    .spyOn(server.context.mediaVolume, 'hasSpace')
+    .mockImplementationOnce(async sizeBytes => sizeBytes <= 400);
+
+  expect(await startUpload(client, file)).toMatchObject({offsetBytes: 600});
+});
