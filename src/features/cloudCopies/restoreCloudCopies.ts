@@ -16,7 +16,7 @@ import {findCloudCopy, saveCloudCopy, selectCloudCopies, updateCloudCopy} from '
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const MAX_RETENTION_MS = RECORDING_RETENTION_DAYS.pro * DAY_MS;
 
-export interface RestoreDependencies {
+interface RestoreDependencies {
   database: Database;
   api: Pick<ApiClient, 'callEndpoint'>;
   account: {readonly serverTimestamp: number};
