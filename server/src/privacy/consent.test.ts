@@ -4,7 +4,7 @@ import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
-import {populateFamily} from '../../../dev/server/testing/populateFamily';
+import {fetchFollowedPeople, populateFamily} from '../../../dev/server/testing/populateFamily';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
@@ -115,6 +115,12 @@ describe('after a withdrawal', () => {
     const response = await sendPatch(records.uploadUrl, 0, Buffer.alloc(1));
 
     expect(await readErrorCode(response)).toBe('consent_required');
+  });
+
+  it('shows viewers no position', async () => {
+    expect(await fetchFollowedPeople(records.viewer)).toMatchObject([
+      {tripStatus: {state: 'idle'}},
+    ]);
   });
 
   it('still serves stored files', async () => {

@@ -41,6 +41,10 @@ export async function recordConsent(
     .insertInto('consentRecords')
     .values({userId: account.id, consentVersion, timestamp})
     .execute();
+  if (consentVersion === null) {
+    // Otherwise viewers would keep seeing the last position of a trip that is under way.
+    await transaction.deleteFrom('livePositions').where('userId', '=', account.id).execute();
+  }
   return updateAccount(transaction, account.id, {consentVersion});
 }
 

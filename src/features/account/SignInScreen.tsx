@@ -42,10 +42,15 @@ export const SignInScreen = observer(function SignInScreen(): ReactElement {
   useEffect(() => {
     if (isFinished) {
       const title = localization.t('account.signedIn');
-      notices.showNotice({tone: 'success', title, message: store.email});
+      // Signing in does not undo a withdrawal, which the user may have forgotten.
+      notices.showNotice(
+        account.hasBackupConsent
+          ? {tone: 'success', title, message: store.email}
+          : {tone: 'warning', title, message: localization.t('privacy.consent.stillOff')},
+      );
       navigation.goBack();
     }
-  }, [isFinished, localization, navigation, notices, store]);
+  }, [account, isFinished, localization, navigation, notices, store]);
 
   return (
     <>

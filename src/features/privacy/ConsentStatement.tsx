@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-import {Stack} from '../../ui/Stack';
+import {Card} from '../../ui/Card';
 import {Text} from '../../ui/Text';
 import {LegalLinks} from './LegalLinks';
 
@@ -9,11 +10,12 @@ import {LegalLinks} from './LegalLinks';
 export function ConsentStatement(): ReactElement {
   const {t} = useTranslation();
   return (
-    <Stack>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('privacy.consent.signInStatement')}
-      </Text>
-      <LegalLinks />
-    </Stack>
+    <Card style={styles.card}>
+      <Text variant="caption">{t('privacy.consent.signInStatement')}</Text>
+      <LegalLinks justify="flex-start" />
+    </Card>
   );
 }
+
+// The links' touch targets provide the space around them.
+const styles = StyleSheet.create({card: {gap: 0, paddingBottom: 0}});

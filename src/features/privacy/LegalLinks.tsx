@@ -5,11 +5,15 @@ import {Button} from '../../ui/Button';
 import {Row} from '../../ui/Stack';
 import {useOpenPage} from './useOpenUrl';
 
-export function LegalLinks(): ReactElement {
+export function LegalLinks({
+  justify = 'center',
+}: {
+  justify?: 'center' | 'flex-start';
+}): ReactElement {
   const {t} = useTranslation();
   const openPage = useOpenPage();
   return (
-    <Row isWrapping justify="center">
+    <Row isWrapping justify={justify}>
       {(['policy', 'terms'] as const).map(page => (
         <Button
           key={page}

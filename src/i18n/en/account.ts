@@ -55,7 +55,7 @@ export const account = {
     title: 'Cloud backup',
     complete: 'Up to date',
     paused: 'Paused: your session ended. Sign in again to resume.',
-    turned_off: 'Off: nothing leaves this phone. Turn it on in Privacy.',
+    turned_off: 'Off: recordings stay on this phone. Turn it on in Privacy.',
     offline_one: '{{count}} item is waiting for a connection',
     offline_other: '{{count}} items are waiting for a connection',
     uploading_one: 'Backing up · {{count}} item left',

@@ -10,9 +10,10 @@ export const privacy = {
   },
   consent: {
     signInStatement:
-      'By signing in, you agree to cloud backup of your routes, photos, engine data and videos with sound, and to the terms of use. You can turn backup off in Privacy at any time.',
+      'By signing in, you agree to cloud backup of your routes, photos, engine data and videos with sound, and to the terms of use. You can turn backup off in Privacy.',
     on: 'On',
-    off: 'Off: nothing leaves this phone',
+    off: 'Off: recordings stay on this phone',
+    stillOff: 'Cloud backup is off. Turn it on in Settings › Privacy.',
     onSince: 'You agreed on {{date}}',
     offSince: 'Off since {{date}}',
     withdraw: {
@@ -20,7 +21,7 @@ export const privacy = {
       message:
         'Your phones keep recording but stop sending routes, videos, photos, engine data and live position. What’s already in the cloud stays until it expires or you delete it.',
       warning: 'Crash evidence will only be on the phone',
-      warningMessage: 'If the phone is lost or destroyed, so is the video.',
+      warningMessage: 'Lose the phone and you lose the video.',
       confirm: 'Turn off backup',
       decline: 'Keep it on',
       failure: 'Backup is still on',

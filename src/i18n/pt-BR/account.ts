@@ -58,7 +58,7 @@ export const account: Translation<typeof en> = {
     title: 'Backup na nuvem',
     complete: 'Em dia',
     paused: 'Pausado: sua sessão terminou. Entre de novo para continuar.',
-    turned_off: 'Desativado: nada sai deste celular. Ative em Privacidade.',
+    turned_off: 'Desativado: as gravações ficam no celular. Ative em Privacidade.',
     offline_one: '{{count}} item aguardando conexão',
     offline_other: '{{count}} itens aguardando conexão',
     uploading_one: 'Enviando · falta {{count}} item',

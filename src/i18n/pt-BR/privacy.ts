@@ -15,7 +15,8 @@ export const privacy: Translation<typeof en> = {
     signInStatement:
       'Ao entrar, você autoriza o backup na nuvem de rotas, fotos, dados do motor e vídeos com som, e aceita os termos de uso. Dá para desativar o backup em Privacidade quando quiser.',
     on: 'Ativado',
-    off: 'Desativado: nada sai deste celular',
+    off: 'Desativado: as gravações ficam no celular',
+    stillOff: 'O backup está desativado. Ative em Ajustes › Privacidade.',
     onSince: 'Você autorizou em {{date}}',
     offSince: 'Desativado desde {{date}}',
     withdraw: {

@@ -8,7 +8,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
       {
         heading: 'What stays on your phone',
         blocks: [
-          'During a trip, the app uses the camera, the microphone, the motion sensor and your precise location, and an OBD-II adapter if you connect one. Location is also recorded while the app is in the background, until you end the trip.',
+          'During a trip, the app uses the camera, the microphone, the motion sensor and your precise location, and an OBD-II adapter if you connect one. Location is also recorded while the app is in the background, until you end the trip. Outside a trip, your location only centers the map.',
           'Recordings are kept in the app’s private storage, outside iCloud and Android backups. The oldest videos make room for new ones. Uninstalling the app erases all of them.',
         ],
       },

@@ -8,7 +8,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
       {
         heading: 'O que fica no seu celular',
         blocks: [
-          'Durante uma viagem, o app usa a câmera, o microfone, o sensor de movimento e sua localização exata, além de um adaptador OBD-II, se você conectar um. A localização também é registrada com o app em segundo plano, até você encerrar a viagem.',
+          'Durante uma viagem, o app usa a câmera, o microfone, o sensor de movimento e sua localização exata, além de um adaptador OBD-II, se você conectar um. A localização também é registrada com o app em segundo plano, até você encerrar a viagem. Fora de uma viagem, ela serve apenas para centralizar o mapa.',
           'As gravações ficam na área privada do app, fora dos backups do iCloud e do Android. Os vídeos mais antigos dão lugar aos novos. Desinstalar o app apaga todas elas.',
         ],
       },
