@@ -1,5 +1,4 @@
 import {getBounds} from '../tracks/mapProjection';
-
 import {createFitCamera, createFollowCamera, projectToScreen} from './viewport';
 
 const SIZE = {width: 400, height: 800};

@@ -1,6 +1,6 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {MAX_ACTIVE_LINK_COUNT} from '@dashcam/core/links/linkRules';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';

@@ -1,6 +1,6 @@
 import {createBaseMapStyle} from '@dashcam/core/design/baseMapStyle';
 import type {ColorScheme} from '@dashcam/core/design/colors';
-import type {MapCamera} from '@dashcam/core/design/viewport';
+import type {MapCamera, Padding} from '@dashcam/core/design/viewport';
 import {Map as MapLibreMap, setWorkerUrl, type StyleSpecification} from 'maplibre-gl';
 
 import type {SharePageData} from '../../src/links/sharePageContent';
@@ -52,7 +52,7 @@ export class BaseMap {
       options.onMove({center: {latitude, longitude}, zoom: this.map.getZoom()});
     });
     this.map.on('movestart', event => event.originalEvent && options.onGesture());
-    this.map.on('sourcedata', event => event.tile && options.onTileLoad());
+    this.map.on('sourcedata', event => event.tile !== undefined && options.onTileLoad());
     this.map.on('error', options.onError);
   }
 
@@ -60,8 +60,14 @@ export class BaseMap {
     this.map.jumpTo({center: [center.longitude, center.latitude], zoom});
   }
 
-  changeZoom(delta: number): void {
-    this.map.zoomTo(this.map.getZoom() + delta);
+  /** Zooms around the middle of the area that `padding` leaves. */
+  changeZoom(delta: number, {top = 0, right = 0, bottom = 0, left = 0}: Padding): void {
+    const {clientWidth, clientHeight} = this.options.container;
+    const around = this.map.unproject([
+      (left + clientWidth - right) / 2,
+      (top + clientHeight - bottom) / 2,
+    ]);
+    this.map.zoomTo(this.map.getZoom() + delta, {around});
     this.options.onGesture();
   }
 

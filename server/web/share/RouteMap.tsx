@@ -51,10 +51,10 @@ export function RouteMap({totals, marker}: RouteMapProps): VNode {
           colorScheme={colorScheme}
         />
       )}
-      {baseMap && (
+      {baseMap && box && (
         <div class="map-buttons">
-          {renderButton('plus', messages.zoomIn, () => baseMap.changeZoom(1))}
-          {renderButton('minus', messages.zoomOut, () => baseMap.changeZoom(-1))}
+          {renderButton('plus', messages.zoomIn, () => baseMap.changeZoom(1, box.padding))}
+          {renderButton('minus', messages.zoomOut, () => baseMap.changeZoom(-1, box.padding))}
           {renderButton('frame', messages.fitRoute, fitRoute)}
         </div>
       )}

@@ -80,7 +80,7 @@ const AccountLinks = observer(function AccountLinks({period}: {period?: Period})
           message={t('sharing.backupOff.message')}
           action={{
             label: t('sharing.backupOff.action'),
-            onPress: () => navigation.navigate('Settings'),
+            onPress: () => navigation.navigate('Privacy'),
           }}
         />
       )}

@@ -19,7 +19,7 @@ export const sharing = {
   backupOff: {
     title: 'Cloud backup is off',
     message: 'A link shows the route in your cloud. Turn on backup to share one.',
-    action: 'Settings',
+    action: 'Review',
   },
   expiredDay: {
     title: 'That day is no longer in the cloud',

@@ -22,7 +22,7 @@ export const sharing: Translation<typeof en> = {
   backupOff: {
     title: 'O backup na nuvem está desativado',
     message: 'O link mostra a rota que está na nuvem. Ative o backup para compartilhar.',
-    action: 'Ajustes',
+    action: 'Revisar',
   },
   expiredDay: {
     title: 'Esse dia não está mais na nuvem',
