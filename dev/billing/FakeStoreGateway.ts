@@ -1,10 +1,10 @@
-import type {Clock} from '../../server/src/context';
 import type {
   NotificationRequest,
   StoreGateway,
   StoreNotification,
   StoreSubscription,
 } from '../../server/src/billing/storeGateway';
+import type {Clock} from '../../server/src/context';
 import {ApiError} from '../../server/src/http/ApiError';
 
 export const FAKE_STORE_AUTHORIZATION = 'Bearer fake-store';

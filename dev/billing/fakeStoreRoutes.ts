@@ -2,8 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {FastifyInstance} from 'fastify';
 
-import type {FakeStoreGateway} from './FakeStoreGateway';
-import {FAKE_STORE_AUTHORIZATION} from './FakeStoreGateway';
+import {type FakeStoreGateway, FAKE_STORE_AUTHORIZATION} from './FakeStoreGateway';
 import {FAKE_STORE_PATH, type FakeStoreUpdate} from './fakeStoreUpdate';
 
 export function registerFakeStoreRoutes(server: FastifyInstance, gateway: FakeStoreGateway): void {

@@ -1,5 +1,5 @@
-import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 import {getProductId, isUpgrade, type PaidPlan} from '@dashcam/core/plans/products';
+import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
