@@ -12,6 +12,7 @@ export class FakeNetworkMonitor implements NetworkMonitor {
   }
 
   subscribe(listener: (connectionType: ConnectionType) => void): Unsubscribe {
+    listener(this.connectionType);
     return this.changes.subscribe(listener);
   }
 

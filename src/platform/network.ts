@@ -5,5 +5,6 @@ export type ConnectionType = 'offline' | 'metered' | 'unmetered';
 
 export interface NetworkMonitor {
   getConnectionType(): Promise<ConnectionType>;
+  /** Reports the current type, then each change. */
   subscribe(listener: (connectionType: ConnectionType) => void): Unsubscribe;
 }
