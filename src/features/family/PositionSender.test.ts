@@ -78,13 +78,16 @@ it('sends no backlog after a time offline', async () => {
 });
 
 it('keeps its interval while requests stall', async () => {
-  harness.platform.httpClient.selectFault = ({url}) =>
-    url.endsWith('/position') ? 'stalled' : null;
+  await startDriving(5);
+  const stalledUrls = [];
+  harness.platform.httpClient.selectFault = ({url}) => {
+    stalledUrls.push(url);
+    return 'stalled';
+  };
 
-  await startDriving(35);
+  await drive(45);
 
-  const {requests} = harness.platform.httpClient;
-  expect(requests.filter(({url}) => url.endsWith('/position'))).toHaveLength(3);
+  expect(stalledUrls.filter(url => url.endsWith('/position'))).toHaveLength(3);
 });
 
 it('makes one request and sends no position without a viewer', async () => {
