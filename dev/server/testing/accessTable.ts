@@ -11,8 +11,8 @@ import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
 import type {FamilyRecords} from './populateFamily';
-import {createLinkRequest} from './testLinks';
 import {createTestEmail} from './signIn';
+import {createLinkRequest} from './testLinks';
 import {createRouteChunk, TEST_TIMESTAMP} from './testRecords';
 import {createPatchHeaders} from './testUploads';
 

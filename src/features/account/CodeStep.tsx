@@ -9,8 +9,8 @@ import {Screen} from '../../ui/Screen';
 import {Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {TextField} from '../../ui/TextField';
-import {FailureBanner} from './FailureBanner';
 import type {EmailCodeStore} from './EmailCodeStore';
+import {FailureBanner} from './FailureBanner';
 
 export interface CodeStepProps {
   store: EmailCodeStore;

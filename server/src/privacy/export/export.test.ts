@@ -1,8 +1,8 @@
 import {rm} from 'node:fs/promises';
 
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-import {API_LIMITS} from '@dashcam/core/api/limits';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {API_LIMITS} from '@dashcam/core/api/limits';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {strFromU8, unzipSync} from 'fflate';

@@ -1,7 +1,7 @@
 import {type FileHandle, open} from 'node:fs/promises';
 import path from 'node:path';
 
-import {MEDIA_KINDS, type MediaKind} from '@dashcam/core/api/mediaEndpoints';
+import {MEDIA_KINDS, mediaEndpoints, type MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {ListedTrip} from '@dashcam/core/api/tripEndpoints';
 import {GpxWriter} from '@dashcam/core/tracks/GpxWriter';
 import {decodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
@@ -23,6 +23,8 @@ const MEDIA_DIRECTORIES: Record<MediaKind, string> = {
   photo: 'photos',
   light_copy: 'video-copies',
 };
+
+const storedMediaSchema = mediaEndpoints.getMedia.response.omit({url: true});
 
 function readTrips({database, account, timestamp}: ExportRequest): AsyncIterable<ListedTrip> {
   return readPages<ListedTrip>(lastTrip =>
@@ -78,8 +80,8 @@ function getMediaEntryName({kind, timestamp, id, storageKey}: MediaTable): strin
 async function* describeMedia(request: ExportRequest): AsyncGenerator<object> {
   for (const kind of MEDIA_KINDS) {
     for await (const media of readMedia(request, kind)) {
-      const {userId: _userId, uploadId: _uploadId, storageKey: _storageKey, ...fields} = media;
-      yield {file: getMediaEntryName(media), ...fields};
+      // The schema drops the columns that are internal to the server.
+      yield {file: getMediaEntryName(media), ...storedMediaSchema.parse(media)};
     }
   }
 }

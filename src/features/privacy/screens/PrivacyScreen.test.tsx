@@ -14,11 +14,11 @@ const SUMMARY = {
   exportSizesBytes: {everything: 900_000_000, without_light_copies: 40_000_000},
 };
 
-async function openPrivacy({isGuest = false, prepareStubs = (_stubApi: StubApi) => {}} = {}) {
+async function openPrivacy({isGuest = false, prepareStubs = undefined} = {}) {
   const platform = await createFakePlatform();
   const stubApi = new StubApi(platform);
   stubApi.stubOutput(privacyEndpoints.getPrivacySummary, () => SUMMARY);
-  prepareStubs(stubApi);
+  prepareStubs?.(stubApi);
   const {services, advanceTime} = await renderApp({
     platform,
     prepare: async ({accountManager}) => {
