@@ -28,7 +28,7 @@ scene('events of a guest', async ({phone, capture}) => {
   await phone.getButton('Back').click();
   await startTrip(phone);
   await phone.triggerShock(4.1);
-  await capture('events-dashboard-notice');
+  await capture('events-dashboard-notice', {showsNotice: true});
 
   await stopTrip(phone);
   await phone.getButton('Important moments').click();

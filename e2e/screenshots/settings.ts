@@ -30,5 +30,5 @@ scene('settings', async ({phone, capture}) => {
   await phone.page.getByRole('switch', {name: 'Record sound'}).click();
   await phone.getText('The change was not saved').waitFor();
   await phone.evaluate(({platform}) => void (platform.sqlite.isDiskFull = false));
-  await capture('settings-save-failed');
+  await capture('settings-save-failed', {showsNotice: true});
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type {Page} from '@playwright/test';
 
+import {auditScreen} from './auditScreen';
 import {expect, test} from './fixtures';
 import type {Phone} from './Phone';
 import {parseVariants, type Variant} from './screenshotVariants';
@@ -10,23 +11,27 @@ import {parseVariants, type Variant} from './screenshotVariants';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const VARIANTS = parseVariants(process.env.VARIANTS);
 const [BASE_VARIANT] = parseVariants('dark-en');
+const HIDDEN_NOTICE_STYLE = '[data-testid=toastAnimatedContainer] {display: none}';
 
 interface CaptureOptions {
   /** The default is the scene's `phone`. */
   phone?: Phone;
   /** Runs in each variant before its picture, for instance to scroll. */
   prepare?: () => Promise<unknown>;
+  /** Notices disappear in real time, so pictures leave them out unless this is set. */
+  showsNotice?: boolean;
 }
 
 /**
  * A scene drives the app once, in English. Each `capture` then switches theme, language and size
  * in place, and writes `screenshots/<name>/<variant>.png` and a contact sheet, `screenshots/<name>.png`.
+ * It prints the faults that `auditScreen` finds in each variant.
  */
 export const scene = test.extend<{
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }>({
   capture: ({phone: scenePhone, browser}, use) =>
-    use(async (name, {phone = scenePhone, prepare} = {}) => {
+    use(async (name, {phone = scenePhone, prepare, showsNotice = false} = {}) => {
       const figures = [];
       for (const variant of VARIANTS) {
         await applyVariant(phone, variant);
@@ -34,7 +39,10 @@ export const scene = test.extend<{
         await waitForRendering(phone.page);
         const image = await phone.page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, name, `${variant.name}.png`),
+          style: showsNotice ? undefined : HIDDEN_NOTICE_STYLE,
         });
+        const faults = await auditScreen(phone.page);
+        faults.forEach(fault => console.warn(`AUDIT ${name}/${variant.name} ${fault}`));
         figures.push(formatFigure(variant, image));
       }
       await applyVariant(phone, BASE_VARIANT!);

@@ -1,3 +1,5 @@
+import {applyFontScale} from './fontScale';
+
 interface ReactNode {
   memoizedProps: {allowFontScaling?: boolean; maxFontSizeMultiplier?: number} | null;
   return: ReactNode | null;
@@ -17,6 +19,7 @@ export function applyTextScale(textScale: number): void {
       element.style.zoom = String(Math.min(textScale, getMaxTextScale(element)));
     }
   };
+  applyFontScale(textScale);
   observer?.disconnect();
   scaleElements();
   if (textScale !== 1) {

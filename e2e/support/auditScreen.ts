@@ -1,0 +1,93 @@
+import type {Page} from '@playwright/test';
+
+import {en} from '../../src/i18n/en';
+import {MIN_TOUCH_TARGET} from '../../src/ui/theme/tokens';
+
+/** Matches a message key or an interpolation that reached the screen. */
+const UNTRANSLATED_PATTERN = `(^|\\s)(${Object.keys(en).join('|')})\\.[a-z]\\w+|\\{\\{|\\b(undefined|NaN)\\b`;
+const IGNORED_SELECTOR = '#system *, [aria-hidden=true] *, [data-testid=toastAnimatedContainer] *';
+
+/** Describes each layout, accessibility and translation fault of the top screen or sheet. */
+export async function auditScreen(page: Page): Promise<string[]> {
+  const root = page.locator('[aria-modal=true]:visible, body').last();
+  const texts = root.locator(`[dir=auto]:not(input, ${IGNORED_SELECTOR})`).filter({visible: true});
+  const controls = root
+    .locator('button, a[href], input, [tabindex="0"], [role=radio], [role=switch], [role=tab]')
+    .and(page.locator(`:not(${IGNORED_SELECTOR})`))
+    .filter({visible: true});
+  const faults = [
+    ...(await texts.evaluateAll(findTextFaults, UNTRANSLATED_PATTERN)),
+    ...(await controls.evaluateAll(findControlFaults, MIN_TOUCH_TARGET)),
+  ];
+  return [...new Set(faults)];
+}
+
+/** Runs in the page, so it can use only its parameters. */
+function findTextFaults(elements: Element[], untranslatedPattern: string): string[] {
+  const TOLERANCE_PX = 2;
+
+  function isTruncated(element: Element): boolean {
+    const isLineLimited = getComputedStyle(element).overflowY !== 'visible';
+    return (
+      element.scrollWidth > element.clientWidth + 1 ||
+      (isLineLimited && element.scrollHeight > element.clientHeight * 1.3)
+    );
+  }
+
+  /** An axis that scrolls cannot clip, because the user can reach its content. */
+  function isClipped(element: Element, axis: 'x' | 'y'): boolean {
+    const [start, end] = axis === 'x' ? (['left', 'right'] as const) : (['top', 'bottom'] as const);
+    const bounds = element.getBoundingClientRect();
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      const overflow = getComputedStyle(parent).getPropertyValue(`overflow-${axis}`);
+      if (overflow === 'auto' || overflow === 'scroll') {
+        return false;
+      }
+      const limits = parent.getBoundingClientRect();
+      const overflowPx = Math.max(limits[start] - bounds[start], bounds[end] - limits[end]);
+      if (overflow !== 'visible' && overflowPx > TOLERANCE_PX) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  function hasBrokenWord(element: Element): boolean {
+    const textNodes = [...element.childNodes].filter(node => node instanceof Text);
+    return textNodes.some(node =>
+      [...node.data.matchAll(/[\p{L}\p{N}]{2,}/gu)].some(({index, 0: word}) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
+      }),
+    );
+  }
+
+  return elements.flatMap(element =>
+    Object.entries({
+      truncated: isTruncated(element),
+      clipped: isClipped(element, 'x') || isClipped(element, 'y'),
+      'broken word': hasBrokenWord(element),
+      untranslated: new RegExp(untranslatedPattern).test(element.textContent),
+    })
+      .filter(([, isFaulty]) => isFaulty)
+      .map(([fault]) => `${fault}: "${element.textContent.slice(0, 60)}"`),
+  );
+}
+
+/** Runs in the page, so it can use only its parameters. */
+function findControlFaults(elements: Element[], minTargetSize: number): string[] {
+  return elements.flatMap(element => {
+    const name = element.ariaLabel ?? element.textContent;
+    const {width, height} = element.getBoundingClientRect();
+    const size = `${Math.round(width)}×${Math.round(height)}`;
+    return Object.entries({
+      'no role': element.matches('div:not([role])'),
+      'no accessible name': name.trim() === '',
+      [`small target (${size})`]: Math.round(Math.min(width, height)) < minTargetSize,
+    })
+      .filter(([, isFaulty]) => isFaulty)
+      .map(([fault]) => `${fault}: "${(name || element.outerHTML).slice(0, 60)}"`);
+  });
+}
