@@ -64,7 +64,13 @@ export function Button({
       {!isLoading && variant === 'record' && (
         <View style={[styles.recordDot, {backgroundColor: colors[foreground]}]} />
       )}
-      <Text variant={LABEL_VARIANTS[size]} role="none" color={foreground} align="center">
+      <Text
+        variant={LABEL_VARIANTS[size]}
+        role="none"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Touchable>

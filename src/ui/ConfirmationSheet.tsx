@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from './Button';
 import {Sheet, type SheetProps} from './Sheet';
-import {Stack} from './Stack';
 
-interface ConfirmationSheetProps extends SheetProps {
+interface ConfirmationSheetProps extends Omit<SheetProps, 'footer'> {
   confirmLabel: string;
   cancelLabel?: string;
   /** The caller closes the sheet, at once or when its work is done. */
@@ -22,27 +21,28 @@ export function ConfirmationSheet({
   isDestructive,
   isConfirmDisabled,
   isLoading,
-  children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Sheet {...sheetProps}>
-      {children}
-      <Stack gap="sm">
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isDisabled={isConfirmDisabled}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          onPress={sheetProps.onClose}
-        />
-      </Stack>
-    </Sheet>
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isDisabled={isConfirmDisabled}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }
+    />
   );
 }

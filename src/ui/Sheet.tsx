@@ -1,4 +1,4 @@
-import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {type PropsWithChildren, type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,6 +18,8 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   message?: string;
+  /** Stays in view below the content, which scrolls. */
+  footer?: ReactNode;
 }
 
 export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactElement {
@@ -60,6 +62,7 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
 function SheetPanel({
   title,
   message,
+  footer,
   onClose,
   children,
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
@@ -67,6 +70,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const entryOffset = useAnimatedTarget(0, 160);
   const drag = useDragToDismiss(onClose);
+  const bottomMargin = {paddingBottom: Math.max(insets.bottom, 20)};
   return (
     <Animated.View
       style={[styles.panel, {transform: [{translateY: entryOffset}, {translateY: drag.offset}]}]}
@@ -77,7 +81,7 @@ function SheetPanel({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, {paddingBottom: Math.max(insets.bottom, 20)}]}
+        contentContainerStyle={[styles.content, !footer && bottomMargin]}
       >
         <Stack gap="sm">
           <Text variant="heading">{title}</Text>
@@ -85,6 +89,7 @@ function SheetPanel({
         </Stack>
         {children}
       </ScrollView>
+      {footer ? <View style={[styles.footer, bottomMargin]}>{footer}</View> : null}
     </Animated.View>
   );
 }
@@ -107,5 +112,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  content: {gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.xs},
+  content: {gap: SPACING.lg, paddingHorizontal: 20, paddingVertical: SPACING.xs},
+  footer: {gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.md},
 }));

@@ -11,6 +11,8 @@ import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toas
 import {ListRow} from '../ListRow';
 import {createStyles} from '../theme/theme';
 import {MIN_TOUCH_TARGET, RADII, SPACING} from '../theme/tokens';
+import {Touchable} from '../Touchable';
+import {useIsTouchLocked} from '../touchLock';
 import type {Notice, NoticeQueue} from './NoticeQueue';
 
 const TONE_APPEARANCES = {
@@ -21,7 +23,9 @@ const TONE_APPEARANCES = {
 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({props}: ToastConfigParams<Notice>) => <NoticeCard {...props} />,
+  notice: ({props, isVisible, hide}: ToastConfigParams<Notice>) => (
+    <NoticeCard notice={props} isVisible={isVisible} onDismiss={hide} />
+  ),
 };
 
 export const NoticeHost = observer(function NoticeHost({
@@ -48,11 +52,27 @@ export const NoticeHost = observer(function NoticeHost({
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + MIN_TOUCH_TARGET + SPACING.lg} />;
 });
 
-function NoticeCard({tone, title, message}: Notice): ReactElement {
+interface NoticeCardProps {
+  notice: Notice;
+  /** A hidden card stays mounted above the screen's edge. */
+  isVisible: boolean;
+  onDismiss: () => void;
+}
+
+function NoticeCard({notice, isVisible, onDismiss}: NoticeCardProps): ReactElement {
+  const {tone, title, message} = notice;
   const styles = useStyles();
+  const isTouchLocked = useIsTouchLocked();
+  const row = <ListRow {...TONE_APPEARANCES[tone]} title={title} subtitle={message} />;
   return (
-    <View role="alert" style={styles.card}>
-      <ListRow {...TONE_APPEARANCES[tone]} title={title} subtitle={message} />
+    <View role="alert" aria-hidden={!isVisible} style={styles.card}>
+      {isTouchLocked ? (
+        row
+      ) : (
+        <Touchable role="none" onPress={() => onDismiss()}>
+          {row}
+        </Touchable>
+      )}
     </View>
   );
 }
