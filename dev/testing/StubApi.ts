@@ -1,4 +1,5 @@
 import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import type {Endpoint, EndpointOutput} from '@dashcam/core/api/endpoint';
 import {ERROR_STATUSES, type ErrorCode} from '@dashcam/core/api/errors';
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
@@ -53,6 +54,11 @@ export class StubApi {
     this.stubOutput(accountEndpoints.requestSignInCode, () => undefined);
     this.stubOutput(accountEndpoints.signOut, () => undefined);
     this.stubOutput(accountEndpoints.deleteAccount, () => undefined);
+    this.stubOutput(billingEndpoints.getBillingState, () => ({
+      ...getSession(),
+      subscription: null,
+      configuredStores: [],
+    }));
     this.stubOutput(tripEndpoints.uploadRoute, () => undefined);
     this.stubOutput(tripEndpoints.listTrips, () => ({items: [], nextCursor: null}));
     this.stubOutput(familyEndpoints.listViewers, () => ({
