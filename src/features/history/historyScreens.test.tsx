@@ -117,7 +117,7 @@ describe('Day Detail', () => {
 
     await pressControl(/^Options for the trip/);
     await pressControl('Delete trip');
-    expect(screen.getByText(/erased from this phone\./)).toBeOnTheScreen();
+    expect(screen.getByText(/deleted from this phone\./)).toBeOnTheScreen();
     await pressControl('Delete trip');
 
     expect(screen.getByText('No trips on this day')).toBeOnTheScreen();

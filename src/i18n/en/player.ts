@@ -31,9 +31,9 @@ export const player = {
   },
   deletion: {
     title: 'Delete this video?',
-    local: 'It is erased from this phone, and has no copy in the cloud.',
-    cloud: 'It is erased from this phone, and so is any copy of it in the cloud.',
-    cabin: 'Both cameras’ videos are deleted.',
+    local: 'It will be deleted from this phone, and has no copy in the cloud.',
+    cloud: 'It will be deleted from this phone, along with any copy in the cloud.',
+    cabin: 'This applies to both cameras.',
     protected: 'This video is protected',
     keepsRoute: 'The route and the photos stay.',
     keepsEvent: 'Its important moment stays.',
@@ -67,7 +67,10 @@ export const player = {
     },
     unreachable: {title: 'The video could not be loaded', message: 'It is only in the cloud.'},
   },
-  notFound: {title: 'This recording is gone', message: 'It was deleted, or it has expired.'},
+  notFound: {
+    title: 'This recording no longer exists',
+    message: 'It was deleted, or it has expired.',
+  },
   duringTrip: {
     title: 'A trip is being recorded',
     message: 'Videos play once you have stopped the trip.',

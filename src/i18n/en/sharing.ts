@@ -19,15 +19,15 @@ export const sharing = {
   backupOff: {
     title: 'Cloud backup is off',
     message: 'A link shows the route in your cloud. Turn on backup to share one.',
-    action: 'Review',
+    action: 'Turn on',
   },
   expiredDay: {
     title: 'That day is no longer in the cloud',
-    message: 'You can share route from the last {{dayCount}} days.',
+    message: 'You can share routes from the last {{dayCount}} days.',
   },
   future: {
     title: 'This period isn’t over yet',
-    message: 'The link will show new route as you travel, until the period ends.',
+    message: 'The link will show your route as you travel, until the period ends.',
   },
   hideEnds: {
     title: 'Hide the first and last {{radiusM}} m',

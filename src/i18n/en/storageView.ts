@@ -1,7 +1,7 @@
 export const storageView = {
   open: 'Free up space',
   title: 'Storage',
-  used: 'Used of your {{cap}} limit',
+  used: 'In use ({{cap}} cap)',
   remaining: '{{duration}} of recording before the oldest video is overwritten.',
   full: 'New recordings overwrite the oldest unprotected video.',
   free: 'Free up',

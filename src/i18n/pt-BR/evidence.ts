@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const evidence: Translation<typeof en> = {
   export: 'Exportar provas',
   contents:
-    'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, o trajeto, as medições e um relatório em PDF.',
+    'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, a rota, as medições e um relatório em PDF.',
   preparing: 'Preparando {{percent}}%',
   errors: {
     clip_unreachable: 'Este vídeo está só na nuvem. Conecte-se à internet e tente de novo.',
@@ -16,9 +16,9 @@ export const evidence: Translation<typeof en> = {
     archive: 'provas',
     report: 'relatorio',
     clip: 'clipe',
-    road: 'camera-estrada',
+    road: 'camera-via',
     cabin: 'camera-cabine',
-    route: 'trajeto',
+    route: 'rota',
     measurements: 'medicoes',
   },
   report: {
@@ -44,7 +44,7 @@ export const evidence: Translation<typeof en> = {
     speedChart: 'Velocidade ({{unit}})',
     accelerationChart: 'Aceleração (g)',
     notMeasured: 'Sem medição',
-    route: 'Trajeto',
+    route: 'Rota',
     routeStart: 'Início do trecho',
     routeEvent: 'Ocorrência',
     files: 'Arquivos anexos',

@@ -17,12 +17,13 @@ export const sharing: Translation<typeof en> = {
   },
   upgrade: {
     title: 'Compartilhe rotas com o Essencial',
-    message: 'Envie um link que abre em qualquer navegador e expira sozinho. O Pro também inclui.',
+    message:
+      'Envie um link que abre em qualquer navegador e expira sozinho. Também está incluído no Pro.',
   },
   backupOff: {
     title: 'O backup na nuvem está desativado',
     message: 'O link mostra a rota que está na nuvem. Ative o backup para compartilhar.',
-    action: 'Revisar',
+    action: 'Ativar',
   },
   expiredDay: {
     title: 'Esse dia não está mais na nuvem',
@@ -30,7 +31,7 @@ export const sharing: Translation<typeof en> = {
   },
   future: {
     title: 'Este período ainda não terminou',
-    message: 'O link mostrará novos trechos conforme você se desloca, até o fim do período.',
+    message: 'O link vai mostrar os novos trechos que você percorrer, até o fim do período.',
   },
   hideEnds: {
     title: 'Ocultar os {{radiusM}} m iniciais e finais',
@@ -52,8 +53,8 @@ export const sharing: Translation<typeof en> = {
   failures: {
     title: 'O link não foi criado',
     route_not_uploaded:
-      'Não foi possível enviar sua rota mais recente. Verifique a conexão e tente de novo.',
-    request_failed: 'Verifique a conexão e tente de novo.',
+      'Não foi possível enviar sua rota mais recente. Confira a conexão e tente de novo.',
+    request_failed: 'Confira a conexão e tente de novo.',
     plan_required: 'Para criar links, você precisa do plano Essencial ou Pro.',
     quota_exceeded: 'Você tem links ativos demais. Cancele um e tente de novo.',
   },

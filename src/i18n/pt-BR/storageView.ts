@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const storageView: Translation<typeof en> = {
   open: 'Liberar espaço',
   title: 'Armazenamento',
-  used: 'Em uso, do limite de {{cap}}',
+  used: 'Em uso (limite de {{cap}})',
   remaining: '{{duration}} de gravação até o vídeo mais antigo ser sobrescrito.',
   full: 'As novas gravações sobrescrevem o vídeo desprotegido mais antigo.',
   free: 'Liberar',
@@ -14,27 +14,27 @@ export const storageView: Translation<typeof en> = {
       title: 'Vídeos das viagens',
       description: 'Os mais antigos são sobrescritos quando o espaço acaba.',
       question: 'Excluir os vídeos desprotegidos?',
-      consequence: 'Trajetos, fotos, vídeos protegidos e momentos importantes são mantidos.',
+      consequence: 'Rotas, fotos, vídeos protegidos e momentos importantes serão mantidos.',
     },
     protectedVideo: {
       title: 'Vídeos protegidos',
       description: 'Guardados por você ou após um impacto ou queda. Nunca são sobrescritos.',
       question: 'Excluir os vídeos protegidos?',
       consequence:
-        'Eles podem ser o único registro de um acidente em alta qualidade: exporte antes o que precisar. Os vídeos dos momentos importantes são mantidos.',
+        'Eles podem ser o único registro de uma batida em qualidade original: exporte antes o que precisar. Os clipes dos momentos importantes serão mantidos.',
     },
     eventClip: {
       title: 'Momentos importantes',
-      description: 'O vídeo de cada momento. Nunca é sobrescrito.',
-      question: 'Excluir esses vídeos deste celular?',
+      description: 'O clipe de cada momento. Nunca é sobrescrito.',
+      question: 'Excluir os clipes deste celular?',
       consequence:
-        'Exporte antes as provas de que precisar. A hora, o local e as medições de cada momento são mantidos.',
+        'Exporte antes as provas de que precisar. A hora, o local e as medições de cada momento serão mantidos.',
     },
     photo: {
       title: 'Fotos',
       description: 'Uma por minuto, para rever o dia e para as miniaturas.',
       question: 'Excluir as fotos deste celular?',
-      consequence: 'Os trajetos e os vídeos são mantidos.',
+      consequence: 'As rotas e os vídeos serão mantidos.',
     },
   },
   footnote:
@@ -42,7 +42,7 @@ export const storageView: Translation<typeof en> = {
   confirm: 'Excluir {{size}}',
   unbacked_one: '{{count}} arquivo não tem cópia na nuvem e será perdido para sempre.',
   unbacked_other: '{{count}} arquivos não têm cópia na nuvem e serão perdidos para sempre.',
-  backedUp: 'As cópias na nuvem ficam até expirar.',
+  backedUp: 'As cópias na nuvem ficam até expirarem.',
   freed: 'Espaço liberado: {{size}}',
   failed: 'Não foi possível excluir alguns arquivos. Tente de novo.',
 };
