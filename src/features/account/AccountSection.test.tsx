@@ -15,29 +15,30 @@ async function renderSignedInSection() {
   return {...rendered, accountId: stubApi.account.id};
 }
 
-function typeConfirmation(text: string) {
+async function typeConfirmation(text: string, advanceTime) {
   fireEvent.press(screen.getByRole('button', {name: 'Delete account'}));
+  await advanceTime(0);
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
   return screen.getByRole('button', {name: 'Delete my account'});
 }
 
 it.each(['DELETE', 'delete', ' Delete '])('enables the deletion for %j', async text => {
-  await renderSignedInSection();
+  const {advanceTime} = await renderSignedInSection();
 
-  expect(typeConfirmation(text)).toBeEnabled();
+  expect(await typeConfirmation(text, advanceTime)).toBeEnabled();
 });
 
 it.each(['', 'DELET', 'yes'])('keeps the deletion disabled for %j', async text => {
-  await renderSignedInSection();
+  const {advanceTime} = await renderSignedInSection();
 
-  expect(typeConfirmation(text)).toBeDisabled();
+  expect(await typeConfirmation(text, advanceTime)).toBeDisabled();
 });
 
 it('says that an offline deletion did not happen', async () => {
   const {platform, advanceTime} = await renderSignedInSection();
   act(() => platform.network.setConnectionType('offline'));
 
-  fireEvent.press(typeConfirmation('DELETE'));
+  fireEvent.press(await typeConfirmation('DELETE', advanceTime));
   await advanceTime(0);
 
   expect(screen.getByText('Deletion wasn’t confirmed')).toBeOnTheScreen();
