@@ -1,3 +1,5 @@
+import {crc32} from 'node:zlib';
+
 import {unzipSync} from 'fflate';
 
 import {FakeFileSystem} from '../../../dev/fakes/FakeFileSystem';
@@ -23,6 +25,13 @@ it('stores a file of several chunks unchanged', async () => {
   const {zipBytes} = await zipLargeFile();
 
   expect(Buffer.compare(unzipSync(zipBytes)['large.bin'], LARGE_FILE)).toBe(0);
+});
+
+it('stores the CRC-32 of the whole file', async () => {
+  const archive = Buffer.from((await zipLargeFile()).zipBytes);
+
+  const dataDescriptorOffset = archive.indexOf('PK\x07\x08');
+  expect(archive.readUInt32LE(dataDescriptorOffset + 4)).toBe(crc32(LARGE_FILE));
 });
 
 it('never holds more than 256 KiB of a file', async () => {

@@ -1,4 +1,5 @@
-import {Zip, ZipPassThrough} from 'fflate';
+import {buf as updateCrc32} from 'crc-32';
+import {Zip, type ZipInputFile} from 'fflate';
 
 import type {FileSystem} from '../../platform/fileSystem';
 
@@ -35,15 +36,23 @@ export async function writeZip(
   try {
     let readBytes = 0;
     for (const {name, path} of entries) {
-      const zipFile = new ZipPassThrough(name);
-      zipFile.mtime = modifiedAt;
+      // Without a JIT, the checksum of fflate's `ZipPassThrough` takes much longer than `crc-32`.
+      const zipFile: ZipInputFile = {
+        filename: name,
+        mtime: modifiedAt,
+        compression: 0,
+        size: 0,
+        crc: 0,
+      };
       zip.add(zipFile);
       await readChunks(fileSystem, path, async chunk => {
-        zipFile.push(chunk);
+        zipFile.crc = updateCrc32(chunk, zipFile.crc);
+        zipFile.size += chunk.length;
+        zipFile.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         await flushOutput();
         onProgress((readBytes += chunk.length));
       });
-      zipFile.push(new Uint8Array(0), true);
+      zipFile.ondata?.(null, new Uint8Array(0), true);
     }
     zip.end();
     await flushOutput();
