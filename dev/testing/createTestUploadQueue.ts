@@ -1,9 +1,9 @@
 import {observable} from 'mobx';
 
+import {BackgroundTimers} from '../../src/concurrency/BackgroundTimers';
 import type {Database} from '../../src/database/Database';
 import {openDatabase} from '../../src/database/openDatabase';
 import {SettingsStore} from '../../src/features/settings/SettingsStore';
-import {BackgroundTimers} from '../../src/features/sync/BackgroundTimers';
 import {NetworkStore} from '../../src/features/sync/NetworkStore';
 import {UPLOAD_KINDS, type UploadContext, type UploadKind} from '../../src/features/sync/uploadJob';
 import {UploadQueue} from '../../src/features/sync/UploadQueue';

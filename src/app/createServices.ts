@@ -1,5 +1,6 @@
 import {hasFeature} from '@dashcam/core/plans/entitlement';
 
+import {logFailure} from '../concurrency/logFailure';
 import type {Database} from '../database/Database';
 import {openDatabase} from '../database/openDatabase';
 import {CloudCopies} from '../features/cloudCopies/CloudCopies';
@@ -22,7 +23,6 @@ import {
   createRecordingServices,
   type RecordingServices,
 } from '../features/recording/createRecordingServices';
-import {logFailure} from '../features/recording/logFailure';
 import {RecordingNotifier} from '../features/recording/RecordingNotifier';
 import {SettingsStore} from '../features/settings/SettingsStore';
 import {StorageCleaner} from '../features/storageView/StorageCleaner';

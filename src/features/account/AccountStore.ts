@@ -4,13 +4,13 @@ import {hasBackupConsent} from '@dashcam/core/privacy/consent';
 import {computedStruct, makeAutoObservable, observableRef} from 'mobx';
 import type {z} from 'zod';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database} from '../../database/Database';
 import {readPreference, writePreference} from '../../database/preferenceQueries';
 import type {Clock} from '../../platform/clock';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {ApiClient} from '../sync/ApiClient';
-import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import {ServerClock, timeSampleSchema} from './ServerClock';
 import type {SessionStore} from './SessionStore';
 

@@ -2,9 +2,9 @@ import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {reaction} from 'mobx';
 
 import {coalesceCalls} from '../../concurrency/coalesceCalls';
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
-import {logFailure} from '../recording/logFailure';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {SyncServices} from '../sync/createSyncServices';
 import {listPhotosWithoutCopy} from './backlogQueries';

@@ -1,17 +1,17 @@
 import {getClipDurationS, getClipOffsetS} from '@dashcam/core/events/clipSpans';
 import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import {withTimeout} from '../../concurrency/withTimeout';
+import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database} from '../../database/Database';
+import {clearDirectory, writeFile} from '../../files/fileOperations';
 import type {FileEntry} from '../../platform/fileSystem';
 import type {Platform} from '../../platform/platform';
-import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
-import {writeWithRetry} from '../recording/writeWithRetry';
-import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
-import {clearDirectory, writeFile} from '../video/fileOperations';
 import {joinVideos} from '../video/joinVideos';
 import {probeVideo} from '../video/probeVideo';
 import {deleteOrphanedEventFiles, getClipPath, getThumbnailPath} from './eventFiles';

@@ -8,17 +8,17 @@ import {
 } from '@dashcam/core/events/eventTrigger';
 import {makeObservable, observableRef, runInAction} from 'mobx';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {SerialQueue} from '../../concurrency/SerialQueue';
+import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {Trip} from '../recording/entities';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {TripRecorder} from '../recording/TripRecorder';
-import {writeWithRetry} from '../recording/writeWithRetry';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {StorageStore} from '../storage/StorageStore';
-import type {BackgroundTimers} from '../sync/BackgroundTimers';
 import type {UploadQueue} from '../sync/UploadQueue';
 import type {ClipBuilder} from './ClipBuilder';
 import {findEvent} from './eventQueries';

@@ -1,12 +1,12 @@
 import {reaction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
 import type {Localization} from '../../i18n/Localization';
 import type {Platform} from '../../platform/platform';
 import {EvidenceExporter} from '../evidence/EvidenceExporter';
 import type {Geocoder} from '../places/geocoder';
 import type {RecordingServices} from '../recording/createRecordingServices';
-import {logFailure} from '../recording/logFailure';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {SyncServices} from '../sync/createSyncServices';

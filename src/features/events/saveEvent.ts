@@ -1,5 +1,6 @@
 import {isCrashKind} from '@dashcam/core/events/eventKind';
 import {type EventRecord, MAX_ROUTE_POINT_COUNT} from '@dashcam/core/events/eventRecord';
+import {findNearestPoint} from '@dashcam/core/tracks/findNearestPoint';
 
 import type {QueryExecutor} from '../../database/Database';
 import {readTrackPoints} from '../recording/readTrackPoints';
@@ -8,7 +9,6 @@ import {pinSegments, unpinSegments} from '../storage/pinQueries';
 import type {UploadQueue} from '../sync/UploadQueue';
 import {enqueueEventUploads} from './enqueueEventUploads';
 import {saveEventRecord} from './eventQueries';
-import {findNearestPoint} from './findNearestPoint';
 import {getClipRange} from './tripEvent';
 
 const ROUTE_LEAD_MS = 60_000;

@@ -4,16 +4,16 @@ import {strToU8} from 'fflate';
 import {DateTime} from 'luxon';
 import {makeObservable, observable, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
+import {clearDirectory, writeFile} from '../../files/fileOperations';
 import type {Localization} from '../../i18n/Localization';
 import type {Platform} from '../../platform/platform';
 import type {EventDetails, EventStore} from '../events/EventStore';
 import {getClipRange, type TripEvent} from '../events/tripEvent';
 import type {Geocoder} from '../places/geocoder';
-import {logFailure} from '../recording/logFailure';
 import {listSegmentsInRange} from '../recording/segmentQueries';
 import type {ApiClient} from '../sync/ApiClient';
-import {clearDirectory, writeFile} from '../video/fileOperations';
 import {formatMeasurementsCsv} from './formatMeasurementsCsv';
 import type {ReportFile} from './report/reportContent';
 import {writeZip, type ZipEntry} from './writeZip';

@@ -1,9 +1,9 @@
 import {familyEndpoints, type FollowedPerson} from '@dashcam/core/api/familyEndpoints';
 import {makeAutoObservable, observableRef} from 'mobx';
 
+import {RequestSequence} from '../../concurrency/RequestSequence';
 import type {Unsubscribe} from '../../platform/subscription';
 import {type FamilyDependencies, REQUEST_TIMEOUT_MS} from './familyDependencies';
-import {RequestSequence} from './RequestSequence';
 
 /**
  * How long a response may be shown, counted from the start of its request. A phone that cannot

@@ -7,9 +7,9 @@ import {
 import {hasFeature} from '@dashcam/core/plans/entitlement';
 import {makeAutoObservable, observableRef} from 'mobx';
 
+import {RequestSequence} from '../../concurrency/RequestSequence';
 import {ServerClock} from '../account/ServerClock';
 import {type FamilyDependencies, REQUEST_TIMEOUT_MS} from './familyDependencies';
-import {RequestSequence} from './RequestSequence';
 
 /** Bounds how long an invite from the account's other phone goes unnoticed. */
 const MAX_LIST_AGE_MS = 5 * 60_000;

@@ -1,10 +1,10 @@
+import {findNearestPoint} from '@dashcam/core/tracks/findNearestPoint';
 import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {makeAutoObservable} from 'mobx';
 
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
 import type {AccountStore} from '../account/AccountStore';
-import {findNearestPoint} from '../events/findNearestPoint';
 import {readTrackPoints} from '../recording/readTrackPoints';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import {findTrip} from '../recording/tripQueries';

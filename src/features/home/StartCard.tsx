@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {useServices} from '../../app/servicesContext';
+import {logFailure} from '../../concurrency/logFailure';
 import {Card} from '../../ui/Card';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {PlanEndBanner} from '../plans/screens/PlanEndBanner';
-import {logFailure} from '../recording/logFailure';
 import {GpsChip} from './GpsChip';
 import {RecordingHint} from './RecordingHint';
 import {StartButton} from './StartButton';

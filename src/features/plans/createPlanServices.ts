@@ -1,8 +1,8 @@
 import {compareStructural, reaction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
-import {logFailure} from '../recording/logFailure';
 import type {SyncServices} from '../sync/createSyncServices';
 import {PlanEndNotice} from './PlanEndNotice';
 import {SubscriptionStore} from './SubscriptionStore';

@@ -1,11 +1,11 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 import {getClipDurationS, getClipOffsetS, getClipTimestamp} from '@dashcam/core/events/clipSpans';
+import {findNearestPoint} from '@dashcam/core/tracks/findNearestPoint';
 import {getVertexAtTimestamp} from '@dashcam/core/tracks/interpolateRoute';
 import type {Route, RouteVertex} from '@dashcam/core/tracks/route';
 import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
 
 import type {Unsubscribe} from '../../platform/subscription';
-import {findNearestPoint} from '../events/findNearestPoint';
 import {type ItemDependencies, loadPlayerItem} from './loadPlayerItem';
 import {Playback} from './Playback';
 import type {CameraVideo, PlayerItem, PlayerTarget, VideoLocation} from './playerItem';

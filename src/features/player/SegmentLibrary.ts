@@ -1,13 +1,13 @@
 import {DateTime} from 'luxon';
 
 import type {Database} from '../../database/Database';
+import {clearDirectory} from '../../files/fileOperations';
 import type {Platform} from '../../platform/platform';
 import type {CloudCopies} from '../cloudCopies/CloudCopies';
 import {hasPinnedSegments} from '../history/tripDeletionQueries';
 import type {Trip, VideoSegment} from '../recording/entities';
 import {clearSegmentFile} from '../storage/storageQueries';
 import type {ApiClient} from '../sync/ApiClient';
-import {clearDirectory} from '../video/fileOperations';
 
 /** Holds the last export, which the receiving app may still be reading after the sheet closes. */
 const EXPORT_DIRECTORY = 'temporary/videos';

@@ -1,7 +1,7 @@
 import {getClipDurationS, getClipTimestamp} from '@dashcam/core/events/clipSpans';
 import type {AccelerationTrace, ClipSpan} from '@dashcam/core/events/eventRecord';
+import {findNearestPoint} from '@dashcam/core/tracks/findNearestPoint';
 
-import {findNearestPoint} from '../events/findNearestPoint';
 import type {PlayerItem} from './playerItem';
 
 /** Departures from 1 g: one of the first size fills the height, and one of the second is a shock. */

@@ -1,7 +1,9 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import {action, computed, makeObservable, observable, reaction, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import {startInterval} from '../../concurrency/startInterval';
+import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database} from '../../database/Database';
 import type {VideoOrientation} from '../../platform/camera';
 import type {Clock} from '../../platform/clock';
@@ -15,7 +17,6 @@ import {BatteryGuard} from './camera/BatteryGuard';
 import type {DualCameraAccess} from './camera/DualCameraAccess';
 import {TripVideo, type VideoWarning} from './camera/TripVideo';
 import type {Trip, VideoSegment} from './entities';
-import {logFailure} from './logFailure';
 import type {RecordingNotifier} from './RecordingNotifier';
 import {BackgroundGapMeter} from './route/BackgroundGapMeter';
 import {LocationTracker} from './route/LocationTracker';
@@ -25,7 +26,6 @@ import type {TouchLock} from './TouchLock';
 import type {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
 import type {TripReport} from './TripReportStore';
-import {writeWithRetry} from './writeWithRetry';
 
 const CONDITION_CHECK_INTERVAL_MS = 15_000;
 const PAUSE_BANNER_DURATION_MS = 15_000;

@@ -2,11 +2,11 @@ import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {DateTime} from 'luxon';
 import {computed, makeObservable, observable, observableRef, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import {withTimeout} from '../../concurrency/withTimeout';
 import {ActiveTrip, type ActiveTripDependencies} from './ActiveTrip';
 import type {Trip} from './entities';
-import {logFailure} from './logFailure';
 import {TripClock} from './TripClock';
 import {saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';

@@ -1,6 +1,8 @@
 import {TRACK_CHUNK_POINT_COUNT} from '@dashcam/core/tracks/trackChunk';
 import {computeTrackStatistics} from '@dashcam/core/tracks/trackStatistics';
 
+import {logFailure} from '../../concurrency/logFailure';
+import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database} from '../../database/Database';
 import type {Clock} from '../../platform/clock';
 import type {FileSystem} from '../../platform/fileSystem';
@@ -9,7 +11,6 @@ import {isReconciliationRequested, reconcileMediaFiles} from '../storage/reconci
 import type {StorageStore} from '../storage/StorageStore';
 import type {Trip, TripRange, VideoSegment} from './entities';
 import {finalizeSegment} from './finalizeSegment';
-import {logFailure} from './logFailure';
 import {readTrackPoints} from './readTrackPoints';
 import type {RecordingNotifier} from './RecordingNotifier';
 import {sealChunk} from './route/sealChunk';
@@ -17,7 +18,6 @@ import {listSegmentsInRange, readEarliestStart, selectSegments} from './segmentQ
 import {listTailPoints} from './trackQueries';
 import {findTrip, listUnfinishedTrips, saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';
-import {writeWithRetry} from './writeWithRetry';
 
 interface Dependencies {
   clock: Pick<Clock, 'setTimeout'>;

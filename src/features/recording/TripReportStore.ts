@@ -1,12 +1,12 @@
 import {makeAutoObservable, observableRef} from 'mobx';
 import {z} from 'zod';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
 import {readPreference, writePreference} from '../../database/preferenceQueries';
 import type {Localization} from '../../i18n/Localization';
 import type {NoticeQueue} from '../../ui/notices/NoticeQueue';
 import type {Trip} from './entities';
-import {logFailure} from './logFailure';
 import {findTrip} from './tripQueries';
 
 const PREFERENCE_KEY = 'recoveryReport';

@@ -1,3 +1,4 @@
+import {logFailure} from '../../concurrency/logFailure';
 import {withTimeout} from '../../concurrency/withTimeout';
 import type {Database} from '../../database/Database';
 import type {Localization} from '../../i18n/Localization';
@@ -10,7 +11,6 @@ import type {SettingsStore} from '../settings/SettingsStore';
 import {StorageStore} from '../storage/StorageStore';
 import {DualCameraAccess} from './camera/DualCameraAccess';
 import type {Trip, VideoSegment} from './entities';
-import {logFailure} from './logFailure';
 import {PhotoExtractor} from './PhotoExtractor';
 import type {RecordingNotifier} from './RecordingNotifier';
 import {TouchLock} from './TouchLock';

@@ -1,11 +1,11 @@
 import {linkEndpoints, type ShareLink} from '@dashcam/core/api/linkEndpoints';
 import {makeAutoObservable, observableRef, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Clock} from '../../platform/clock';
 import type {ShareSheet} from '../../platform/shareSheet';
 import type {AccountStore} from '../account/AccountStore';
-import {logFailure} from '../recording/logFailure';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {ApiClient} from '../sync/ApiClient';
 import {hasErrorCode} from '../sync/requestErrors';

@@ -8,9 +8,9 @@ import {
 import {errorResponseSchema} from '@dashcam/core/api/errors';
 import {mediaEndpoints, type MediaKind} from '@dashcam/core/api/mediaEndpoints';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import type {HttpClient, HttpResponse} from '../../platform/httpClient';
 import type {SessionStore} from '../account/SessionStore';
-import type {BackgroundTimers} from './BackgroundTimers';
 import {
   ApiError,
   createTransientError,

@@ -5,10 +5,10 @@ import {
   type MediaUpload,
 } from '@dashcam/core/api/mediaEndpoints';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import type {FileSystem} from '../../platform/fileSystem';
 import type {HttpClient} from '../../platform/httpClient';
 import type {ApiClient} from './ApiClient';
-import type {BackgroundTimers} from './BackgroundTimers';
 import {createTransientError, hasErrorCode, PermanentUploadError} from './requestErrors';
 import {runWithTimeout} from './runWithTimeout';
 import type {UploadContext} from './uploadJob';

@@ -1,10 +1,10 @@
 import {makeObservable, observable, reaction, runInAction, when} from 'mobx';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {SettingsStore} from '../settings/SettingsStore';
-import type {BackgroundTimers} from './BackgroundTimers';
 import type {NetworkStore} from './NetworkStore';
 import {classifyFailure} from './retryPolicy';
 import {

@@ -1,5 +1,6 @@
 import {reaction} from 'mobx';
 
+import {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
 import {AccountManager} from '../account/AccountManager';
@@ -8,7 +9,6 @@ import {SessionStore} from '../account/SessionStore';
 import type {RecordingNotifier} from '../recording/RecordingNotifier';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {ApiClient} from './ApiClient';
-import {BackgroundTimers} from './BackgroundTimers';
 import {CloudRestore} from './CloudRestore';
 import {MediaUploader} from './MediaUploader';
 import {NetworkStore} from './NetworkStore';

@@ -1,4 +1,4 @@
-import type {BackgroundTimers} from './BackgroundTimers';
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {NetworkError} from './requestErrors';
 
 interface TimeoutOptions {

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
+import {logFailure} from '../../../concurrency/logFailure';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
@@ -17,7 +18,6 @@ import {SPACING} from '../../../ui/theme/tokens';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
 import {describePlace} from '../../places/describePlace';
-import {logFailure} from '../../recording/logFailure';
 import type {ListedEvent} from '../EventStore';
 import {formatPeakG} from '../formatPeakG';
 import {UploadStatus} from './UploadStatus';

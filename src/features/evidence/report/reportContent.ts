@@ -1,9 +1,9 @@
 import {getClipDurationS, getClipOffsetS} from '@dashcam/core/events/clipSpans';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {findNearestPoint} from '@dashcam/core/tracks/findNearestPoint';
 import {DateTime} from 'luxon';
 
 import type {Localization} from '../../../i18n/Localization';
-import {findNearestPoint} from '../../events/findNearestPoint';
 import {formatPeakG} from '../../events/formatPeakG';
 import type {Geocoder} from '../../places/geocoder';
 

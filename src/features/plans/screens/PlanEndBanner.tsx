@@ -5,8 +5,8 @@ import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
+import {logFailure} from '../../../concurrency/logFailure';
 import {Banner} from '../../../ui/Banner';
-import {logFailure} from '../../recording/logFailure';
 
 /** It belongs on Home, which a trip replaces, and is gone for good once the user leaves Home. */
 export const PlanEndBanner = observer(function PlanEndBanner(): ReactElement | null {

@@ -4,8 +4,8 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
+import {logFailure} from '../../../concurrency/logFailure';
 import {Banner} from '../../../ui/Banner';
-import {logFailure} from '../../recording/logFailure';
 import {useOpenManagement} from './useOpenManagement';
 
 /** Warns, before the account is deleted, that the store goes on charging. */

@@ -1,7 +1,7 @@
 import {action, makeObservable, observable} from 'mobx';
 
+import {logFailure} from '../../../concurrency/logFailure';
 import type {BatteryMonitor, BatteryStatus} from '../../../platform/battery';
-import {logFailure} from '../logFailure';
 
 const LOW_BATTERY_PERCENT = 5;
 

@@ -1,9 +1,9 @@
 import {makeAutoObservable, runInAction} from 'mobx';
 
+import {Backoff} from '../../../concurrency/Backoff';
 import type {CameraConfiguration} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
 import type {Unsubscribe} from '../../../platform/subscription';
-import {Backoff} from './Backoff';
 import {getNextHeatStep, HEAT_STEPS, type HeatStep} from './cameraPlan';
 
 /** The platforms report no temperature, so one heat step is undone after this long. */

@@ -1,5 +1,6 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 
+import {logFailure} from '../../../concurrency/logFailure';
 import {withTimeout} from '../../../concurrency/withTimeout';
 import type {
   CameraConfiguration,
@@ -7,7 +8,6 @@ import type {
   CameraSession,
   CameraSessionEvent,
 } from '../../../platform/camera';
-import {logFailure} from '../logFailure';
 import type {CameraFaults} from './CameraFaults';
 import {SegmentLoop, type SegmentLoopDependencies} from './SegmentLoop';
 

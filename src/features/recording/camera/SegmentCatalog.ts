@@ -1,6 +1,8 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 
+import {logFailure} from '../../../concurrency/logFailure';
 import {SerialQueue} from '../../../concurrency/SerialQueue';
+import {writeWithRetry} from '../../../concurrency/writeWithRetry';
 import type {Database} from '../../../database/Database';
 import type {CameraProvider} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
@@ -9,10 +11,8 @@ import type {FileSystem} from '../../../platform/fileSystem';
 import {SEGMENT_DIRECTORY} from '../../storage/mediaDirectories';
 import type {VideoSegment} from '../entities';
 import {finalizeSegment, type OpenSegment} from '../finalizeSegment';
-import {logFailure} from '../logFailure';
 import {saveSegment} from '../segmentQueries';
 import type {TripClock} from '../TripClock';
-import {writeWithRetry} from '../writeWithRetry';
 
 export interface SegmentCatalogDependencies {
   camera: Pick<CameraProvider, 'videoFileExtension'>;

@@ -1,10 +1,10 @@
+import {logFailure} from '../../../concurrency/logFailure';
 import {startInterval} from '../../../concurrency/startInterval';
 import {withTimeout} from '../../../concurrency/withTimeout';
 import type {VideoRecorder} from '../../../platform/camera';
 import type {Clock} from '../../../platform/clock';
 import type {FileSystem} from '../../../platform/fileSystem';
 import type {OpenSegment} from '../finalizeSegment';
-import {logFailure} from '../logFailure';
 
 const START_TIMEOUT_MS = 5_000;
 const STOP_TIMEOUT_MS = 5_000;

@@ -1,10 +1,10 @@
 import {makeObservable, observable, runInAction} from 'mobx';
 
+import {logFailure} from '../../../concurrency/logFailure';
 import {SerialQueue} from '../../../concurrency/SerialQueue';
 import {withTimeout} from '../../../concurrency/withTimeout';
 import type {Clock} from '../../../platform/clock';
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
-import {logFailure} from '../logFailure';
 
 const OPERATION_TIMEOUT_MS = 10_000;
 

@@ -3,9 +3,9 @@ import {TrackFilter} from '@dashcam/core/tracks/TrackFilter';
 import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {makeObservable, observable, runInAction} from 'mobx';
 
+import {logFailure} from '../../../concurrency/logFailure';
 import {SerialQueue} from '../../../concurrency/SerialQueue';
 import type {LocationFix} from '../../../platform/location';
-import {logFailure} from '../logFailure';
 import type {TouchLock} from '../TouchLock';
 import type {TripClock} from '../TripClock';
 import type {BackgroundGapMeter} from './BackgroundGapMeter';

@@ -1,4 +1,4 @@
-import type {Clock} from '../../platform/clock';
+import type {Clock} from '../platform/clock';
 
 const WRITE_RETRY_INTERVAL_MS = 10_000;
 

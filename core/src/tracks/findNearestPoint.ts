@@ -1,4 +1,4 @@
-import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
+import type {TrackPoint} from './trackPoint';
 
 /** The point closest in time to `timestamp`; `null` for an empty route. */
 export function findNearestPoint(

@@ -1,4 +1,4 @@
-/** Awaits a step whose failure must not stop the recording. Never rejects. */
+/** Awaits an operation whose failure must not stop the caller. Never rejects. */
 export async function logFailure(
   operationName: string,
   operation: Promise<unknown>,

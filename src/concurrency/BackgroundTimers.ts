@@ -1,5 +1,5 @@
-import type {Clock} from '../../platform/clock';
-import type {Unsubscribe} from '../../platform/subscription';
+import type {Clock} from '../platform/clock';
+import type {Unsubscribe} from '../platform/subscription';
 
 interface Timer {
   dueMonotonicMs: number;
