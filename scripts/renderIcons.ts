@@ -1,4 +1,4 @@
-/** Renders `assets/icon.svg` and `assets/iconMonochrome.svg` into both native projects. */
+/** Renders the SVG files of `assets`: the icons of both native projects, and the map's bolt. */
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dirname} from 'node:path';
 
@@ -71,3 +71,8 @@ for (const scale of [2, 3]) {
     renderIcon(launchLogo, LAUNCH_LOGO_SIZE_DP * scale),
   );
 }
+
+writeImage(
+  'assets/images/mapBolt.png',
+  new Resvg(readFileSync('assets/mapBolt.svg')).render().asPng(),
+);

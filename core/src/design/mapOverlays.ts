@@ -24,7 +24,7 @@ export interface RouteStroke {
   gapDashes: [number, number];
 }
 
-/** A circle on the map, with an optional character in it. */
+/** A circle on the map, with an optional character or bolt in it. */
 export interface MapMark extends Coordinates {
   radius: number;
   color: string;
@@ -32,11 +32,17 @@ export interface MapMark extends Coordinates {
   strokeColor: string;
   text?: string;
   textColor?: string;
+  hasBolt?: boolean;
   haloRadius?: number;
 }
 
 export const MARK_TEXT_SIZE = 15;
+export const MARK_BOLT_SIZE = 15;
 export const MARK_HALO_OPACITY = 0.2;
+
+/** The name under which a map view registers `assets/images/mapBolt.png`, and that file's width. */
+export const BOLT_IMAGE_NAME = 'bolt';
+const BOLT_IMAGE_SIZE_PX = 45;
 
 export function getRouteStroke(colorScheme: ColorScheme, width = 5): RouteStroke {
   return {
@@ -83,7 +89,7 @@ export function createEventMark(
   {latitude, longitude}: Coordinates,
   colorScheme: ColorScheme,
 ): MapMark {
-  const {warningFill, onWarningFill} = COLORS[colorScheme];
+  const {warningFill} = COLORS[colorScheme];
   const strokeColor = MAP_COLORS[colorScheme].markOutline;
   return {
     latitude,
@@ -92,8 +98,7 @@ export function createEventMark(
     color: warningFill,
     strokeWidth: 2,
     strokeColor,
-    text: '!',
-    textColor: onWarningFill,
+    hasBolt: true,
   };
 }
 
@@ -188,6 +193,17 @@ export function createMarkOverlay(
           'circle-color': ['get', 'color'],
           'circle-stroke-width': ['get', 'strokeWidth'],
           'circle-stroke-color': ['get', 'strokeColor'],
+        },
+      },
+      {
+        id: `${id}-bolt`,
+        type: 'symbol',
+        source: id,
+        filter: ['has', 'hasBolt'],
+        layout: {
+          'icon-image': BOLT_IMAGE_NAME,
+          'icon-size': MARK_BOLT_SIZE / BOLT_IMAGE_SIZE_PX,
+          'icon-allow-overlap': true,
         },
       },
       {

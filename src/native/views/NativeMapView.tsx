@@ -1,7 +1,18 @@
-import {Camera, GeoJSONSource, Layer, type LngLat, Map} from '@maplibre/maplibre-react-native';
+import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapOverlays';
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  type LngLat,
+  Map,
+} from '@maplibre/maplibre-react-native';
 import {memo, type ReactElement, useState} from 'react';
 
+import boltImage from '../../../assets/images/mapBolt.png';
 import type {MapOverlay, MapViewProps} from '../../platform/mapView';
+
+const IMAGES = {[BOLT_IMAGE_NAME]: boltImage};
 
 /** Memoized because every render of a source serializes its `data`. */
 const Overlay = memo(function Overlay({id, data, layers}: MapOverlay) {
@@ -52,6 +63,7 @@ export function NativeMapView({
         duration={cameraAnimationMs}
         easing={cameraAnimationMs > 0 ? 'linear' : undefined}
       />
+      <Images images={IMAGES} />
       {overlays.map(overlay => (
         <Overlay key={overlay.id} {...overlay} />
       ))}

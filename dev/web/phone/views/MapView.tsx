@@ -1,5 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
+import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapOverlays';
 import {Map as MapLibreMap, setWorkerUrl, type StyleSpecification} from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {observer} from 'mobx-react-lite';
@@ -13,11 +14,16 @@ import {
 } from 'react';
 import {View} from 'react-native';
 
+import boltImageUrl from '../../../../assets/images/mapBolt.png';
 import type {MapViewProps} from '../../../../src/platform/mapView';
 import type {ClockDriver} from '../ClockDriver';
 import {applyOverlays, type AppliedOverlays} from './mapOverlays';
 
 setWorkerUrl(workerUrl);
+
+const boltImage = new Image();
+boltImage.src = boltImageUrl;
+await boltImage.decode();
 
 const GESTURES = ['dragPan', 'scrollZoom', 'doubleClickZoom', 'touchZoomRotate'] as const;
 
@@ -53,6 +59,7 @@ export function createMapView(
         attributionControl: false,
         dragRotate: false,
         keyboard: false,
+        trackResize: false,
         fadeDuration: 0,
         transformRequest: url => ({url: isAvailable ? url : `${url}.unavailable`}),
       });
@@ -62,7 +69,10 @@ export function createMapView(
         container.setAttribute('aria-busy', String(!map.loaded() || map.isMoving())),
       );
       map.on('idle', () => container.setAttribute('aria-busy', 'false'));
-      map.on('style.load', () => setLoaded({map, applied: new Map()}));
+      map.on('style.load', () => {
+        map.addImage(BOLT_IMAGE_NAME, boltImage);
+        setLoaded({map, applied: new Map()});
+      });
       map.on('load', () => hasFailed || reportLoad());
       map.on('error', ({error}) => {
         console.warn(error.message);
@@ -72,7 +82,13 @@ export function createMapView(
       });
       container.setAttribute('aria-busy', 'true');
       map.getCanvas().tabIndex = -1;
+      // The map's own tracking is throttled, and a resize cancels a camera move.
+      const resizeObserver = new ResizeObserver(
+        () => container.clientWidth > 0 && map.resize().jumpTo(getCamera()),
+      );
+      resizeObserver.observe(container);
       return () => {
+        resizeObserver.disconnect();
         setLoaded(null);
         map.remove();
       };
