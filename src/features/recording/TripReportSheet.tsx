@@ -10,7 +10,6 @@ import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {Sheet} from '../../ui/Sheet';
-import {Stack} from '../../ui/Stack';
 import {Stat, StatRow} from '../../ui/Stat';
 import {getTripDurationS, type TripProblemReport} from './TripReportStore';
 
@@ -39,6 +38,21 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
       onClose={dismissReport}
       title={t(`recording.report.${report.type}.title`)}
       message={message}
+      footer={
+        <>
+          {wasStoppedInBackground && (
+            <Button
+              variant="secondary"
+              label={t('recording.report.preventGaps')}
+              onPress={() => {
+                dismissReport();
+                navigation.navigate('BackgroundLogging');
+              }}
+            />
+          )}
+          <Button label={t('recording.report.done')} onPress={dismissReport} />
+        </>
+      }
     >
       <TripFigures report={report} />
       {report.type === 'recovered' && report.damagedSegmentCount > 0 && (
@@ -47,19 +61,6 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
           title={t('recording.report.recovered.damaged', {count: report.damagedSegmentCount})}
         />
       )}
-      <Stack gap="sm">
-        {wasStoppedInBackground && (
-          <Button
-            variant="secondary"
-            label={t('recording.report.preventGaps')}
-            onPress={() => {
-              dismissReport();
-              navigation.navigate('BackgroundLogging');
-            }}
-          />
-        )}
-        <Button label={t('recording.report.done')} onPress={dismissReport} />
-      </Stack>
     </Sheet>
   );
 });

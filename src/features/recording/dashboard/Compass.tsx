@@ -6,7 +6,7 @@ import Svg, {Line} from 'react-native-svg';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Text} from '../../../ui/Text';
 import {useColors} from '../../../ui/theme/theme';
-import {formatCompassPoint} from './selectFigures';
+import {formatCompassPoint, formatDegrees} from './selectFigures';
 
 const TICK_ANGLES_DEG = Array.from({length: 24}, (_, index) => index * 15);
 
@@ -24,7 +24,7 @@ export function Compass({headingDeg, size, pointCount}: CompassProps): ReactElem
   const point = isKnown
     ? formatCompassPoint(t, headingDeg, pointCount)
     : formatters.formatNumber(null);
-  const degrees = isKnown ? `${Math.round(headingDeg) % 360}°` : '';
+  const degrees = isKnown ? formatDegrees(headingDeg) : '';
   return (
     <View
       accessible

@@ -1,4 +1,5 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
+import CompassIcon from 'lucide-react-native/icons/compass';
 import Satellite from 'lucide-react-native/icons/satellite-dish';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
@@ -11,6 +12,7 @@ import {Row} from '../../../ui/Stack';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {ViewerChip} from '../../family/ViewerChip';
 import type {ActiveTrip} from '../ActiveTrip';
+import {formatCompassPoint, formatDegrees} from './selectFigures';
 
 /** Shows roughly the last few minutes of travel at the vehicle's usual speed. */
 const MAP_ZOOMS: Record<VehicleType, number> = {
@@ -22,13 +24,19 @@ const MAP_ZOOMS: Record<VehicleType, number> = {
   flight: 13,
 };
 
+interface DashboardMapProps {
+  activeTrip: ActiveTrip;
+  /** For a layout whose instruments do not show the heading. */
+  showsHeading?: boolean;
+}
+
 export const DashboardMap = observer(function DashboardMap({
   activeTrip,
-}: {
-  activeTrip: ActiveTrip;
-}): ReactElement {
+  showsHeading = false,
+}: DashboardMapProps): ReactElement {
   const {t} = useTranslation();
   const {telemetry, vehicleType} = activeTrip;
+  const {hasSignal, headingDeg} = telemetry.readings;
   return (
     <RouteMap
       camera="follow"
@@ -39,9 +47,14 @@ export const DashboardMap = observer(function DashboardMap({
       style={styles.map}
     >
       <Row isWrapping style={styles.chips}>
-        {!telemetry.readings.hasSignal && (
-          <Chip tone="warning" icon={Satellite} label={t('recording.searchingGps')} />
+        {showsHeading && hasSignal && headingDeg !== null && (
+          <Chip
+            tone="overlay"
+            icon={CompassIcon}
+            label={`${formatCompassPoint(t, headingDeg, 8)} ${formatDegrees(headingDeg)}`}
+          />
         )}
+        {!hasSignal && <Chip tone="warning" icon={Satellite} label={t('recording.searchingGps')} />}
         <ViewerChip />
       </Row>
     </RouteMap>

@@ -24,12 +24,13 @@ const PORTRAIT_SCRIM = [
   [1, 1],
 ] as const;
 const LANDSCAPE_SCRIM = [
-  [0, 0.92],
-  [0.72, 0.72],
+  [0, 0.88],
+  [0.45, 0.7],
+  [0.75, 0.4],
   [1, 0],
 ] as const;
 /** The landscape scrim fades out over this width beyond the instruments. */
-const LANDSCAPE_FADE_WIDTH = 120;
+const LANDSCAPE_FADE_WIDTH = 90;
 
 interface DashboardPreviewsProps {
   video: TripVideo;

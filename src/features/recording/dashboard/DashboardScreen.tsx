@@ -1,3 +1,4 @@
+import {COLORS} from '@dashcam/core/design/colors';
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
@@ -7,7 +8,6 @@ import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-contex
 import {useServices} from '../../../app/servicesContext';
 import {Stack} from '../../../ui/Stack';
 import {ForcedDarkTheme} from '../../../ui/theme/ForcedDarkTheme';
-import {useColors} from '../../../ui/theme/theme';
 import {SPACING} from '../../../ui/theme/tokens';
 import type {ActiveTrip} from '../ActiveTrip';
 import {DashboardActions} from './DashboardActions';
@@ -22,44 +22,46 @@ import {
 import {DashboardMap} from './DashboardMap';
 import {DashboardPreviews} from './DashboardPreviews';
 import {Instruments} from './Instruments';
+import {hasHeadingFigure} from './selectFigures';
 
 interface ContentProps {
   activeTrip: ActiveTrip;
   layout: DashboardLayout;
 }
 
-/** The root screen while a trip runs. */
+/** The root screen while a trip runs. `activeTrip` is `null` during the transition after Stop. */
 export const DashboardScreen = observer(function DashboardScreen(): ReactElement {
   const {activeTrip} = useServices().recorder;
   useFocusEffect(blockBackButton);
   return (
     <ForcedDarkTheme>
-      <Dashboard activeTrip={activeTrip} />
+      <View testID="dashboard" style={styles.screen}>
+        {activeTrip && <Dashboard activeTrip={activeTrip} />}
+      </View>
     </ForcedDarkTheme>
   );
 });
 
-/** `activeTrip` is `null` during the transition that follows Stop. */
-function Dashboard({activeTrip}: {activeTrip: ActiveTrip | null}): ReactElement {
-  const layout = computeDashboardLayout(useSafeAreaFrame(), useSafeAreaInsets());
+function Dashboard({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
+  const layout = computeDashboardLayout(
+    useSafeAreaFrame(),
+    useSafeAreaInsets(),
+    activeTrip.vehicleType,
+  );
   const {top, right, bottom, left} = layout.padding;
   const Content = layout.isLandscape ? LandscapeContent : PortraitContent;
   return (
-    <View testID="dashboard" style={[styles.fill, {backgroundColor: useColors().background}]}>
-      {activeTrip && (
-        <>
-          <DashboardPreviews video={activeTrip.video} layout={layout} />
-          <View
-            style={[
-              styles.fill,
-              {marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left},
-            ]}
-          >
-            <Content activeTrip={activeTrip} layout={layout} />
-          </View>
-        </>
-      )}
-    </View>
+    <>
+      <DashboardPreviews video={activeTrip.video} layout={layout} />
+      <View
+        style={[
+          styles.fill,
+          {marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left},
+        ]}
+      >
+        <Content activeTrip={activeTrip} layout={layout} />
+      </View>
+    </>
   );
 }
 
@@ -97,7 +99,10 @@ const LandscapeContent = observer(function LandscapeContent({
         </Stack>
       </Stack>
       <View style={{width: cabinFrame.width, marginTop: mapOffset}}>
-        <DashboardMap activeTrip={activeTrip} />
+        <DashboardMap
+          activeTrip={activeTrip}
+          showsHeading={!hasHeadingFigure(activeTrip.vehicleType)}
+        />
       </View>
       <Stack
         gap="sm"
@@ -119,6 +124,7 @@ function blockBackButton(): (() => void) | undefined {
 }
 
 const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: COLORS.dark.background},
   fill: {flex: 1},
   shrinkable: {flexShrink: 1, overflow: 'hidden'},
   floatingBanners: {position: 'absolute', top: HEADER_HEIGHT, left: 0},

@@ -33,7 +33,11 @@ export const Instruments = observer(function Instruments({
   const isEngineConnected = useServices().obd.connection.status === 'connected';
   const figureSize = layout.isCompact ? 'small' : 'medium';
   const isBoat = vehicleType === 'boat';
-  const gaugeSize = (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0);
+  const hasVariometer = vehicleType === 'flight';
+  // In landscape a compass would lie in the middle of the road.
+  const hasCompass = !hasVariometer && !layout.isLandscape;
+  const gaugeSize =
+    hasVariometer || hasCompass ? (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0) : 0;
   return (
     <Stack style={styles.instruments}>
       <Row justify="space-between">
@@ -42,9 +46,8 @@ export const Instruments = observer(function Instruments({
           width={layout.instrumentsWidth - gaugeSize - 3 * SPACING.sm}
           maxFontSize={layout.isCompact ? 92 : 132}
         />
-        {vehicleType === 'flight' ? (
-          <Variometer verticalSpeedMps={readings.verticalSpeedMps} />
-        ) : (
+        {hasVariometer && <Variometer verticalSpeedMps={readings.verticalSpeedMps} />}
+        {hasCompass && (
           <Compass headingDeg={readings.headingDeg} size={gaugeSize} pointCount={isBoat ? 16 : 8} />
         )}
       </Row>

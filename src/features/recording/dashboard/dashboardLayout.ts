@@ -1,10 +1,13 @@
+import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 
 import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
 
 const COMPACT_LANDSCAPE_HEIGHT = 360;
 const COMPACT_PORTRAIT_HEIGHT = 700;
-const MAX_LANDSCAPE_INSTRUMENTS_WIDTH = 344;
+/** Narrow enough to leave the middle of the road clear. A pilot also needs the variometer. */
+const LANDSCAPE_INSTRUMENTS_WIDTH = 284;
+const LANDSCAPE_FLIGHT_INSTRUMENTS_WIDTH = 360;
 /** In portrait the main figure starts this far above the bottom of the preview, in its fade. */
 const PREVIEW_OVERLAP = 36;
 
@@ -30,7 +33,11 @@ export interface DashboardLayout {
   instrumentsWidth: number;
 }
 
-export function computeDashboardLayout(screenSize: Size, insets: EdgeInsets): DashboardLayout {
+export function computeDashboardLayout(
+  screenSize: Size,
+  insets: EdgeInsets,
+  vehicleType: VehicleType,
+): DashboardLayout {
   const padding = {
     top: insets.top + SPACING.sm,
     bottom: Math.max(insets.bottom, SPACING.md),
@@ -38,7 +45,7 @@ export function computeDashboardLayout(screenSize: Size, insets: EdgeInsets): Da
     right: Math.max(insets.right, SPACING.md),
   };
   return screenSize.width > screenSize.height
-    ? computeLandscapeLayout(screenSize, padding)
+    ? computeLandscapeLayout(screenSize, padding, vehicleType)
     : computePortraitLayout(screenSize, padding);
 }
 
@@ -68,7 +75,11 @@ function computePortraitLayout({width, height}: Size, padding: EdgeInsets): Dash
   };
 }
 
-function computeLandscapeLayout({width, height}: Size, padding: EdgeInsets): DashboardLayout {
+function computeLandscapeLayout(
+  {width, height}: Size,
+  padding: EdgeInsets,
+  vehicleType: VehicleType,
+): DashboardLayout {
   const contentWidth = width - padding.left - padding.right;
   const sideColumnWidth = Math.round(contentWidth * 0.32);
   const headerWidth = contentWidth - sideColumnWidth - SPACING.md;
@@ -84,6 +95,9 @@ function computeLandscapeLayout({width, height}: Size, padding: EdgeInsets): Das
       height: Math.round((height - padding.top - padding.bottom) * 0.4),
     },
     headerWidth,
-    instrumentsWidth: Math.min(MAX_LANDSCAPE_INSTRUMENTS_WIDTH, headerWidth),
+    instrumentsWidth: Math.min(
+      vehicleType === 'flight' ? LANDSCAPE_FLIGHT_INSTRUMENTS_WIDTH : LANDSCAPE_INSTRUMENTS_WIDTH,
+      headerWidth,
+    ),
   };
 }

@@ -31,6 +31,14 @@ const VEHICLE_FIGURES: Record<VehicleType, readonly [FigureName, ...FigureName[]
   flight: ['altitude', 'groundSpeed', 'aboveLaunch', 'heading'],
 };
 
+export function hasHeadingFigure(vehicleType: VehicleType): boolean {
+  return VEHICLE_FIGURES[vehicleType].includes('heading');
+}
+
+export function formatDegrees(headingDeg: number): string {
+  return `${Math.round(headingDeg) % 360}°`;
+}
+
 /** The nearest of `pointCount` compass points, in the user's language. */
 export function formatCompassPoint(t: TFunction, headingDeg: number, pointCount: 8 | 16): string {
   const names = t('recording.compassPoints').split(' ');
@@ -58,7 +66,7 @@ export function selectFigures(
     heading: () =>
       headingDeg === null
         ? {value: formatters.formatNumber(null), unit: ''}
-        : {value: `${Math.round(headingDeg) % 360}°`, unit: formatCompassPoint(t, headingDeg, 8)},
+        : {value: formatDegrees(headingDeg), unit: formatCompassPoint(t, headingDeg, 8)},
   };
   const createFigure = (name: FigureName): Figure => ({
     name,
