@@ -1,6 +1,14 @@
 import {type PropsWithChildren, type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Stack} from './Stack';
@@ -12,13 +20,15 @@ import {useIsTouchLocked} from './touchLock';
 import {useAnimatedTarget} from './useAnimatedTarget';
 import {useDragToDismiss} from './useDragToDismiss';
 
+const MIN_PINNED_FOOTER_SCREEN_HEIGHT = 480;
+
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   /** Also called when the touch lock engages, so that a sheet never covers hold-to-stop. */
   onClose: () => void;
   title: string;
   message?: string;
-  /** Stays in view below the content, which scrolls. */
+  /** Stays in view below the content, unless the screen is so low that both must scroll. */
   footer?: ReactNode;
 }
 
@@ -70,6 +80,8 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const entryOffset = useAnimatedTarget(0, 160);
   const drag = useDragToDismiss(onClose);
+  const {height} = useWindowDimensions();
+  const isFooterPinned = footer !== undefined && height >= MIN_PINNED_FOOTER_SCREEN_HEIGHT;
   const bottomMargin = {paddingBottom: Math.max(insets.bottom, 20)};
   return (
     <Animated.View
@@ -81,15 +93,20 @@ function SheetPanel({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && bottomMargin]}
+        contentContainerStyle={[styles.content, !isFooterPinned && bottomMargin]}
       >
         <Stack gap="sm">
           <Text variant="heading">{title}</Text>
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
         </Stack>
         {children}
+        {footer !== undefined && !isFooterPinned && <Stack gap="sm">{footer}</Stack>}
       </ScrollView>
-      {footer ? <View style={[styles.footer, bottomMargin]}>{footer}</View> : null}
+      {isFooterPinned && (
+        <Stack gap="sm" style={[styles.footer, bottomMargin]}>
+          {footer}
+        </Stack>
+      )}
     </Animated.View>
   );
 }
@@ -113,5 +130,5 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   content: {gap: SPACING.lg, paddingHorizontal: 20, paddingVertical: SPACING.xs},
-  footer: {gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.md},
+  footer: {paddingHorizontal: 20, paddingTop: SPACING.md},
 }));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Screen} from '../../ui/Screen';
 import {AccountSection} from '../account/AccountSection';
+import {AccessSection} from './sections/AccessSection';
 import {GeneralSection} from './sections/GeneralSection';
 import {RecordingSection} from './sections/RecordingSection';
 import {SensitivitySection} from './sections/SensitivitySection';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <SensitivitySection />
       <StorageSection />
       <GeneralSection />
+      <AccessSection />
       <AccountSection />
     </Screen>
   );

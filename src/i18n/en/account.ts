@@ -12,6 +12,7 @@ export const account = {
     pro: 'Pro',
     trial_one: 'Pro trial · {{count}} day',
     trial_other: 'Pro trial · {{count}} days',
+    shortTrial: 'Pro · {{dayCount}} d',
   },
   emailStep: {
     title: 'Keep your evidence safe',

@@ -42,6 +42,7 @@ export const settings = {
     systemLanguage: 'Automatic',
     systemLanguageDescription: 'Follows your phone',
   },
+  access: 'Access and data',
   backgroundLogging: {
     title: 'Background logging',
     message:

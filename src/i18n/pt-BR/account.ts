@@ -15,10 +15,11 @@ export const account: Translation<typeof en> = {
     pro: 'Pro',
     trial_one: 'Pro grátis · {{count}} dia',
     trial_other: 'Pro grátis · {{count}} dias',
+    shortTrial: 'Pro · {{dayCount}} d',
   },
   emailStep: {
     title: 'Suas provas a salvo',
-    hint: 'Vamos enviar um código por e-mail. Não tem senha, e o primeiro acesso cria sua conta.',
+    hint: 'Vamos enviar um código por e-mail. Não precisa de senha: o primeiro acesso já cria sua conta.',
     label: 'E-mail',
     placeholder: 'voce@exemplo.com',
     sendCode: 'Enviar código',
@@ -50,7 +51,7 @@ export const account: Translation<typeof en> = {
     rate_limited: 'Muitas tentativas. Espere alguns minutos e tente de novo.',
     unauthorized: 'Sua sessão terminou. Entre de novo primeiro.',
     trip_active: 'Encerre a viagem antes de sair desta conta.',
-    offline: 'Você está sem internet. Conecte-se e tente de novo.',
+    offline: 'Você está sem conexão. Conecte-se e tente de novo.',
     unreachable: 'O servidor está demorando para responder. Tente de novo.',
     unexpected: 'Algo deu errado. Tente de novo em instantes.',
   },
@@ -108,7 +109,7 @@ export const account: Translation<typeof en> = {
     title: 'Excluir conta',
     question: 'Excluir sua conta?',
     message:
-      'Suas rotas, momentos importantes, fotos, vídeos, links e acessos da família serão apagados da nuvem para sempre. As gravações deste celular ficam até você apagá-las.',
+      'Suas rotas, momentos importantes, fotos, vídeos, links e acessos da família serão excluídos da nuvem para sempre. As gravações deste celular ficam até você excluir.',
     subscription: 'Sua assinatura continua sendo renovada',
     subscriptionMessage: 'Cancele na loja de aplicativos para parar a cobrança.',
     word: 'EXCLUIR',
@@ -117,6 +118,6 @@ export const account: Translation<typeof en> = {
     decline: 'Manter minha conta',
     failure: 'A exclusão não foi confirmada',
     done: 'Conta excluída',
-    doneMessage: 'Seus dados na nuvem foram apagados.',
+    doneMessage: 'Seus dados na nuvem foram excluídos.',
   },
 };

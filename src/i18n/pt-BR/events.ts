@@ -22,7 +22,7 @@ export const events: Translation<typeof en> = {
     local: 'Só neste celular',
     saving: 'Salvando o vídeo',
     pending: 'Na fila de envio',
-    offline: 'Aguardando rede',
+    offline: 'Aguardando conexão',
     paused: 'Backup pausado',
     turned_off: 'Backup desativado',
     uploading: 'Enviando {{percent}}%',

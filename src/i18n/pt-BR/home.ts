@@ -7,7 +7,7 @@ export const home: Translation<typeof en> = {
   start: 'Iniciar',
   startFailed: {
     title: 'Não foi possível iniciar a viagem',
-    message: 'Veja se a localização está ligada e se há espaço no celular, e tente de novo.',
+    message: 'Veja se a localização está ativada e se há espaço no celular, e tente de novo.',
   },
   routeOnly: 'Só rota',
   gpsSearching: 'Buscando GPS',
@@ -16,13 +16,13 @@ export const home: Translation<typeof en> = {
   storage: {
     label: 'Armazenamento usado',
     remaining: '{{size}} livres',
-    remainingTime: 'cerca de {{duration}} até regravar',
+    remainingTime: 'cerca de {{duration}} até sobrescrever',
     looping: 'o vídeo novo substitui o mais antigo',
   },
   hints: {
     cameraOff: {title: 'Câmera desativada', message: 'As viagens registram a rota sem vídeo.'},
     all_protected: {
-      title: 'Espaço cheio de vídeos protegidos',
+      title: 'Espaço ocupado por vídeos protegidos',
       message: 'A gravação cai para 720p. Aumente o limite ou exclua alguns.',
     },
     device_full: {
@@ -35,7 +35,7 @@ export const home: Translation<typeof en> = {
     permission:
       'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Permita a localização precisa para começar a gravar.',
     service:
-      'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Ligue a localização nos ajustes do celular para começar a gravar.',
+      'Sua rota, sua velocidade e o local de uma batida vêm do GPS. Ative a localização nos ajustes do celular para começar a gravar.',
     allow: 'Permitir localização',
   },
 };

@@ -7,7 +7,7 @@ export const onboarding: Translation<typeof en> = {
     title: 'Seu celular agora é uma dashcam',
     action: 'Começar',
     recordTitle: 'Um toque grava a viagem',
-    recordMessage: 'Vídeo e rota, em um loop que nunca lota.',
+    recordMessage: 'Vídeo e rota, em gravação contínua que não lota o celular.',
     eventsTitle: 'Momentos importantes ficam salvos',
     eventsMessage: 'Em uma batida, guardamos o antes e o depois.',
     privacyTitle: 'Privado desde o início',
@@ -26,7 +26,7 @@ export const onboarding: Translation<typeof en> = {
     message: 'O painel e a detecção de batidas se adaptam ao seu veículo. Dá para mudar depois.',
     bicycle: 'Distância e subida',
     boat: 'Nós e rumo',
-    flight: 'Altitude e ascensão',
+    flight: 'Altitude e variômetro',
   },
   account: {
     title: 'Tudo pronto para gravar',

@@ -9,7 +9,7 @@ export const permissions: Translation<typeof en> = {
   camera: {name: 'Câmera', reason: 'Filma a via durante a viagem.'},
   microphone: {name: 'Microfone', reason: 'Grava o som dos seus vídeos.'},
   location: {name: 'Localização precisa', reason: 'Registra rota, velocidade e altitude.'},
-  notifications: {name: 'Notificações', reason: 'Mostra que a viagem segue sendo registrada.'},
+  notifications: {name: 'Notificações', reason: 'Mostra que a viagem continua sendo registrada.'},
   bluetooth: {name: 'Bluetooth', reason: 'Lê o motor por um adaptador OBD-II.'},
   backgroundLocation: {
     name: 'Localização o tempo todo',

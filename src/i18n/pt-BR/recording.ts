@@ -3,20 +3,20 @@ import type {Translation} from '../translation';
 
 export const recording: Translation<typeof en> = {
   notification: {
-    title: 'Registrando seu trajeto',
+    title: 'Registrando sua rota',
     body: 'O vídeo só é gravado com o app aberto.',
     bodyWithoutAccelerometer:
-      'O vídeo e a detecção de impacto só funcionam com o app aberto. Freadas bruscas ainda são detectadas.',
+      'O vídeo e a detecção de impacto só funcionam com o app aberto. Paradas bruscas continuam sendo detectadas.',
   },
   status: {
     recording: 'REC {{elapsedTime}}',
     starting: 'Ligando a câmera',
-    route_only: 'Só trajeto {{elapsedTime}}',
+    route_only: 'Só rota {{elapsedTime}}',
   },
   settings: 'Ajustes',
   locked: 'Travado',
   cabin: 'Cabine',
-  searchingGps: 'Procurando GPS',
+  searchingGps: 'Buscando GPS',
   noVideo: 'Sem vídeo',
   stop: {
     hold: 'Segure para parar',
@@ -31,27 +31,27 @@ export const recording: Translation<typeof en> = {
     topSpeed: 'Máxima',
     heading: 'Rumo',
     groundSpeed: 'Vel. solo',
-    aboveLaunch: 'Sobre rampa',
+    aboveLaunch: 'Sobre a rampa',
     verticalSpeed: 'Velocidade vertical',
   },
   compassPoints: 'N NNE NE ENE L ESE SE SSE S SSO SO OSO O ONO NO NNO',
   allowCamera: 'Permitir',
   warnings: {
-    camera_paused: 'Câmera pausada — o trajeto segue registrado',
-    camera_denied: 'Sem acesso à câmera — registrando só o trajeto',
-    camera_failed: 'A câmera parou — reiniciando, o trajeto segue registrado',
-    device_full: 'Celular sem espaço — registrando só o trajeto',
+    camera_paused: 'Câmera pausada — a rota continua sendo registrada',
+    camera_denied: 'Sem acesso à câmera — registrando só a rota',
+    camera_failed: 'A câmera parou e vai reiniciar — o registro da rota continua',
+    device_full: 'Celular sem espaço — registrando só a rota',
     battery_low: 'Bateria fraca — conecte o carregador para voltar a gravar',
     overheated: 'Celular muito quente — sem vídeo até esfriar',
-    all_protected: 'Espaço tomado por vídeos protegidos — gravando em 720p',
+    all_protected: 'Espaço ocupado por vídeos protegidos — gravando em 720p',
     heat_reduced: 'Celular quente — gravando vídeo mais leve',
     cabin_failed: 'A câmera da cabine parou — gravando só a via',
     audio_interrupted: 'Microfone em uso — gravando sem som',
-    location_off: 'Localização desligada — o trajeto não está sendo registrado',
-    route_unsaved: 'Sem espaço para salvar o trajeto — libere espaço',
+    location_off: 'Localização desativada — a rota não está sendo registrada',
+    route_unsaved: 'Sem espaço para salvar a rota — libere espaço',
   },
   report: {
-    preventGaps: 'Evitar que se repita',
+    preventGaps: 'Evitar que isso se repita',
     done: 'Entendi',
     duration: 'Tempo',
     video: 'Vídeo',
@@ -59,7 +59,7 @@ export const recording: Translation<typeof en> = {
     unsaved: {
       title: 'Libere espaço para terminar de salvar',
       message:
-        'O celular está cheio, e o final desta viagem ainda não foi salvo. Não feche o app e apague algo: ele termina de salvar sozinho.',
+        'O celular está cheio, e o final desta viagem ainda não foi salvo. Exclua algum arquivo sem fechar este app, e ele termina de salvar sozinho.',
     },
     recovered: {
       title: 'Sua última viagem foi recuperada',
@@ -70,7 +70,7 @@ export const recording: Translation<typeof en> = {
     background_gap: {
       title: 'Viagem salva, com uma lacuna',
       message:
-        'Nenhuma posição chegou por {{duration}} com o app em segundo plano. Se você não estava em um túnel ou garagem, a economia de bateria pode ter parado o registro.',
+        'O app ficou {{duration}} sem receber a posição em segundo plano. Se você não estava em um túnel ou garagem, a economia de bateria pode ter interrompido o registro.',
     },
   },
 };

@@ -23,7 +23,7 @@ export const settings: Translation<typeof en> = {
     low: 'Baixa',
     medium: 'Média',
     high: 'Alta',
-    footnote: 'Um choque acima de {{thresholdG}} g é salvo como momento importante.',
+    footnote: 'Um impacto acima de {{thresholdG}} g é salvo como momento importante.',
   },
   storage: {
     title: 'Armazenamento',
@@ -38,23 +38,24 @@ export const settings: Translation<typeof en> = {
   general: {
     title: 'Geral',
     units: 'Unidades',
-    metric: 'Métricas',
-    imperial: 'Imperiais',
+    metric: 'Métrico',
+    imperial: 'Imperial',
     unitsMessage: 'Barcos sempre usam nós e milhas náuticas.',
     language: 'Idioma',
     systemLanguage: 'Automático',
     systemLanguageDescription: 'Segue o idioma do celular',
   },
+  access: 'Acesso e dados',
   backgroundLogging: {
     title: 'Rota em segundo plano',
     message:
-      'O vídeo pausa quando você sai do app, mas a rota continua. Alguns celulares a interrompem para poupar bateria, o que deixa falhas no trajeto.',
+      'O vídeo pausa quando você sai do app, mas a rota continua. Alguns celulares a interrompem para poupar bateria, o que deixa lacunas na rota.',
     stepsTitle: 'Neste celular',
     footnote: 'Os nomes dos menus mudam conforme a versão.',
     steps: {
       apple: [
         'Nos Ajustes, toque em Localização, escolha Sempre e mantenha Localização Precisa ativada.',
-        'Não feche o app deslizando durante a viagem: isso a encerra.',
+        'Não force o fechamento do app durante a viagem: isso a encerra.',
       ],
       android: [
         'Nas configurações do app, abra Bateria e escolha Sem restrições.',

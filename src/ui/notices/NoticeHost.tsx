@@ -23,6 +23,8 @@ const TONE_APPEARANCES = {
 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
+  // The type before the first notice. The library's default is an empty, unlabelled button.
+  none: () => null,
   notice: ({props, isVisible, hide}: ToastConfigParams<Notice>) => (
     <NoticeCard notice={props} isVisible={isVisible} onDismiss={hide} />
   ),
@@ -49,7 +51,13 @@ export const NoticeHost = observer(function NoticeHost({
   }, [notice, notices]);
 
   // Below the header, so that a notice never covers the back button or the recording indicator.
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + MIN_TOUCH_TARGET + SPACING.lg} />;
+  return (
+    <Toast
+      type="none"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + MIN_TOUCH_TARGET + SPACING.lg}
+    />
+  );
 });
 
 interface NoticeCardProps {

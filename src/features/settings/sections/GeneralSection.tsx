@@ -1,17 +1,12 @@
 import {getDisplayUnits, UNIT_SYSTEMS} from '@dashcam/core/units';
-import {useNavigation} from '@react-navigation/native';
-import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Languages from 'lucide-react-native/icons/languages';
-import Lock from 'lucide-react-native/icons/lock';
 import Ruler from 'lucide-react-native/icons/ruler';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
-import {ListRow} from '../../../ui/ListRow';
 import {type PickerOption, PickerRow} from '../../../ui/PickerRow';
 import {Section} from '../../../ui/Section';
 import type {Settings} from '../settings';
@@ -19,7 +14,6 @@ import {useSaveSettings} from '../useSaveSettings';
 
 export const GeneralSection = observer(function GeneralSection(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {unitSystem, language} = useServices().settings.values;
   const saveSettings = useSaveSettings();
 
@@ -56,21 +50,6 @@ export const GeneralSection = observer(function GeneralSection(): ReactElement {
           options={languageOptions}
           value={language}
           onChange={value => saveSettings({language: value})}
-        />
-        <ListRow
-          icon={ShieldCheck}
-          title={t('permissions.title')}
-          onPress={() => navigation.navigate('Permissions')}
-        />
-        <ListRow
-          icon={BatteryCharging}
-          title={t('settings.backgroundLogging.title')}
-          onPress={() => navigation.navigate('BackgroundLogging')}
-        />
-        <ListRow
-          icon={Lock}
-          title={t('privacy.title')}
-          onPress={() => navigation.navigate('Privacy')}
         />
       </ListCard>
     </Section>
