@@ -54,13 +54,16 @@ function findTextFaults(elements: Element[], untranslatedPattern: string): strin
 
   function hasBrokenWord(element: Element): boolean {
     const textNodes = [...element.childNodes].filter(node => node instanceof Text);
-    return textNodes.some(node =>
-      [...node.data.matchAll(/[\p{L}\p{N}]{2,}/gu)].some(({index, 0: word}) => {
-        const range = new Range();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
-      }),
+    // An email address may be wider than the screen.
+    return textNodes.some(
+      node =>
+        !node.data.includes('@') &&
+        [...node.data.matchAll(/[\p{L}\p{N}]{2,}/gu)].some(({index, 0: word}) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
+        }),
     );
   }
 

@@ -6,11 +6,11 @@ import type {Page} from '@playwright/test';
 import {auditScreen} from './auditScreen';
 import {expect, test} from './fixtures';
 import type {Phone} from './Phone';
-import {parseVariants, type Variant} from './screenshotVariants';
+import {parseVariant, parseVariants, type Variant} from './screenshotVariants';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const VARIANTS = parseVariants(process.env.VARIANTS);
-const [BASE_VARIANT] = parseVariants('dark-en');
+const BASE_VARIANT = parseVariant('dark-en');
 const HIDDEN_NOTICE_STYLE = '[data-testid=toastAnimatedContainer] {display: none}';
 
 interface CaptureOptions {
@@ -31,21 +31,15 @@ export const scene = test.extend<{
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }>({
   capture: ({phone: scenePhone, browser}, use) =>
-    use(async (name, {phone = scenePhone, prepare, showsNotice = false} = {}) => {
+    use(async (name, {phone = scenePhone, ...options} = {}) => {
       const figures = [];
       for (const variant of VARIANTS) {
-        await applyVariant(phone, variant);
-        await prepare?.();
-        await waitForRendering(phone.page);
-        const image = await phone.page.screenshot({
-          path: path.join(OUTPUT_DIRECTORY, name, `${variant.name}.png`),
-          style: showsNotice ? undefined : HIDDEN_NOTICE_STYLE,
-        });
+        const image = await takeScreenshot(phone, name, variant, options);
         const faults = await auditScreen(phone.page);
         faults.forEach(fault => console.warn(`AUDIT ${name}/${variant.name} ${fault}`));
         figures.push(formatFigure(variant, image));
       }
-      await applyVariant(phone, BASE_VARIANT!);
+      await applyVariant(phone, BASE_VARIANT);
 
       const sheetPage = await browser.newPage({
         deviceScaleFactor: 1,
@@ -62,6 +56,21 @@ export const scene = test.extend<{
       await sheetPage.close();
     }),
 });
+
+export async function takeScreenshot(
+  phone: Phone,
+  name: string,
+  variant: Variant,
+  {prepare, showsNotice = false}: Omit<CaptureOptions, 'phone'> = {},
+): Promise<Buffer> {
+  await applyVariant(phone, variant);
+  await prepare?.();
+  await waitForRendering(phone.page);
+  return phone.page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, name, `${variant.name}.png`),
+    style: showsNotice ? undefined : HIDDEN_NOTICE_STYLE,
+  });
+}
 
 async function applyVariant(
   phone: Phone,

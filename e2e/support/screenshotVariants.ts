@@ -32,7 +32,7 @@ export function parseVariants(selection = 'default'): Variant[] {
     .map(parseVariant);
 }
 
-function parseVariant(name: string): Variant {
+export function parseVariant(name: string): Variant {
   const options = name.split('-');
   if (!options.every(option => OPTIONS.includes(option))) {
     throw new Error(
