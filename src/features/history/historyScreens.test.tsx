@@ -1,10 +1,13 @@
+import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
 
+import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
 import {renderApp} from '../../../dev/testing/renderScreen';
 import {createTestSegment, saveTestSegment, saveTestTrip} from '../../../dev/testing/saveTestTrip';
+import {StubApi, TEST_EMAIL} from '../../../dev/testing/StubApi';
 import type {Services} from '../../app/createServices';
 import {saveEventRecord} from '../events/eventQueries';
 
@@ -28,8 +31,8 @@ async function saveMorningTrip({database}: Services, date = '2027-01-08', hasAlt
   );
 }
 
-async function openCalendar(prepare?: (services: Services) => Promise<void>) {
-  const app = await renderApp({prepare: services => prepare?.(services)});
+async function openCalendar(prepare?: (services: Services) => Promise<unknown>, platform?) {
+  const app = await renderApp({platform, prepare: services => prepare?.(services)});
   const pressControl = async (name: string | RegExp, role = 'button') => {
     fireEvent.press(screen.getByRole(role, {name}));
     await app.advanceTime(0);
@@ -49,6 +52,15 @@ describe('Calendar', () => {
     await openCalendar();
 
     expect(screen.getByText('No trips yet — tap Start on Home.')).toBeOnTheScreen();
+  });
+
+  it('does not claim that there are no trips when the cloud is unreachable', async () => {
+    const platform = await createFakePlatform();
+    new StubApi(platform).stubError(tripEndpoints.listTrips, 'service_unavailable');
+
+    await openCalendar(({accountManager}) => accountManager.signIn(TEST_EMAIL, '123456'), platform);
+
+    expect(screen.getByText(/those in the cloud could not be loaded/)).toBeOnTheScreen();
   });
 
   it('announces the trips and important moments of a marked day', async () => {

@@ -41,7 +41,7 @@ export const family = {
     footnote: 'They see your position and photos, never videos.',
     paused: 'Sharing is paused',
     needsPlan: 'These people will see you again when you’re back on Pro.',
-    needsBackup: 'These people will see you again when cloud backup is back on.',
+    needsBackup: 'Turn on cloud backup so that these people can see you again.',
   },
   upgrade: {
     title: 'Share your trips live with Pro',

@@ -13,6 +13,8 @@ export const history = {
     recentDays: 'Recent days',
     emptyTitle: 'No trips yet — tap Start on Home.',
     emptyMessage: 'Each day you record shows up here with its route, videos and photos.',
+    cloudUnreachable:
+      'There are no trips on this phone, and those in the cloud could not be loaded.',
     emptyMonth: 'No trips this month',
     showLastTrip: 'Your last trip was on {{date}}',
     incompleteTitle: 'Some trips could not be listed',

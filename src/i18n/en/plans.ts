@@ -22,7 +22,7 @@ export const plans = {
   saving: 'Save {{savingPercent}}%',
   benefits: {
     essential: 'Everything in Essential',
-    retention: '{{dayCount}} days of route and photos',
+    retention: '{{dayCount}} days of cloud routes and photos',
     dualCamera: 'Road and cabin cameras together',
     familyLive: 'Family can follow you live',
     lightCopies: 'Video copies over Wi-Fi',
@@ -74,10 +74,10 @@ export const plans = {
       title: 'No subscription found',
       message: 'Check that this phone uses the store account that made the purchase.',
     },
-    cancelled: {title: 'Cancelled', message: 'You weren’t charged, and your plan is unchanged.'},
+    cancelled: {title: 'Purchase cancelled', message: 'You weren’t charged, and your plan is unchanged.'},
     pending: {
       title: 'Waiting for your payment',
-      message: 'Your plan starts by itself once the store receives the payment or its approval.',
+      message: 'Your plan starts automatically once the store receives the payment or its approval.',
     },
     unconfirmed: {
       title: 'We’re confirming your purchase',
@@ -119,7 +119,7 @@ export const plans = {
     essential: 'Your Essential plan has ended',
     pro: 'Your Pro plan has ended',
     toFree: 'Recording and crash backup stay free.',
-    toPlan: 'Your Essential plan carries on.',
+    toPlan: 'Your Essential plan continues.',
     action: 'See plans',
   },
 } as const;

@@ -40,7 +40,7 @@ export const privacy = {
     failure: 'Couldn’t check who has access',
     family: 'Family',
     noViewers: 'Nobody follows you',
-    links: 'Route links',
+    links: 'Shared links',
     noLinks: 'No active links',
     activeLinks_one: '{{count}} active link. Anyone who has it sees the route.',
     activeLinks_other: '{{count}} active links. Anyone who has one sees its route.',
@@ -58,7 +58,7 @@ export const privacy = {
   },
   cloud: {
     title: 'Kept in the cloud',
-    footnote: 'Each item is erased automatically when its time is up.',
+    footnote: 'Each item is deleted automatically when its time is up.',
     nothing: 'Nothing',
     nothingSubtitle: 'Without an account, your recordings never leave this phone',
     events: 'Important moments',

@@ -37,7 +37,7 @@ export const family: Translation<typeof en> = {
     unavailable: {
       title: 'Acesso encerrado',
       message:
-        'Você não vê mais as viagens desta pessoa. Um novo código de convite devolve o acesso.',
+        'Você não vê mais as viagens desta pessoa. Para voltar a ver, peça um novo código de convite.',
     },
   },
   viewers: {
@@ -46,8 +46,8 @@ export const family: Translation<typeof en> = {
     since: 'Desde {{date}}',
     footnote: 'Elas veem sua posição e suas fotos, nunca os vídeos.',
     paused: 'Compartilhamento pausado',
-    needsPlan: 'Estas pessoas voltam a ver você quando você voltar ao Pro.',
-    needsBackup: 'Estas pessoas voltam a ver você quando o backup na nuvem for reativado.',
+    needsPlan: 'Com o Pro, estas pessoas voltam a ver você.',
+    needsBackup: 'Ative o backup na nuvem para que estas pessoas voltem a ver você.',
   },
   upgrade: {
     title: 'Compartilhe viagens ao vivo com o Pro',
@@ -60,9 +60,9 @@ export const family: Translation<typeof en> = {
     create: 'Criar código',
     failure: 'O código não foi criado',
     instructions: 'Envie para uma pessoa de confiança. Ela digita o código na aba Família do app.',
-    expiry: 'Vale uma vez, até {{expiry}}',
+    expiry: 'Uso único, válido até {{expiry}}',
     share: 'Enviar código',
-    shareFailure: 'O código não foi compartilhado',
+    shareFailure: 'O código não foi enviado',
     shareText:
       'Acompanhe minhas viagens ao vivo no Dashcam GPS. Abra a aba Família, toque em “Digitar um código” e use {{code}} (vale por 24 horas).',
     done: 'Pronto',
@@ -96,8 +96,8 @@ export const family: Translation<typeof en> = {
     failure: 'Você ainda acompanha {{name}}',
   },
   failures: {
-    malformed_code: 'O código tem 9 letras e números.',
-    invalid_code: 'Este código está errado, já foi usado ou venceu. Confira ou peça outro.',
+    malformed_code: 'O código tem 9 caracteres, entre letras e números.',
+    invalid_code: 'Este código está errado, já foi usado ou expirou. Confira ou peça outro.',
     own_invite: 'Este código é seu. Envie para quem vai acompanhar você.',
     quota_exceeded:
       'Cada conta pode acompanhar 10 pessoas e ser vista por 10. Alguém precisa sair antes.',

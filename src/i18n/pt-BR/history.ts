@@ -16,6 +16,7 @@ export const history: Translation<typeof en> = {
     recentDays: 'Últimos dias',
     emptyTitle: 'Nenhuma viagem ainda — toque em Iniciar na tela Início.',
     emptyMessage: 'Cada dia que você gravar aparece aqui, com rota, vídeos e fotos.',
+    cloudUnreachable: 'Não há viagens neste celular, e não foi possível carregar as da nuvem.',
     emptyMonth: 'Nenhuma viagem neste mês',
     showLastTrip: 'Sua última viagem foi em {{date}}',
     incompleteTitle: 'Não foi possível listar algumas viagens',

@@ -13,7 +13,7 @@ export const plans: Translation<typeof en> = {
     guest: 'Contas novas ganham 30 dias de Pro, sem cartão.',
     free: 'Gravação, histórico e backup de rotas e momentos importantes são grátis.',
     paidUntil: 'Pago até {{date}}.',
-    renews: 'O {{product}} renova em {{date}}.',
+    renews: 'O {{product}} será renovado em {{date}}.',
     changes: '{{product}} até {{date}}. Depois, {{nextProduct}}.',
     ends: 'O {{product}} termina em {{date}}. Não haverá nova cobrança.',
     grace: 'A renovação não foi paga. Atualize o pagamento até {{date}} para manter o {{product}}.',
@@ -26,7 +26,7 @@ export const plans: Translation<typeof en> = {
   saving: 'Economize {{savingPercent}}%',
   benefits: {
     essential: 'Tudo do Essencial',
-    retention: '{{dayCount}} dias de rota e fotos',
+    retention: '{{dayCount}} dias de rotas e fotos na nuvem',
     dualCamera: 'Câmeras da via e da cabine juntas',
     familyLive: 'A família acompanha ao vivo',
     lightCopies: 'Cópias de vídeo pelo Wi-Fi',
@@ -43,13 +43,13 @@ export const plans: Translation<typeof en> = {
   dismiss: 'Entendi',
   renewalTerms: {
     app_store:
-      'Uma nova assinatura é cobrada hoje na sua Conta Apple, mesmo no período grátis, e renova automaticamente pelo preço indicado, a menos que você cancele até 24 horas antes do fim do período.',
+      'Uma nova assinatura é cobrada hoje na sua Conta Apple, mesmo no período grátis, e é renovada automaticamente pelo preço indicado, a menos que você cancele até 24 horas antes do fim do período.',
     play_store:
-      'Uma nova assinatura é cobrada hoje pelo Google Play, mesmo no período grátis, e renova automaticamente pelo preço indicado até você cancelar no Google Play.',
+      'Uma nova assinatura é cobrada hoje pelo Google Play, mesmo no período grátis, e é renovada automaticamente pelo preço indicado até você cancelar no Google Play.',
   },
   freeUse: 'Você pode continuar gravando sem plano. Duas câmeras exigem um celular compatível.',
   banners: {
-    offline: {title: 'Você está sem conexão', message: 'Conecte-se para escolher um plano.'},
+    offline: {title: 'Sem conexão', message: 'Conecte-se para escolher um plano.'},
     unavailable: {
       title: 'A loja está indisponível',
       message: 'Confira se há uma conta ativa na loja de apps deste celular.',
@@ -81,22 +81,22 @@ export const plans: Translation<typeof en> = {
       title: 'Nenhuma assinatura encontrada',
       message: 'Confira se este celular usa a conta da loja que fez a compra.',
     },
-    cancelled: {title: 'Cancelado', message: 'Nada foi cobrado, e seu plano continua o mesmo.'},
+    cancelled: {title: 'Compra cancelada', message: 'Nada foi cobrado, e seu plano continua o mesmo.'},
     pending: {
       title: 'Aguardando seu pagamento',
-      message: 'Seu plano começa sozinho quando a loja receber o pagamento ou a aprovação.',
+      message: 'Seu plano começa automaticamente quando a loja receber o pagamento ou a aprovação.',
     },
     unconfirmed: {
       title: 'Estamos confirmando sua compra',
       message: 'Seu plano muda assim que a loja confirmar. Não precisa comprar de novo.',
     },
     failed: {
-      title: 'Não deu certo',
+      title: 'A compra não foi concluída',
       message: 'Seu plano continua o mesmo. Confira a forma de pagamento na loja e tente de novo.',
     },
     unavailable: {
       title: 'Compras indisponíveis no momento',
-      message: 'Nada foi cobrado. Tente mais tarde.',
+      message: 'Nada foi cobrado. Tente de novo mais tarde.',
     },
     unreachable: {
       title: 'Sem resposta do servidor',
@@ -125,7 +125,7 @@ export const plans: Translation<typeof en> = {
     trial: 'Seu período de Pro grátis terminou',
     essential: 'Seu plano Essencial terminou',
     pro: 'Seu plano Pro terminou',
-    toFree: 'Gravação e backup de acidentes seguem grátis.',
+    toFree: 'Gravação e backup de batidas continuam grátis.',
     toPlan: 'Seu plano Essencial continua.',
     action: 'Ver planos',
   },

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const privacy: Translation<typeof en> = {
   title: 'Privacidade',
   promise: {
-    title: 'Sem anúncios nem rastreadores',
+    title: 'Sem anúncios nem rastreamento',
     message: 'Suas gravações são só suas até você compartilhar. Nunca vendemos seus dados.',
   },
   signIn: {
@@ -43,7 +43,7 @@ export const privacy: Translation<typeof en> = {
     failure: 'Não foi possível verificar quem tem acesso',
     family: 'Família',
     noViewers: 'Ninguém acompanha você',
-    links: 'Links de rota',
+    links: 'Links compartilhados',
     noLinks: 'Nenhum link ativo',
     activeLinks_one: '{{count}} link ativo. Quem tiver o link vê a rota.',
     activeLinks_other: '{{count}} links ativos. Quem tiver um deles vê a rota.',
@@ -61,7 +61,7 @@ export const privacy: Translation<typeof en> = {
   },
   cloud: {
     title: 'Guardado na nuvem',
-    footnote: 'Cada item é apagado automaticamente no fim do prazo.',
+    footnote: 'Cada item é excluído automaticamente no fim do prazo.',
     nothing: 'Nada',
     nothingSubtitle: 'Sem conta, suas gravações nunca saem deste celular',
     events: 'Momentos importantes',
@@ -111,7 +111,7 @@ export const privacy: Translation<typeof en> = {
     progress: '{{received}} de cerca de {{size}}. Deixe o app aberto.',
     cancel: 'Cancelar download',
     noSpace: 'Falta espaço neste celular',
-    noSpaceMessage: 'É preciso ter {{size}} livres. Exclua alguns vídeos e tente de novo.',
+    noSpaceMessage: 'É preciso ter {{size}} de espaço livre. Exclua alguns vídeos e tente de novo.',
     failure: 'Seus dados não foram baixados',
     ready: 'Seu arquivo está pronto',
     readyMessage: 'Ele mostra por onde você andou, então guarde em um lugar seguro.',

@@ -229,6 +229,16 @@ describe('viewers', () => {
     expect(screen.getByText('João can still see you')).toBeVisible();
   });
 
+  it('leads to Privacy when sharing is paused because backup is off', async () => {
+    stubApi.viewers = [TEST_VIEWER];
+    stubApi.account.consentVersion = null;
+    await openFamily();
+
+    await pressText('Turn on');
+
+    expect(screen.getByText('No ads, no tracking')).toBeVisible();
+  });
+
   it('replaces inviting, but not removing, with an upgrade prompt without Pro', async () => {
     stubApi.viewers = [TEST_VIEWER];
     stubApi.account.trialEndsAt = 0;

@@ -28,7 +28,7 @@ export const FollowedPersonScreen = observer(function FollowedPersonScreen({
   const person = following.people?.find(({grantId}) => grantId === route.params.grantId);
   useFamilyPolling();
   return (
-    <Screen title={t('family.title')}>
+    <Screen title={person?.displayName ?? t('family.title')}>
       {person ? <PersonDetails person={person} /> : <MissingPerson />}
     </Screen>
   );

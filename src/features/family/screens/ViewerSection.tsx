@@ -27,6 +27,10 @@ export const ViewerSection = observer(function ViewerSection(): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   const hasViewers = viewers !== null && viewers.length > 0;
   const displayName = account.profile?.displayName;
+  const backupAction = {
+    label: t('sharing.backupOff.action'),
+    onPress: () => navigation.navigate('Privacy'),
+  };
 
   return (
     <>
@@ -41,23 +45,26 @@ export const ViewerSection = observer(function ViewerSection(): ReactElement {
             icon={CirclePause}
             title={t('family.viewers.paused')}
             message={t(hasPlan ? 'family.viewers.needsBackup' : 'family.viewers.needsPlan')}
+            action={hasPlan ? backupAction : undefined}
           />
         )}
-        <ListCard>
-          {viewers?.map(viewer => (
-            <ViewerRow key={viewer.grantId} viewer={viewer} />
-          ))}
-          {hasPlan && (
-            <ListRow
-              icon={UserPlus}
-              iconTone="accent"
-              title={t('family.invite.title')}
-              titleColor="accentText"
-              subtitle={viewers?.length === 0 ? t('family.viewers.empty') : undefined}
-              onPress={() => setOpenSheet('invite')}
-            />
-          )}
-        </ListCard>
+        {(hasViewers || hasPlan) && (
+          <ListCard>
+            {viewers?.map(viewer => (
+              <ViewerRow key={viewer.grantId} viewer={viewer} />
+            ))}
+            {hasPlan && (
+              <ListRow
+                icon={UserPlus}
+                iconTone="accent"
+                title={t('family.invite.title')}
+                titleColor="accentText"
+                subtitle={viewers?.length === 0 ? t('family.viewers.empty') : undefined}
+                onPress={() => setOpenSheet('invite')}
+              />
+            )}
+          </ListCard>
+        )}
         {!hasPlan && (
           <UpgradePrompt
             title={t('family.upgrade.title')}

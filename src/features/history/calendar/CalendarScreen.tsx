@@ -25,7 +25,7 @@ import {useToday} from './useToday';
 export const CalendarScreen = observer(function CalendarScreen(): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
-  const {history, cloudRestore} = useServices();
+  const {history, cloudRestore, network} = useServices();
   const today = useToday();
   const titleVariant = useIsNarrowScreen() ? 'heading' : 'title';
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
@@ -41,6 +41,17 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactElement {
         <ErrorState
           message={isIncomplete ? t('history.calendar.incompleteMessage') : undefined}
           onRetry={query.retry}
+        />
+      </Screen>
+    );
+  }
+  if (hasNoTrips && cloudRestore.state === 'failed') {
+    return (
+      <Screen title={t('history.calendar.title')} isTab>
+        <ErrorState
+          isOffline={!network.isOnline}
+          message={t('history.calendar.cloudUnreachable')}
+          onRetry={() => void cloudRestore.restoreAll()}
         />
       </Screen>
     );
