@@ -26,6 +26,7 @@ const DATE_FORMATS = {
   time: {timeStyle: 'short'},
   timeWithSeconds: {timeStyle: 'medium'},
   weekdayDayMonth: {weekday: 'long', day: 'numeric', month: 'long'},
+  shortWeekdayDayMonth: {weekday: 'short', day: 'numeric', month: 'long'},
   dayMonth: {day: 'numeric', month: 'long'},
   shortDayMonth: {day: 'numeric', month: 'short'},
   date: {day: 'numeric', month: 'long', year: 'numeric'},

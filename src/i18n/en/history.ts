@@ -55,7 +55,7 @@ export const history = {
     deleteCloudMessage:
       'Its route, videos and photos will be deleted from this phone and from the cloud. This cannot be undone.',
     deleteWholeTrip: 'It crosses midnight, so it will be deleted from both days.',
-    deleteProtected: 'Protected videos will be deleted too.',
+    deleteProtected: 'Protected videos will be deleted too',
     deleteKeepsEvents: 'Its important moments and their clips will be kept.',
     deleted: 'Trip deleted',
     deleteFailed: 'The trip could not be deleted. Please try again.',

@@ -74,10 +74,14 @@ export const plans = {
       title: 'No subscription found',
       message: 'Check that this phone uses the store account that made the purchase.',
     },
-    cancelled: {title: 'Purchase cancelled', message: 'You weren’t charged, and your plan is unchanged.'},
+    cancelled: {
+      title: 'Purchase cancelled',
+      message: 'You weren’t charged, and your plan is unchanged.',
+    },
     pending: {
       title: 'Waiting for your payment',
-      message: 'Your plan starts automatically once the store receives the payment or its approval.',
+      message:
+        'Your plan starts automatically once the store receives the payment or its approval.',
     },
     unconfirmed: {
       title: 'We’re confirming your purchase',

@@ -44,7 +44,7 @@ export const family: Translation<typeof en> = {
     title: 'Pessoas que podem me ver',
     empty: 'Ninguém pode ver você ainda',
     since: 'Desde {{date}}',
-    footnote: 'Elas veem sua posição e suas fotos, nunca os vídeos.',
+    footnote: 'Elas veem sua posição e fotos, nunca vídeos.',
     paused: 'Compartilhamento pausado',
     needsPlan: 'Com o Pro, estas pessoas voltam a ver você.',
     needsBackup: 'Ative o backup na nuvem para que estas pessoas voltem a ver você.',
@@ -69,7 +69,7 @@ export const family: Translation<typeof en> = {
   },
   enterCode: {
     title: 'Digitar um código',
-    message: 'A pessoa que você quer acompanhar cria o código na aba Família dela.',
+    message: 'Peça o código a quem você quer acompanhar.',
     label: 'Código de convite',
     confirm: 'Acompanhar',
     failure: 'Você ainda não está acompanhando',
@@ -97,7 +97,7 @@ export const family: Translation<typeof en> = {
   },
   failures: {
     malformed_code: 'O código tem 9 caracteres, entre letras e números.',
-    invalid_code: 'Este código está errado, já foi usado ou expirou. Confira ou peça outro.',
+    invalid_code: 'Código errado, já usado ou expirado. Confira ou peça outro.',
     own_invite: 'Este código é seu. Envie para quem vai acompanhar você.',
     quota_exceeded:
       'Cada conta pode acompanhar 10 pessoas e ser vista por 10. Alguém precisa sair antes.',

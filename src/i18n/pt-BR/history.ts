@@ -47,7 +47,7 @@ export const history: Translation<typeof en> = {
     options: 'Opções da viagem das {{start}}',
     title: 'Viagem de {{date}}',
     exportGpx: 'Exportar rota',
-    exportGpxHint: 'Um arquivo GPX para apps de mapa e de treino',
+    exportGpxHint: 'Arquivo GPX para apps de mapa e treino',
     exportFailed: 'Não foi possível exportar a rota. Veja se há espaço livre no celular.',
     delete: 'Excluir viagem',
     keep: 'Manter viagem',
@@ -57,7 +57,7 @@ export const history: Translation<typeof en> = {
     deleteCloudMessage:
       'A rota, os vídeos e as fotos serão excluídos deste celular e da nuvem. Não dá para desfazer.',
     deleteWholeTrip: 'Ela passa da meia-noite, então será excluída dos dois dias.',
-    deleteProtected: 'Os vídeos protegidos também serão excluídos.',
+    deleteProtected: 'Os vídeos protegidos também serão excluídos',
     deleteKeepsEvents: 'Os momentos importantes e seus clipes serão mantidos.',
     deleted: 'Viagem excluída',
     deleteFailed: 'Não foi possível excluir a viagem. Tente de novo.',

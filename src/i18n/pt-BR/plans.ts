@@ -81,7 +81,10 @@ export const plans: Translation<typeof en> = {
       title: 'Nenhuma assinatura encontrada',
       message: 'Confira se este celular usa a conta da loja que fez a compra.',
     },
-    cancelled: {title: 'Compra cancelada', message: 'Nada foi cobrado, e seu plano continua o mesmo.'},
+    cancelled: {
+      title: 'Compra cancelada',
+      message: 'Nada foi cobrado, e seu plano continua o mesmo.',
+    },
     pending: {
       title: 'Aguardando seu pagamento',
       message: 'Seu plano começa automaticamente quando a loja receber o pagamento ou a aprovação.',

@@ -10,7 +10,6 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {Sheet} from '../../../ui/Sheet';
-import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {FailureBanner} from '../../account/FailureBanner';
 import {formatInviteCode} from '../inviteCode';
@@ -31,6 +30,24 @@ export const InviteSheet = observer(function InviteSheet({
       title={t('family.invite.title')}
       message={t(form.invite ? 'family.invite.instructions' : 'family.invite.message')}
       onClose={onClose}
+      footer={
+        <>
+          {form.invite ? (
+            <ShareCodeButton invite={form.invite} />
+          ) : (
+            <Button
+              label={t('family.invite.create')}
+              isLoading={form.isSubmitting}
+              onPress={submitForm}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t(form.invite ? 'family.invite.done' : 'common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }
     >
       {form.invite ? (
         <InviteCode invite={form.invite} />
@@ -40,22 +57,6 @@ export const InviteSheet = observer(function InviteSheet({
           <FormFailure form={form} title={t('family.invite.failure')} />
         </>
       )}
-      <Stack gap="sm">
-        {form.invite ? (
-          <ShareCodeButton invite={form.invite} />
-        ) : (
-          <Button
-            label={t('family.invite.create')}
-            isLoading={form.isSubmitting}
-            onPress={submitForm}
-          />
-        )}
-        <Button
-          variant="secondary"
-          label={t(form.invite ? 'family.invite.done' : 'common.cancel')}
-          onPress={onClose}
-        />
-      </Stack>
     </Sheet>
   );
 });

@@ -89,7 +89,16 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
           width={isNarrow ? 52 : 72}
           aspectRatio={isNarrow ? 1 : 4 / 3}
           fallbackIcon={RouteIcon}
-        />
+        >
+          {day.eventCount > 0 && (
+            <Chip
+              tone="event"
+              icon={Zap}
+              label={t('history.eventCount', {count: day.eventCount})}
+              isIconOnly
+            />
+          )}
+        </Thumbnail>
       }
       title={relativeName ?? formatDate(formatters, day.date, 'weekdayDayMonth')}
       subtitle={joinFacts([
@@ -97,9 +106,6 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
         formatters.formatDistance(day.distanceM).text,
         formatters.formatDuration(day.movingTimeS).text,
       ])}
-      trailing={
-        day.eventCount > 0 && <Chip tone="warning" icon={Zap} label={String(day.eventCount)} />
-      }
       onPress={() => navigation.navigate('DayDetail', {date: day.date})}
     />
   );

@@ -35,7 +35,7 @@ export function DayOverview({day, cursor}: {day: Day; cursor: DayCursor}): React
     <Stack gap="lg" style={styles.overview}>
       <Row gap="md" isWrapping>
         <Stack style={styles.title}>
-          <Text variant="heading">{formatDate(formatters, date, 'weekdayDayMonth')}</Text>
+          <Text variant="heading">{formatDate(formatters, date, 'shortWeekdayDayMonth')}</Text>
           <Text variant="caption" color="textSecondary">
             {joinFacts([
               start ? geocoder.lookup(start.latitude, start.longitude) : t('history.day.noRoute'),

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Lock from 'lucide-react-native/icons/lock';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,6 @@ import {Button} from '../../../ui/Button';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Sheet} from '../../../ui/Sheet';
-import {Stack} from '../../../ui/Stack';
 import type {DayTrip} from './dayQueries';
 
 interface TripOptionsSheetProps {
@@ -68,9 +68,19 @@ export function TripOptionsSheet({trip, onClose}: TripOptionsSheetProps): ReactE
         : 'history.trip.deleteCloudMessage',
     ),
     crossesMidnight && t('history.trip.deleteWholeTrip'),
-    mayHaveProtectedVideo && t('history.trip.deleteProtected'),
     trip.events.length > 0 && t('history.trip.deleteKeepsEvents'),
   ];
+  const confirmationButtons = (
+    <>
+      <Button
+        label={t('history.trip.delete')}
+        variant="danger"
+        isLoading={isBusy}
+        onPress={() => void runAction(deleteTrip, t('history.trip.deleteFailed'))}
+      />
+      <Button label={t('history.trip.keep')} variant="secondary" onPress={onClose} />
+    </>
+  );
 
   return (
     <Sheet
@@ -78,19 +88,13 @@ export function TripOptionsSheet({trip, onClose}: TripOptionsSheetProps): ReactE
       onClose={onClose}
       title={isConfirming ? t('history.trip.deleteTitle') : tripName}
       message={isConfirming ? deletionMessage.filter(Boolean).join(' ') : undefined}
+      footer={isConfirming && confirmationButtons}
     >
+      {isConfirming && mayHaveProtectedVideo && (
+        <Banner icon={Lock} title={t('history.trip.deleteProtected')} />
+      )}
       {errorMessage !== null && <Banner tone="danger" icon={CircleAlert} title={errorMessage} />}
-      {isConfirming ? (
-        <Stack gap="sm">
-          <Button
-            label={t('history.trip.delete')}
-            variant="danger"
-            isLoading={isBusy}
-            onPress={() => void runAction(deleteTrip, t('history.trip.deleteFailed'))}
-          />
-          <Button label={t('history.trip.keep')} variant="secondary" onPress={onClose} />
-        </Stack>
-      ) : (
+      {!isConfirming && (
         <ListCard variant="inset">
           {trip.route.length > 0 && (
             <ListRow

@@ -37,14 +37,14 @@ export function SlideCaption({day, slide, positionText}: SlideCaptionProps): Rea
           {formatters.formatTimestamp(timestamp, 'time', trip.timeZone)}
         </Text>
         {vertex && (
-          <Text variant="bodyMedium">
+          <Text variant="bodyMedium" maxFontSizeMultiplier={1.2}>
             {joinFacts([
               describePlace(geocoder, vertex),
               formatters.formatSpeed(vertex.speedMps, trip.vehicleType).text,
             ])}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
           {positionText}
         </Text>
       </Stack>

@@ -83,8 +83,8 @@ export const SlideshowView = observer(function SlideshowView({
             height={3}
           />
           <Row justify="space-between">
-            <Text variant="bodyStrong" role="heading">
-              {formatDate(formatters, day.date, 'weekdayDayMonth')}
+            <Text variant="bodyStrong" role="heading" maxFontSizeMultiplier={1.3}>
+              {formatDate(formatters, day.date, 'shortWeekdayDayMonth')}
             </Text>
             <IconButton
               icon={X}
