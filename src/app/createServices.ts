@@ -1,21 +1,12 @@
-import {hasFeature} from '@dashcam/core/plans/entitlement';
+import {reaction} from 'mobx';
 
 import {logFailure} from '../concurrency/logFailure';
-import type {Database} from '../database/Database';
-import {openDatabase} from '../database/openDatabase';
 import {CloudCopies} from '../features/cloudCopies/CloudCopies';
-import {
-  createEventServices,
-  type EventServices,
-  resumeEvents,
-} from '../features/events/createEventServices';
+import {createEventServices, type EventServices} from '../features/events/createEventServices';
 import {createFamilyServices, type FamilyServices} from '../features/family/createFamilyServices';
 import {TripHistory} from '../features/history/TripHistory';
 import {CurrentPositionStore} from '../features/home/CurrentPositionStore';
 import {createObdServices, type ObdServices} from '../features/obd/createObdServices';
-import {PermissionsStore} from '../features/permissions/PermissionsStore';
-import type {Geocoder} from '../features/places/geocoder';
-import {OfflineGeocoder} from '../features/places/OfflineGeocoder';
 import {createPlanServices, type PlanServices} from '../features/plans/createPlanServices';
 import {SegmentLibrary} from '../features/player/SegmentLibrary';
 import {DataExporter} from '../features/privacy/DataExporter';
@@ -23,132 +14,62 @@ import {
   createRecordingServices,
   type RecordingServices,
 } from '../features/recording/createRecordingServices';
-import {RecordingNotifier} from '../features/recording/RecordingNotifier';
-import {SettingsStore} from '../features/settings/SettingsStore';
 import {StorageCleaner} from '../features/storageView/StorageCleaner';
 import {
   createSyncServices,
   startSync,
   type SyncServices,
 } from '../features/sync/createSyncServices';
-import {Localization} from '../i18n/Localization';
+import {deleteExports} from '../files/exportFiles';
 import type {Platform} from '../platform/platform';
-import {NoticeQueue} from '../ui/notices/NoticeQueue';
+import {type BaseServices, createBaseServices} from './createBaseServices';
 
 /** The stores and long-lived objects that screens use. */
-export interface Services extends SyncServices, PlanServices, RecordingServices, EventServices {
-  platform: Platform;
-  database: Database;
-  settings: SettingsStore;
-  localization: Localization;
-  notices: NoticeQueue;
-  permissions: PermissionsStore;
-  recordingNotifier: RecordingNotifier;
-  geocoder: Geocoder;
-  obd: ObdServices;
-  family: FamilyServices;
-  currentPosition: CurrentPositionStore;
+export interface Services
+  extends BaseServices, SyncServices, RecordingServices, EventServices, PlanServices {
   history: TripHistory;
-  dataExporter: DataExporter;
+  cloudCopies: CloudCopies;
   segmentLibrary: SegmentLibrary;
   storageCleaner: StorageCleaner;
+  obd: ObdServices;
+  family: FamilyServices;
+  dataExporter: DataExporter;
+  currentPosition: CurrentPositionStore;
 }
 
-/** The composition root: builds every service and hands each the dependencies that it names. */
+/** The composition root. Each layer adds to the one before, and each service names what it uses. */
 export async function createServices(platform: Platform): Promise<Services> {
-  const database = await openDatabase(platform.sqlite);
-  const settings = await SettingsStore.load(database);
-  const localization = new Localization(settings.values, platform.device, platform.clock);
-  const notices = new NoticeQueue();
-  const permissions = await PermissionsStore.load(platform);
-  const recordingNotifier = new RecordingNotifier();
-  const geocoder = new OfflineGeocoder();
-  const syncServices = await createSyncServices({
-    platform,
-    database,
-    settings,
-    recordingNotifier,
-    isTripActive: () => recordingServices.recorder.isTripActive,
-  });
-  const recordingServices: RecordingServices = createRecordingServices({
-    platform,
-    database,
-    settings,
-    localization,
-    notices,
-    permissions,
-    recordingNotifier,
-    backgroundTimers: syncServices.timers,
-    getAccountId: () => syncServices.account.accountId,
-    hasProPlan: () => hasFeature(syncServices.account.entitlement.tier, 'dualCamera'),
-  });
-  const eventServices = createEventServices({
-    ...syncServices,
-    ...recordingServices,
-    platform,
-    database,
-    settings,
-    localization,
-    recordingNotifier,
-    geocoder,
-  });
-  const history = new TripHistory({
-    ...syncServices,
-    ...recordingServices,
-    ...eventServices,
-    platform,
-    database,
-    recordingNotifier,
-  });
-  const reviewDependencies = {
-    ...syncServices,
-    ...recordingServices,
-    ...eventServices,
-    platform,
-    database,
-    history,
-  };
-  const cloudCopies = new CloudCopies({...reviewDependencies, recordingNotifier});
-  const segmentLibrary = new SegmentLibrary({...reviewDependencies, cloudCopies});
-  const obd = await createObdServices({
-    ...syncServices,
-    platform,
-    database,
-    isTripActive: () => recordingServices.recorder.isTripActive,
-  });
-  const family = createFamilyServices({
-    ...syncServices,
-    ...recordingServices,
-    platform,
-    recordingNotifier,
-  });
-  const planServices = createPlanServices({...syncServices, platform, database});
-
-  // Recovery notifies listeners, so every feature is built before it.
-  await recordingServices.recovery.recoverTrips();
-  resumeEvents(eventServices);
-  cloudCopies.startUpdates();
-  void logFailure('Deleting exported videos', segmentLibrary.deleteExports());
-  startSync(platform, syncServices);
-  return {
-    ...syncServices,
-    ...planServices,
-    ...recordingServices,
-    ...eventServices,
-    platform,
-    database,
-    settings,
-    localization,
-    notices,
-    permissions,
-    recordingNotifier,
-    geocoder,
-    history,
-    segmentLibrary,
-    storageCleaner: new StorageCleaner(reviewDependencies),
-    obd,
-    family,
-    dataExporter: new DataExporter({...syncServices, platform}),
+  const isTripActive = (): boolean => withRecording.recorder.isTripActive;
+  const base = await createBaseServices(platform);
+  const withSync = {...base, ...(await createSyncServices({...base, isTripActive}))};
+  const withRecording = {...withSync, ...createRecordingServices(withSync)};
+  const withEvents = {...withRecording, ...createEventServices(withRecording)};
+  const withHistory = {...withEvents, history: new TripHistory(withEvents)};
+  const withCopies = {...withHistory, cloudCopies: new CloudCopies(withHistory)};
+  const services: Services = {
+    ...withCopies,
+    ...createPlanServices(withSync),
+    segmentLibrary: new SegmentLibrary(withCopies),
+    storageCleaner: new StorageCleaner(withHistory),
+    obd: await createObdServices({...withSync, isTripActive}),
+    family: createFamilyServices(withRecording),
+    dataExporter: new DataExporter(withSync),
     currentPosition: new CurrentPositionStore(platform.location),
   };
+  await startServices(services);
+  return services;
+}
+
+/** Finishes what the previous process left. Recovery notifies listeners, so all must exist by now. */
+async function startServices(services: Services): Promise<void> {
+  const {account, clipBuilder, cloudCopies, platform, recovery} = services;
+  await recovery.recoverTrips();
+  void logFailure('Building pending clips', clipBuilder.buildPendingClips());
+  cloudCopies.startUpdates();
+  reaction(
+    () => account.accountId,
+    () => void logFailure('Deleting exports', deleteExports(platform.fileSystem)),
+    {fireImmediately: true},
+  );
+  startSync(platform, services);
 }

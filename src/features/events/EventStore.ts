@@ -2,6 +2,7 @@ import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {action, makeObservable, observable} from 'mobx';
 
 import type {Database} from '../../database/Database';
+import {deleteExports} from '../../files/exportFiles';
 import type {FileSystem} from '../../platform/fileSystem';
 import {unpinSegments} from '../storage/pinQueries';
 import type {SyncServices} from '../sync/createSyncServices';
@@ -17,7 +18,7 @@ import {
 import type {TripEvent} from './tripEvent';
 import {type EventUploadState, getUploadState, isInCloud} from './uploadState';
 
-const UPLOAD_KINDS = ['event_record', 'event_clip'] as const;
+const EVENT_UPLOAD_KINDS = ['event_record', 'event_clip'] as const;
 
 interface EventStoreDependencies extends Pick<SyncServices, 'account' | 'network' | 'uploadQueue'> {
   database: Database;
@@ -55,7 +56,7 @@ export class EventStore {
       selectEvents(database, `WHERE ${VISIBLE_EVENT_CONDITION} ORDER BY timestamp DESC`, [
         account.accountId,
       ]),
-      ...UPLOAD_KINDS.map(kind => uploadQueue.readJobStatuses(kind)),
+      ...EVENT_UPLOAD_KINDS.map(kind => uploadQueue.readJobStatuses(kind)),
     ]);
     return events
       .filter(event => !event.isRestored || this.hasCloudCopy(event))
@@ -103,7 +104,7 @@ export class EventStore {
   }
 
   async retryUpload(eventId: string): Promise<void> {
-    for (const kind of UPLOAD_KINDS) {
+    for (const kind of EVENT_UPLOAD_KINDS) {
       await this.dependencies.uploadQueue.retryJob(kind, eventId);
     }
   }
@@ -118,7 +119,7 @@ export class EventStore {
       }
       await deleteEventRow(transaction, eventId);
       await unpinSegments(transaction, eventId);
-      for (const kind of UPLOAD_KINDS) {
+      for (const kind of EVENT_UPLOAD_KINDS) {
         await uploadQueue.cancelJob(transaction, kind, eventId);
       }
       const {accountId} = event;
@@ -135,5 +136,6 @@ export class EventStore {
     for (const path of [getClipPath(eventId), getThumbnailPath(eventId)]) {
       await fileSystem.deleteFile(path);
     }
+    await deleteExports(fileSystem);
   }
 }

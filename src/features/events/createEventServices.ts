@@ -32,7 +32,7 @@ interface EventDependencies extends SyncServices, Pick<RecordingServices, 'recor
   geocoder: Geocoder;
 }
 
-/** Call `resumeEvents` once interrupted trips have been recovered. */
+/** Call `clipBuilder.buildPendingClips` once interrupted trips have been recovered. */
 export function createEventServices(dependencies: EventDependencies): EventServices {
   const {database, platform, storage} = dependencies;
   const events = new EventStore({...dependencies, fileSystem: platform.fileSystem});
@@ -53,10 +53,4 @@ export function createEventServices(dependencies: EventDependencies): EventServi
     eventRecorder: new EventRecorder({...dependencies, events, clipBuilder}),
     evidenceExporter: new EvidenceExporter({...dependencies, events}),
   };
-}
-
-/** Finishes, without delaying the launch, what the previous process left. */
-export function resumeEvents({clipBuilder, evidenceExporter}: EventServices): void {
-  void logFailure('Building pending clips', clipBuilder.buildPendingClips());
-  void logFailure('Deleting temporary evidence files', evidenceExporter.deleteTemporaryFiles());
 }

@@ -6,6 +6,7 @@ import {makeObservable, observable, runInAction} from 'mobx';
 
 import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
+import {EXPORT_DIRECTORIES} from '../../files/exportFiles';
 import {clearDirectory, writeFile} from '../../files/fileOperations';
 import type {Localization} from '../../i18n/Localization';
 import type {Platform} from '../../platform/platform';
@@ -14,13 +15,10 @@ import {getClipRange, type TripEvent} from '../events/tripEvent';
 import type {Geocoder} from '../places/geocoder';
 import {listSegmentsInRange} from '../recording/segmentQueries';
 import type {ApiClient} from '../sync/ApiClient';
+import {downloadFile} from '../sync/downloadFile';
 import {formatMeasurementsCsv} from './formatMeasurementsCsv';
 import type {ReportFile} from './report/reportContent';
 import {writeZip, type ZipEntry} from './writeZip';
-
-/** Holds the last archive, which the receiving app may still be reading after the share sheet closes. */
-const ARCHIVE_DIRECTORY = 'temporary/evidence';
-const PARTS_DIRECTORY = 'temporary/evidence-parts';
 
 export type ExportResult = 'shared' | 'clip_unreachable' | 'no_space' | 'failed';
 
@@ -60,17 +58,17 @@ export class EvidenceExporter {
     await logFailure(
       'Deleting temporary evidence files',
       result === 'shared'
-        ? clearDirectory(platform.fileSystem, PARTS_DIRECTORY)
+        ? clearDirectory(platform.fileSystem, EXPORT_DIRECTORIES.evidenceParts)
         : this.deleteTemporaryFiles(),
     );
     this.setProgress(null);
     return result;
   }
 
-  async deleteTemporaryFiles(): Promise<void> {
+  private async deleteTemporaryFiles(): Promise<void> {
     const {fileSystem} = this.dependencies.platform;
-    await clearDirectory(fileSystem, ARCHIVE_DIRECTORY);
-    await clearDirectory(fileSystem, PARTS_DIRECTORY);
+    await clearDirectory(fileSystem, EXPORT_DIRECTORIES.evidence);
+    await clearDirectory(fileSystem, EXPORT_DIRECTORIES.evidenceParts);
   }
 
   private async shareArchive({event, record}: EventDetails): Promise<ExportResult> {
@@ -103,7 +101,7 @@ export class EvidenceExporter {
       ),
     );
     const time = formatFileTime(record.timestamp, record.timeZone, 'yyyy-MM-dd_HH-mm-ss');
-    const archivePath = `${ARCHIVE_DIRECTORY}/${t('evidence.fileNames.archive')}_${time}.zip`;
+    const archivePath = `${EXPORT_DIRECTORIES.evidence}/${t('evidence.fileNames.archive')}_${time}.zip`;
     await writeZip(fileSystem, archivePath, [report, ...files], {
       modifiedAt: createdAt,
       onProgress: readBytes => this.setProgress(Math.min(1, readBytes / totalBytes)),
@@ -121,7 +119,7 @@ export class EvidenceExporter {
     if (!events.hasCloudClip(event)) {
       return [];
     }
-    const path = `${PARTS_DIRECTORY}/${name}`;
+    const path = `${EXPORT_DIRECTORIES.evidenceParts}/${name}`;
     await this.downloadClip(event.id, path).catch((cause: unknown) => {
       throw new ClipDownloadError(`The clip of event (${event.id}) is unreachable`, {cause});
     });
@@ -131,10 +129,7 @@ export class EvidenceExporter {
   private async downloadClip(eventId: string, outputPath: string): Promise<void> {
     const {api, platform} = this.dependencies;
     const url = await api.fetchMediaUrl('event_clip', eventId);
-    const {status} = await platform.httpClient.downloadFile({url, headers: {}, outputPath});
-    if (status !== 200) {
-      throw new Error(`The download returned status ${status}`);
-    }
+    await downloadFile(platform, {url, outputPath});
   }
 
   /** The full-quality recordings of both cameras that loop storage has kept. */
@@ -166,7 +161,7 @@ export class EvidenceExporter {
   }
 
   private async writePart(name: string, bytes: Uint8Array): Promise<ZipEntry> {
-    const path = `${PARTS_DIRECTORY}/${name}`;
+    const path = `${EXPORT_DIRECTORIES.evidenceParts}/${name}`;
     await writeFile(this.dependencies.platform.fileSystem, path, bytes);
     return {name, path};
   }

@@ -113,7 +113,7 @@ it('exports every point of a trip as a GPX file named by its local time', async 
   await services.history.exportTrip(trip.id, 'Evening');
 
   const [item] = harness.platform.shareSheet.sharedItems;
-  expect(item).toMatchObject({path: 'gpx/dashcam-2027-01-04-2230.gpx'});
+  expect(item).toMatchObject({path: 'temporary/gpx/dashcam-2027-01-04-2230.gpx'});
   const text = item?.type === 'file' ? Buffer.from(item.bytes).toString() : '';
   expect(text).toMatch(/^<\?xml.*(<trkpt [^\n]*\n){181}<\/trkseg>\n<\/trk>\n<\/gpx>\n$/s);
 });

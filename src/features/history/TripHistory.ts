@@ -3,6 +3,7 @@ import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
 import {makeAutoObservable} from 'mobx';
 
 import type {Database} from '../../database/Database';
+import {deleteExports} from '../../files/exportFiles';
 import type {Platform} from '../../platform/platform';
 import type {AccountStore} from '../account/AccountStore';
 import {readTrackPoints} from '../recording/readTrackPoints';
@@ -13,7 +14,7 @@ import type {RouteBackup} from '../sync/RouteBackup';
 import type {SyncNotifier} from '../sync/SyncNotifier';
 import {type CalendarMonth, loadCalendarMonth} from './calendar/calendarQueries';
 import {type Day, loadDay} from './day/dayQueries';
-import {deleteGpxFiles, exportTripGpx} from './exportTripGpx';
+import {exportTripGpx} from './exportTripGpx';
 import {TripSummarizer} from './summaries/TripSummarizer';
 import {deleteTripRows, hasPinnedSegments} from './tripDeletionQueries';
 
@@ -118,7 +119,7 @@ export class TripHistory {
       for (const path of paths) {
         await platform.fileSystem.deleteFile(path);
       }
-      await deleteGpxFiles(platform.fileSystem);
+      await deleteExports(platform.fileSystem);
       await storage.refreshUsage();
     } finally {
       this.markChanged();

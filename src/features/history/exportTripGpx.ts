@@ -2,13 +2,13 @@ import {GPX_MIME_TYPE, GpxWriter} from '@dashcam/core/tracks/GpxWriter';
 import {DateTime} from 'luxon';
 
 import type {QueryExecutor} from '../../database/Database';
+import {EXPORT_DIRECTORIES} from '../../files/exportFiles';
+import {clearDirectory} from '../../files/fileOperations';
 import type {FileSystem} from '../../platform/fileSystem';
 import type {ShareSheet} from '../../platform/shareSheet';
 import type {Trip} from '../recording/entities';
 import {forEachTrackPage} from './forEachTrackPage';
 import {getTripTimeZone} from './summaries/localDays';
-
-const GPX_DIRECTORY = 'gpx';
 
 interface ExportDependencies {
   database: QueryExecutor;
@@ -22,12 +22,12 @@ export async function exportTripGpx(
   trip: Trip,
   trackName: string,
 ): Promise<void> {
-  await deleteGpxFiles(fileSystem);
+  await clearDirectory(fileSystem, EXPORT_DIRECTORIES.gpx);
   const startedAt = DateTime.fromMillis(trip.startedAt, {
     zone: getTripTimeZone(trip),
     locale: 'en',
   });
-  const path = `${GPX_DIRECTORY}/dashcam-${startedAt.toFormat('yyyy-MM-dd-HHmm')}.gpx`;
+  const path = `${EXPORT_DIRECTORIES.gpx}/dashcam-${startedAt.toFormat('yyyy-MM-dd-HHmm')}.gpx`;
   const gpx = new GpxWriter();
   const encoder = new TextEncoder();
   const file = await fileSystem.openWriter(path);
@@ -41,11 +41,4 @@ export async function exportTripGpx(
     await file.close();
   }
   await shareSheet.shareFile(path, GPX_MIME_TYPE);
-}
-
-/** An export outlives the share sheet, because the receiving app may read it later. */
-export async function deleteGpxFiles(fileSystem: FileSystem): Promise<void> {
-  for (const {path} of await fileSystem.listFiles(GPX_DIRECTORY)) {
-    await fileSystem.deleteFile(path);
-  }
 }

@@ -1,20 +1,19 @@
 import {DateTime} from 'luxon';
 
 import type {Database} from '../../database/Database';
-import {clearDirectory} from '../../files/fileOperations';
+import {deleteExports, EXPORT_DIRECTORIES} from '../../files/exportFiles';
+import {clearDirectory, copyFile} from '../../files/fileOperations';
 import type {Platform} from '../../platform/platform';
 import type {CloudCopies} from '../cloudCopies/CloudCopies';
 import {hasPinnedSegments} from '../history/tripDeletionQueries';
 import type {Trip, VideoSegment} from '../recording/entities';
+import {saveSegmentProtection} from '../recording/segmentQueries';
 import {clearSegmentFile} from '../storage/storageQueries';
 import type {ApiClient} from '../sync/ApiClient';
-
-/** Holds the last export, which the receiving app may still be reading after the sheet closes. */
-const EXPORT_DIRECTORY = 'temporary/videos';
-const COPY_CHUNK_BYTES = 4_000_000;
+import {downloadFile} from '../sync/downloadFile';
 
 interface SegmentLibraryDependencies {
-  platform: Pick<Platform, 'fileSystem' | 'httpClient' | 'shareSheet'>;
+  platform: Pick<Platform, 'clock' | 'fileSystem' | 'httpClient' | 'shareSheet'>;
   database: Database;
   api: Pick<ApiClient, 'fetchMediaUrl'>;
   cloudCopies: Pick<CloudCopies, 'deleteLightCopy'>;
@@ -28,11 +27,8 @@ export class SegmentLibrary {
 
   /** Leaves out a segment that has no file on this phone. */
   async setProtection(segments: readonly VideoSegment[], isProtected: boolean): Promise<void> {
-    await this.dependencies.database.executeQuery(
-      `UPDATE video_segments SET is_protected = ?
-      WHERE local_path IS NOT NULL AND id IN (${segments.map(() => '?').join(', ')})`,
-      [Number(isProtected), ...segments.map(segment => segment.id)],
-    );
+    const segmentIds = segments.map(segment => segment.id);
+    await saveSegmentProtection(this.dependencies.database, segmentIds, isProtected);
     await this.publishChange();
   }
 
@@ -48,7 +44,7 @@ export class SegmentLibrary {
     if (trip.state !== 'ended' || (await hasPinnedSegments(database, trip.id))) {
       return 'in_use';
     }
-    await this.deleteExports();
+    await deleteExports(platform.fileSystem);
     await database.runTransaction(async transaction => {
       for (const {id, localPath} of segments) {
         // The file goes first, because on a full disk the rows can be written only afterwards.
@@ -70,52 +66,29 @@ export class SegmentLibrary {
     {id, camera, startedAt, localPath}: VideoSegment,
     {timeZone, isCloudCopy}: {timeZone: string; isCloudCopy: boolean},
   ): Promise<void> {
+    const {fileSystem, shareSheet} = this.dependencies.platform;
     const sourcePath = isCloudCopy ? null : localPath;
     const isQuickTime = sourcePath?.endsWith('.mov');
     const time = DateTime.fromMillis(startedAt, {zone: timeZone, locale: 'en'});
     const name = `dashcam-${time.toFormat('yyyy-MM-dd-HHmmss')}-${camera}`;
-    const outputPath = `${EXPORT_DIRECTORY}/${name}.${isQuickTime ? 'mov' : 'mp4'}`;
-    await this.deleteExports();
+    const outputPath = `${EXPORT_DIRECTORIES.video}/${name}.${isQuickTime ? 'mov' : 'mp4'}`;
+    await clearDirectory(fileSystem, EXPORT_DIRECTORIES.video);
     try {
       await (sourcePath === null
         ? this.downloadLightCopy(id, outputPath)
-        : this.copyFile(sourcePath, outputPath));
+        : copyFile(fileSystem, sourcePath, outputPath));
     } catch (error) {
-      await this.deleteExports();
+      await clearDirectory(fileSystem, EXPORT_DIRECTORIES.video);
       throw error;
     }
     const mimeType = isQuickTime ? 'video/quicktime' : 'video/mp4';
-    await this.dependencies.platform.shareSheet.shareFile(outputPath, mimeType);
-  }
-
-  deleteExports(): Promise<void> {
-    return clearDirectory(this.dependencies.platform.fileSystem, EXPORT_DIRECTORY);
-  }
-
-  private async copyFile(sourcePath: string, outputPath: string): Promise<void> {
-    const {fileSystem} = this.dependencies.platform;
-    const reader = await fileSystem.openReader(sourcePath);
-    try {
-      const writer = await fileSystem.openWriter(outputPath);
-      try {
-        for (let offset = 0; offset < reader.sizeBytes; offset += COPY_CHUNK_BYTES) {
-          await writer.append(await reader.read(offset, COPY_CHUNK_BYTES));
-        }
-      } finally {
-        await writer.close();
-      }
-    } finally {
-      await reader.close();
-    }
+    await shareSheet.shareFile(outputPath, mimeType);
   }
 
   private async downloadLightCopy(segmentId: string, outputPath: string): Promise<void> {
     const {api, platform} = this.dependencies;
     const url = await api.fetchMediaUrl('light_copy', segmentId);
-    const {status} = await platform.httpClient.downloadFile({url, headers: {}, outputPath});
-    if (status !== 200) {
-      throw new Error(`The light copy of segmentId (${segmentId}) returned status ${status}`);
-    }
+    await downloadFile(platform, {url, outputPath});
   }
 
   private async publishChange(): Promise<void> {

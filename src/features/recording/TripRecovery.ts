@@ -13,6 +13,7 @@ import type {Trip, TripRange, VideoSegment} from './entities';
 import {finalizeSegment} from './finalizeSegment';
 import {readTrackPoints} from './readTrackPoints';
 import type {RecordingNotifier} from './RecordingNotifier';
+import {awaitLocationOperation} from './route/awaitLocationOperation';
 import {sealChunk} from './route/sealChunk';
 import {listSegmentsInRange, readEarliestStart, selectSegments} from './segmentQueries';
 import {listTailPoints} from './trackQueries';
@@ -37,7 +38,7 @@ export class TripRecovery {
   /** Call it once at launch, after every listener has subscribed and before any trip starts. */
   async recoverTrips(): Promise<void> {
     const {clock, database, fileSystem, location, storage, tripReports} = this.dependencies;
-    await logFailure('Stopping leftover location updates', location.stopTracking());
+    await awaitLocationOperation(clock, 'stopTracking', location.stopTracking());
     const segments = await selectSegments(
       database,
       "WHERE state IN ('prepared', 'writing') ORDER BY started_at",

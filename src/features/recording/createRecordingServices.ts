@@ -1,11 +1,14 @@
+import {hasFeature} from '@dashcam/core/plans/entitlement';
+
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {logFailure} from '../../concurrency/logFailure';
 import {withTimeout} from '../../concurrency/withTimeout';
 import type {Database} from '../../database/Database';
 import type {Localization} from '../../i18n/Localization';
-import type {Clock} from '../../platform/clock';
 import type {TrackingNotification} from '../../platform/location';
 import type {Platform} from '../../platform/platform';
 import type {NoticeQueue} from '../../ui/notices/NoticeQueue';
+import type {AccountStore} from '../account/AccountStore';
 import type {PermissionsStore} from '../permissions/PermissionsStore';
 import type {SettingsStore} from '../settings/SettingsStore';
 import {StorageStore} from '../storage/StorageStore';
@@ -36,23 +39,25 @@ interface Dependencies {
   notices: NoticeQueue;
   permissions: PermissionsStore;
   recordingNotifier: RecordingNotifier;
-  /** Also fire while Android suspends timers. */
-  backgroundTimers: Pick<Clock, 'setTimeout'>;
-  getAccountId: () => string | null;
-  /** An observable expression. */
-  hasProPlan: () => boolean;
+  timers: BackgroundTimers;
+  account: Pick<AccountStore, 'accountId' | 'entitlement'>;
 }
 
 export function createRecordingServices({
   platform,
   recordingNotifier: notifier,
+  timers: backgroundTimers,
+  account,
   ...services
 }: Dependencies): RecordingServices {
-  const base = {...platform, ...services, notifier};
+  const base = {...platform, ...services, notifier, backgroundTimers};
   const storage = new StorageStore(base);
   const touchLock = new TouchLock(platform.clock);
   const tripReports = new TripReportStore(services);
-  const dualCamera = new DualCameraAccess(base);
+  const dualCamera = new DualCameraAccess({
+    ...base,
+    hasProPlan: () => hasFeature(account.entitlement.tier, 'dualCamera'),
+  });
   const photoExtractor = new PhotoExtractor(base);
   void logFailure('Detecting dual camera', dualCamera.detectSupport());
 
@@ -83,6 +88,7 @@ export function createRecordingServices({
     dualCamera,
     publishSegment,
     getTrackingNotification,
+    getAccountId: () => account.accountId,
   };
   return {
     recorder: new TripRecorder(dependencies),

@@ -6,18 +6,16 @@ import {createRecordingServices} from './createRecordingServices';
 async function startDualCameraTrip({isSupported = true, isPro = true, isEnabled = true} = {}) {
   const harness = await RecordingHarness.create();
   const {platform, services} = harness;
-  const plan = observable({isPro});
+  const entitlement = observable({tier: isPro ? 'pro' : 'free'});
   platform.camera.isDualCameraSupported = isSupported;
   await services.settings.updateSettings({isDualCameraEnabled: isEnabled});
   const {recorder, storage} = createRecordingServices({
     ...services,
-    backgroundTimers: services.timers,
-    getAccountId: () => 'account-1',
-    hasProPlan: () => plan.isPro,
+    account: {accountId: 'account-1', entitlement},
   });
   await recorder.startTrip();
   await platform.clock.advance(0);
-  return {harness, plan, recorder, storage, ...platform};
+  return {harness, entitlement, recorder, storage, ...platform};
 }
 
 it('records both cameras, with sound on the road camera only', async () => {
@@ -61,8 +59,8 @@ it.each([{isSupported: false}, {isPro: false}])('is not offered with %p', async 
 });
 
 it('falls back to the road camera when Pro ends during the trip', async () => {
-  const {camera, clock, plan, recorder} = await startDualCameraTrip();
-  runInAction(() => (plan.isPro = false));
+  const {camera, clock, entitlement, recorder} = await startDualCameraTrip();
+  runInAction(() => (entitlement.tier = 'free'));
   await clock.advance(0);
 
   expect(camera.configuration?.hasCabinCamera).toBe(false);

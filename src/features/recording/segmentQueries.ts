@@ -98,6 +98,19 @@ export async function protectSegmentsInRange(
   );
 }
 
+/** Leaves out a segment that has no file on this phone. */
+export async function saveSegmentProtection(
+  database: QueryExecutor,
+  segmentIds: readonly string[],
+  isProtected: boolean,
+): Promise<void> {
+  await database.executeQuery(
+    `UPDATE video_segments SET is_protected = ?
+    WHERE local_path IS NOT NULL AND id IN (${segmentIds.map(() => '?').join(', ')})`,
+    [Number(isProtected), ...segmentIds],
+  );
+}
+
 export async function deleteSegmentRow(database: QueryExecutor, segmentId: string): Promise<void> {
   await database.executeQuery('DELETE FROM video_segments WHERE id = ?', [segmentId]);
 }

@@ -7,8 +7,9 @@ export class NetworkStore {
     makeAutoObservable(this);
   }
 
+  /** Never rejects: a phone whose connection cannot be read is offline until `monitor` reports. */
   static async load(monitor: NetworkMonitor): Promise<NetworkStore> {
-    const store = new NetworkStore(await monitor.getConnectionType());
+    const store = new NetworkStore(await monitor.getConnectionType().catch(() => 'offline'));
     monitor.subscribe(connectionType => store.setConnectionType(connectionType));
     return store;
   }

@@ -1,12 +1,9 @@
 import {makeObservable, observable, runInAction} from 'mobx';
 
-import {logFailure} from '../../../concurrency/logFailure';
 import {SerialQueue} from '../../../concurrency/SerialQueue';
-import {withTimeout} from '../../../concurrency/withTimeout';
 import type {Clock} from '../../../platform/clock';
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
-
-const OPERATION_TIMEOUT_MS = 10_000;
+import {awaitLocationOperation} from './awaitLocationOperation';
 
 interface Dependencies {
   clock: Pick<Clock, 'setTimeout'>;
@@ -29,7 +26,7 @@ export class LocationTracker {
   /** Starts the updates unless they are running. Call it in the foreground. Never rejects. */
   ensureTracking(): Promise<void> {
     return this.queue.enqueueOperation(async () => {
-      await this.awaitOperation('startTracking', this.startTracking());
+      await awaitLocationOperation(this.dependencies.clock, 'startTracking', this.startTracking());
       runInAction(() => {
         this.isUnavailable = !this.isTracking;
       });
@@ -37,16 +34,11 @@ export class LocationTracker {
   }
 
   async stop(): Promise<void> {
+    const {clock, location} = this.dependencies;
     this.isStopped = true;
     await this.queue.enqueueOperation(() =>
-      this.awaitOperation('stopTracking', this.dependencies.location.stopTracking()),
+      awaitLocationOperation(clock, 'stopTracking', location.stopTracking()),
     );
-  }
-
-  /** A location service that hangs or fails must not keep the trip from stopping. */
-  private awaitOperation(name: string, operation: Promise<void>): Promise<void> {
-    const {clock} = this.dependencies;
-    return logFailure(name, withTimeout(clock, operation, OPERATION_TIMEOUT_MS, name));
   }
 
   private async startTracking(): Promise<void> {
