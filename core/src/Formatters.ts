@@ -1,6 +1,5 @@
 import {DateTime, Duration} from 'luxon';
 
-import type {Coordinates} from './tracks/trackPoint';
 import {
   BYTES_PER_GB,
   convertCelsiusToFahrenheit,
@@ -133,11 +132,6 @@ export class Formatters {
     return DateTime.fromMillis(timestamp, {zone: timeZone, locale: this.locale}).toLocaleString(
       DATE_FORMATS[format],
     );
-  }
-
-  /** Always with decimal points, the form that map applications accept. */
-  formatCoordinates({latitude, longitude}: Coordinates): string {
-    return `${latitude.toFixed(4)}, ${longitude.toFixed(4)}`;
   }
 
   private formatInUnit(siValue: number | null, unit: Unit): Measurement {

@@ -22,7 +22,9 @@ export interface DisplayUnits {
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
 const NAUTICAL_MILE_M = 1852;
-const HOUR_S = 3600;
+export const HOUR_S = 3600;
+
+export const KMH_PER_MPS = 3.6;
 
 /** Decimal, as the phones' own storage settings count. */
 export const BYTES_PER_GB = 1e9;

@@ -2,7 +2,7 @@ import type {ProductId, Store} from '@dashcam/core/plans/products';
 
 import type {Unsubscribe} from './subscription';
 
-export interface StorePrice {
+interface StorePrice {
   /** Formatted by the store, in the currency of the user's storefront. */
   text: string;
   amount: number;

@@ -4,7 +4,7 @@ import type {MapCamera} from '@dashcam/core/design/viewport';
 import type {MapProps} from '@maplibre/maplibre-react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 
-export type MapStyle = Exclude<MapProps['mapStyle'], string>;
+type MapStyle = Exclude<MapProps['mapStyle'], string>;
 
 export type {MapCamera, MapOverlay, MapTileSource};
 

@@ -1,3 +1,4 @@
+import {KMH_PER_MPS} from '../units';
 import type {AccelerationHistory} from './AccelerationHistory';
 import type {EventTrigger} from './eventTrigger';
 import {getAngleRad, type Vector} from './vector';
@@ -11,7 +12,7 @@ const UPRIGHT_WINDOW_MS = 3000;
 const MIN_TILT_RAD = Math.PI / 4;
 /** Braking tilts the measured gravity too, but never this far for this long. */
 const MIN_TILT_DURATION_MS = 2000;
-const MIN_SPEED_MPS = 10 / 3.6;
+const MIN_SPEED_MPS = 10 / KMH_PER_MPS;
 /** Short enough that parking and then unmounting the phone is no fall. */
 const MAX_TIME_SINCE_MOVING_MS = 3000;
 /** Most of the upright window must be riding, so that lifting the vehicle and leaving is no fall. */

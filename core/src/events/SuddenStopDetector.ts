@@ -1,8 +1,9 @@
 import {getDistanceM} from '../tracks/geodesy';
 import type {TrackPoint} from '../tracks/trackPoint';
+import {KMH_PER_MPS} from '../units';
 import type {EventTrigger} from './eventTrigger';
 
-const MIN_SPEED_DROP_MPS = 30 / 3.6;
+const MIN_SPEED_DROP_MPS = 30 / KMH_PER_MPS;
 /** GPS runs at 1 Hz, so "under 1 s" would never be measured; the excess allows for jitter. */
 const MAX_DROP_DURATION_MS = 1100;
 const MAX_ACCURACY_M = 25;

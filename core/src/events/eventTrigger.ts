@@ -1,7 +1,7 @@
 import {type EventKind, getMoreSevereKind} from './eventKind';
 
-export const PRE_ROLL_MS = 10_000;
-export const POST_ROLL_MS = 10_000;
+const PRE_ROLL_MS = 10_000;
+const POST_ROLL_MS = 10_000;
 /** Counted from an event's first trigger, so a long series of shocks cannot make an endless clip. */
 export const MERGE_WINDOW_MS = 15_000;
 

@@ -5,6 +5,7 @@ import {computedStruct, makeAutoObservable, observableRef} from 'mobx';
 import type {z} from 'zod';
 
 import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {Database} from '../../database/Database';
 import {readPreference, writePreference} from '../../database/preferenceQueries';
@@ -153,9 +154,8 @@ export class AccountStore {
   private async loadSession(): Promise<void> {
     const {session} = this.dependencies;
     if (session.token === null) {
-      await this.changes
-        .enqueueOperation(() => session.loadToken(this.accountId))
-        .catch((error: unknown) => console.warn('Reading the session token failed', error));
+      const loading = this.changes.enqueueOperation(() => session.loadToken(this.accountId));
+      await logFailure('Reading the session token', loading);
     }
   }
 

@@ -1,5 +1,7 @@
 import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
 
+import {coalesceCalls} from '../../concurrency/coalesceCalls';
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {CloudRestore} from '../sync/CloudRestore';
@@ -40,12 +42,15 @@ export class BackupStatusStore {
   /** `null` until the first read. */
   counts: BackupCounts | null = null;
 
-  private isReadQueued = false;
+  /** A transaction that enqueues a thousand jobs causes two reads. */
+  private readonly requestRead = coalesceCalls(() =>
+    logFailure('Counting upload jobs', this.readCounts()),
+  );
 
   constructor(private readonly dependencies: BackupStatusDependencies) {
-    makeAutoObservable<this, 'dependencies' | 'isReadQueued'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'requestRead'>(this, {
       dependencies: false,
-      isReadQueued: false,
+      requestRead: false,
       counts: observableRef,
     });
   }
@@ -78,11 +83,9 @@ export class BackupStatusStore {
   /** Keeps `counts` current until the returned function is called. */
   observeCounts(): Unsubscribe {
     const {account, uploadQueue} = this.dependencies;
-    return reaction(
-      () => [account.accountId, uploadQueue.revision],
-      () => this.readCounts(),
-      {fireImmediately: true},
-    );
+    return reaction(() => [account.accountId, uploadQueue.revision], this.requestRead, {
+      fireImmediately: true,
+    });
   }
 
   retryBackup(): void {
@@ -90,27 +93,16 @@ export class BackupStatusStore {
     void this.dependencies.cloudRestore.restoreAll();
   }
 
-  /** A transaction that enqueues a thousand jobs causes one read. */
-  private readCounts(): void {
+  private readCounts(): Promise<void> {
     const {account, database} = this.dependencies;
-    if (this.isReadQueued) {
-      return;
-    }
-    this.isReadQueued = true;
-    database
-      .runTransaction(async transaction => {
-        this.isReadQueued = false;
-        const {accountId} = account;
-        const counts = {
-          jobCounts: await countJobs(transaction, accountId),
-          unsentEventCount: await countUnsentEvents(transaction, accountId),
-          guestTripCount: await countGuestTrips(transaction),
-        };
-        runInAction(() => (this.counts = counts));
-      })
-      .catch((error: unknown) => {
-        this.isReadQueued = false;
-        console.warn('Counting upload jobs failed', error);
-      });
+    return database.runTransaction(async transaction => {
+      const {accountId} = account;
+      const counts = {
+        jobCounts: await countJobs(transaction, accountId),
+        unsentEventCount: await countUnsentEvents(transaction, accountId),
+        guestTripCount: await countGuestTrips(transaction),
+      };
+      runInAction(() => (this.counts = counts));
+    });
   }
 }

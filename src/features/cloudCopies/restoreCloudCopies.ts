@@ -7,13 +7,12 @@ import {insertPhoto} from '../recording/photoQueries';
 import {findSegment, saveSegment} from '../recording/segmentQueries';
 import {findTrip} from '../recording/tripQueries';
 import type {ApiClient} from '../sync/ApiClient';
-import type {RestoreContext} from '../sync/CloudRestore';
+import {DOWNLOAD_TIMEOUT_MS, type RestoreContext} from '../sync/CloudRestore';
 import {fetchAllPages} from '../sync/fetchAllPages';
 import {hasRestoredTrip} from './backlogQueries';
 import {CLOUD_COPY_KINDS, type CloudCopyKind} from './cloudCopy';
 import {findCloudCopy, saveCloudCopy, selectCloudCopies, updateCloudCopy} from './cloudCopyQueries';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 const MAX_RETENTION_MS = RECORDING_RETENTION_DAYS.pro * DAY_MS;
 
 interface RestoreDependencies {

@@ -1,14 +1,12 @@
 import {type CloudEvent, eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 
 import type {Database, QueryExecutor} from '../../database/Database';
-import type {RestoreContext} from '../sync/CloudRestore';
+import {DOWNLOAD_TIMEOUT_MS, type RestoreContext} from '../sync/CloudRestore';
 import type {SyncServices} from '../sync/createSyncServices';
 import {fetchAllPages} from '../sync/fetchAllPages';
 import {clearCloudCopy, saveRestoredEvent} from './eventBackupQueries';
 import {deleteEventRow, findEvent, selectEvents} from './eventQueries';
 import type {TripEvent} from './tripEvent';
-
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 interface RestoreDependencies extends Pick<SyncServices, 'api' | 'uploadQueue'> {
   database: Database;

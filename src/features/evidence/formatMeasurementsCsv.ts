@@ -1,4 +1,5 @@
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {KMH_PER_MPS} from '@dashcam/core/units';
 
 const HEADER = 'time_utc,seconds_from_event,acceleration_g,speed_kmh,latitude,longitude';
 
@@ -16,7 +17,7 @@ export function formatMeasurementsCsv(record: EventRecord): string {
         ],
   );
   const fixRows = record.route.map(({timestamp, speedMps, latitude, longitude}) => {
-    const speedKmh = speedMps === null ? '' : (speedMps * 3.6).toFixed(1);
+    const speedKmh = speedMps === null ? '' : (speedMps * KMH_PER_MPS).toFixed(1);
     return {timestamp, cells: ['', speedKmh, latitude.toFixed(6), longitude.toFixed(6)]};
   });
   const lines = [...accelerationRows, ...fixRows]

@@ -14,13 +14,13 @@ export interface FamilyServices {
   refreshLists: () => void;
 }
 
-interface Dependencies extends Omit<FamilyDependencies, 'clock'> {
+interface FamilyServicesDependencies extends Omit<FamilyDependencies, 'clock'> {
   platform: Pick<Platform, 'appLifecycle' | 'clock'>;
   recorder: TripRecorder;
   recordingNotifier: RecordingNotifier;
 }
 
-export function createFamilyServices(dependencies: Dependencies): FamilyServices {
+export function createFamilyServices(dependencies: FamilyServicesDependencies): FamilyServices {
   const {api, account, platform, recorder, recordingNotifier} = dependencies;
   const {appLifecycle, clock} = platform;
   const viewers = new ViewerStore({api, account, clock});

@@ -1,5 +1,6 @@
 import {action, makeObservable, observableRef} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {LocationFix, LocationProvider} from '../../platform/location';
 import type {Unsubscribe} from '../../platform/subscription';
 
@@ -23,10 +24,8 @@ export class CurrentPositionStore {
 
   watchPosition(): Unsubscribe {
     this.setLiveFix(null);
-    this.location.getLastKnownFix().then(
-      fix => this.setCachedFix(fix),
-      (error: unknown) => console.warn('getLastKnownFix failed', error),
-    );
+    const reading = this.location.getLastKnownFix().then(fix => this.setCachedFix(fix));
+    void logFailure('Reading the last known position', reading);
     return this.location.watchPosition(fix => this.setLiveFix(fix));
   }
 

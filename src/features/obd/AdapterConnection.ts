@@ -1,6 +1,7 @@
 import {makeAutoObservable, observableRef} from 'mobx';
 import {z} from 'zod';
 
+import {Backoff} from '../../concurrency/Backoff';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import {waitForDelay} from '../../concurrency/waitForDelay';
 import type {Database} from '../../database/Database';
@@ -90,16 +91,15 @@ export class AdapterConnection {
   }
 
   private async maintainConnection(adapter: ObdAdapter, signal: AbortSignal): Promise<void> {
-    let delayMs = MIN_RECONNECT_DELAY_MS;
+    const backoff = new Backoff(MIN_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
     while (!signal.aborted) {
       await this.runConnection(adapter, signal).catch(() => {
-        const hasFailedBefore = this.status === 'unreachable';
-        delayMs = hasFailedBefore
-          ? Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS)
-          : MIN_RECONNECT_DELAY_MS;
+        if (this.status !== 'unreachable') {
+          backoff.reset();
+        }
         this.setStatus('unreachable', signal);
       });
-      await waitForDelay(this.dependencies.clock, delayMs, signal);
+      await waitForDelay(this.dependencies.clock, backoff.takeNextDelayMs(), signal);
     }
   }
 

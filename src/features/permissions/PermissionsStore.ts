@@ -1,5 +1,6 @@
 import {makeAutoObservable, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {AppLifecycle} from '../../platform/appLifecycle';
 import type {LocationProvider} from '../../platform/location';
 import type {
@@ -85,11 +86,8 @@ export class PermissionsStore {
     if (this.statuses[permission] !== 'requestable') {
       return;
     }
-    try {
-      await this.dependencies.permissions.requestPermission(permission);
-    } catch (error) {
-      console.warn(`requestPermission(${permission}) failed`, error);
-    }
+    const request = this.dependencies.permissions.requestPermission(permission);
+    await logFailure(`Requesting the permission (${permission})`, request);
     // One answer can change two statuses: location and background location.
     await this.refreshStatuses();
   }
@@ -110,8 +108,12 @@ export class PermissionsStore {
     }
   }
 
+  /** Never rejects. */
   openSystemSettings(): Promise<void> {
-    return this.dependencies.permissions.openSystemSettings();
+    return logFailure(
+      'Opening the system settings',
+      this.dependencies.permissions.openSystemSettings(),
+    );
   }
 
   private async refreshStatus(permission: PermissionName): Promise<void> {

@@ -1,6 +1,7 @@
 import type {BillingState} from '@dashcam/core/api/billingEndpoints';
 import {isUpgrade, type ProductId} from '@dashcam/core/plans/products';
 
+import {logFailure} from '../../concurrency/logFailure';
 import {BillingError, type BillingProvider, type StorePurchase} from '../../platform/billing';
 import {ApiError, hasErrorCode, NetworkError} from '../sync/requestErrors';
 import type {SubscriptionStore} from './SubscriptionStore';
@@ -107,9 +108,7 @@ export class Checkout {
     productId: ProductId,
     purchase: StorePurchase,
   ): Promise<CheckoutOutcome> {
-    await this.subscriptions
-      .verifyPurchase(purchase)
-      .catch((error: unknown) => console.warn('Verifying a new purchase failed', error));
+    await logFailure('Verifying a new purchase', this.subscriptions.verifyPurchase(purchase));
     const {subscription} = this.subscriptions;
     if (subscription?.productId === productId) {
       return 'purchased';

@@ -5,6 +5,7 @@ import {
 } from '@dashcam/core/api/billingEndpoints';
 import {makeAutoObservable, observableRef, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import type {BillingProvider, StorePurchase} from '../../platform/billing';
 import type {AccountStore} from '../account/AccountStore';
@@ -69,9 +70,7 @@ export class SubscriptionStore {
         }
         isOwned = false;
       }
-      await billing
-        .finishPurchase(purchase)
-        .catch((error: unknown) => console.warn('Finishing a verified purchase failed', error));
+      await logFailure('Finishing a verified purchase', billing.finishPurchase(purchase));
       return isOwned;
     });
   }

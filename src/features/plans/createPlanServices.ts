@@ -25,7 +25,7 @@ export function createPlanServices(dependencies: PlanDependencies): PlanServices
   const planEndNotice = new PlanEndNotice({database, account, subscriptions});
   const completePurchases = (): void => {
     if (account.hasSession) {
-      void logFailure('completePurchases', subscriptions.completePurchases());
+      void logFailure('Completing purchases', subscriptions.completePurchases());
     }
   };
 
@@ -36,12 +36,12 @@ export function createPlanServices(dependencies: PlanDependencies): PlanServices
   billing.subscribe(() => {
     completePurchases();
     if (account.hasSession) {
-      void logFailure('refreshState', subscriptions.refreshState());
+      void logFailure('Refreshing the subscription', subscriptions.refreshState());
     }
   });
   reaction(
     () => [planEndNotice.currentPlan, network.isOnline],
-    () => void logFailure('detectPlanEnd', planEndNotice.detectPlanEnd()),
+    () => void logFailure('Detecting the end of a plan', planEndNotice.detectPlanEnd()),
     {fireImmediately: true, equals: compareStructural},
   );
   return {subscriptions, planEndNotice};

@@ -1,6 +1,7 @@
 import {type ExportScope, privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Platform} from '../../platform/platform';
 import {type AccountFailure, getAccountFailure} from '../account/accountFailure';
 import type {AccountStore} from '../account/AccountStore';
@@ -108,8 +109,7 @@ export class DataExporter {
   }
 
   private deleteArchive(): Promise<void> {
-    return this.dependencies.platform.fileSystem
-      .deleteFile(ARCHIVE_PATH)
-      .catch((error: unknown) => console.warn('Deleting the data archive failed', error));
+    const {fileSystem} = this.dependencies.platform;
+    return logFailure('Deleting the data archive', fileSystem.deleteFile(ARCHIVE_PATH));
   }
 }

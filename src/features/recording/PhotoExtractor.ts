@@ -14,7 +14,7 @@ const MIN_PHOTO_INTERVAL_MS = 30_000;
 const OFFSET_FROM_END_S = 1;
 const MAX_POSITION_AGE_MS = 30_000;
 
-interface Dependencies {
+interface PhotoExtractorDependencies {
   database: Database;
   device: Pick<Device, 'createUuid'>;
   fileSystem: Pick<FileSystem, 'getSizeBytes' | 'deleteFile'>;
@@ -24,7 +24,7 @@ interface Dependencies {
 
 /** Takes each minute's day photo from a finished segment. Cabin frames never become photos. */
 export class PhotoExtractor {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: PhotoExtractorDependencies) {}
 
   async extractPhoto(trip: Trip, segment: VideoSegment): Promise<void> {
     const {database, device, fileSystem, notifier, videoProcessor} = this.dependencies;

@@ -1,9 +1,10 @@
+import {KMH_PER_MPS} from '@dashcam/core/units';
 import {makeAutoObservable} from 'mobx';
 
 import type {Clock} from '../../platform/clock';
 import type {Unsubscribe} from '../../platform/subscription';
 
-const LOCK_SPEED_MPS = 10 / 3.6;
+const LOCK_SPEED_MPS = 10 / KMH_PER_MPS;
 const SLOW_RELEASE_DELAY_MS = 3_000;
 /** Long enough for a tunnel. */
 const NO_FIX_RELEASE_DELAY_MS = 180_000;

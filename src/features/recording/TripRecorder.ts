@@ -13,7 +13,7 @@ import type {TripReportStore} from './TripReportStore';
 
 const ORIENTATION_TIMEOUT_MS = 2_000;
 
-interface Dependencies extends ActiveTripDependencies {
+interface TripRecorderDependencies extends ActiveTripDependencies {
   tripReports: TripReportStore;
   getAccountId: () => string | null;
 }
@@ -25,7 +25,7 @@ export class TripRecorder {
   /** Starts and stops run one at a time, so a double tap makes one trip. */
   private readonly transitions = new SerialQueue();
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: TripRecorderDependencies) {
     makeObservable(this, {
       activeTrip: observableRef,
       isStopping: observable,

@@ -20,7 +20,7 @@ import {listTailPoints} from './trackQueries';
 import {findTrip, listUnfinishedTrips, saveTrip} from './tripQueries';
 import type {TripReportStore} from './TripReportStore';
 
-interface Dependencies {
+interface TripRecoveryDependencies {
   clock: Pick<Clock, 'setTimeout'>;
   database: Database;
   fileSystem: FileSystem;
@@ -33,7 +33,7 @@ interface Dependencies {
 
 /** Ends the trips that a kill or a power loss interrupted, and keeps all that they recorded. */
 export class TripRecovery {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: TripRecoveryDependencies) {}
 
   /** Call it once at launch, after every listener has subscribed and before any trip starts. */
   async recoverTrips(): Promise<void> {

@@ -31,7 +31,7 @@ export type TripReport =
 /** A report that stays on screen until it is dismissed. */
 export type TripProblemReport = Exclude<TripReport, {type: 'saved'}>;
 
-interface Dependencies {
+interface TripReportStoreDependencies {
   database: Database;
   localization: Pick<Localization, 't' | 'formatters'>;
   notices: Pick<NoticeQueue, 'showNotice'>;
@@ -44,7 +44,7 @@ export function getTripDurationS({startedAt, endedAt}: Trip): number {
 export class TripReportStore {
   report: TripProblemReport | null = null;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: TripReportStoreDependencies) {
     makeAutoObservable<this, 'dependencies'>(this, {dependencies: false, report: observableRef});
   }
 

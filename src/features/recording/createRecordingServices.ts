@@ -31,7 +31,7 @@ export interface RecordingServices {
   tripReports: TripReportStore;
 }
 
-interface Dependencies {
+interface RecordingDependencies {
   platform: Platform;
   database: Database;
   settings: SettingsStore;
@@ -49,7 +49,7 @@ export function createRecordingServices({
   timers: backgroundTimers,
   account,
   ...services
-}: Dependencies): RecordingServices {
+}: RecordingDependencies): RecordingServices {
   const base = {...platform, ...services, notifier, backgroundTimers};
   const storage = new StorageStore(base);
   const touchLock = new TouchLock(platform.clock);

@@ -1,7 +1,7 @@
+import {HOUR_S} from '@dashcam/core/units';
+
 import {VIDEO_BITRATE_BPS} from '../storage/storageBudget';
 import type {Settings} from './settings';
-
-const HOUR_S = 3600;
 
 export function getVideoBytesPerHour(videoQuality: Settings['videoQuality']): number {
   return (VIDEO_BITRATE_BPS[videoQuality] / 8) * HOUR_S;

@@ -25,7 +25,7 @@ import {
   readStorageTotals,
 } from './storageQueries';
 
-interface Dependencies {
+interface StorageStoreDependencies {
   database: Database;
   fileSystem: Pick<FileSystem, 'deleteFile' | 'getFreeBytes'>;
   settings: Pick<SettingsStore, 'values'>;
@@ -41,7 +41,7 @@ export class StorageStore {
   /** Oldest first. */
   private readonly retainedRanges = new Set<TripRange>();
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: StorageStoreDependencies) {
     makeAutoObservable<this, 'dependencies' | 'totals' | 'reclaimQueue' | 'retainedRanges'>(this, {
       dependencies: false,
       reclaimQueue: false,

@@ -13,7 +13,8 @@ import type {SyncNotifier} from './SyncNotifier';
 
 /** Returning to the app or regaining signal restores at most this often. */
 const MIN_INTERVAL_MS = 15 * 60_000;
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+/** For each request of a restore, whose responses are large. */
+export const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export interface RestoreContext {
   accountId: string;

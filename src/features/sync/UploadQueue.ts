@@ -1,7 +1,8 @@
 import {makeObservable, observable, reaction, runInAction, when} from 'mobx';
 
 import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
-import {SerialQueue} from '../../concurrency/SerialQueue';
+import {coalesceCalls} from '../../concurrency/coalesceCalls';
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {Unsubscribe} from '../../platform/subscription';
 import type {SettingsStore} from '../settings/SettingsStore';
@@ -20,7 +21,7 @@ import * as queries from './uploadJobQueries';
 const DATABASE_RETRY_DELAY_MS = 10_000;
 
 /** Observable. Only this account's jobs run. */
-export interface UploadAccount {
+interface UploadAccount {
   readonly accountId: string | null;
   readonly hasSession: boolean;
   readonly canUpload: boolean;
@@ -51,8 +52,7 @@ export class UploadQueue {
   private readonly activeJobs = observable.map<UploadKind, ActiveJob>({}, {deep: false});
   private readonly progressByKind = observable.map<UploadKind, number>();
   private readonly resumeMonotonicMsByKind = new Map<UploadKind, number>();
-  private readonly dispatches = new SerialQueue();
-  private isDispatchQueued = false;
+  private readonly requestDispatch = coalesceCalls(() => this.dispatchJobs());
   private cancelDispatchTimer: Unsubscribe | null = null;
   private hadOutage = false;
 
@@ -166,10 +166,8 @@ export class UploadQueue {
 
   private resetJobs(states: readonly UploadStatus['state'][]): void {
     this.resumeMonotonicMsByKind.clear();
-    queries
-      .resetJobsInStates(this.dependencies.database, states)
-      .catch((error: unknown) => console.warn('Resetting upload jobs failed', error))
-      .finally(() => this.publishChange());
+    const reset = queries.resetJobsInStates(this.dependencies.database, states);
+    void logFailure('Resetting upload jobs', reset).then(() => this.publishChange());
   }
 
   private publishChange(): void {
@@ -177,20 +175,12 @@ export class UploadQueue {
     this.requestDispatch();
   }
 
-  /** Dispatches run one at a time, and requests made while one waits are merged into it. */
-  private requestDispatch(): void {
-    if (this.isDispatchQueued) {
-      return;
-    }
-    this.isDispatchQueued = true;
-    void this.dispatches.enqueueOperation(async () => {
-      this.isDispatchQueued = false;
-      const delayMs = await this.dispatchNextJob().catch(() => DATABASE_RETRY_DELAY_MS);
-      this.cancelDispatchTimer?.();
-      this.cancelDispatchTimer = Number.isFinite(delayMs)
-        ? this.dependencies.timers.setTimeout(() => this.requestDispatch(), delayMs)
-        : null;
-    });
+  private async dispatchJobs(): Promise<void> {
+    const delayMs = await this.dispatchNextJob().catch(() => DATABASE_RETRY_DELAY_MS);
+    this.cancelDispatchTimer?.();
+    this.cancelDispatchTimer = Number.isFinite(delayMs)
+      ? this.dependencies.timers.setTimeout(this.requestDispatch, delayMs)
+      : null;
   }
 
   /** Starts the highest-priority due job. Returns the delay until a higher one becomes due. */

@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 
 import {BackgroundTimers} from '../../concurrency/BackgroundTimers';
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
 import {AccountManager} from '../account/AccountManager';
@@ -74,9 +75,7 @@ export function startSync(platform: Pick<Platform, 'appLifecycle'>, services: Sy
     }
   };
   const enqueueIncompleteRoutes = (): void => {
-    routeBackup
-      .enqueueIncompleteRoutes()
-      .catch((error: unknown) => console.warn('Enqueueing incomplete routes failed', error));
+    void logFailure('Enqueueing incomplete routes', routeBackup.enqueueIncompleteRoutes());
   };
 
   enqueueIncompleteRoutes();
@@ -100,9 +99,7 @@ export function startSync(platform: Pick<Platform, 'appLifecycle'>, services: Sy
         profile.id === previousProfile?.id &&
         profile.email !== previousProfile.email
       ) {
-        accountManager
-          .saveAccountEmail(profile)
-          .catch((error: unknown) => console.warn('Saving the changed email failed', error));
+        void logFailure('Saving the changed email', accountManager.saveAccountEmail(profile));
       }
     },
   );

@@ -5,7 +5,7 @@ import {ClipMuxer} from './ClipMuxer';
 import {readVideo} from './readVideo';
 import {isSameTrackFormat, readVideoFormat, type VideoFormat} from './videoFormat';
 
-export interface SourceVideo {
+interface SourceVideo {
   path: string;
   /** When its first frame was recorded. */
   startedAt: number;

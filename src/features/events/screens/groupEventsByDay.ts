@@ -1,5 +1,4 @@
-import {DateTime} from 'luxon';
-
+import {getLocalDate} from '../../history/calendar/monthGrid';
 import type {TripEvent} from '../tripEvent';
 
 export interface EventDay<Event> {
@@ -14,7 +13,7 @@ export function groupEventsByDay<Event extends Pick<TripEvent, 'timestamp' | 'ti
 ): EventDay<Event>[] {
   const days = new Map<string, EventDay<Event>>();
   for (const event of events) {
-    const key = DateTime.fromMillis(event.timestamp, {zone: event.timeZone}).toISODate() ?? '';
+    const key = getLocalDate(event.timestamp, event.timeZone);
     const day = days.get(key);
     if (day) {
       day.data.push(event);

@@ -1,10 +1,9 @@
 import {createMeasurement, type Measurement} from '@dashcam/core/Formatters';
 import type {EngineReadings} from '@dashcam/core/obd/obdSnapshot';
+import {KMH_PER_MPS} from '@dashcam/core/units';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../../../i18n/useFormatters';
-
-const KMH_PER_MPS = 3.6;
 
 export type ReadingFigure = Measurement & {label: string};
 

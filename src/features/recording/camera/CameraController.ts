@@ -6,7 +6,7 @@ import type {Unsubscribe} from '../../../platform/subscription';
 import {CaptureRun, type CaptureRunDependencies} from './CaptureRun';
 import type {RolloverHold} from './RolloverHold';
 
-interface Dependencies extends CaptureRunDependencies {
+interface CameraControllerDependencies extends CaptureRunDependencies {
   hold: RolloverHold;
   /** An observable expression. `null` means that no video is to be recorded now. */
   getConfiguration: () => CameraConfiguration | null;
@@ -21,7 +21,7 @@ export class CameraController {
   private readonly updates = new SerialQueue();
   private stopReaction: Unsubscribe | null = null;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: CameraControllerDependencies) {
     makeObservable<this, 'handleRunStateChange'>(this, {
       writingConfiguration: observableRef,
       handleRunStateChange: action,

@@ -3,7 +3,7 @@ import {makeAutoObservable, runInAction} from 'mobx';
 import type {CameraProvider} from '../../../platform/camera';
 import type {SettingsStore} from '../../settings/SettingsStore';
 
-interface Dependencies {
+interface DualCameraAccessDependencies {
   camera: Pick<CameraProvider, 'supportsDualCamera'>;
   settings: Pick<SettingsStore, 'values'>;
   /** An observable expression. */
@@ -13,7 +13,7 @@ interface Dependencies {
 export class DualCameraAccess {
   private isSupported = false;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: DualCameraAccessDependencies) {
     makeAutoObservable<this, 'dependencies'>(this, {dependencies: false});
   }
 

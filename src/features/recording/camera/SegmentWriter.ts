@@ -12,7 +12,7 @@ const WATCHDOG_INTERVAL_MS = 2_000;
 /** iOS flushes a fragment every 10 s, so this allows one late flush. */
 const STALL_TIMEOUT_MS = 20_000;
 
-interface Dependencies {
+interface SegmentWriterDependencies {
   clock: Clock;
   fileSystem: Pick<FileSystem, 'getSizeBytes'>;
 }
@@ -25,7 +25,7 @@ export class SegmentWriter {
   private fileClosed: Promise<Error | null> = Promise.resolve(null);
 
   constructor(
-    private readonly dependencies: Dependencies,
+    private readonly dependencies: SegmentWriterDependencies,
     private readonly recorder: VideoRecorder,
     readonly segment: OpenSegment,
   ) {}

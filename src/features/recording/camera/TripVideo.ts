@@ -29,7 +29,7 @@ export type VideoWarning =
 /** `recording` means that video is being written at this moment. */
 export type VideoStatus = 'recording' | 'starting' | 'route_only';
 
-interface Dependencies extends SegmentCatalogDependencies {
+interface TripVideoDependencies extends SegmentCatalogDependencies {
   camera: CameraProvider;
   /** Also fire while Android suspends timers. */
   backgroundTimers: Pick<Clock, 'setTimeout'>;
@@ -49,7 +49,7 @@ export class TripVideo {
   readonly faults: CameraFaults;
   readonly controller: CameraController;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: TripVideoDependencies) {
     this.faults = new CameraFaults(dependencies.clock);
     this.controller = new CameraController({
       ...dependencies,

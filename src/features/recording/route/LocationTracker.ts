@@ -5,7 +5,7 @@ import type {Clock} from '../../../platform/clock';
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../../platform/location';
 import {awaitLocationOperation} from './awaitLocationOperation';
 
-interface Dependencies {
+interface LocationTrackerDependencies {
   clock: Pick<Clock, 'setTimeout'>;
   location: Pick<LocationProvider, 'isServiceEnabled' | 'startTracking' | 'stopTracking'>;
   getTrackingNotification: () => TrackingNotification;
@@ -19,7 +19,7 @@ export class LocationTracker {
   private isStopped = false;
   private readonly queue = new SerialQueue();
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: LocationTrackerDependencies) {
     makeObservable(this, {isUnavailable: observable});
   }
 

@@ -13,7 +13,7 @@ import {convertAltitude} from './convertAltitude';
 import type {Telemetry} from './Telemetry';
 import {TrackWriter, type TrackWriterDependencies} from './TrackWriter';
 
-interface Dependencies extends TrackWriterDependencies {
+interface RouteLoggerDependencies extends TrackWriterDependencies {
   gapMeter: BackgroundGapMeter;
   telemetry: Telemetry;
   touchLock: TouchLock;
@@ -29,7 +29,7 @@ export class RouteLogger {
   private readonly queue = new SerialQueue();
   private isClosed = false;
 
-  constructor(private readonly dependencies: Dependencies) {
+  constructor(private readonly dependencies: RouteLoggerDependencies) {
     const {vehicleType, startedAt} = dependencies.getTrip();
     this.filter = new TrackFilter(vehicleType, startedAt);
     this.writer = new TrackWriter(dependencies);
