@@ -10,6 +10,7 @@ import {useColors} from './theme/theme';
 import {RADII, SPACING} from './theme/tokens';
 import {type ColorPair, type Tone, TONE_COLORS} from './theme/tone';
 import {Touchable} from './Touchable';
+import {useWindowConstraints} from './useWindowConstraints';
 
 /** `alert` is solid amber, readable at a glance on footage. */
 const BANNER_COLORS: Record<Tone | 'alert', ColorPair> = {
@@ -34,24 +35,32 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const {foreground, background} = BANNER_COLORS[tone];
+  const {isNarrow} = useWindowConstraints();
+  // An alert lies on the Dashboard, which cannot scroll.
+  const maxFontScale = tone === 'alert' ? 1.2 : 2;
   const textColor = tone === 'alert' ? foreground : 'textPrimary';
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon icon={icon} color={foreground} />
       <View style={styles.content}>
-        <Stack accessible role="alert" aria-live="polite" style={styles.text}>
-          <Text variant="subhead" color={textColor}>
+        <Stack
+          accessible
+          role="alert"
+          aria-live="polite"
+          style={[styles.text, isNarrow && tone !== 'alert' && styles.fullWidth]}
+        >
+          <Text variant="subhead" color={textColor} maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
           {message !== undefined && (
-            <Text variant="caption" color={textColor}>
+            <Text variant="caption" color={textColor} maxFontSizeMultiplier={maxFontScale}>
               {message}
             </Text>
           )}
         </Stack>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="subhead" color={foreground}>
+            <Text variant="subhead" color={foreground} maxFontSizeMultiplier={maxFontScale}>
               {action.label}
             </Text>
           </Touchable>
@@ -72,5 +81,6 @@ const styles = StyleSheet.create({
   // The action wraps below the text when the text would be narrower than its basis.
   content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 128, paddingVertical: SPACING.md},
+  fullWidth: {flexBasis: '100%'},
   action: {justifyContent: 'center', flexShrink: 1},
 });

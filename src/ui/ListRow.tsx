@@ -13,6 +13,7 @@ import type {ColorName} from './theme/theme';
 import {SPACING} from './theme/tokens';
 import type {Tone} from './theme/tone';
 import {Touchable} from './Touchable';
+import {useWindowConstraints} from './useWindowConstraints';
 
 interface RowContentProps {
   title: string;
@@ -42,12 +43,7 @@ export function ListRow({
   isDisabled,
   ...contentProps
 }: ListRowProps): ReactElement {
-  const content = (
-    <>
-      <RowContent value={value} {...contentProps} />
-      {trailing}
-    </>
-  );
+  const content = <RowContent value={value} trailing={trailing} {...contentProps} />;
   if (!onPress) {
     return <View style={styles.row}>{content}</View>;
   }
@@ -107,10 +103,14 @@ function RowContent({
   iconTone,
   leading,
   value,
-}: RowContentProps & {value?: string}): ReactElement {
+  trailing,
+}: RowContentProps & Pick<ListRowProps, 'value' | 'trailing'>): ReactElement {
+  // Large text needs the icon's width, and lets `trailing` wrap below it.
+  const {isNarrow} = useWindowConstraints();
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && !isNarrow && <IconTile icon={icon} tone={iconTone} />}
+      {leading}
       <View style={styles.text}>
         <Stack style={[styles.titles, subtitle !== undefined && styles.titlesWithSubtitle]}>
           <Text variant="bodyMedium" color={titleColor}>
@@ -127,7 +127,9 @@ function RowContent({
             {value}
           </Text>
         )}
+        {isNarrow && trailing}
       </View>
+      {!isNarrow && trailing}
     </>
   );
 }

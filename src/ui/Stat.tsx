@@ -40,7 +40,7 @@ export function Stat({
       style={styles.stat}
     >
       {label !== undefined && (
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
+        <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
       )}

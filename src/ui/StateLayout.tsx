@@ -5,8 +5,10 @@ import {Button, type ButtonAction} from './Button';
 import {Stack} from './Stack';
 import {Text} from './Text';
 import {SPACING} from './theme/tokens';
+import {useWindowConstraints} from './useWindowConstraints';
 
 export interface StateLayoutProps extends PropsWithChildren {
+  /** Left out where it would push the message and the action out of view. */
   illustration: ReactNode;
   title: string;
   titleVariant?: 'heading' | 'title';
@@ -23,9 +25,10 @@ export function StateLayout({
   action,
   children,
 }: StateLayoutProps): ReactElement {
+  const {isShort} = useWindowConstraints();
   return (
     <Stack gap="xl" align="center" justify="center" style={styles.container}>
-      {illustration}
+      {!isShort && illustration}
       <Stack gap="sm" style={styles.text}>
         <Text variant={titleVariant} align="center">
           {title}
@@ -43,7 +46,7 @@ export function StateLayout({
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl},
+  container: {flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xl},
   text: {width: '100%', maxWidth: 340},
   action: {minWidth: 200},
 });

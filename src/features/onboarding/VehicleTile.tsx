@@ -9,6 +9,7 @@ import {Text} from '../../ui/Text';
 import {createStyles} from '../../ui/theme/theme';
 import {RADII, SPACING} from '../../ui/theme/tokens';
 import {Touchable} from '../../ui/Touchable';
+import {useWindowConstraints} from '../../ui/useWindowConstraints';
 import {VEHICLE_ICONS} from '../../ui/vehicleIcons';
 
 interface VehicleTileProps {
@@ -20,6 +21,7 @@ interface VehicleTileProps {
 export function VehicleTile({vehicleType, isSelected, onSelect}: VehicleTileProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isNarrow} = useWindowConstraints();
   const speedUnit = useFormatters().getUnits().speed.symbol;
   const isMotorVehicle =
     vehicleType === 'car' || vehicleType === 'motorcycle' || vehicleType === 'truck';
@@ -28,14 +30,14 @@ export function VehicleTile({vehicleType, isSelected, onSelect}: VehicleTileProp
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isNarrow && styles.fullWidthTile, isSelected && styles.selectedTile]}
     >
       <Icon
         icon={VEHICLE_ICONS[vehicleType]}
         color={isSelected ? 'accentText' : 'textSecondary'}
         size={32}
       />
-      <Stack>
+      <Stack style={styles.text}>
         <Text variant="bodyStrong">{t(`common.vehicles.${vehicleType}`)}</Text>
         <Text variant="caption" color="textSecondary">
           {isMotorVehicle ? speedUnit : t(`onboarding.vehicle.${vehicleType}`)}
@@ -56,5 +58,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  fullWidthTile: {flexBasis: '100%', flexDirection: 'row', alignItems: 'center'},
+  text: {flexShrink: 1},
   selectedTile: {borderColor: colors.accentText, backgroundColor: colors.accentTint},
 }));

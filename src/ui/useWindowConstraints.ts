@@ -1,0 +1,14 @@
+import {useWindowDimensions} from 'react-native';
+
+/** At the default text size, a narrower or lower window has no room for decoration. */
+const MIN_REGULAR_WIDTH = 270;
+const MIN_REGULAR_HEIGHT = 450;
+
+/** Whether text is so large for the window that a layout must give up width or height to it. */
+export function useWindowConstraints(): {isNarrow: boolean; isShort: boolean} {
+  const {width, height, fontScale} = useWindowDimensions();
+  return {
+    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+  };
+}
