@@ -31,6 +31,8 @@ scene('events of a guest', async ({phone, capture}) => {
   await capture('events-dashboard-notice', {showsNotice: true});
 
   await stopTrip(phone);
+  await capture('home-recent-crash');
+
   await phone.getButton('Important moments').click();
   await capture('events-guest');
 

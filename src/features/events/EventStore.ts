@@ -1,3 +1,4 @@
+import {isCrashKind} from '@dashcam/core/events/eventKind';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {action, makeObservable, observable} from 'mobx';
 
@@ -64,6 +65,18 @@ export class EventStore {
         ...event,
         jobStatuses: statusMaps.flatMap(statuses => statuses.get(event.id) ?? []),
       }));
+  }
+
+  /** The current user's newest impact or fall since `fromTimestamp`. Observable. */
+  async findLatestCrash(fromTimestamp: number): Promise<TripEvent | null> {
+    const {account, database} = this.dependencies;
+    void this.revision;
+    const events = await selectEvents(
+      database,
+      `WHERE ${VISIBLE_EVENT_CONDITION} AND timestamp >= ? ORDER BY timestamp DESC`,
+      [account.accountId, fromTimestamp],
+    );
+    return events.find(event => isCrashKind(event.kind)) ?? null;
   }
 
   /** Observable. */

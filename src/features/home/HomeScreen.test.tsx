@@ -1,7 +1,19 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
+import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
 import {createTestPoint} from '../../../dev/testing/createTestTrack';
 import {renderApp} from '../../../dev/testing/renderScreen';
+import {saveEventRecord} from '../events/eventQueries';
+
+function renderWithEvent(kind, ageMinutes) {
+  return renderApp({
+    prepare: ({database}, {clock}) =>
+      saveEventRecord(
+        database,
+        createTestEventRecord({kind, timestamp: clock.getTimestamp() - ageMinutes * 60_000}),
+      ),
+  });
+}
 
 function renderWithBlockedPermission(permission) {
   return renderApp({
@@ -54,6 +66,31 @@ describe('HomeScreen', () => {
     await advanceTime(1000);
 
     expect(screen.getByText('The trip could not start')).toBeOnTheScreen();
+  });
+
+  it('opens a recent crash with one tap', async () => {
+    await renderWithEvent('impact', 10);
+
+    await userEvent.press(await screen.findByRole('button', {name: 'View'}));
+
+    expect(await screen.findByText('Important moment')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['impact', 121],
+    ['sudden_stop', 10],
+  ])('does not offer a %s of %i minutes ago', async (kind, ageMinutes) => {
+    await renderWithEvent(kind, ageMinutes);
+
+    expect(screen.queryByRole('button', {name: 'View'})).toBeNull();
+  });
+
+  it('leads from a full phone to the storage screen', async () => {
+    await renderApp({prepare: (_services, {fileSystem}) => fileSystem.setFreeBytes(1e6)});
+
+    await userEvent.press(await screen.findByRole('button', {name: 'Free up'}));
+
+    expect(await screen.findByText('Protected videos')).toBeOnTheScreen();
   });
 
   it('announces route-only mode when the camera is denied', async () => {

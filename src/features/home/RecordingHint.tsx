@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import {observer} from 'mobx-react-lite';
@@ -10,6 +11,7 @@ import {Banner} from '../../ui/Banner';
 /** Says before Start what would keep a trip from recording full video. */
 export const RecordingHint = observer(function RecordingHint(): ReactElement | null {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {permissions, storage} = useServices();
   if (!permissions.isGranted('camera')) {
     return (
@@ -33,6 +35,7 @@ export const RecordingHint = observer(function RecordingHint(): ReactElement | n
       icon={HardDrive}
       title={t(`home.hints.${status}.title`)}
       message={t(`home.hints.${status}.message`)}
+      action={{label: t('home.hints.freeSpace'), onPress: () => navigation.navigate('Storage')}}
     />
   );
 });

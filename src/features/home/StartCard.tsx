@@ -9,6 +9,7 @@ import {logFailure} from '../../concurrency/logFailure';
 import {Card} from '../../ui/Card';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {RecentCrashBanner} from '../events/screens/RecentCrashBanner';
 import {PlanEndBanner} from '../plans/screens/PlanEndBanner';
 import {GpsChip} from './GpsChip';
 import {RecordingHint} from './RecordingHint';
@@ -45,6 +46,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
               {details.filter(Boolean).join(' · ')}
             </Text>
           </Stack>
+          <RecentCrashBanner />
           <RecordingHint />
           <PlanEndBanner />
           {hasVideo && <StorageSummary />}

@@ -14,6 +14,11 @@ export const events = {
     notSaved: 'This moment could not be saved',
     notSavedMessage: 'The phone’s storage may be full.',
   },
+  recentCrash: {
+    title: '{{kind}} at {{time}}',
+    message: 'Review it or export the evidence.',
+    action: 'View',
+  },
   unknownPlace: 'No GPS position',
   uploadStates: {
     local: 'On this phone only',

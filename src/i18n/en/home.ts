@@ -17,6 +17,7 @@ export const home = {
     looping: 'new video replaces the oldest',
   },
   hints: {
+    freeSpace: 'Free up',
     cameraOff: {title: 'Camera is off', message: 'Trips log the route without video.'},
     all_protected: {
       title: 'Storage is full of protected video',

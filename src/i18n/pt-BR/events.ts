@@ -17,6 +17,11 @@ export const events: Translation<typeof en> = {
     notSaved: 'Não foi possível salvar este momento',
     notSavedMessage: 'O armazenamento do celular pode estar cheio.',
   },
+  recentCrash: {
+    title: '{{kind}} às {{time}}',
+    message: 'Veja o registro ou exporte as provas.',
+    action: 'Ver',
+  },
   unknownPlace: 'Sem posição do GPS',
   uploadStates: {
     local: 'Só neste celular',

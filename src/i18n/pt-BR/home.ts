@@ -20,6 +20,7 @@ export const home: Translation<typeof en> = {
     looping: 'o vídeo novo substitui o mais antigo',
   },
   hints: {
+    freeSpace: 'Liberar',
     cameraOff: {title: 'Câmera desativada', message: 'As viagens registram a rota sem vídeo.'},
     all_protected: {
       title: 'Espaço ocupado por vídeos protegidos',
