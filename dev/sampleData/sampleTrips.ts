@@ -45,7 +45,7 @@ export const SAMPLE_TRIPS: SampleTrip[] = [
     minuteCount: 9,
     vehicleType: 'car',
     backgroundMinutes: [3, 4],
-    damagedMinute: 1,
+    damagedMinute: 5,
     events: [{kind: 'sudden_stop', minute: 6, peakG: 1.6}],
   },
   {

@@ -23,6 +23,7 @@ scene('readme', async ({phone, browser}) => {
   await phone.completeOnboarding({unitSystem: 'metric'});
   await phone.evaluate(simulatedPhone => simulatedPhone.loadSampleData());
   await phone.signIn();
+  await phone.relaunch();
   await phone.advanceTime(3000);
   const home = await takeScreenshot(phone, 'readme-home', LIGHT);
 
@@ -40,7 +41,7 @@ scene('readme', async ({phone, browser}) => {
   await phone.getButton('Start').click();
   await expect(phone.getButton('Hold to stop')).toBeVisible();
   await phone.setConditions({motion: 'always', hasTraffic: true, appState: 'background'});
-  await phone.advanceTime(100_000);
+  await phone.advanceTime(120_000);
   await phone.setConditions({appState: 'foreground'});
   await phone.advanceTime(16_000);
   const dashboard = await takeScreenshot(phone, 'readme-dashboard', DARK);
