@@ -57,6 +57,11 @@ scene('privacy', async ({phone, capture}) => {
   await capture('privacy-withdraw');
   await phone.getButton('Turn off backup').click();
   await expect(phone.getText(/^Off since/)).toBeVisible();
+  await phone.getButton('Back').click();
+  await phone.getButton('Shared links').click();
+  await capture('share-backup-off');
+
+  await phone.getButton('Turn on').click();
   await phone.setConditions({network: 'offline'});
   await capture('privacy-off-offline');
 });

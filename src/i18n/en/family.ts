@@ -13,6 +13,7 @@ export const family = {
   },
   following: {
     title: 'People I follow',
+    empty: 'You don’t follow anyone yet',
     emptyTitle: 'Nobody here yet',
     emptyMessage: 'Ask someone for their invite code to see their trips live. Following is free.',
   },

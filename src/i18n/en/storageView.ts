@@ -15,7 +15,7 @@ export const storageView = {
     },
     protectedVideo: {
       title: 'Protected videos',
-      description: 'Kept by you, or after an impact or a fall. Never overwritten.',
+      description: 'Kept by you or after a crash. Never overwritten.',
       question: 'Delete the protected videos?',
       consequence:
         'They may be the only full-quality record of a crash, so export what you need first. The clips of important moments stay.',

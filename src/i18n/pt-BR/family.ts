@@ -17,9 +17,10 @@ export const family: Translation<typeof en> = {
   },
   following: {
     title: 'Pessoas que eu acompanho',
+    empty: 'Você ainda não acompanha ninguém',
     emptyTitle: 'Ninguém por aqui ainda',
     emptyMessage:
-      'Peça o código de convite de alguém para ver as viagens ao vivo. Acompanhar é grátis.',
+      'Peça um código de convite para ver as viagens de alguém ao vivo. Acompanhar é grátis.',
   },
   status: {
     live: 'Ao vivo',
@@ -50,7 +51,7 @@ export const family: Translation<typeof en> = {
     needsBackup: 'Ative o backup na nuvem para que estas pessoas voltem a ver você.',
   },
   upgrade: {
-    title: 'Compartilhe viagens ao vivo com o Pro',
+    title: 'Família ao vivo com o Pro',
     message: 'Quem você convidar vê sua posição e as fotos da via enquanto você viaja.',
   },
   invite: {

@@ -12,13 +12,13 @@ export const storageView: Translation<typeof en> = {
   categories: {
     loopVideo: {
       title: 'Vídeos das viagens',
-      description: 'Os mais antigos são sobrescritos quando o espaço acaba.',
+      description: 'Os mais antigos dão lugar aos novos.',
       question: 'Excluir os vídeos desprotegidos?',
       consequence: 'Rotas, fotos, vídeos protegidos e momentos importantes serão mantidos.',
     },
     protectedVideo: {
       title: 'Vídeos protegidos',
-      description: 'Guardados por você ou após um impacto ou queda. Nunca são sobrescritos.',
+      description: 'Guardados por você ou após uma batida.',
       question: 'Excluir os vídeos protegidos?',
       consequence:
         'Eles podem ser o único registro de uma batida em qualidade original: exporte antes o que precisar. Os clipes dos momentos importantes serão mantidos.',
@@ -32,7 +32,7 @@ export const storageView: Translation<typeof en> = {
     },
     photo: {
       title: 'Fotos',
-      description: 'Uma por minuto, para rever o dia e para as miniaturas.',
+      description: 'Uma por minuto, para rever o dia.',
       question: 'Excluir as fotos deste celular?',
       consequence: 'As rotas e os vídeos serão mantidos.',
     },

@@ -15,8 +15,12 @@ import {FollowedPersonCard} from './FollowedPersonCard';
 
 export const FollowingSection = observer(function FollowingSection(): ReactElement {
   const {t} = useTranslation();
-  const {people, hasRefreshFailed} = useServices().family.following;
+  const {following, viewers} = useServices().family;
+  const {people, hasRefreshFailed} = following;
   const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const followsNobody = people?.length === 0;
+  // The drawing would push the list of viewers off the screen.
+  const isEmptyStateShown = followsNobody && !viewers.viewers?.length;
   return (
     <Section title={t('family.following.title')}>
       {people === null && !hasRefreshFailed && <SkeletonList rowCount={1} />}
@@ -24,7 +28,7 @@ export const FollowingSection = observer(function FollowingSection(): ReactEleme
         <FollowedPersonCard key={person.grantId} person={person} />
       ))}
       <ListCard>
-        {people?.length === 0 && (
+        {isEmptyStateShown && (
           <EmptyState
             icon={Users}
             title={t('family.following.emptyTitle')}
@@ -36,6 +40,7 @@ export const FollowingSection = observer(function FollowingSection(): ReactEleme
           iconTone="accent"
           title={t('family.enterCode.title')}
           titleColor="accentText"
+          subtitle={followsNobody && !isEmptyStateShown ? t('family.following.empty') : undefined}
           onPress={() => setIsEnteringCode(true)}
         />
       </ListCard>

@@ -64,6 +64,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
     marginHorizontal: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

@@ -17,7 +17,8 @@ import {TransportControls} from './TransportControls';
 import {VideoOverlay} from './VideoOverlay';
 import {VideoStage} from './VideoStage';
 
-const PORTRAIT_VIDEO_HEIGHT_SHARE = 0.4;
+/** A shorter window has no room for the map below the playback buttons. */
+const MIN_STACKED_WINDOW_HEIGHT = 720;
 
 interface PlayerLayoutProps {
   player: PlayerStore;
@@ -44,8 +45,9 @@ export const PlayerLayout = observer(function PlayerLayout({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const videoHeight = player.isPortrait ? height * PORTRAIT_VIDEO_HEIGHT_SHARE : (width * 9) / 16;
-  const isVideoFlexible = isFullScreen || isWide;
+  const isVideoFlexible = isFullScreen || isWide || player.isPortrait;
+  const areDetailsFlexible = isWide || !player.isPortrait;
+  const isCompact = player.isPortrait || height < MIN_STACKED_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.screen, isWide && styles.row, !isFullScreen && safeArea]}>
@@ -53,7 +55,7 @@ export const PlayerLayout = observer(function PlayerLayout({
         {!isFullScreen && <PlayerHeader item={item} title={title} />}
         <VideoStage
           player={player}
-          style={isVideoFlexible ? styles.flexible : {minHeight: videoHeight}}
+          style={isVideoFlexible ? styles.flexible : {minHeight: (width * 9) / 16}}
         >
           {isFullScreen ? (
             <FullScreenControls player={player} item={item} onExit={() => setIsFullScreen(false)} />
@@ -63,14 +65,16 @@ export const PlayerLayout = observer(function PlayerLayout({
         </VideoStage>
       </View>
       {!isFullScreen && (
-        <View style={styles.flexible}>
+        <View style={areDetailsFlexible && styles.flexible}>
           <ScrollView
             scrollEnabled={!player.playback.isScrubbing}
             contentContainerStyle={styles.details}
           >
             <Scrubber player={player} item={item} />
-            <TransportControls player={player} item={item} />
-            <PlayerMap player={player} item={item} />
+            <View style={[styles.controlsAndMap, isCompact && styles.row]}>
+              <TransportControls player={player} item={item} isCompact={isCompact} />
+              <PlayerMap player={player} item={item} isCompact={isCompact} />
+            </View>
           </ScrollView>
           <PlayerActions player={player} item={item} />
         </View>
@@ -83,5 +87,6 @@ const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   row: {flexDirection: 'row'},
   flexible: {flex: 1},
+  controlsAndMap: {flexGrow: 1, gap: SPACING.md},
   details: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
 }));

@@ -16,9 +16,11 @@ import type {PlayerStore} from '../PlayerStore';
 export const PlayerMap = observer(function PlayerMap({
   player,
   item,
+  isCompact,
 }: {
   player: PlayerStore;
   item: PlayerItem;
+  isCompact: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -28,7 +30,7 @@ export const PlayerMap = observer(function PlayerMap({
     return (
       <View style={[styles.map, styles.noRoute]}>
         <Icon icon={MapPinOff} color="textSecondary" />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="center">
           {t('events.unknownPlace')}
         </Text>
       </View>
@@ -41,13 +43,14 @@ export const PlayerMap = observer(function PlayerMap({
       events={events}
       vehicleType={item.vehicleType}
       marker={player.cursor}
+      isCompact={isCompact}
       style={styles.map}
     />
   );
 });
 
 const useStyles = createStyles(colors => ({
-  map: {flexGrow: 1, minHeight: 130, marginTop: SPACING.xs, borderRadius: RADII.card},
+  map: {flex: 1, minHeight: 100, borderRadius: RADII.card},
   noRoute: {
     alignItems: 'center',
     justifyContent: 'center',

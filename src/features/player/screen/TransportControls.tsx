@@ -25,14 +25,15 @@ interface TransportControlsProps {
 export const TransportControls = observer(function TransportControls({
   player,
   item,
-}: TransportControlsProps): ReactElement {
+  isCompact = false,
+}: TransportControlsProps & {isCompact?: boolean}): ReactElement {
   const {t} = useTranslation();
   const {playback} = player;
   const isUnavailable = player.source?.state.status === 'unavailable';
   const startAction = playback.isAtEnd && !isUnavailable ? 'replay' : 'play';
   const action = playback.isPaused || isUnavailable ? startAction : 'pause';
   return (
-    <Row gap="xl" justify="center">
+    <Row gap={isCompact ? 'xs' : 'xl'} justify="center">
       <SkipButton player={player} item={item} isForward={false} />
       <IconButton
         icon={MAIN_ICONS[action]}
