@@ -14,7 +14,7 @@ import {
   createRecordingServices,
   type RecordingServices,
 } from '../features/recording/createRecordingServices';
-import {StorageCleaner} from '../features/storageView/StorageCleaner';
+import {StorageCleaner} from '../features/storage/StorageCleaner';
 import {
   createSyncServices,
   startSync,

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Stack';
-import {PlanBadge} from '../account/PlanBadge';
+import {PlanBadge} from '../account/screens/PlanBadge';
 import {EventsButton} from '../events/screens/EventsButton';
 
 export function HomeHeader(): ReactElement {

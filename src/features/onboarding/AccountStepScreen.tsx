@@ -10,7 +10,7 @@ import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {Explainer} from '../../ui/Explainer';
 import {Stack} from '../../ui/Stack';
-import {useSaveSettings} from '../settings/useSaveSettings';
+import {useSaveSettings} from '../settings/screens/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 
 export const AccountStepScreen = observer(function AccountStepScreen(): ReactElement {

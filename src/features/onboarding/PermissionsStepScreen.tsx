@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../app/servicesContext';
 import {Button} from '../../ui/Button';
 import {ListCard} from '../../ui/Card';
-import {PermissionRow} from '../permissions/PermissionRow';
 import {FOREGROUND_PERMISSIONS} from '../permissions/PermissionsStore';
+import {PermissionRow} from '../permissions/screens/PermissionRow';
 import {OnboardingStep} from './OnboardingStep';
 
 export function PermissionsStepScreen(): ReactElement {

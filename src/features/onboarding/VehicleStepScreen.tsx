@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../app/servicesContext';
 import {Button} from '../../ui/Button';
 import {Row} from '../../ui/Stack';
-import {useSaveSettings} from '../settings/useSaveSettings';
+import {useSaveSettings} from '../settings/screens/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 import {VehicleTile} from './VehicleTile';
 

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
-import {FailureBanner} from '../../account/FailureBanner';
-import {useAccountAction} from '../../account/useAccountAction';
+import {FailureBanner} from '../../account/screens/FailureBanner';
+import {useAccountAction} from '../../account/screens/useAccountAction';
 
 interface DeleteGrantSheetProps {
   /** The owner removes; the viewer leaves. */

@@ -7,9 +7,9 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {EmptyState} from '../../../ui/EmptyState';
 import {Screen} from '../../../ui/Screen';
-import {useFamilyPolling} from '../useFamilyPolling';
 import {FollowingSection} from './FollowingSection';
 import {RefreshFailureBanner} from './RefreshFailureBanner';
+import {useFamilyPolling} from './useFamilyPolling';
 import {ViewerSection} from './ViewerSection';
 
 export const FamilyScreen = observer(function FamilyScreen(): ReactElement {

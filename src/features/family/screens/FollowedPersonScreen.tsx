@@ -15,10 +15,10 @@ import {Screen} from '../../../ui/Screen';
 import {Section} from '../../../ui/Section';
 import {SkeletonList} from '../../../ui/Skeleton';
 import {Thumbnail} from '../../../ui/Thumbnail';
-import {useFamilyPolling} from '../useFamilyPolling';
 import {DeleteGrantSheet} from './DeleteGrantSheet';
 import {RefreshFailureBanner} from './RefreshFailureBanner';
 import {TripOverview} from './TripOverview';
+import {useFamilyPolling} from './useFamilyPolling';
 
 export const FollowedPersonScreen = observer(function FollowedPersonScreen({
   route,

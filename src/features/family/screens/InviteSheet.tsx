@@ -11,7 +11,7 @@ import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {Sheet} from '../../../ui/Sheet';
 import {Text} from '../../../ui/Text';
-import {FailureBanner} from '../../account/FailureBanner';
+import {FailureBanner} from '../../account/screens/FailureBanner';
 import {formatInviteCode} from '../inviteCode';
 import {FormFailure, NameField, useFamilyForm} from './formParts';
 

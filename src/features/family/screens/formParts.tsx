@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {Banner} from '../../../ui/Banner';
 import {TextField} from '../../../ui/TextField';
-import {FailureBanner} from '../../account/FailureBanner';
+import {FailureBanner} from '../../account/screens/FailureBanner';
 import {FamilyForm} from '../FamilyForm';
 
 export function useFamilyForm(): FamilyForm {

@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RouteMap} from '../../../ui/map/RouteMap';
 import {BackButton} from '../../../ui/ScreenHeader';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
-import {ShareButton} from '../../sharing/ShareButton';
+import {ShareButton} from '../../sharing/screens/ShareButton';
 import {listEventPositions} from '../listEventPositions';
 import type {DayCursor} from './DayCursor';
 import type {Day} from './dayQueries';

@@ -11,7 +11,7 @@ import {Screen} from '../../../ui/Screen';
 import {SegmentedControl} from '../../../ui/SegmentedControl';
 import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
-import {LegalLinks} from '../../privacy/LegalLinks';
+import {LegalLinks} from '../../privacy/screens/LegalLinks';
 import {PlansStore} from '../PlansStore';
 import {CurrentPlanCard} from './CurrentPlanCard';
 import {OutcomeSheet} from './OutcomeSheet';

@@ -13,7 +13,7 @@ import {Sheet} from '../../../ui/Sheet';
 import {Row} from '../../../ui/Stack';
 import {SPACING} from '../../../ui/theme/tokens';
 import {DeleteEventSheet} from '../../events/screens/DeleteEventSheet';
-import {ExportEvidenceButton} from '../../evidence/ExportEvidenceButton';
+import {ExportEvidenceButton} from '../../evidence/screens/ExportEvidenceButton';
 import type {PlayerItem, SegmentItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 import {ActionButton} from './ActionButton';

@@ -12,7 +12,7 @@ import {Section} from '../../../ui/Section';
 import {Sheet} from '../../../ui/Sheet';
 import {SkeletonList} from '../../../ui/Skeleton';
 import {Text} from '../../../ui/Text';
-import {useOpenUrl} from '../useOpenUrl';
+import {useOpenUrl} from '../screens/useOpenUrl';
 import {
   COPYLEFT_WORKS,
   DATA_WORKS,

@@ -13,8 +13,8 @@ import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {SkeletonList} from '../../../ui/Skeleton';
-import {FailureBanner} from '../../account/FailureBanner';
-import {useAccountAction} from '../../account/useAccountAction';
+import {FailureBanner} from '../../account/screens/FailureBanner';
+import {useAccountAction} from '../../account/screens/useAccountAction';
 import type {PrivacyStore} from '../PrivacyStore';
 
 export const AccessSection = observer(function AccessSection({

@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
-import {CodeStep} from '../../account/CodeStep';
-import {EmailStep} from '../../account/EmailStep';
-import {useEmailCodeStore} from '../../account/useEmailCodeStore';
-import {usePrivacyStore} from '../usePrivacyStore';
+import {CodeStep} from '../../account/screens/CodeStep';
+import {EmailStep} from '../../account/screens/EmailStep';
+import {useEmailCodeStore} from '../../account/screens/useEmailCodeStore';
+import {usePrivacyStore} from './usePrivacyStore';
 
 export const ChangeEmailScreen = observer(function ChangeEmailScreen(): ReactElement {
   const {t} = useTranslation();

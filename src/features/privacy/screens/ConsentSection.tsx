@@ -11,10 +11,10 @@ import {Banner} from '../../../ui/Banner';
 import {ListCard} from '../../../ui/Card';
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
 import {SwitchRow} from '../../../ui/ListRow';
-import {FailureBanner} from '../../account/FailureBanner';
-import {useAccountAction} from '../../account/useAccountAction';
-import {LegalLinks} from '../LegalLinks';
+import {FailureBanner} from '../../account/screens/FailureBanner';
+import {useAccountAction} from '../../account/screens/useAccountAction';
 import type {PrivacyStore} from '../PrivacyStore';
+import {LegalLinks} from './LegalLinks';
 
 export const ConsentSection = observer(function ConsentSection({
   store,

@@ -12,7 +12,7 @@ import {ListCard} from '../../../ui/Card';
 import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
-import {useOpenPage} from '../useOpenUrl';
+import {useOpenPage} from './useOpenUrl';
 
 const PAGE_ROWS = [
   {name: 'policy', icon: FileLock, page: 'policy', sectionId: undefined},

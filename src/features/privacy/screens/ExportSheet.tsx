@@ -16,7 +16,7 @@ import {ProgressBar} from '../../../ui/ProgressBar';
 import {Sheet} from '../../../ui/Sheet';
 import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
-import {FailureBanner} from '../../account/FailureBanner';
+import {FailureBanner} from '../../account/screens/FailureBanner';
 import type {PrivacyStore} from '../PrivacyStore';
 
 /** The expected size is an estimate, so the bar stops short of its end. */

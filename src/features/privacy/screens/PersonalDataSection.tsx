@@ -11,7 +11,7 @@ import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
-import {DeleteAccountSheet} from '../../account/DeleteAccountSheet';
+import {DeleteAccountSheet} from '../../account/screens/DeleteAccountSheet';
 import {RenameSheet} from '../../family/screens/RenameSheet';
 import type {PrivacyStore} from '../PrivacyStore';
 import {ExportSheet} from './ExportSheet';

@@ -10,12 +10,12 @@ import {Banner} from '../../../ui/Banner';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Screen} from '../../../ui/Screen';
-import {usePrivacyStore} from '../usePrivacyStore';
 import {AccessSection} from './AccessSection';
 import {ConsentSection} from './ConsentSection';
 import {DocumentsSection} from './DocumentsSection';
 import {PersonalDataSection} from './PersonalDataSection';
 import {RetentionSection} from './RetentionSection';
+import {usePrivacyStore} from './usePrivacyStore';
 
 export const PrivacyScreen = observer(function PrivacyScreen(): ReactElement {
   const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {Chip} from '../../../ui/Chip';
 import {RouteMap} from '../../../ui/map/RouteMap';
 import {Row} from '../../../ui/Stack';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
-import {ViewerChip} from '../../family/ViewerChip';
+import {ViewerChip} from '../../family/screens/ViewerChip';
 import type {ActiveTrip} from '../ActiveTrip';
 import {formatCompassPoint, formatDegrees} from './selectFigures';
 

@@ -1,0 +1,48 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../../app/servicesContext';
+import {ListCard} from '../../../ui/Card';
+import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
+import {ListRow} from '../../../ui/ListRow';
+import {FailureBanner} from './FailureBanner';
+import {useAccountAction} from './useAccountAction';
+
+interface GuestTripsSheetProps {
+  isVisible: boolean;
+  tripCount: number;
+  onClose: () => void;
+}
+
+export function GuestTripsSheet({
+  isVisible,
+  tripCount: count,
+  onClose,
+}: GuestTripsSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const {account, accountManager} = useServices();
+  const action = useAccountAction(() => accountManager.adoptGuestTrips(), onClose);
+  return (
+    <ConfirmationSheet
+      isVisible={isVisible}
+      title={t('account.guestTrips.question', {count})}
+      message={t('account.guestTrips.message', {count})}
+      confirmLabel={t('account.guestTrips.confirm')}
+      cancelLabel={t('account.guestTrips.decline')}
+      isLoading={action.isRunning}
+      onConfirm={action.runAction}
+      onClose={action.closeSheet}
+    >
+      <ListCard variant="inset">
+        <ListRow
+          icon={CloudUpload}
+          iconTone="accent"
+          title={account.email ?? ''}
+          subtitle={t('account.guestTrips.privacy')}
+        />
+      </ListCard>
+      <FailureBanner title={t('common.error.title')} failure={action.failure} />
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,25 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {renderScreen} from '../../../../dev/testing/renderScreen';
+import {savePlayableTrip} from '../../../../dev/testing/savePlayableTrip';
+import {StorageScreen} from './StorageScreen';
+
+const FREE_LOOP_VIDEO = {name: 'Free up: Trip videos'};
+
+it('warns of the files that have no cloud copy', async () => {
+  await renderScreen(<StorageScreen />, {prepare: savePlayableTrip});
+
+  fireEvent.press(screen.getByRole('button', FREE_LOOP_VIDEO));
+
+  expect(screen.getByText(/3 files have no copy in the cloud/)).toBeOnTheScreen();
+});
+
+it('has nothing left to free after confirmation', async () => {
+  const {advanceTime} = await renderScreen(<StorageScreen />, {prepare: savePlayableTrip});
+  fireEvent.press(screen.getByRole('button', FREE_LOOP_VIDEO));
+
+  fireEvent.press(screen.getByRole('button', {name: /^Delete/}));
+  await advanceTime(0);
+
+  expect(screen.getByRole('button', FREE_LOOP_VIDEO)).toBeDisabled();
+});
