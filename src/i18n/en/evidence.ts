@@ -1,7 +1,19 @@
 export const evidence = {
   export: 'Export evidence',
-  contents:
-    'One file for your insurer or the police: the clip, the full-quality video, the route, the measurements and a PDF report.',
+  purpose: 'One file for your insurer or the police.',
+  contents: {
+    report: {title: 'PDF report', included: 'With the route and the measurements'},
+    clip: {
+      title: 'Clip',
+      included: 'The seconds before and after',
+      missing: 'Left out: no clip is available',
+    },
+    segments: {
+      title: 'Full-quality video',
+      included: 'As it was recorded',
+      missing: 'Left out: it is not on this phone',
+    },
+  },
   preparing: 'Preparing {{percent}}%',
   errors: {
     clip_unreachable: 'This video is only in the cloud. Connect to the internet and try again.',

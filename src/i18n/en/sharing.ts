@@ -36,8 +36,10 @@ export const sharing = {
   preview: {
     empty: 'No route to show in this period',
     failed: 'The preview could not be drawn',
-    guestTrips_one: '{{count}} trip is only on this phone, so the link leaves it out.',
-    guestTrips_other: '{{count}} trips are only on this phone, so the link leaves them out.',
+    guestTrips_one:
+      '{{count}} trip is only on this phone, so the link leaves it out. You can back it up in Settings.',
+    guestTrips_other:
+      '{{count}} trips are only on this phone, so the link leaves them out. You can back them up in Settings.',
   },
   expiry: {
     title: 'Link expires after',

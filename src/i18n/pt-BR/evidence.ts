@@ -3,8 +3,20 @@ import type {Translation} from '../translation';
 
 export const evidence: Translation<typeof en> = {
   export: 'Exportar provas',
-  contents:
-    'Um só arquivo para a seguradora ou a polícia: o clipe, o vídeo em qualidade original, a rota, as medições e um relatório em PDF.',
+  purpose: 'Um só arquivo para a seguradora ou a polícia.',
+  contents: {
+    report: {title: 'Relatório em PDF', included: 'Com a rota e as medições'},
+    clip: {
+      title: 'Clipe',
+      included: 'Os segundos antes e depois',
+      missing: 'Não incluído: clipe indisponível',
+    },
+    segments: {
+      title: 'Vídeo original',
+      included: 'Na qualidade em que foi gravado',
+      missing: 'Não incluído: não está neste celular',
+    },
+  },
   preparing: 'Preparando {{percent}}%',
   errors: {
     clip_unreachable: 'Este vídeo está só na nuvem. Conecte-se à internet e tente de novo.',

@@ -34,14 +34,16 @@ export const sharing: Translation<typeof en> = {
     message: 'O link vai mostrar os novos trechos que você percorrer, até o fim do período.',
   },
   hideEnds: {
-    title: 'Ocultar os {{radiusM}} m iniciais e finais',
+    title: 'Ocultar início e fim ({{radiusM}} m)',
     subtitle: 'De cada viagem',
   },
   preview: {
     empty: 'Nenhuma rota para mostrar neste período',
     failed: 'Não foi possível desenhar a prévia',
-    guestTrips_one: '{{count}} viagem está só neste celular e fica fora do link.',
-    guestTrips_other: '{{count}} viagens estão só neste celular e ficam fora do link.',
+    guestTrips_one:
+      '{{count}} viagem está só neste celular e fica fora do link. Para incluí-la, faça o backup nos Ajustes.',
+    guestTrips_other:
+      '{{count}} viagens estão só neste celular e ficam fora do link. Para incluí-las, faça o backup nos Ajustes.',
   },
   expiry: {
     title: 'O link expira após',

@@ -75,7 +75,7 @@ export function VideoTile({item, timeZone, isCurrent, onPress}: VideoTileProps):
         {isCurrent && <View style={styles.currentOutline} />}
       </View>
       <Text variant="caption" color={state === 'damaged' ? 'dangerText' : 'textSecondary'}>
-        {joinFacts([time, status])}
+        {status || time}
       </Text>
     </Touchable>
   );

@@ -19,7 +19,6 @@ import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
 import {formatPeakG} from '../../events/formatPeakG';
 import {describePlace} from '../../places/describePlace';
 import type {PlayerTarget} from '../../player/playerItem';
-import {useIsNarrowScreen} from '../calendar/useIsNarrowScreen';
 import {joinFacts} from '../joinFacts';
 import type {DayCursor} from './DayCursor';
 import type {DayTrip} from './dayQueries';
@@ -37,7 +36,6 @@ export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): Re
   const formatters = useFormatters();
   const navigation = useNavigation();
   const {geocoder} = useServices();
-  const isNarrow = useIsNarrowScreen();
   const formatTime = (timestamp: number): string =>
     formatters.formatTimestamp(timestamp, 'time', trip.timeZone);
   const period = {start: formatTime(trip.startedAt), end: formatTime(trip.endedAt)};
@@ -89,7 +87,7 @@ export function TripSection({trip, cursor, onOpenOptions}: TripSectionProps): Re
           {trip.events.map(event => (
             <ListRow
               key={event.id}
-              icon={isNarrow ? undefined : Zap}
+              icon={Zap}
               iconTone="warning"
               title={t(`events.kinds.${event.kind}`)}
               subtitle={joinFacts([formatTime(event.timestamp), describePlace(geocoder, event)])}

@@ -9,15 +9,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
-import {Sheet} from '../../../ui/Sheet';
 import {Row} from '../../../ui/Stack';
 import {SPACING} from '../../../ui/theme/tokens';
 import {DeleteEventSheet} from '../../events/screens/DeleteEventSheet';
-import {ExportEvidenceButton} from '../../evidence/screens/ExportEvidenceButton';
 import type {PlayerItem, SegmentItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 import {ActionButton} from './ActionButton';
 import {DeleteSegmentSheet} from './DeleteSegmentSheet';
+import {ExportEvidenceSheet} from './ExportEvidenceSheet';
 
 interface ActionProps<Item = PlayerItem> {
   player: PlayerStore;
@@ -62,14 +61,11 @@ export function PlayerActions({player, item}: ActionProps): ReactElement {
       />
       {item.kind === 'event' ? (
         <>
-          <Sheet
+          <ExportEvidenceSheet
+            item={item}
             isVisible={openSheet === 'export'}
             onClose={() => setOpenSheet(null)}
-            title={t('player.evidenceTitle')}
-            message={t('evidence.contents')}
-          >
-            <ExportEvidenceButton event={item.event} />
-          </Sheet>
+          />
           <DeleteEventSheet event={item.event} {...deletionProps} />
         </>
       ) : (

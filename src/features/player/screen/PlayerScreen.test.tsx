@@ -123,6 +123,14 @@ describe('an event', () => {
     expect(screen.getByText('No important moments')).toBeOnTheScreen();
   });
 
+  it('says before the export that the full-quality video is not on this phone', async () => {
+    const {pressButton} = await openEvent();
+
+    await pressButton('Export');
+
+    expect(screen.getByText('Left out: it is not on this phone')).toBeOnTheScreen();
+  });
+
   it('names the cause when the export fails', async () => {
     const {pressButton, platform} = await openEvent();
     platform.fileSystem.getFreeBytes = async () => 0;
