@@ -21,8 +21,8 @@ describe('the launch', () => {
     expect((await createServices(platform)).network.isOnline).toBe(true);
   });
 
-  it('completes when the location service never answers', async () => {
-    jest.spyOn(platform.location, 'stopTracking').mockReturnValue(new Promise(() => undefined));
+  it.each(['stopTracking', 'isServiceEnabled'])('completes when %s never settles', async name => {
+    jest.spyOn(platform.location, name).mockReturnValue(new Promise(() => undefined));
     const onLaunched = jest.fn();
 
     void createServices(platform).then(onLaunched);

@@ -1,7 +1,9 @@
 import {makeAutoObservable, runInAction} from 'mobx';
 
 import {logFailure} from '../../concurrency/logFailure';
+import {withTimeout} from '../../concurrency/withTimeout';
 import type {AppLifecycle} from '../../platform/appLifecycle';
+import type {Clock} from '../../platform/clock';
 import type {LocationProvider} from '../../platform/location';
 import type {
   PermissionName,
@@ -13,7 +15,11 @@ interface PermissionsDependencies {
   permissions: PermissionProvider;
   location: Pick<LocationProvider, 'isServiceEnabled'>;
   appLifecycle: AppLifecycle;
+  clock: Pick<Clock, 'setTimeout'>;
 }
+
+/** The launch and the start of a trip wait for the statuses. */
+const REFRESH_TIMEOUT_MS = 3_000;
 
 /** In the order of their prompts. Background location follows its own disclosure. */
 export const FOREGROUND_PERMISSIONS = [
@@ -70,10 +76,14 @@ export class PermissionsStore {
   /** Never rejects: a status that cannot be read keeps its last value. */
   async refreshStatuses(): Promise<void> {
     const permissions = Object.keys(this.statuses) as PermissionName[];
-    await Promise.allSettled([
+    const refresh = Promise.allSettled([
       ...permissions.map(permission => this.refreshStatus(permission)),
       this.refreshLocationService(),
     ]);
+    await logFailure(
+      'Reading the permissions',
+      withTimeout(this.dependencies.clock, refresh, REFRESH_TIMEOUT_MS, 'refreshStatuses'),
+    );
   }
 
   /** Android offers background location only after foreground location. */

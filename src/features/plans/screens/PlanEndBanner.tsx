@@ -18,7 +18,7 @@ export const PlanEndBanner = observer(function PlanEndBanner(): ReactElement | n
     useCallback(
       () => () => {
         if (endedPlan !== null) {
-          void logFailure('dismissNotice', planEndNotice.dismissNotice());
+          void logFailure('Dismissing the plan notice', planEndNotice.dismissNotice());
         }
       },
       [endedPlan, planEndNotice],

@@ -13,7 +13,10 @@ export const RenewalWarning = observer(function RenewalWarning(): ReactElement |
   const {t} = useTranslation();
   const {account, subscriptions} = useServices();
   const openManagement = useOpenManagement();
-  useEffect(() => void logFailure('refreshState', subscriptions.refreshState()), [subscriptions]);
+  useEffect(
+    () => void logFailure('Refreshing the subscription', subscriptions.refreshState()),
+    [subscriptions],
+  );
 
   const canBeCharged = subscriptions.state
     ? subscriptions.subscription?.willRenew
