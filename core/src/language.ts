@@ -1,4 +1,6 @@
-export type Language = 'en' | 'pt-BR';
+export const LANGUAGES = ['en', 'pt-BR'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
 
 const LANGUAGES_BY_SUBTAG: Partial<Record<string, Language>> = {en: 'en', pt: 'pt-BR'};
 

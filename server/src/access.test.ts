@@ -78,6 +78,8 @@ beforeAll(async () => {
   server = await startTestServer();
   owner = await signIn(server);
   records = await populateOwner(owner);
+  // The first removal cancels the open invite; the later ones then change nothing else.
+  await removeViewer(await insertGrant(await signIn(server)));
   expectedOwnerState = await readOwnerState();
 });
 
@@ -97,7 +99,7 @@ it('has a table entry for every route of the server', async () => {
 
 describe.each(Object.entries(ACCESS_TABLE))(
   '%s',
-  (route, {createRequest, anonymousStatus, strangerStatus}) => {
+  (route, {createRequest, anonymousStatus, otherAccountStatus}) => {
     function sendRequest(client) {
       const {path, ...init} = createRequest(records);
       return client.fetchPath(path, init);
@@ -133,7 +135,7 @@ describe.each(Object.entries(ACCESS_TABLE))(
     it('reveals and changes nothing for another account', async () => {
       const response = await sendRequest(await signInWithName(server, 'Ana'));
 
-      expect(response.status).toBe(strangerStatus);
+      expect(response.status).toBe(otherAccountStatus);
       expect(await findPrivateValues(response)).toEqual([]);
       expect(await readOwnerState()).toEqual(expectedOwnerState);
     });
@@ -145,7 +147,7 @@ describe.each(Object.entries(ACCESS_TABLE))(
       const response = await sendRequest(viewer);
 
       await removeViewer(grantId);
-      expect(response.status).toBe(strangerStatus);
+      expect(response.status).toBe(otherAccountStatus);
       expect(await findPrivateValues(response, getSharedValues())).toEqual([]);
       expect(await readOwnerState()).toEqual(expectedOwnerState);
     });
@@ -156,7 +158,7 @@ describe.each(Object.entries(ACCESS_TABLE))(
 
       const response = await sendRequest(viewer);
 
-      expect(response.status).toBe(strangerStatus);
+      expect(response.status).toBe(otherAccountStatus);
       expect(await findPrivateValues(response)).toEqual([]);
       expect(await readOwnerState()).toEqual(expectedOwnerState);
     });

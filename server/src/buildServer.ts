@@ -10,6 +10,7 @@ import {registerBillingRoutes} from './billing/billingRoutes';
 import type {ServerContext} from './context';
 import {registerEventRoutes} from './events/eventRoutes';
 import {registerFamilyRoutes} from './family/familyRoutes';
+import {registerSharedPhotoRoutes} from './family/sharedPhotoRoutes';
 import {registerHealthRoutes} from './health/healthRoutes';
 import {ApiError} from './http/ApiError';
 import {sendError} from './http/errorHandler';
@@ -45,8 +46,9 @@ const ROUTE_GROUPS = [
   registerBillingRoutes,
   registerAssetRoutes,
   registerLinkRoutes,
-  registerFamilyRoutes,
   registerSharePageRoutes,
+  registerFamilyRoutes,
+  registerSharedPhotoRoutes,
   registerPrivacyRoutes,
   registerExportRoutes,
   registerDocumentRoutes,

@@ -1,16 +1,25 @@
 import path from 'node:path';
 
+import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
 const countSchema = z.coerce.number().int().min(1);
 
+/** Fastify also takes the names of three ranges. */
+function isProxyRange(text: string): boolean {
+  const range = text.trim();
+  const isNamedRange = ['loopback', 'linklocal', 'uniquelocal'].includes(range);
+  return isNamedRange || ipaddr.isValid(range) || ipaddr.isValidCIDR(range);
+}
+
 /** docs/server.md describes each variable. */
 const environmentSchema = z.object({
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
   SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH),
-  PUBLIC_URL: z.url({protocol: /^https?$/}),
+  // Pages name their assets from the root, so a path prefix would break them.
+  PUBLIC_URL: z.url({protocol: /^https?$/}).regex(/^\w+:\/\/[^/?#]+\/*$/, 'must have no path'),
   MEDIA_DIRECTORY: z.string(),
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   MAIL_FROM: z.string().includes('@'),
@@ -19,8 +28,12 @@ const environmentSchema = z.object({
   OPERATOR_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: z.string().default('loopback'),
-  DATABASE_POOL_SIZE: countSchema.default(20),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(list => list.split(',').every(isProxyRange), 'must list addresses or CIDR ranges')
+    .default('loopback'),
+  // The job runner holds one connection.
+  DATABASE_POOL_SIZE: countSchema.min(2).default(20),
   MEDIA_RESERVED_BYTES: z.coerce.number().int().min(0).default(1_000_000_000),
   MAP_TILEJSON_URL: z.url({protocol: /^https?$/}).default('https://tiles.openfreemap.org/planet'),
   MAP_ATTRIBUTION: z.string().default('OpenFreeMap © OpenMapTiles © OpenStreetMap'),

@@ -11,7 +11,7 @@ import {startTestServer, type TestServer} from '../../dev/server/testing/startTe
 import {readErrorCode, TestClient} from '../../dev/server/testing/TestClient';
 
 const SEED = 20270110;
-const HOSTILE_VALUES = [
+const MALFORMED_VALUES = [
   null,
   true,
   -1,
@@ -31,7 +31,7 @@ const HOSTILE_VALUES = [
   [],
   {},
 ];
-const HOSTILE_SEGMENTS = [
+const MALFORMED_SEGMENTS = [
   '%00',
   '%',
   '%ff',
@@ -59,7 +59,7 @@ function mutateJson(value) {
   const nested = (Array.isArray(value) ? keys.slice(0, 1) : keys).flatMap(key =>
     mutateJson(value[key]).map(child => Object.assign(structuredClone(value), {[key]: child})),
   );
-  return [...HOSTILE_VALUES, ...nested];
+  return [...MALFORMED_VALUES, ...nested];
 }
 
 function mutateBytes(bytes) {
@@ -87,7 +87,7 @@ function mutateBody(body) {
 /** Replaces each UUID and each query value in turn. */
 function mutatePath(path) {
   return [...path.matchAll(/[\da-f-]{36}|(?<==)[^&]+/g)].flatMap(match =>
-    HOSTILE_SEGMENTS.map(
+    MALFORMED_SEGMENTS.map(
       segment => path.slice(0, match.index) + segment + path.slice(match.index + match[0].length),
     ),
   );

@@ -4,9 +4,9 @@ import {buildServer} from './buildServer';
 import type {ServerContext, ServerDependencies} from './context';
 import {createDatabase, createPool, createPreparedDatabase} from './database/database';
 import {migrateDatabase} from './database/migrateDatabase';
+import {startJobRunner} from './jobs/jobRunner';
 import {MediaVolume} from './media/MediaVolume';
 import {WebAssets} from './pages/WebAssets';
-import {startJobRunner} from './retention/jobRunner';
 
 /** Requests still open this long after `close` are cut off. Uploads resume from their offset. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;

@@ -1,12 +1,11 @@
 import {z} from 'zod';
 
+import {LANGUAGES} from '../language';
 import {PLAN_PERIODS, PLANS} from '../plans/entitlement';
 import {VEHICLE_TYPES} from '../vehicleType';
 import type {Endpoint} from './endpoint';
 import {idSchema, timestampSchema} from './fields';
 import {API_LIMITS} from './limits';
-
-export const languageSchema = z.enum(['en', 'pt-BR']);
 
 /** " Name@Example.COM " parses to "name@example.com". */
 export const emailSchema = z
@@ -52,7 +51,6 @@ export const accountSchema = z.object({
 const accountResponseSchema = z.object({account: accountSchema, serverTimestamp: timestampSchema});
 
 export type Account = z.infer<typeof accountSchema>;
-export type Language = z.infer<typeof languageSchema>;
 
 export const accountEndpoints = {
   requestSignInCode: {
@@ -60,7 +58,7 @@ export const accountEndpoints = {
     path: '/v1/sign-in-codes',
     summary: 'Email a sign-in code. The reply is the same whether or not the account exists.',
     access: 'public',
-    body: z.object({email: emailSchema, language: languageSchema}),
+    body: z.object({email: emailSchema, language: z.enum(LANGUAGES)}),
   },
   verifySignInCode: {
     method: 'POST',

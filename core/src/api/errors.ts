@@ -11,7 +11,7 @@ export const ERROR_STATUSES = {
   email_rejected: 400,
   /** The invite code was issued by the caller. */
   own_invite: 400,
-  /** The token is missing, unknown or revoked. */
+  /** The token is missing, unknown, expired or revoked. */
   unauthorized: 401,
   plan_required: 402,
   /** The signed URL is altered, expired or revoked: request a fresh one. */

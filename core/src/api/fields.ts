@@ -10,6 +10,9 @@ export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 
 export const timestampQuerySchema = z.coerce.number().int().min(0).max(MAX_TIMESTAMP);
 
+/** An IANA name. */
+export const timeZoneSchema = z.string().regex(/^[\w/+:-]{1,64}$/);
+
 export const coordinatesSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),

@@ -16,7 +16,10 @@ export const API_LIMITS = {
   maxTripsPerAccount: 5000,
   maxEventsPerAccount: 5000,
   maxSnapshotsPerAccount: 1000,
+  maxTombstonesPerAccount: 10_000,
   maxFilesPerMediaKind: 40_000,
+  /** Of the event count and the clip quota. Minor events leave the rest free for a crash. */
+  minorEventQuotaShare: 0.8,
   routeQuotaBytes: 100 * MB,
   /** At the quota, the oldest light copies make room; the other kinds are refused. */
   mediaQuotaBytes: {event_clip: 20 * GB, photo: 5 * GB, light_copy: 30 * GB},

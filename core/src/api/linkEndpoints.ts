@@ -1,15 +1,19 @@
-import {Info} from 'luxon';
+import {FixedOffsetZone, IANAZone} from 'luxon';
 import {z} from 'zod';
 
 import {LINK_EXPIRIES, LINK_ID_LENGTH} from '../links/linkRules';
 import {UNIT_SYSTEMS} from '../units';
 import type {Endpoint} from './endpoint';
-import {timestampSchema} from './fields';
-import {cloudTripSchema} from './tripRoute';
+import {timestampSchema, timeZoneSchema} from './fields';
 
 export const linkIdSchema = z.string().regex(new RegExp(`^[A-Za-z0-9]{${LINK_ID_LENGTH}}$`));
 
 const linkParamsSchema = z.object({linkId: linkIdSchema});
+
+/** `Info.normalizeZone` would keep every name, valid or not, in a cache that never shrinks. */
+function isKnownTimeZone(name: string): boolean {
+  return FixedOffsetZone.parseSpecifier(name) !== null || IANAZone.isValidZone(name);
+}
 
 /** What a link shows, and how. Both ends of the period are inclusive. */
 const linkSettingsSchema = z.object({
@@ -17,10 +21,7 @@ const linkSettingsSchema = z.object({
   toTimestamp: timestampSchema,
   hidesEnds: z.boolean(),
   /** The owner's zone and units, so that the page reads as the app's preview does. */
-  timeZone: cloudTripSchema.shape.timeZone.refine(
-    name => Info.normalizeZone(name).isValid,
-    'Expected a known time zone',
-  ),
+  timeZone: timeZoneSchema.refine(isKnownTimeZone, 'Expected a known time zone'),
   unitSystem: z.enum(UNIT_SYSTEMS),
 });
 
@@ -32,13 +33,18 @@ const shareLinkSchema = linkSettingsSchema.extend({
   expiresAt: timestampSchema,
 });
 
+const routePartSchema = z.object({
+  /** A short-lived signed URL of a `SharedTrip` list. */
+  url: z.string(),
+  /** Unique to the part, and changes whenever its content may have. */
+  revision: z.string(),
+});
+
 const linkStatusSchema = linkSettingsSchema.extend({
   expiresAt: timestampSchema,
   serverTimestamp: timestampSchema,
-  /** A short-lived signed URL of the `SharedTrip` list. */
-  routeUrl: z.string(),
-  /** Changes whenever the content of `routeUrl` may have. */
-  routeRevision: z.string(),
+  /** In order of time. Together they are the whole route. */
+  routeParts: z.array(routePartSchema),
 });
 
 export type LinkSettings = z.infer<typeof linkSettingsSchema>;

@@ -2,7 +2,7 @@ import {PbfReader, PbfWriter} from 'pbf';
 import {z} from 'zod';
 
 import {VEHICLE_TYPES} from '../vehicleType';
-import {idSchema, timestampSchema} from './fields';
+import {idSchema, timestampSchema, timeZoneSchema} from './fields';
 
 const FORMAT_VERSION = 1;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
@@ -15,8 +15,7 @@ export const cloudTripSchema = z.object({
   startedAt: timestampSchema,
   /** `null` until the trip's end has been uploaded. */
   endedAt: timestampSchema.nullable(),
-  /** IANA name. */
-  timeZone: z.string().regex(/^[\w/+:-]{1,64}$/),
+  timeZone: timeZoneSchema,
   /** The zone's offset at `startedAt`, for readers with other time zone data. */
   utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
 });

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {coordinatesSchema, idSchema, timestampSchema, timeZoneSchema} from '../api/fields';
 import {VEHICLE_TYPES} from '../vehicleType';
 import {EVENT_KINDS} from './eventKind';
 
@@ -7,9 +8,7 @@ const MAX_TRACE_LENGTH = 4000;
 export const MAX_ROUTE_POINT_COUNT = 600;
 const MAX_CLIP_SPAN_COUNT = 50;
 
-const timestampSchema = z.int().min(0).max(Date.UTC(2200, 0));
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+const {latitude: latitudeSchema, longitude: longitudeSchema} = coordinatesSchema.shape;
 const magnitudeSchema = z.number().min(0).max(1000);
 
 /** The highest magnitude in each interval, gravity included; `null` where there was no sample. */
@@ -38,8 +37,8 @@ const routePointSchema = z.object({
 
 /** Everything about an event except its clip's bytes. It is uploaded again after each change. */
 export const eventRecordSchema = z.object({
-  id: z.uuid(),
-  tripId: z.uuid(),
+  id: idSchema,
+  tripId: idSchema,
   /** Grows with each change, so a late upload of an older version is ignored. */
   revision: z.int().min(1).max(1_000_000),
   kind: z.enum(EVENT_KINDS),
@@ -47,8 +46,7 @@ export const eventRecordSchema = z.object({
   /** The first trigger. */
   timestamp: timestampSchema,
   lastTriggerTimestamp: timestampSchema,
-  /** IANA name. */
-  timeZone: z.string().regex(/^[\w/+:-]{1,64}$/),
+  timeZone: timeZoneSchema,
   /** `null` when the trip had no fix yet. */
   latitude: latitudeSchema.nullable(),
   longitude: longitudeSchema.nullable(),

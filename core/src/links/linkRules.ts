@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../durations';
 import {DAY_MS} from '../plans/entitlement';
 
 export const LINK_ID_LENGTH = 22;
@@ -8,7 +9,7 @@ export const LINK_EXPIRIES = ['hour', 'day', 'week', 'period_end'] as const;
 
 export type LinkExpiry = (typeof LINK_EXPIRIES)[number];
 
-const LIFETIMES_MS = {hour: 3_600_000, day: DAY_MS, week: MAX_LINK_LIFETIME_MS};
+const LIFETIMES_MS = {hour: HOUR_MS, day: DAY_MS, week: MAX_LINK_LIFETIME_MS};
 
 /** When a link made at `timestamp` expires; `null` when `expiry` does not suit `toTimestamp`. */
 export function getLinkExpiry(

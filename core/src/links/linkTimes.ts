@@ -1,12 +1,10 @@
 import {DateTime} from 'luxon';
 
 import type {LinkSettings} from '../api/linkEndpoints';
+import {HOUR_MS, MINUTE_MS} from '../durations';
 import {DAY_MS} from '../plans/entitlement';
 
 type LinkPeriod = Pick<LinkSettings, 'fromTimestamp' | 'toTimestamp' | 'timeZone'>;
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export function isSingleDay({fromTimestamp, toTimestamp, timeZone: zone}: LinkPeriod): boolean {
   const from = DateTime.fromMillis(fromTimestamp, {zone});

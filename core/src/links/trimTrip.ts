@@ -32,43 +32,65 @@ function findEnds(chunks: readonly RouteChunk[]): TrackPoint[] | null {
 }
 
 /**
- * Returns what a link shows of a trip, or `null` for nothing. Hidden ends are circles, so a trip
- * that comes back near its start is hidden there again. A trip whose start is unknown is withheld,
- * because any of its points could be near it.
+ * Trims a trip one chunk at a time. Hidden ends are circles, so a trip that comes back near its
+ * start is hidden there again. A trip whose start is unknown is withheld, because any of its points
+ * could be near it.
  */
-export function trimTrip({vehicleType, chunks}: StoredTrip, scope: LinkScope): SharedTrip | null {
-  const hiddenEnds = scope.hidesEnds ? findEnds(chunks) : [];
-  if (hiddenEnds === null) {
-    return null;
-  }
-  const isVisible = (point: TrackPoint): boolean =>
-    point.timestamp >= scope.fromTimestamp &&
-    point.timestamp <= scope.toTimestamp &&
-    hiddenEnds.every(end => getDistanceM(end, point) > HIDDEN_END_RADIUS_M);
+export class TripTrimmer {
+  private readonly hiddenEnds: TrackPoint[] | null;
+  /** One for each run of visible points, so that no line or figure depends on a hidden one. */
+  private readonly builders: RouteBuilder[] = [];
+  private isRunOpen = false;
 
-  // Each run of visible points has its own builder, so no line or figure depends on a hidden one.
-  const builders: RouteBuilder[] = [];
-  let isRunOpen = false;
-  for (const point of chunks.flatMap(chunk => decodeTrackChunk(chunk.data))) {
-    const isPointVisible = isVisible(point);
-    if (isPointVisible) {
-      if (!isRunOpen) {
-        builders.push(new RouteBuilder());
+  constructor(
+    private readonly trip: StoredTrip,
+    private readonly scope: LinkScope,
+  ) {
+    this.hiddenEnds = scope.hidesEnds ? findEnds(trip.chunks) : [];
+  }
+
+  /** Call it for each of the trip's `chunks`, in order. */
+  addChunk(chunk: RouteChunk): void {
+    for (const point of decodeTrackChunk(chunk.data)) {
+      const isPointVisible = this.isVisible(point);
+      if (isPointVisible) {
+        if (!this.isRunOpen) {
+          this.builders.push(new RouteBuilder());
+        }
+        this.builders.at(-1)?.addPoint(point);
       }
-      builders.at(-1)?.addPoint(point);
+      this.isRunOpen = isPointVisible;
     }
-    isRunOpen = isPointVisible;
   }
 
-  const runs = builders
-    .map(builder => ({route: builder.getRoute(), statistics: builder.getStatistics()}))
-    .filter(({route}) => route.length > 1);
-  if (runs.length === 0) {
-    return null;
+  /** `null` when the link shows nothing of the trip. */
+  getSharedTrip(): SharedTrip | null {
+    const runs = this.builders
+      .map(builder => ({route: builder.getRoute(), statistics: builder.getStatistics()}))
+      .filter(({route}) => route.length > 1);
+    if (runs.length === 0) {
+      return null;
+    }
+    return {
+      vehicleType: this.trip.vehicleType,
+      routes: runs.map(run => run.route),
+      statistics: sumTrackStatistics(runs.map(run => run.statistics)),
+    };
   }
-  return {
-    vehicleType,
-    routes: runs.map(run => run.route),
-    statistics: sumTrackStatistics(runs.map(run => run.statistics)),
-  };
+
+  private isVisible(point: TrackPoint): boolean {
+    return (
+      this.hiddenEnds !== null &&
+      point.timestamp >= this.scope.fromTimestamp &&
+      point.timestamp <= this.scope.toTimestamp &&
+      this.hiddenEnds.every(end => getDistanceM(end, point) > HIDDEN_END_RADIUS_M)
+    );
+  }
+}
+
+/** Returns what a link shows of a trip, or `null` for nothing. */
+export function trimTrip(trip: StoredTrip, scope: LinkScope): SharedTrip | null {
+  const trimmer = new TripTrimmer(trip, scope);
+  trip.chunks.forEach(chunk => trimmer.addChunk(chunk));
+  return trimmer.getSharedTrip();
 }

@@ -6,7 +6,7 @@ export type PlanPeriod = (typeof PLAN_PERIODS)[number];
 export type Tier = 'free' | 'essential' | 'pro';
 
 export const DAY_MS = 86_400_000;
-const TRIAL_DAYS = 30;
+export const TRIAL_DAYS = 30;
 
 /** The fields of an account that decide its entitlement. */
 export interface PlanState {

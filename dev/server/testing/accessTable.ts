@@ -7,7 +7,7 @@ import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
 import type {FamilyRecords} from './populateFamily';
@@ -23,19 +23,19 @@ interface AccessEntry {
   createRequest(records: OwnerRecords): {path: string; method: string};
   anonymousStatus: number;
   /** For another account. A success must concern only that account's own data. */
-  strangerStatus: number;
+  otherAccountStatus: number;
 }
 
 function createSessionEntry<E extends Endpoint>(
   endpoint: E,
-  strangerStatus: number,
+  otherAccountStatus: number,
   createInput: (records: OwnerRecords) => EndpointInput<E> = () => ({}) as EndpointInput<E>,
 ): [string, AccessEntry] {
   const createRequest: AccessEntry['createRequest'] = records =>
     encodeRequest(endpoint, createInput(records));
   return [
     `${endpoint.method} ${endpoint.path}`,
-    {createRequest, anonymousStatus: 401, strangerStatus},
+    {createRequest, anonymousStatus: 401, otherAccountStatus},
   ];
 }
 
@@ -50,7 +50,7 @@ function createSignedUrlEntry(
     url.searchParams.set('signature', 'A'.repeat(43));
     return {method, path: url.pathname + url.search, headers: createPatchHeaders(0)};
   };
-  return [`${method} ${route}`, {createRequest, anonymousStatus: 403, strangerStatus: 403}];
+  return [`${method} ${route}`, {createRequest, anonymousStatus: 403, otherAccountStatus: 403}];
 }
 
 /** The caller knows the link's id except its last character. */
@@ -59,7 +59,7 @@ function createLinkIdEntry(route: string): [string, AccessEntry] {
     method: 'GET',
     path: route.replace(':linkId', id.slice(0, -1) + (id.endsWith('A') ? 'B' : 'A')),
   });
-  return [`GET ${route}`, {createRequest, anonymousStatus: 404, strangerStatus: 404}];
+  return [`GET ${route}`, {createRequest, anonymousStatus: 404, otherAccountStatus: 404}];
 }
 
 /** Routes that serve no account's data. */
@@ -147,7 +147,7 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
         body: JSON.stringify({id: 'forged', subscriptionId: purchaseToken}),
       }),
       anonymousStatus: 401,
-      strangerStatus: 401,
+      otherAccountStatus: 401,
     },
   ],
 
@@ -156,7 +156,7 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
   createSessionEntry(linkEndpoints.cancelLink, 204, ({link}) => ({params: {linkId: link.id}})),
   createLinkIdEntry(linkEndpoints.getLinkStatus.path),
   createLinkIdEntry('/s/:linkId'),
-  createSignedUrlEntry('GET', '/v1/shared-route', ({routeUrl}) => routeUrl),
+  createSignedUrlEntry('GET', '/v1/shared-route/:partIndex', ({routeUrl}) => routeUrl),
 
   createSessionEntry(familyEndpoints.createInvite, 200),
   createSessionEntry(familyEndpoints.acceptInvite, 400, () => ({body: {code: '000000000'}})),

@@ -4,7 +4,7 @@ import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {CloudTrip} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
-import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
 import {buySubscription} from '../../billing/testing/billingRequests';
@@ -31,7 +31,7 @@ export interface AccountRecords {
   photoUrl: string;
   uploadUrl: string;
   link: ShareLink;
-  /** The link's signed URL. */
+  /** The signed URL of the link's route. */
   routeUrl: string;
 }
 
@@ -63,9 +63,10 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
   await client.callEndpoint(obdEndpoints.uploadSnapshot, {body: snapshot});
 
   const link = await client.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest()});
-  const {routeUrl} = await client.callEndpoint(linkEndpoints.getLinkStatus, {
+  const {routeParts} = await client.callEndpoint(linkEndpoints.getLinkStatus, {
     params: {linkId: link.id},
   });
+  const routeUrl = routeParts[0]?.url ?? '';
 
   const {id: purchaseToken} = await buySubscription(client, {status: 'ended'});
 

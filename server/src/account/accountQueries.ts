@@ -2,7 +2,7 @@ import type {Account} from '@dashcam/core/api/accountEndpoints';
 import {getTrialEnd} from '@dashcam/core/plans/entitlement';
 
 import type {Database} from '../database/database';
-import {ApiError} from '../http/ApiError';
+import {createDeletedAccountError} from '../http/ApiError';
 
 /** Only a new account takes `vehicleType` and gets a trial. */
 export function findOrCreateAccount(
@@ -18,8 +18,19 @@ export function findOrCreateAccount(
     .executeTakeFirstOrThrow();
 }
 
-function createDeletedAccountError(): ApiError {
-  return new ApiError('unauthorized', 'The account was deleted');
+export function findAccountByEmail(
+  database: Database,
+  email: string,
+): Promise<Account | undefined> {
+  return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function readAccount(database: Database, userId: string): Promise<Account> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createDeletedAccountError);
 }
 
 export function updateAccount(

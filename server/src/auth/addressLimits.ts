@@ -1,7 +1,8 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import {HOUR_MS} from '@dashcam/core/durations';
 
 import type {ServerContext} from '../context';
-import {enforceRateLimit, getAddressSubject, HOUR_MS} from './rateLimit';
+import {enforceRateLimit} from './rateLimit';
 
 const REQUESTS_PER_SIGN_IN = {address_codes: 1, address_attempts: API_LIMITS.maxSignInAttempts};
 
@@ -14,8 +15,7 @@ export function enforceAddressLimit(
   name: keyof typeof REQUESTS_PER_SIGN_IN,
   address: string,
 ): Promise<void> {
-  const {addressSignInsPerHour, secret} = context.config;
-  const maxCount = addressSignInsPerHour * REQUESTS_PER_SIGN_IN[name];
+  const maxCount = context.config.addressSignInsPerHour * REQUESTS_PER_SIGN_IN[name];
   const limit = {name, maxCount, windowMs: HOUR_MS};
-  return enforceRateLimit(context, limit, getAddressSubject(secret, address));
+  return enforceRateLimit(context, limit, {address});
 }

@@ -1,10 +1,13 @@
 import {type Account, accountSchema} from '@dashcam/core/api/accountEndpoints';
+import {MINUTE_MS} from '@dashcam/core/durations';
+import type {FastifyRequest} from 'fastify';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
-import {assertWithinLimit, buildCountStatement, MINUTE_MS, type RequestCounter} from './rateLimit';
-import {computeTokenHash} from './sessionQueries';
+import {assertWithinLimit, buildCountStatement, type RequestCounter} from './rateLimit';
+import {buildRenewalStatement, computeTokenHash} from './sessionQueries';
+import {verifySignedUrl} from './signedUrl';
 
 const ACCOUNT_COLUMNS = sql.join(
   Object.keys(accountSchema.shape).map(name => sql.ref(`users.${name}`)),
@@ -15,7 +18,7 @@ export interface Session {
   account: Account;
 }
 
-/** Finds the session and counts the request against its account, in one round trip. */
+/** Finds and renews the session and counts the request against its account, in one round trip. */
 async function findSession(
   {preparedDatabase, config, clock}: ServerContext,
   condition: RawBuilder<unknown>,
@@ -31,8 +34,9 @@ async function findSession(
     with account as (
       select ${ACCOUNT_COLUMNS}, sessions.id as session_id
       from sessions join users on users.id = sessions.user_id
-      where ${condition}
-    ), counter as (${buildCountStatement(limit, subjects, timestamp)})
+      where ${condition} and sessions.expires_at > ${timestamp}
+    ), counter as (${buildCountStatement(limit, subjects, timestamp)}),
+    renewal as (${buildRenewalStatement(sql`select session_id from account`, timestamp)})
     select * from account, counter`.execute(preparedDatabase);
 
   if (rows[0] === undefined) {
@@ -52,7 +56,7 @@ export async function authenticateToken(
   const session =
     token && (await findSession(context, sql`sessions.token_hash = ${computeTokenHash(token)}`));
   if (!session) {
-    throw new ApiError('unauthorized', 'The bearer token is missing, unknown or revoked');
+    throw new ApiError('unauthorized', 'The bearer token is missing, unknown, expired or revoked');
   }
   return session;
 }
@@ -61,10 +65,11 @@ export async function authenticateToken(
  * For a signed URL, which names the session that it was issued to.
  * @throws ApiError `invalid_signature` or `rate_limited`.
  */
-export async function authenticateSessionId(
+export async function authenticateSignedUrl(
   context: ServerContext,
-  sessionId: string,
+  request: FastifyRequest,
 ): Promise<Session> {
+  const sessionId = verifySignedUrl(context, request);
   const session = await findSession(context, sql`sessions.id = ${sessionId}`);
   if (session === null) {
     throw new ApiError('invalid_signature', 'The session of this URL is revoked');

@@ -3,10 +3,7 @@ import {type RawBuilder, sql} from 'kysely';
 
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
-import {computeKeyedHash} from './keyedHash';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
+import {computeEmailHash, computeKeyedHash} from './keyedHash';
 
 /** An IPv6 subscriber controls at least a /64, which is four 16-bit groups. */
 const IPV6_PREFIX_GROUP_COUNT = 4;
@@ -19,7 +16,7 @@ export interface RateLimit {
 }
 
 /** `userId` makes the counter part of that account, so it is deleted with it. */
-type RateLimitSubject = {userId: string} | {hash: string};
+type RateLimitSubject = {userId: string} | {email: string} | {address: string};
 
 export interface RequestCounter {
   requestCount: number;
@@ -56,23 +53,7 @@ export function assertWithinLimit(
   }
 }
 
-/**
- * Counts one request. Call it outside a transaction, whose rollback would undo the count.
- * @throws ApiError `rate_limited`.
- */
-export async function enforceRateLimit(
-  {database, clock}: ServerContext,
-  limit: RateLimit,
-  subject: RateLimitSubject,
-): Promise<void> {
-  const timestamp = clock.getTimestamp();
-  const [key, userId] =
-    'userId' in subject ? [subject.userId, subject.userId] : [subject.hash, null];
-  const subjects = sql`values (${key}::text, ${userId}::uuid)`;
-  const {rows} = await buildCountStatement(limit, subjects, timestamp).execute(database);
-  assertWithinLimit(limit, rows[0] as RequestCounter, timestamp);
-}
-
+/** An IPv4 address or an IPv6 /64. */
 function getNetwork(address: string): string {
   if (!ipaddr.isValid(address)) {
     return address;
@@ -83,7 +64,29 @@ function getNetwork(address: string): string {
     : parsed.toString();
 }
 
-/** Identifies an IPv4 address or an IPv6 /64 without storing it. */
-export function getAddressSubject(secret: string, address: string): RateLimitSubject {
-  return {hash: computeKeyedHash(secret, 'address', getNetwork(address))};
+/** An email or address is stored only as a keyed hash. */
+function getSubjectKey(secret: string, subject: RateLimitSubject): string {
+  if ('userId' in subject) {
+    return subject.userId;
+  }
+  return 'email' in subject
+    ? computeEmailHash(secret, subject.email)
+    : computeKeyedHash(secret, 'address', getNetwork(subject.address));
+}
+
+/**
+ * Counts one request. Call it outside a transaction, whose rollback would undo the count.
+ * @throws ApiError `rate_limited`.
+ */
+export async function enforceRateLimit(
+  {database, config, clock}: ServerContext,
+  limit: RateLimit,
+  subject: RateLimitSubject,
+): Promise<void> {
+  const timestamp = clock.getTimestamp();
+  const key = getSubjectKey(config.secret, subject);
+  const userId = 'userId' in subject ? subject.userId : null;
+  const subjects = sql`values (${key}::text, ${userId}::uuid)`;
+  const {rows} = await buildCountStatement(limit, subjects, timestamp).execute(database);
+  assertWithinLimit(limit, rows[0] as RequestCounter, timestamp);
 }

@@ -1,12 +1,13 @@
-import {randomInt} from 'node:crypto';
-
-import type {Language} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import {HOUR_MS} from '@dashcam/core/durations';
+import type {Language} from '@dashcam/core/language';
 
 import type {ServerContext} from '../context';
+import type {Database} from '../database/database';
 import {ApiError} from '../http/ApiError';
+import {generateRandomString} from './generateRandomString';
 import {areHashesEqual, computeEmailHash, computeKeyedHash} from './keyedHash';
-import {enforceRateLimit, HOUR_MS, type RateLimit} from './rateLimit';
+import {enforceRateLimit, type RateLimit} from './rateLimit';
 import {type CodePurpose, createSignInMail} from './signInMail';
 
 const {signInCodeLength, signInCodeLifetimeMs, maxSignInAttempts} = API_LIMITS;
@@ -40,10 +41,10 @@ export async function sendSignInCode(
   const {database, config, clock, mailer} = context;
   const emailHash = computeEmailHash(config.secret, email);
   for (const limit of EMAIL_LIMITS) {
-    await enforceRateLimit(context, limit, {hash: emailHash});
+    await enforceRateLimit(context, limit, {email});
   }
 
-  const code = String(randomInt(10 ** signInCodeLength)).padStart(signInCodeLength, '0');
+  const code = generateRandomString('0123456789', signInCodeLength);
   const values = {
     codeHash: computeCodeHash(config.secret, email, code, purpose),
     attemptCount: 0,
@@ -94,4 +95,15 @@ export async function consumeSignInCode(
   if (numDeletedRows === 0n) {
     throw createCodeExpiredError();
   }
+}
+
+/** Deletes the code and the counters of `email`, which no foreign key ties to its account. */
+export async function deleteEmailRows(
+  database: Database,
+  secret: string,
+  email: string,
+): Promise<void> {
+  const emailHash = computeEmailHash(secret, email);
+  await database.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
+  await database.deleteFrom('rateLimits').where('subject', '=', emailHash).execute();
 }

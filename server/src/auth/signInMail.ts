@@ -1,8 +1,8 @@
-import type {Language} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import {MINUTE_MS} from '@dashcam/core/durations';
+import type {Language} from '@dashcam/core/language';
 
 import type {MailMessage} from '../mail/mailer';
-import {MINUTE_MS} from './rateLimit';
 
 const LIFETIME_MINUTES = API_LIMITS.signInCodeLifetimeMs / MINUTE_MS;
 

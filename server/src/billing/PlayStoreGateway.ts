@@ -73,7 +73,7 @@ export class PlayStoreGateway implements StoreGateway {
 
     // A deferred change lists both products; the new one has no expiry until it starts.
     const lineItems = purchase.lineItems ?? [];
-    const [item] = lineItems.toSorted((a, b) => getExpiry(b) - getExpiry(a));
+    const [item] = lineItems.toSorted((left, right) => getExpiry(right) - getExpiry(left));
     const expiresAt = getExpiry(item);
     const state = purchase.subscriptionState ?? '';
     const hasLapsed = state === 'SUBSCRIPTION_STATE_CANCELED' && expiresAt <= clock.getTimestamp();

@@ -1,8 +1,7 @@
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import type {Store} from '@dashcam/core/plans/products';
 
-import {ApiError} from '../http/ApiError';
-import type {StoreNotification} from './storeGateway';
+import {isInvalidPurchaseError, type StoreNotification} from './storeGateway';
 import {type BillingContext, synchronizeSubscription} from './synchronizeSubscription';
 
 /** Both stores stop redelivering within about 7 days. */
@@ -18,7 +17,7 @@ export async function applyNotification(
   const duplicate = await database
     .selectFrom('storeNotifications')
     .select('id')
-    .where(eb => eb.and({store, id}))
+    .where(builder => builder.and({store, id}))
     .executeTakeFirst();
   if (duplicate) {
     return;
@@ -26,7 +25,7 @@ export async function applyNotification(
 
   const userId = await synchronizeSubscription(context, {store, id: subscriptionId}).catch(
     (error: unknown) => {
-      if (error instanceof ApiError && error.code === 'invalid_purchase') {
+      if (isInvalidPurchaseError(error)) {
         // No redelivery can succeed.
         context.log.warn({err: error}, 'notification ignored');
         return null;

@@ -1,10 +1,12 @@
 import {billingEndpoints, type BillingState} from '@dashcam/core/api/billingEndpoints';
+import {HOUR_MS} from '@dashcam/core/durations';
 import {STORES} from '@dashcam/core/plans/products';
 import type {FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 
-import {enforceRateLimit, HOUR_MS, type RateLimit} from '../auth/rateLimit';
+import {readAccount} from '../account/accountQueries';
+import {enforceRateLimit, type RateLimit} from '../auth/rateLimit';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {registerEndpoint} from '../http/registerEndpoint';
@@ -58,11 +60,7 @@ async function readBillingState(context: ServerContext, userId: string): Promise
   const {database, clock, storeGateways} = context;
   const serverTimestamp = clock.getTimestamp();
   return {
-    account: await database
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account was deleted')),
+    account: await readAccount(database, userId),
     serverTimestamp,
     subscription: await findCurrentSubscription(database, userId, serverTimestamp),
     configuredStores: STORES.filter(store => store in storeGateways),

@@ -35,7 +35,8 @@ export async function findCurrentSubscription(
     )
     .execute();
   subscriptions.sort(
-    (a, b) => getRank(b, timestamp) - getRank(a, timestamp) || b.expiresAt - a.expiresAt,
+    (left, right) =>
+      getRank(right, timestamp) - getRank(left, timestamp) || right.expiresAt - left.expiresAt,
   );
   return subscriptions[0] ?? null;
 }

@@ -1,20 +1,31 @@
 import {grantsPlan} from '@dashcam/core/api/billingEndpoints';
+import {MINUTE_MS} from '@dashcam/core/durations';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {sql} from 'kysely';
 import {z} from 'zod';
 
-import {MINUTE_MS} from '../auth/rateLimit';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
 import {deriveAccountPlan} from './currentSubscription';
-import type {StoreSubscription} from './storeGateway';
+import {isInvalidPurchaseError, type StoreSubscription} from './storeGateway';
 
-export const RETRY_DELAY_MS = 15 * MINUTE_MS;
+const RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 interface SaveOptions {
   fetchNumber: number;
   /** Becomes the owner of a subscription that has none. */
   claimantId: string | null;
+}
+
+/** One lock for all: a write can concern two accounts, and none waits for a store while held. */
+function runWithSubscriptionLock<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`.execute(transaction);
+    return operation(transaction);
+  });
 }
 
 /**
@@ -26,9 +37,7 @@ export function saveSubscription(
   subscription: StoreSubscription,
   {fetchNumber, claimantId}: SaveOptions,
 ): Promise<string | null> {
-  return database.transaction().execute(async transaction => {
-    // One lock for all: a write can concern two accounts, and none waits for a store while held.
-    await sql`select pg_advisory_xact_lock(hashtext('subscriptions'))`.execute(transaction);
+  return runWithSubscriptionLock(database, async transaction => {
     const holderIds = await listChainHolders(transaction, subscription);
     const ownerId = (await findBuyer(transaction, subscription)) ?? holderIds[0] ?? claimantId;
     if (ownerId === null) {
@@ -60,6 +69,35 @@ export function saveSubscription(
   });
 }
 
+/**
+ * Schedules another attempt, or ends an expired subscription that its store no longer knows. One
+ * that is still paid for never ends here, because a wrong configuration gets the same answer.
+ */
+export function saveRefreshFailure(
+  {database, clock}: ServerContext,
+  {store, id}: Pick<StoreSubscription, 'store' | 'id'>,
+  error: unknown,
+): Promise<void> {
+  const timestamp = clock.getTimestamp();
+  return runWithSubscriptionLock(database, async transaction => {
+    const update = transaction
+      .updateTable('subscriptions')
+      .where(builder => builder.and({store, id}));
+    const row = await update
+      .set({refreshAt: timestamp + RETRY_DELAY_MS})
+      .returning(['userId', 'expiresAt'])
+      .executeTakeFirst();
+    if (row === undefined || row.expiresAt > timestamp) {
+      return;
+    }
+    if (isInvalidPurchaseError(error)) {
+      await update.set({status: 'ended', refreshAt: null}).execute();
+    }
+    // Another subscription of the account may still run.
+    await deriveAccountPlan(transaction, row.userId, timestamp);
+  });
+}
+
 /** The account that made the latest payment, unless it has been deleted. */
 async function findBuyer(
   database: Database,
@@ -86,8 +124,10 @@ async function listChainHolders(
     .selectFrom('subscriptions')
     .select('userId')
     .where('store', '=', store)
-    .where(eb => eb.or([eb('id', 'in', [id, previousId ?? id]), eb('previousId', '=', id)]))
-    .orderBy(eb => eb('id', '=', id), 'desc')
+    .where(builder =>
+      builder.or([builder('id', 'in', [id, previousId ?? id]), builder('previousId', '=', id)]),
+    )
+    .orderBy(builder => builder('id', '=', id), 'desc')
     .execute();
   return rows.map(row => row.userId);
 }

@@ -61,6 +61,10 @@ export function requireProductId(id: string | null | undefined): ProductId {
   return productId;
 }
 
+export function isInvalidPurchaseError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalid_purchase';
+}
+
 /** The libraries' own messages can hold a purchase token, so only `httpStatus` is reported. */
 export function createUnavailableError(store: Store, httpStatus: number | undefined): ApiError {
   const outcome = httpStatus === undefined ? 'no usable response' : `status ${httpStatus}`;

@@ -133,6 +133,35 @@ describe('the derived plan', () => {
   });
 });
 
+describe('a subscription that its store no longer knows', () => {
+  async function fetchStateAfterDays(subscription, dayCount) {
+    server.context.storeGateways.app_store.subscriptions.delete(subscription.id);
+    server.clock.offsetMs = dayCount * DAY_MS;
+    return client.callEndpoint(billingEndpoints.getBillingState);
+  }
+
+  it('ends once it has expired, so that it blocks no new purchase', async () => {
+    const subscription = await buySubscription(client, {status: 'suspended'});
+
+    expect((await fetchStateAfterDays(subscription, 100)).subscription).toBeNull();
+  });
+
+  it('keeps its plan until it expires', async () => {
+    const subscription = await buySubscription(client);
+
+    expect((await fetchStateAfterDays(subscription, 2)).subscription.status).toBe('active');
+  });
+
+  it('gives way to a lower subscription once it has expired', async () => {
+    const subscription = await buySubscription(client);
+    const expiresAt = TEST_TIMESTAMP + 365 * DAY_MS;
+    await buySubscription(client, {store: 'play_store', productId: 'essential_yearly', expiresAt});
+    await fetchStateAfterDays(subscription, 29.5);
+
+    expect((await fetchStateAfterDays(subscription, 30)).account.plan).toBe('essential');
+  });
+});
+
 describe('configuration', () => {
   it('leaves out a store without variables', () => {
     expect(createStoreGateways({}, server.url, server.clock)).toEqual({});

@@ -3,7 +3,7 @@ import type {FastifyBaseLogger} from 'fastify';
 import {sql} from 'kysely';
 
 import type {ServerContext} from '../context';
-import {RETRY_DELAY_MS, saveSubscription} from './saveSubscription';
+import {saveRefreshFailure, saveSubscription} from './saveSubscription';
 import {getStoreGateway} from './storeGateway';
 
 const REFRESH_BATCH_SIZE = 100;
@@ -59,11 +59,7 @@ export async function refreshDueSubscriptions(
       await synchronizeSubscription(context, subscription);
     } catch (error) {
       context.log.error({err: error}, 'subscription refresh failed');
-      await database
-        .updateTable('subscriptions')
-        .set({refreshAt: timestamp + RETRY_DELAY_MS})
-        .where(eb => eb.and(subscription))
-        .execute();
+      await saveRefreshFailure(context, subscription, error);
     }
   }
 }

@@ -1,14 +1,14 @@
-import type {LinkSettings} from '@dashcam/core/api/linkEndpoints';
+import type {Subscription} from '@dashcam/core/api/billingEndpoints';
 import type {LivePosition} from '@dashcam/core/api/familyEndpoints';
+import type {LinkSettings} from '@dashcam/core/api/linkEndpoints';
 import type {MediaDeclaration, MediaKind} from '@dashcam/core/api/mediaEndpoints';
 import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import type {Fault, ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 import type {Plan, PlanPeriod} from '@dashcam/core/plans/entitlement';
+import type {Store} from '@dashcam/core/plans/products';
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {Generated, JSONColumnType} from 'kysely';
-
-import type {StoreNotificationTable, SubscriptionTable} from '../billing/billingTables';
 
 // Timestamps are milliseconds since the Unix epoch, from the injected Clock.
 
@@ -38,6 +38,8 @@ interface SessionTable {
   userId: string;
   tokenHash: string;
   createdAt: number;
+  /** Moves forward while the session is in use. */
+  expiresAt: number;
 }
 
 interface SignInCodeTable {
@@ -157,6 +159,24 @@ interface LivePositionTable {
   timestamp: number;
   /** `null` once the trip has ended. */
   position: LivePosition | null;
+  expiresAt: number;
+}
+
+interface SubscriptionTable extends Subscription {
+  id: string;
+  userId: string;
+  previousId: string | null;
+  /** Drawn before the store was asked, so a slow answer cannot overwrite a later one. */
+  fetchNumber: number;
+  /** When to ask the store again without a notification. `null` once it has ended. */
+  refreshAt: number | null;
+}
+
+/** The notifications that have been applied. */
+interface StoreNotificationTable {
+  store: Store;
+  id: string;
+  userId: string;
   expiresAt: number;
 }
 

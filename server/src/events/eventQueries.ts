@@ -1,6 +1,8 @@
 import type {CloudEvent, EventReceipt} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import type {EventKind} from '@dashcam/core/events/eventKind';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import {sql} from 'kysely';
 
 import type {Database} from '../database/database';
 
@@ -16,6 +18,21 @@ export function findEventReceipt(
     .where('userId', '=', userId)
     .where('id', '=', eventId)
     .executeTakeFirst();
+}
+
+/** Rejects when the event is not stored. */
+export async function readEventKind(
+  database: Database,
+  userId: string,
+  eventId: string,
+): Promise<EventKind> {
+  const {kind} = await database
+    .selectFrom('events')
+    .select(sql<EventKind>`record ->> 'kind'`.as('kind'))
+    .where('userId', '=', userId)
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow();
+  return kind;
 }
 
 export async function countEvents(

@@ -11,9 +11,8 @@ import {createPage} from '../http/createPage';
 import {registerEndpoint} from '../http/registerEndpoint';
 import {deleteMediaRows} from '../media/mediaQueries';
 import {assertNotDeleted, deleteRecord} from '../retention/tombstones';
-import {countEvents, deleteEvent, findEventReceipt, listEvents, upsertEvent} from './eventQueries';
-
-const {maxEventsPerAccount, eventPageSize} = API_LIMITS;
+import {deleteEvent, findEventReceipt, listEvents, upsertEvent} from './eventQueries';
+import {assertEventQuota} from './eventQuota';
 
 function storeEvent(
   {database, clock}: ServerContext,
@@ -24,11 +23,8 @@ function storeEvent(
   return runWithAccountLock(database, userId, async transaction => {
     await assertNotDeleted(transaction, {userId, kind: 'event', id: record.id});
     const storedReceipt = await findEventReceipt(transaction, userId, record.id);
-    if (
-      !storedReceipt &&
-      (await countEvents(transaction, userId, timestamp)) >= maxEventsPerAccount
-    ) {
-      throw new ApiError('quota_exceeded', `eventCount must be at most ${maxEventsPerAccount}`);
+    if (storedReceipt === undefined) {
+      await assertEventQuota(transaction, userId, record.kind, timestamp);
     }
     const receipt = storedReceipt ?? {receivedAt: timestamp, expiresAt: getEventExpiry(timestamp)};
     if (receipt.expiresAt <= timestamp) {
@@ -48,7 +44,7 @@ export function registerEventRoutes(server: FastifyInstance, context: ServerCont
 
   registerEndpoint(server, context, eventEndpoints.listEvents, async ({account, query}) => {
     const events = await listEvents(database, account.id, query.cursor, clock.getTimestamp());
-    return createPage(events, eventPageSize, event => event.record.id);
+    return createPage(events, API_LIMITS.eventPageSize, event => event.record.id);
   });
 
   registerEndpoint(server, context, eventEndpoints.deleteEvent, ({account, params: {eventId}}) => {

@@ -1,6 +1,7 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {signIn} from '../../../dev/server/testing/signIn';
@@ -115,4 +116,49 @@ it('refuses a late upload of a deleted event', async () => {
   await client.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId: record.id}});
 
   await expect(uploadEvent(record)).rejects.toThrow('record_deleted');
+});
+
+describe('when minor events have filled their share of the event count', () => {
+  beforeEach(async () => {
+    const eventCount = API_LIMITS.maxEventsPerAccount * API_LIMITS.minorEventQuotaShare;
+    await sql`
+      insert into events (user_id, id, revision, record, received_at, expires_at)
+      select ${client.account.id}, gen_random_uuid(), 1, '{}', 0, ${TEST_TIMESTAMP + DAY_MS}
+      from generate_series(1, ${eventCount})`.execute(server.context.database);
+  });
+
+  it.each(['minor_shock', 'phone_drop'])('refuses a %s', async kind => {
+    await expect(uploadEvent(createEventRecord({kind}))).rejects.toThrow('quota_exceeded');
+  });
+
+  it('stores an impact', async () => {
+    await expect(uploadEvent(createEventRecord({kind: 'impact'}))).resolves.toBeDefined();
+  });
+});
+
+describe('when minor events have filled their share of the clip quota', () => {
+  async function createClip(kind) {
+    const record = createEventRecord({kind});
+    await uploadEvent(record);
+    return createTestFile('event_clip', {mediaId: record.id});
+  }
+
+  beforeEach(async () => {
+    await uploadFile(client, await createClip('minor_shock'));
+    await server.context.database
+      .updateTable('media')
+      .set({sizeBytes: API_LIMITS.mediaQuotaBytes.event_clip * API_LIMITS.minorEventQuotaShare})
+      .where('userId', '=', client.account.id)
+      .execute();
+  });
+
+  it('refuses the clip of a minor_shock', async () => {
+    const clip = await createClip('minor_shock');
+
+    await expect(startUpload(client, clip)).rejects.toThrow('quota_exceeded');
+  });
+
+  it('accepts the clip of an impact', async () => {
+    await expect(startUpload(client, await createClip('impact'))).resolves.toBeDefined();
+  });
 });

@@ -1,9 +1,9 @@
 import type {FollowedPerson, TripStatus} from '@dashcam/core/api/familyEndpoints';
+import {MINUTE_MS} from '@dashcam/core/durations';
 import {getEntitlement, hasFeature} from '@dashcam/core/plans/entitlement';
 import {hasBackupConsent} from '@dashcam/core/privacy/consent';
 
 import type {Session} from '../auth/authentication';
-import {MINUTE_MS} from '../auth/rateLimit';
 import {createSignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {type FollowedOwnerRow, listFollowedOwners, type SharingState} from './followingQueries';

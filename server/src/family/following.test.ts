@@ -145,6 +145,18 @@ describe('live position', () => {
     expect(await readOwnerRows('livePositions')).toEqual([]);
   });
 
+  it('is erased with the last grant', async () => {
+    await owner.callEndpoint(familyEndpoints.deleteGrant, {params: {grantId}});
+
+    expect(await readOwnerRows('livePositions')).toEqual([]);
+  });
+
+  it("is erased with the last viewer's account", async () => {
+    await viewer.callEndpoint(accountEndpoints.deleteAccount);
+
+    expect(await readOwnerRows('livePositions')).toEqual([]);
+  });
+
   it('is purged after a day', async () => {
     server.clock.offsetMs = DAY_MS;
 

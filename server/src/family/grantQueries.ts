@@ -1,6 +1,7 @@
 import type {ViewerList} from '@dashcam/core/api/familyEndpoints';
 import {type RawBuilder, sql} from 'kysely';
 
+import {runWithAccountLock} from '../account/accountQueries';
 import type {Database} from '../database/database';
 
 type ViewerListRow = Omit<ViewerList, 'serverTimestamp'>;
@@ -17,17 +18,22 @@ export async function countGrants(
   return grantCount;
 }
 
-/** Does nothing unless `userId` is the grant's owner or its viewer. */
-export async function deleteGrant(
-  database: Database,
-  grantId: string,
-  userId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('familyGrants')
-    .where('id', '=', grantId)
-    .where(builder => builder.or({userId, viewerUserId: userId}))
-    .execute();
+/**
+ * Does nothing unless `userId` is the grant's owner or its viewer. A removal by the owner also
+ * cancels the open invites, with one of which the viewer could come back.
+ */
+export function deleteGrant(database: Database, grantId: string, userId: string): Promise<void> {
+  return runWithAccountLock(database, userId, async transaction => {
+    const grant = await transaction
+      .deleteFrom('familyGrants')
+      .where('id', '=', grantId)
+      .where(builder => builder.or({userId, viewerUserId: userId}))
+      .returning('userId')
+      .executeTakeFirst();
+    if (grant?.userId === userId) {
+      await transaction.deleteFrom('familyInvites').where('userId', '=', userId).execute();
+    }
+  });
 }
 
 /** `withClause` lets a write share this statement's round trip. */

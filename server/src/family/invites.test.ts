@@ -125,6 +125,24 @@ it('keeps the first grant when a viewer uses a second code', async () => {
   expect(await fetchViewers()).toEqual(expected);
 });
 
+it('refuses an earlier code from a viewer whom the owner has removed', async () => {
+  await grantAccess(owner, viewer);
+  const [{grantId}] = await fetchViewers();
+
+  await owner.callEndpoint(familyEndpoints.deleteGrant, {params: {grantId}});
+
+  await expect(acceptInvite(viewer)).rejects.toMatchObject({code: 'invalid_code'});
+});
+
+it('keeps the open invites when a viewer leaves', async () => {
+  await grantAccess(owner, viewer);
+  const [{grantId}] = await fetchViewers();
+
+  await viewer.callEndpoint(familyEndpoints.deleteGrant, {params: {grantId}});
+
+  expect(await readInviteRows()).toHaveLength(1);
+});
+
 it('reports an open invite until it is used', async () => {
   const before = await owner.callEndpoint(familyEndpoints.listViewers);
   await acceptInvite(viewer);

@@ -1,16 +1,16 @@
-import {randomInt} from 'node:crypto';
-
 import type {Account} from '@dashcam/core/api/accountEndpoints';
 import {
   type Invite,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from '@dashcam/core/api/familyEndpoints';
+import {HOUR_MS} from '@dashcam/core/durations';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {assertFeature} from '../account/assertFeature';
+import {generateRandomString} from '../auth/generateRandomString';
 import {computeKeyedHash} from '../auth/keyedHash';
-import {enforceRateLimit, HOUR_MS, type RateLimit} from '../auth/rateLimit';
+import {enforceRateLimit, type RateLimit} from '../auth/rateLimit';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
 import {ApiError} from '../http/ApiError';
@@ -21,12 +21,6 @@ const INVITE_LIFETIME_MS = DAY_MS;
 const MAX_GRANT_COUNT = 10;
 const CREATION_LIMIT: RateLimit = {name: 'family_invites', maxCount: 20, windowMs: DAY_MS};
 const ATTEMPT_LIMIT: RateLimit = {name: 'family_invite_attempts', maxCount: 10, windowMs: HOUR_MS};
-
-function generateCode(): string {
-  return Array.from({length: INVITE_CODE_LENGTH}, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
-}
 
 function computeCodeHash({config}: ServerContext, code: string): string {
   return computeKeyedHash(config.secret, 'family_invite', code);
@@ -60,7 +54,7 @@ export async function createInvite(context: ServerContext, owner: Account): Prom
   assertGrantCount((await countGrants(database, {userId: owner.id})) + 1);
   await enforceRateLimit(context, CREATION_LIMIT, {userId: owner.id});
 
-  const code = generateCode();
+  const code = generateRandomString(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
   const expiresAt = timestamp + INVITE_LIFETIME_MS;
   await database
     .insertInto('familyInvites')

@@ -18,3 +18,8 @@ export class ApiError extends Error {
     this.retryAfterS = options.retryAfterS;
   }
 }
+
+/** For a request whose account was deleted after it had been authenticated. */
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthorized', 'The account was deleted');
+}

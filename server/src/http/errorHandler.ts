@@ -2,7 +2,7 @@ import {ERROR_STATUSES, type ErrorCode} from '@dashcam/core/api/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
 import {isMissingUserError, isTransientDatabaseError} from '../database/databaseErrors';
-import {ApiError} from './ApiError';
+import {ApiError, createDeletedAccountError} from './ApiError';
 
 const MAX_MESSAGE_LENGTH = 500;
 const FULL_VOLUME_CODES = ['ENOSPC', 'EDQUOT'];
@@ -24,7 +24,7 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError(code, error.message.slice(0, MAX_MESSAGE_LENGTH));
   }
   if (isMissingUserError(error)) {
-    return new ApiError('unauthorized', 'The account was deleted');
+    return createDeletedAccountError();
   }
   if (isTransientDatabaseError(error)) {
     return new ApiError('service_unavailable', 'The database is unavailable');

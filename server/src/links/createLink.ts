@@ -1,5 +1,3 @@
-import {randomInt} from 'node:crypto';
-
 import type {Account} from '@dashcam/core/api/accountEndpoints';
 import type {LinkSettings} from '@dashcam/core/api/linkEndpoints';
 import {
@@ -12,6 +10,7 @@ import {
 
 import {runWithAccountLock} from '../account/accountQueries';
 import {assertFeature} from '../account/assertFeature';
+import {generateRandomString} from '../auth/generateRandomString';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {assertValidPeriod} from '../tracks/assertValidPeriod';
@@ -19,11 +18,6 @@ import {insertLink, type LinkRow, listActiveLinks} from './linkQueries';
 
 /** Without `-` and `_`, which messaging apps read as punctuation or formatting. */
 const ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
-
-function generateLinkId(): string {
-  const generateCharacter = (): string => ID_ALPHABET.charAt(randomInt(ID_ALPHABET.length));
-  return Array.from({length: LINK_ID_LENGTH}, generateCharacter).join('');
-}
 
 export function createLink(
   {database, clock}: ServerContext,
@@ -48,7 +42,7 @@ export function createLink(
     if (activeLinks.length >= MAX_ACTIVE_LINK_COUNT) {
       throw new ApiError('quota_exceeded', `linkCount must be at most ${MAX_ACTIVE_LINK_COUNT}`);
     }
-    const id = generateLinkId();
+    const id = generateRandomString(ID_ALPHABET, LINK_ID_LENGTH);
     return insertLink(transaction, {...settings, id, userId, createdAt, expiresAt});
   });
 }

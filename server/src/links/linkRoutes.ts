@@ -1,19 +1,19 @@
 import {linkEndpoints, type ShareLink} from '@dashcam/core/api/linkEndpoints';
 import fastifyCompress from '@fastify/compress';
 import type {FastifyInstance} from 'fastify';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 
-import {enforceRateLimit, getAddressSubject, MINUTE_MS, type RateLimit} from '../auth/rateLimit';
-import {verifySignedUrl} from '../auth/signedUrl';
+import {enforceRateLimit} from '../auth/rateLimit';
+import {signedQuerySchema, verifySignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {registerEndpoint} from '../http/registerEndpoint';
 import {createLink} from './createLink';
+import {ROUTE_PART_LIMIT, STATUS_LIMIT} from './linkLimits';
 import {deleteLink, findActiveLink, type LinkRow, listActiveLinks} from './linkQueries';
-import {loadLinkStatus, loadSharedTrips, SHARED_ROUTE_PATH} from './sharedRoute';
+import {loadLinkStatus, loadRoutePart, SHARED_ROUTE_PATH} from './sharedRoute';
 import {SHARE_PAGE_PATH} from './sharePageRoutes';
-
-/** For each address. An open page loads the route about once a minute during a trip. */
-const ROUTE_LOAD_LIMIT: RateLimit = {name: 'shared_route', maxCount: 120, windowMs: MINUTE_MS};
 
 export async function registerLinkRoutes(
   server: FastifyInstance,
@@ -39,7 +39,8 @@ export async function registerLinkRoutes(
     deleteLink(database, account.id, params.linkId),
   );
 
-  registerEndpoint(server, context, linkEndpoints.getLinkStatus, async ({params}) => {
+  registerEndpoint(server, context, linkEndpoints.getLinkStatus, async ({params, address}) => {
+    await enforceRateLimit(context, STATUS_LIMIT, {address});
     const link = await findActiveLink(database, {id: params.linkId}, clock.getTimestamp());
     if (link === undefined) {
       throw new ApiError('not_found', 'The link is unknown, expired or cancelled');
@@ -47,18 +48,22 @@ export async function registerLinkRoutes(
     return loadLinkStatus(context, link);
   });
 
-  server.get(
-    SHARED_ROUTE_PATH,
-    {schema: {summary: 'Get the trimmed route of an active link, by its signed `routeUrl`.'}},
-    async request => {
+  server.withTypeProvider<ZodTypeProvider>().route({
+    method: 'GET',
+    url: `${SHARED_ROUTE_PATH}/:partIndex`,
+    schema: {
+      summary: "Get one of an active link's `routeParts` through its signed URL.",
+      params: z.object({partIndex: z.coerce.number().int()}),
+      querystring: signedQuerySchema.partial(),
+    },
+    async handler(request) {
       const key = verifySignedUrl(context, request);
       const link = await findActiveLink(database, {key}, clock.getTimestamp());
       if (link === undefined) {
         throw new ApiError('invalid_signature', 'The link is expired or cancelled');
       }
-      const subject = getAddressSubject(config.secret, request.ip);
-      await enforceRateLimit(context, ROUTE_LOAD_LIMIT, subject);
-      return loadSharedTrips(context, link);
+      await enforceRateLimit(context, ROUTE_PART_LIMIT, {address: request.ip});
+      return loadRoutePart(context, link, request.params.partIndex);
     },
-  );
+  });
 }

@@ -3,9 +3,11 @@ import {linkEndpoints, linkIdSchema} from '@dashcam/core/api/linkEndpoints';
 import type {Language} from '@dashcam/core/language';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 
+import {enforceRateLimit} from '../auth/rateLimit';
 import type {ServerContext} from '../context';
 import {html} from '../pages/html';
 import {getPageLanguage, renderBrand, sendPage} from '../pages/sendPage';
+import {STATUS_LIMIT} from './linkLimits';
 import {findActiveLink, type LinkRow} from './linkQueries';
 import {loadLinkStatus} from './sharedRoute';
 import {SHARE_PAGE_MESSAGES, type SharePageData} from './sharePageContent';
@@ -74,6 +76,7 @@ export function registerSharePageRoutes(server: FastifyInstance, context: Server
     `${SHARE_PAGE_PATH}/:linkId`,
     {schema: {summary: 'The share page of a link.'}},
     async (request, reply) => {
+      await enforceRateLimit(context, STATUS_LIMIT, {address: request.ip});
       const language = getPageLanguage(request);
       const {data: id} = linkIdSchema.safeParse(request.params.linkId);
       const link = id && (await findActiveLink(database, {id}, clock.getTimestamp()));

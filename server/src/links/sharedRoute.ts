@@ -1,70 +1,40 @@
 import type {LinkStatus} from '@dashcam/core/api/linkEndpoints';
-import type {CloudTrip, RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {SharedTrip} from '@dashcam/core/links/sharedTrip';
-import {trimTrip} from '@dashcam/core/links/trimTrip';
+import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {computeKeyedHash} from '../auth/keyedHash';
 import {createSignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
-import type {Database} from '../database/database';
 import type {LinkRow} from './linkQueries';
+import {findPeriodAndEndChunks, type LinkTripRow, listLinkTrips} from './sharedRouteQueries';
+import {trimTripAsync} from './trimTripAsync';
 
 export const SHARED_ROUTE_PATH = '/v1/shared-route';
 
-function findPeriodTrips(
-  database: Database,
-  link: LinkRow,
-  timestamp: number,
-): Promise<{key: number; vehicleType: CloudTrip['vehicleType']; sizeBytes: number}[]> {
-  return database
-    .selectFrom('trips')
-    .select(['key', 'vehicleType', 'sizeBytes'])
-    .where('userId', '=', link.userId)
-    .where('lastTimestamp', '>=', link.fromTimestamp)
-    .where('firstTimestamp', '<=', link.toTimestamp)
-    .where('expiresAt', '>', timestamp)
-    .orderBy('startedAt')
-    .execute();
+/**
+ * A part holds the trips that start in the same 24 hours of the period. One request computes one
+ * part, and a running trip changes only its own.
+ */
+function getPartIndex({fromTimestamp, toTimestamp}: LinkRow, trip: LinkTripRow): number {
+  const startedAt = Math.min(Math.max(trip.startedAt, fromTimestamp), toTimestamp);
+  return Math.floor((startedAt - fromTimestamp) / DAY_MS);
 }
 
-/** One statement, so that the last chunk is never older than the period's chunks. */
-function findPeriodAndEndChunks(
-  database: Database,
-  tripKey: number,
-  link: LinkRow,
-  timestamp: number,
-): Promise<RouteChunk[]> {
-  const chunks = database
-    .selectFrom('routeChunks')
-    .where('tripKey', '=', tripKey)
-    .where('expiresAt', '>', timestamp);
-  const lastNumber = chunks.select('sequenceNumber').orderBy('sequenceNumber', 'desc').limit(1);
-  return chunks
-    .select(['sequenceNumber', 'data'])
-    .where(builder =>
-      builder.or([
-        builder('sequenceNumber', '=', 0),
-        builder('sequenceNumber', '=', lastNumber),
-        builder.and([
-          builder('lastTimestamp', '>=', link.fromTimestamp),
-          builder('firstTimestamp', '<=', link.toTimestamp),
-        ]),
-      ]),
-    )
-    .orderBy('sequenceNumber')
-    .execute();
+function selectPartTrips(link: LinkRow, trips: LinkTripRow[], partIndex: number): LinkTripRow[] {
+  return trips.filter(trip => getPartIndex(link, trip) === partIndex);
 }
 
-/** Loads one trip at a time, so other requests are served between the trips of a long period. */
-export async function loadSharedTrips(
+export async function loadRoutePart(
   {database, clock}: ServerContext,
   link: LinkRow,
+  partIndex: number,
 ): Promise<SharedTrip[]> {
   const timestamp = clock.getTimestamp();
+  const trips = await listLinkTrips(database, link, timestamp);
   const sharedTrips: (SharedTrip | null)[] = [];
-  for (const {key, vehicleType} of await findPeriodTrips(database, link, timestamp)) {
+  for (const {key, vehicleType} of selectPartTrips(link, trips, partIndex)) {
     const chunks = await findPeriodAndEndChunks(database, key, link, timestamp);
-    sharedTrips.push(trimTrip({vehicleType, chunks}, link));
+    sharedTrips.push(await trimTripAsync({vehicleType, chunks}, link));
   }
   return sharedTrips.filter(trip => trip !== null);
 }
@@ -74,7 +44,15 @@ export async function loadLinkStatus(context: ServerContext, link: LinkRow): Pro
   const {database, clock, config} = context;
   const {fromTimestamp, toTimestamp, hidesEnds, timeZone, unitSystem, expiresAt} = link;
   const serverTimestamp = clock.getTimestamp();
-  const trips = await findPeriodTrips(database, link, serverTimestamp);
+  const trips = await listLinkTrips(database, link, serverTimestamp);
+  const partIndexes = new Set(trips.map(trip => getPartIndex(link, trip)));
+  const routeParts = [...partIndexes].map(partIndex => {
+    const state = JSON.stringify([link.key, selectPartTrips(link, trips, partIndex)]);
+    return {
+      url: createSignedUrl(context, `${SHARED_ROUTE_PATH}/${partIndex}`, link.key),
+      revision: computeKeyedHash(config.secret, 'route', state),
+    };
+  });
   return {
     fromTimestamp,
     toTimestamp,
@@ -83,7 +61,6 @@ export async function loadLinkStatus(context: ServerContext, link: LinkRow): Pro
     unitSystem,
     expiresAt,
     serverTimestamp,
-    routeUrl: createSignedUrl(context, SHARED_ROUTE_PATH, link.key),
-    routeRevision: computeKeyedHash(config.secret, 'route', JSON.stringify([link.key, trips])),
+    routeParts,
   };
 }

@@ -4,8 +4,8 @@ import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 
-import {authenticateSessionId} from '../auth/authentication';
-import {createSignedUrl, signedQuerySchema, verifySignedUrl} from '../auth/signedUrl';
+import {authenticateSignedUrl} from '../auth/authentication';
+import {createSignedUrl, signedQuerySchema} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {findMedia, type MediaKey} from './mediaQueries';
@@ -31,7 +31,7 @@ export function registerDownloadRoutes(server: FastifyInstance, context: ServerC
       querystring: signedQuerySchema.partial(),
     },
     async handler(request, reply) {
-      const {account} = await authenticateSessionId(context, verifySignedUrl(context, request));
+      const {account} = await authenticateSignedUrl(context, request);
       const {ownerId, kind, mediaId} = request.params;
       const key = {userId: ownerId, kind, id: mediaId};
       const media = await findMedia(database, key, clock.getTimestamp());

@@ -3,6 +3,8 @@ import {sql} from 'kysely';
 
 import type {Database} from '../database/database';
 import type {MediaColumns} from '../database/schema';
+import {readEventKind} from '../events/eventQueries';
+import {getQuotaShare} from '../events/eventQuota';
 import {ApiError} from '../http/ApiError';
 
 const {mediaQuotaBytes, maxFilesPerMediaKind} = API_LIMITS;
@@ -27,6 +29,12 @@ async function getUsage(database: Database, media: NewMedia, timestamp: number):
       select size_bytes from media_uploads where ${condition}
     ) as files`.execute(database);
   return rows[0] as Usage;
+}
+
+async function getQuotaBytes(database: Database, {userId, kind, id}: NewMedia): Promise<number> {
+  const share =
+    kind === 'event_clip' ? getQuotaShare(await readEventKind(database, userId, id)) : 1;
+  return mediaQuotaBytes[kind] * share;
 }
 
 /** Deletes the fewest copies older than `media` that free `excessBytes`. Returns the bytes freed. */
@@ -65,14 +73,12 @@ export async function reserveQuota(
   if (usage.fileCount >= maxFilesPerMediaKind) {
     throw new ApiError('quota_exceeded', `${kind} count must be at most ${maxFilesPerMediaKind}`);
   }
-  let excessBytes = usage.sizeBytes + media.sizeBytes - mediaQuotaBytes[kind];
+  const quotaBytes = await getQuotaBytes(transaction, media);
+  let excessBytes = usage.sizeBytes + media.sizeBytes - quotaBytes;
   if (excessBytes > 0 && kind === 'light_copy') {
     excessBytes -= await deleteOldestCopies(transaction, media, excessBytes, timestamp);
   }
   if (excessBytes > 0) {
-    throw new ApiError(
-      'quota_exceeded',
-      `${kind} must total at most ${mediaQuotaBytes[kind]} bytes`,
-    );
+    throw new ApiError('quota_exceeded', `${kind} must total at most ${quotaBytes} bytes`);
   }
 }

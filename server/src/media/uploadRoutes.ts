@@ -3,8 +3,8 @@ import {ERRORS, Server as TusServer} from '@tus/server';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 
-import {authenticateSessionId} from '../auth/authentication';
-import {createSignedUrl, signedQuerySchema, verifySignedUrl} from '../auth/signedUrl';
+import {authenticateSignedUrl} from '../auth/authentication';
+import {createSignedUrl, signedQuerySchema} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {assertBackupConsent} from '../privacy/consent';
@@ -71,7 +71,7 @@ export function registerUploadRoutes(server: FastifyInstance, context: ServerCon
       }),
     },
     async onRequest(request) {
-      const {account} = await authenticateSessionId(context, verifySignedUrl(context, request));
+      const {account} = await authenticateSignedUrl(context, request);
       assertBackupConsent(account);
     },
     async handler(request, reply) {

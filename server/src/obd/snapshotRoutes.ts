@@ -1,5 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import type {FastifyInstance} from 'fastify';
 
 import {runWithAccountLock} from '../account/accountQueries';

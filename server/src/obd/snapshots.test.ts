@@ -1,5 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';

@@ -4,7 +4,7 @@ import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
-import {fetchFollowedPeople, populateFamily} from '../../../dev/server/testing/populateFamily';
+import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
@@ -81,6 +81,15 @@ it('keeps a record of each withdrawal and grant', async () => {
   expect(versions).toEqual([CONSENT_VERSION, null, 2]);
 });
 
+it('records concurrent withdrawals once', async () => {
+  const client = await signIn(server);
+
+  await Promise.all(Array.from({length: 8}, () => updateConsent(client, null)));
+
+  const versions = (await listRecords(client)).map(record => record.consentVersion);
+  expect(versions).toEqual([CONSENT_VERSION, null]);
+});
+
 it('accepts uploads again after a new grant', async () => {
   const client = await signIn(server);
   const photo = createTestFile('photo');
@@ -117,10 +126,11 @@ describe('after a withdrawal', () => {
     expect(await readErrorCode(response)).toBe('consent_required');
   });
 
-  it('shows viewers no position', async () => {
-    expect(await fetchFollowedPeople(records.viewer)).toMatchObject([
-      {tripStatus: {state: 'idle'}},
-    ]);
+  it('erases the live position', async () => {
+    const {database} = server.context;
+    const positions = database.selectFrom('livePositions').where('userId', '=', client.account.id);
+
+    expect(await positions.selectAll().execute()).toEqual([]);
   });
 
   it('still serves stored files', async () => {

@@ -42,7 +42,7 @@ export async function recordConsent(
     .values({userId: account.id, consentVersion, timestamp})
     .execute();
   if (consentVersion === null) {
-    // Otherwise viewers would keep seeing the last position of a trip that is under way.
+    // Unlike a recording, the position is of no use to its owner once viewers cannot see it.
     await transaction.deleteFrom('livePositions').where('userId', '=', account.id).execute();
   }
   return updateAccount(transaction, account.id, {consentVersion});

@@ -1,7 +1,8 @@
-import type {Account, Language} from '@dashcam/core/api/accountEndpoints';
+import type {Account} from '@dashcam/core/api/accountEndpoints';
+import type {Language} from '@dashcam/core/language';
 
 import {updateAccount} from '../account/accountQueries';
-import {consumeSignInCode} from '../auth/signInCodes';
+import {consumeSignInCode, deleteEmailRows} from '../auth/signInCodes';
 import type {ServerContext} from '../context';
 import {isUniqueViolationError} from '../database/databaseErrors';
 import {ApiError} from '../http/ApiError';
@@ -30,12 +31,20 @@ const NOTICE_TEMPLATES: Record<Language, (contactEmail: string) => Omit<MailMess
  */
 export async function changeEmail(
   context: ServerContext,
-  userId: string,
+  account: Account,
   {email, code}: {email: string; code: string},
 ): Promise<Account> {
   await consumeSignInCode(context, email, code, 'email_change');
+  if (email === account.email) {
+    return account;
+  }
   try {
-    return await updateAccount(context.database, userId, {email});
+    return await context.database.transaction().execute(async transaction => {
+      const changedAccount = await updateAccount(transaction, account.id, {email});
+      // A later deletion of the account no longer knows this address.
+      await deleteEmailRows(transaction, context.config.secret, account.email);
+      return changedAccount;
+    });
   } catch (error) {
     throw isUniqueViolationError(error)
       ? new ApiError('email_in_use', 'email belongs to another account')

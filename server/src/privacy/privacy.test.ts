@@ -6,6 +6,7 @@ import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {computeEmailHash} from '../auth/keyedHash';
 
 let server: TestServer;
 
@@ -49,6 +50,17 @@ describe('changing the email', () => {
     expect(message.subject).toBe('Your Dashcam GPS email was changed');
   });
 
+  it('leaves no counter of the earlier address', async () => {
+    const {database, config} = server.context;
+    const client = await signIn(server);
+
+    await changeEmail(client, createTestEmail());
+
+    const emailHash = computeEmailHash(config.secret, client.account.email);
+    const counters = database.selectFrom('rateLimits').where('subject', '=', emailHash);
+    expect(await counters.execute()).toEqual([]);
+  });
+
   it('answers a code request alike for a used and an unused address', async () => {
     const [client, other] = [await signIn(server), await signIn(server)];
 
@@ -76,12 +88,12 @@ describe('changing the email', () => {
 it('signs out every session of the account except the caller', async () => {
   const client = await signIn(server);
   const otherPhone = await signIn(server, client.account.email);
-  const stranger = await signIn(server);
+  const otherAccount = await signIn(server);
 
   await client.callEndpoint(privacyEndpoints.signOutOtherSessions);
 
   const responses = await Promise.all(
-    [client, otherPhone, stranger].map(caller => caller.fetchPath('/v1/account')),
+    [client, otherPhone, otherAccount].map(caller => caller.fetchPath('/v1/account')),
   );
   expect(responses.map(response => response.status)).toEqual([200, 401, 200]);
 });

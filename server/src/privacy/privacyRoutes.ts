@@ -1,7 +1,9 @@
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
+import {HOUR_MS} from '@dashcam/core/durations';
 import type {FastifyInstance} from 'fastify';
 
-import {enforceRateLimit, HOUR_MS} from '../auth/rateLimit';
+import {readAccount, runWithAccountLock} from '../account/accountQueries';
+import {enforceRateLimit, type RateLimit} from '../auth/rateLimit';
 import {deleteOtherSessions} from '../auth/sessionQueries';
 import {sendSignInCode} from '../auth/signInCodes';
 import type {ServerContext} from '../context';
@@ -10,9 +12,9 @@ import {recordConsent} from './consent';
 import {changeEmail, sendEmailChangeNotice} from './emailChange';
 import {readPrivacySummary} from './privacySummary';
 
-const CONSENT_CHANGE_LIMIT = {name: 'consent_changes', maxCount: 60, windowMs: HOUR_MS};
+const CONSENT_CHANGE_LIMIT: RateLimit = {name: 'consent_changes', maxCount: 60, windowMs: HOUR_MS};
 /** Keeps one account from mailing many addresses, or from using up their attempts. */
-const EMAIL_CHANGE_LIMIT = {name: 'email_changes', maxCount: 20, windowMs: HOUR_MS};
+const EMAIL_CHANGE_LIMIT: RateLimit = {name: 'email_changes', maxCount: 20, windowMs: HOUR_MS};
 
 export function registerPrivacyRoutes(server: FastifyInstance, context: ServerContext): void {
   const {database, clock} = context;
@@ -27,10 +29,14 @@ export function registerPrivacyRoutes(server: FastifyInstance, context: ServerCo
       await enforceRateLimit(context, CONSENT_CHANGE_LIMIT, {userId: account.id});
     }
     const serverTimestamp = clock.getTimestamp();
-    return database.transaction().execute(async transaction => ({
-      account: await recordConsent(transaction, account, body.consentVersion, serverTimestamp),
-      serverTimestamp,
-    }));
+    return runWithAccountLock(database, account.id, async transaction => {
+      // Another phone may have changed the consent since this request was authenticated.
+      const current = await readAccount(transaction, account.id);
+      return {
+        account: await recordConsent(transaction, current, body.consentVersion, serverTimestamp),
+        serverTimestamp,
+      };
+    });
   });
 
   registerEndpoint(server, context, privacyEndpoints.requestEmailChangeCode, async input => {
@@ -41,11 +47,11 @@ export function registerPrivacyRoutes(server: FastifyInstance, context: ServerCo
 
   registerEndpoint(server, context, privacyEndpoints.changeEmail, async ({account, body}) => {
     await enforceRateLimit(context, EMAIL_CHANGE_LIMIT, {userId: account.id});
-    const changedAccount = await changeEmail(context, account.id, body);
+    const changedAccount = await changeEmail(context, account, body);
     if (changedAccount.email !== account.email) {
       // The earlier address may no longer exist, which must not fail or delay the change.
       sendEmailChangeNotice(context, account.email, body.language).catch((error: unknown) =>
-        server.log.warn({err: error}, 'Sending the email change notice failed'),
+        server.log.warn({err: error}, 'email change notice failed'),
       );
     }
     return {account: changedAccount, serverTimestamp: clock.getTimestamp()};

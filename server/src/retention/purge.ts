@@ -19,6 +19,7 @@ const EXPIRING_TABLES: (keyof Schema)[] = [
   'media',
   'mediaUploads',
   'rateLimits',
+  'sessions',
   'shareLinks',
   'signInCodes',
   'storeNotifications',

@@ -1,4 +1,6 @@
+import {API_LIMITS} from '@dashcam/core/api/limits';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {sql} from 'kysely';
 
 import {runWithAccountLock} from '../account/accountQueries';
 import type {ServerContext} from '../context';
@@ -12,6 +14,15 @@ const TOMBSTONE_LIFETIME_MS = 90 * DAY_MS;
 
 type RecordKey = Omit<TombstoneTable, 'expiresAt'>;
 
+/** A deletion is never refused, so the oldest tombstones make room for its own. */
+async function deleteExcessTombstones(transaction: Database, userId: string): Promise<void> {
+  await sql`
+    delete from tombstones where user_id = ${userId} and (id, kind) in (
+      select id, kind from tombstones where user_id = ${userId}
+      order by expires_at desc offset ${API_LIMITS.maxTombstonesPerAccount - 1}
+    )`.execute(transaction);
+}
+
 /**
  * Runs `deleteRows`, leaves a tombstone so that a late upload cannot bring the record back, and
  * removes the files of the deleted rows. The record need not have been uploaded.
@@ -22,6 +33,7 @@ export async function deleteRecord(
   deleteRows: (transaction: Database) => Promise<void>,
 ): Promise<void> {
   await runWithAccountLock(context.database, key.userId, async transaction => {
+    await deleteExcessTombstones(transaction, key.userId);
     await transaction
       .insertInto('tombstones')
       .values({...key, expiresAt: context.clock.getTimestamp() + TOMBSTONE_LIFETIME_MS})

@@ -29,6 +29,18 @@ function selectUnexpiredTrips(
     .where('expiresAt', '>', timestamp);
 }
 
+/** The account's unexpired trips whose route overlaps `period`. */
+export function selectPeriodTrips(
+  database: Database,
+  userId: string,
+  period: Period,
+  timestamp: number,
+): SelectQueryBuilder<Schema, 'trips', object> {
+  return selectUnexpiredTrips(database, userId, timestamp)
+    .where('lastTimestamp', '>=', period.fromTimestamp)
+    .where('firstTimestamp', '<=', period.toTimestamp);
+}
+
 /** Does nothing when the trip is already stored. */
 export async function insertTrip(
   database: Database,
@@ -114,9 +126,7 @@ export async function findPeriodRoutes(
   period: Period,
   timestamp: number,
 ): Promise<TripRoute[]> {
-  const tripQuery = selectUnexpiredTrips(database, userId, timestamp)
-    .where('lastTimestamp', '>=', period.fromTimestamp)
-    .where('firstTimestamp', '<=', period.toTimestamp);
+  const tripQuery = selectPeriodTrips(database, userId, period, timestamp);
   const routes = await loadRoutes(database, tripQuery, period, timestamp);
   return routes.filter(route => route.chunks.length > 0);
 }

@@ -2,6 +2,7 @@ import {API_LIMITS} from '@dashcam/core/api/limits';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {encodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
+import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {signIn} from '../../../dev/server/testing/signIn';
@@ -188,6 +189,23 @@ describe('deleteTrip', () => {
     await deleteTrip(trip);
 
     await expect(uploadChunks(trip, [1])).rejects.toThrow('record_deleted');
+  });
+
+  it('drops the oldest tombstone past maxTombstonesPerAccount', async () => {
+    const {database} = server.context;
+    await sql`
+      insert into tombstones (user_id, id, kind, expires_at)
+      select ${client.account.id}, gen_random_uuid(), 'trip', row_index
+      from generate_series(1, ${API_LIMITS.maxTombstonesPerAccount}) as row_index`.execute(
+      database,
+    );
+
+    await deleteTrip(createCloudTrip());
+
+    const {rows} = await sql`
+      select count(*), min(expires_at) from tombstones
+      where user_id = ${client.account.id}`.execute(database);
+    expect(rows).toEqual([{count: API_LIMITS.maxTombstonesPerAccount, min: 2}]);
   });
 
   it('leaves no trip when it runs concurrently with the first upload', async () => {

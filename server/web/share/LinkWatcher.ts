@@ -32,10 +32,14 @@ async function fetchJson<Body>(url: string): Promise<Body> {
   return (await response.json()) as Body;
 }
 
-/** Polls the link's status while the page is visible, and loads the route when it has changed. */
+function joinRevisions({routeParts}: LinkStatus): string {
+  return routeParts.map(part => part.revision).join();
+}
+
+/** Polls the link's status while the page is visible, and loads the route parts that changed. */
 export class LinkWatcher {
   private state: LinkState;
-  private loadedRevision: string | null = null;
+  private readonly tripsByRevision = new Map<string, SharedTrip[]>();
   private isRefreshing = false;
 
   constructor(
@@ -65,11 +69,8 @@ export class LinkWatcher {
     this.isRefreshing = true;
     try {
       const status = knownStatus ?? (await fetchJson<LinkStatus>(this.pageData.statusUrl));
-      const trips =
-        status.routeRevision === this.loadedRevision
-          ? this.state.trips
-          : await fetchJson<SharedTrip[]>(status.routeUrl);
-      this.loadedRevision = status.routeRevision;
+      const isUnchanged = joinRevisions(status) === joinRevisions(this.state.status);
+      const trips = (isUnchanged ? this.state.trips : null) ?? (await this.loadTrips(status));
       this.state = {status, trips, hasFailed: false};
     } catch (error) {
       if (error instanceof LinkUnavailableError) {
@@ -81,5 +82,20 @@ export class LinkWatcher {
       this.isRefreshing = false;
     }
     this.listener.onChange(this.state);
+  }
+
+  /** A part that has loaded is kept when another fails, so the next attempt loads only the rest. */
+  private async loadTrips({routeParts}: LinkStatus): Promise<SharedTrip[]> {
+    for (const revision of this.tripsByRevision.keys()) {
+      if (!routeParts.some(part => part.revision === revision)) {
+        this.tripsByRevision.delete(revision);
+      }
+    }
+    for (const {url, revision} of routeParts) {
+      if (!this.tripsByRevision.has(revision)) {
+        this.tripsByRevision.set(revision, await fetchJson<SharedTrip[]>(url));
+      }
+    }
+    return routeParts.flatMap(part => this.tripsByRevision.get(part.revision) ?? []);
   }
 }

@@ -1,4 +1,5 @@
-import {type Account, accountEndpoints, type Language} from '@dashcam/core/api/accountEndpoints';
+import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import type {Language} from '@dashcam/core/language';
 import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
 import type {Database, QueryExecutor} from '../../database/Database';

@@ -1,4 +1,4 @@
-import {obdEndpoints} from '@dashcam/core/obd/obdEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 import {makeAutoObservable, observableRef, reaction, runInAction} from 'mobx';
 

@@ -15,7 +15,8 @@ export const accountsMigration = `
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null references users on delete cascade,
     token_hash text not null unique,
-    created_at bigint not null
+    created_at bigint not null,
+    expires_at bigint not null
   );
   create index on sessions (user_id);
 

@@ -27,5 +27,17 @@ export const familyMigration = `
     expires_at bigint not null
   );
 
+  -- Without a viewer no update is stored, so the trip's end would not erase the position. A trigger
+  -- also covers the grants that go with a viewer's account.
+  create function delete_unviewed_position() returns trigger language plpgsql as $$
+  begin
+    delete from live_positions
+    where user_id = old.user_id
+      and not exists(select from family_grants where user_id = old.user_id);
+    return null;
+  end $$;
+  create trigger delete_position after delete on family_grants
+    for each row execute function delete_unviewed_position();
+
   create index on media (user_id, timestamp) where kind = 'photo' and camera = 'road';
 `;

@@ -119,6 +119,12 @@ describe('the archive', () => {
     expect(files.sort(Buffer.compare)).toEqual(expected.sort(Buffer.compare));
   });
 
+  it('holds the position of an unfinished upload', () => {
+    expect(parseJson(archive['unfinished-uploads.json'])).toMatchObject([
+      {position: records.photo.body.position},
+    ]);
+  });
+
   it('holds no email of a family member', () => {
     expect(readAllText(archive).match(/[\w-]+@example\.com/g)).toEqual([owner.account.email]);
   });

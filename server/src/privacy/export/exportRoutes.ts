@@ -1,18 +1,19 @@
 import {exportScopeSchema, privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
+import {HOUR_MS} from '@dashcam/core/durations';
 import type {FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 
-import {authenticateSessionId} from '../../auth/authentication';
-import {enforceRateLimit, HOUR_MS} from '../../auth/rateLimit';
-import {createSignedUrl, signedQuerySchema, verifySignedUrl} from '../../auth/signedUrl';
+import {authenticateSignedUrl} from '../../auth/authentication';
+import {enforceRateLimit, type RateLimit} from '../../auth/rateLimit';
+import {createSignedUrl, signedQuerySchema} from '../../auth/signedUrl';
 import type {ServerContext} from '../../context';
 import {registerEndpoint} from '../../http/registerEndpoint';
 import {createZipStream} from './createZipStream';
 import {listExportEntries} from './tableExporters';
 
 const EXPORTS_PATH = privacyEndpoints.createExportUrl.path;
-const DOWNLOAD_LIMIT = {name: 'export_downloads', maxCount: 10, windowMs: HOUR_MS};
+const DOWNLOAD_LIMIT: RateLimit = {name: 'export_downloads', maxCount: 10, windowMs: HOUR_MS};
 
 export function registerExportRoutes(server: FastifyInstance, context: ServerContext): void {
   registerEndpoint(server, context, privacyEndpoints.createExportUrl, async input => ({
@@ -28,7 +29,7 @@ export function registerExportRoutes(server: FastifyInstance, context: ServerCon
       querystring: signedQuerySchema.partial(),
     },
     async handler(request, reply) {
-      const {account} = await authenticateSessionId(context, verifySignedUrl(context, request));
+      const {account} = await authenticateSignedUrl(context, request);
       await enforceRateLimit(context, DOWNLOAD_LIMIT, {userId: account.id});
       const timestamp = context.clock.getTimestamp();
       const entries = listExportEntries({...context, ...request.params, account, timestamp});

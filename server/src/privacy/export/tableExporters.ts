@@ -1,4 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
+import type {MediaDeclaration} from '@dashcam/core/api/mediaEndpoints';
 import {sql} from 'kysely';
 
 import type {Schema} from '../../database/schema';
@@ -27,12 +28,13 @@ async function* exportSnapshots({database, account}: ExportRequest): AsyncGenera
 function createRecordListExporter(
   name: string,
   table: 'tombstones' | 'mediaUploads',
+  extraColumns: (keyof MediaDeclaration)[] = [],
 ): TableExporter {
   return async function* ({database, account, timestamp}) {
     const rows = readPages<{id: string; kind: string}>(lastRow =>
       database
         .selectFrom(table)
-        .select(['id', 'kind', 'expiresAt'])
+        .select(['id', 'kind', 'expiresAt', ...extraColumns])
         .where('userId', '=', account.id)
         .where('expiresAt', '>', timestamp)
         .where(sql<boolean>`(id, kind) > (${lastRow?.id ?? NIL_UUID}, ${lastRow?.kind ?? ''})`)
@@ -59,8 +61,13 @@ export const TABLE_EXPORTERS = {
       .orderBy('id')
       .execute(),
   ),
-  sessions: createJsonExporter('sessions.json', ({database, account}) =>
-    database.selectFrom('sessions').select('createdAt').where('userId', '=', account.id).execute(),
+  sessions: createJsonExporter('sessions.json', ({database, account, timestamp}) =>
+    database
+      .selectFrom('sessions')
+      .select(['createdAt', 'expiresAt'])
+      .where('userId', '=', account.id)
+      .where('expiresAt', '>', timestamp)
+      .execute(),
   ),
   // A link's id is a credential, and an archive may be passed on.
   shareLinks: createJsonExporter('share-links.json', ({database, account, timestamp}) =>
@@ -90,7 +97,14 @@ export const TABLE_EXPORTERS = {
   familyInvites: exportInvites,
   livePositions: exportLivePosition,
   tombstones: createRecordListExporter('deleted-records.json', 'tombstones'),
-  mediaUploads: createRecordListExporter('unfinished-uploads.json', 'mediaUploads'),
+  mediaUploads: createRecordListExporter('unfinished-uploads.json', 'mediaUploads', [
+    'tripId',
+    'camera',
+    'timestamp',
+    'durationS',
+    'position',
+    'sizeBytes',
+  ]),
   obdSnapshots: exportSnapshots,
   events: exportEvents,
   trips: exportTrips,

@@ -3,6 +3,7 @@ import type {Language} from '@dashcam/core/language';
 import {PAGE_PATHS} from '@dashcam/core/privacy/pagePaths';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 
+import {findAccountByEmail} from '../../account/accountQueries';
 import {deleteAccount} from '../../account/deleteAccount';
 import {enforceAddressLimit} from '../../auth/addressLimits';
 import {consumeSignInCode, sendSignInCode} from '../../auth/signInCodes';
@@ -50,11 +51,7 @@ async function submitForm(
   }
   await enforceAddressLimit(context, 'address_attempts', address);
   await consumeSignInCode(context, email, code, 'account_deletion');
-  const account = await context.database
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const account = await findAccountByEmail(context.database, email);
   if (account === undefined) {
     return {outcome: 'no_account'};
   }

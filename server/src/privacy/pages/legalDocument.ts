@@ -1,5 +1,5 @@
 import {MAX_LINK_LIFETIME_MS} from '@dashcam/core/links/linkRules';
-import {DAY_MS, getTrialEnd} from '@dashcam/core/plans/entitlement';
+import {DAY_MS, TRIAL_DAYS} from '@dashcam/core/plans/entitlement';
 import {EVENT_RETENTION_DAYS, RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 
 import type {Config} from '../../config';
@@ -32,6 +32,6 @@ export function getDocumentFacts({operator, map}: Config): DocumentFacts {
     eventDays: EVENT_RETENTION_DAYS,
     recordingDays: RECORDING_RETENTION_DAYS,
     linkDays: MAX_LINK_LIFETIME_MS / DAY_MS,
-    trialDays: getTrialEnd(0) / DAY_MS,
+    trialDays: TRIAL_DAYS,
   };
 }

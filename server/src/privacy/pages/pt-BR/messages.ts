@@ -14,7 +14,7 @@ export const ptBR: typeof en = {
   contact: 'Contato',
   deletion: {
     consequences:
-      'Sua conta é apagada de vez, com rotas, momentos importantes, fotos, vídeos, falhas do motor, links e acessos da família. As gravações no celular ficam lá até você excluir, e guardamos apenas o registro de acesso que a lei exige, por seis meses.',
+      'Sua conta será excluída para sempre, com rotas, momentos importantes, fotos, vídeos, falhas do motor, links e acessos da família. As gravações no celular ficam lá até você excluir, e guardamos apenas o registro de acesso que a lei exige, por seis meses.',
     subscription: 'A assinatura continua sendo renovada',
     subscriptionMessage: 'Excluir a conta não a cancela. Para parar as cobranças, cancele na loja:',
     emailLabel: 'E-mail da sua conta',
@@ -26,7 +26,7 @@ export const ptBR: typeof en = {
     confirm: 'Excluir minha conta',
     restart: 'Enviar novo código ou usar outro e-mail',
     outcomes: {
-      deleted: {title: 'Conta excluída', message: 'Seus dados na nuvem foram apagados.'},
+      deleted: {title: 'Conta excluída', message: 'Seus dados na nuvem foram excluídos.'},
       no_account: {
         title: 'Nenhuma conta para excluir',
         message: 'Esse e-mail não tem conta no Dashcam GPS. Talvez você tenha usado outro.',

@@ -27,7 +27,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
               ],
               [
                 'Fotos e cópias de vídeo',
-                `Só com um plano ou no período de cortesia: ${recordingDays.essential} dias no Essencial e ${recordingDays.pro} no Pro. As cópias têm som e incluem a câmera interna, se você a usar.`,
+                `Só com um plano ou no período de cortesia: ${recordingDays.essential} dias no Essencial e ${recordingDays.pro} no Pro. As cópias têm som e incluem a câmera da cabine, se você a usar.`,
               ],
               [
                 'Posição ao vivo',
@@ -64,7 +64,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
             rows: [
               [
                 'Familiares que você convida',
-                'Seu nome, sua posição durante uma viagem e as fotos da estrada tiradas desde que eles entraram. Nunca vídeos. Você pode removê-los quando quiser.',
+                'Seu nome, sua posição durante uma viagem e as fotos da via tiradas desde que eles entraram. Nunca vídeos. Você pode removê-los quando quiser.',
               ],
               [
                 'Quem tiver seu link',

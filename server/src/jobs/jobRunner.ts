@@ -5,7 +5,7 @@ import type pg from 'pg';
 import {refreshDueSubscriptions} from '../billing/synchronizeSubscription';
 import type {ServerContext} from '../context';
 import {deleteQueuedFiles} from '../media/fileDeletions';
-import {purgeExpiredRecords} from './purge';
+import {purgeExpiredRecords} from '../retention/purge';
 
 /**
  * In UTC; 06:00 is 03:00 in Brasília. `fill` makes up for a purge that no process was running for.

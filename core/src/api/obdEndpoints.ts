@@ -1,6 +1,6 @@
-import type {Endpoint} from '../api/endpoint';
-import {createPageSchema, pageQuerySchema} from '../api/fields';
-import {obdSnapshotSchema} from './obdSnapshot';
+import {obdSnapshotSchema} from '../obd/obdSnapshot';
+import type {Endpoint} from './endpoint';
+import {createPageSchema, pageQuerySchema} from './fields';
 
 export const obdEndpoints = {
   uploadSnapshot: {
