@@ -39,3 +39,15 @@ test('the simulated camera writes a video that plays with sound', async ({phone}
 
   expect(playback).toEqual({durationS: 4, audioTrackCount: 1});
 });
+
+test('the simulated map follows the vehicle', async ({phone}) => {
+  await phone.completeOnboarding();
+  await expect(phone.getButton('Start')).toBeVisible();
+
+  await phone.setSpeed(40);
+
+  const expectedLongitude = await phone.evaluate(({services}) =>
+    services.currentPosition.position.longitude.toFixed(5),
+  );
+  await expect(phone.page.getByTestId('map')).toHaveAttribute('data-longitude', expectedLongitude);
+});

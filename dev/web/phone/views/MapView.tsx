@@ -33,93 +33,103 @@ export function createMapView(
   isBasemapAvailable: () => boolean,
 ): ComponentType<MapViewProps> {
   return observer(function MapView(props: MapViewProps): ReactElement {
-    const {mapStyle, overlays, camera, cameraAnimationMs, isInteractive, style} = props;
-    const {latitude, longitude} = camera.center;
-    const isAvailable = isBasemapAvailable();
-    const containerRef = useRef<HTMLDivElement>(null);
-    const [loaded, setLoaded] = useState<{map: MapLibreMap; applied: AppliedOverlays} | null>(null);
-
-    const reportLoad = useEffectEvent(() => props.onLoad());
-    const reportError = useEffectEvent(() => props.onError());
-    const getCamera = useEffectEvent(() => ({
-      center: {lat: latitude, lng: longitude},
-      zoom: camera.zoom,
-    }));
-    const getAnimationMs = useEffectEvent(() => cameraAnimationMs);
-
-    useEffect(() => {
-      const container = containerRef.current;
-      if (!container) {
-        return undefined;
-      }
-      const map = new MapLibreMap({
-        container,
-        style: mapStyle as StyleSpecification,
-        ...getCamera(),
-        attributionControl: false,
-        dragRotate: false,
-        keyboard: false,
-        trackResize: false,
-        fadeDuration: 0,
-        transformRequest: url => ({url: isAvailable ? url : `${url}.unavailable`}),
-      });
-      let hasFailed = false;
-      // The screenshot tool waits for `aria-busy` to clear.
-      map.on('render', () =>
-        container.setAttribute('aria-busy', String(!map.loaded() || map.isMoving())),
-      );
-      map.on('idle', () => container.setAttribute('aria-busy', 'false'));
-      map.on('style.load', () => {
-        map.addImage(BOLT_IMAGE_NAME, boltImage);
-        setLoaded({map, applied: new Map()});
-      });
-      map.on('load', () => hasFailed || reportLoad());
-      map.on('error', ({error}) => {
-        console.warn(error.message);
-        hasFailed = true;
-        container.setAttribute('aria-busy', 'false');
-        reportError();
-      });
-      container.setAttribute('aria-busy', 'true');
-      map.getCanvas().tabIndex = -1;
-      // The map's own tracking is throttled, and a resize cancels a camera move.
-      const resizeObserver = new ResizeObserver(
-        () => container.clientWidth > 0 && map.resize().jumpTo(getCamera()),
-      );
-      resizeObserver.observe(container);
-      return () => {
-        resizeObserver.disconnect();
-        setLoaded(null);
-        map.remove();
-      };
-    }, [mapStyle, isAvailable]);
-
-    useEffect(() => {
-      return clockDriver.scheduleDrawing(() => {
-        // A map that has been removed has no style.
-        if (loaded?.map.style) {
-          applyOverlays(loaded.map, loaded.applied, overlays);
-        }
-      });
-    }, [loaded, overlays]);
-
-    useEffect(() => {
-      const options = {
-        ...getCamera(),
-        duration: getAnimationMs(),
-        easing: (progress: number) => progress,
-      };
-      return clockDriver.scheduleDrawing(() => loaded?.map.style && loaded.map.easeTo(options));
-    }, [loaded, latitude, longitude, camera.zoom]);
-
-    useEffect(() => {
-      GESTURES.forEach(gesture => loaded?.map[gesture][isInteractive ? 'enable' : 'disable']());
-    }, [loaded, isInteractive]);
-
-    return (
-      <View style={style} pointerEvents={isInteractive ? 'auto' : 'none'}>
-        <div ref={containerRef} className="fill" data-testid="map" />
-      </View>
-    );
+    return <MapCanvas {...props} clockDriver={clockDriver} isAvailable={isBasemapAvailable()} />;
   });
+}
+
+interface MapCanvasProps extends MapViewProps {
+  clockDriver: ClockDriver;
+  isAvailable: boolean;
+}
+
+/** Not an `observer`: React 19.2 never updates the `useEffectEvent` of a memoized component. */
+function MapCanvas({clockDriver, isAvailable, ...props}: MapCanvasProps): ReactElement {
+  const {mapStyle, overlays, camera, cameraAnimationMs, isInteractive, style} = props;
+  const {latitude, longitude} = camera.center;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [loaded, setLoaded] = useState<{map: MapLibreMap; applied: AppliedOverlays} | null>(null);
+
+  const reportLoad = useEffectEvent(() => props.onLoad());
+  const reportError = useEffectEvent(() => props.onError());
+  const getCamera = useEffectEvent(() => ({
+    center: {lat: latitude, lng: longitude},
+    zoom: camera.zoom,
+  }));
+  const getAnimationMs = useEffectEvent(() => cameraAnimationMs);
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container) {
+      return undefined;
+    }
+    const map = new MapLibreMap({
+      container,
+      style: mapStyle as StyleSpecification,
+      ...getCamera(),
+      attributionControl: false,
+      dragRotate: false,
+      keyboard: false,
+      trackResize: false,
+      fadeDuration: 0,
+      transformRequest: url => ({url: isAvailable ? url : `${url}.unavailable`}),
+    });
+    let hasFailed = false;
+    // The screenshot tool waits for `aria-busy` to clear.
+    map.on('render', () =>
+      container.setAttribute('aria-busy', String(!map.loaded() || map.isMoving())),
+    );
+    map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+    map.on('moveend', () => (container.dataset.longitude = map.getCenter().lng.toFixed(5)));
+    map.on('style.load', () => {
+      map.addImage(BOLT_IMAGE_NAME, boltImage);
+      setLoaded({map, applied: new Map()});
+    });
+    map.on('load', () => hasFailed || reportLoad());
+    map.on('error', ({error}) => {
+      console.warn(error.message);
+      hasFailed = true;
+      container.setAttribute('aria-busy', 'false');
+      reportError();
+    });
+    container.setAttribute('aria-busy', 'true');
+    map.getCanvas().tabIndex = -1;
+    // The map's own tracking is throttled, and a resize cancels a camera move.
+    const resizeObserver = new ResizeObserver(
+      () => container.clientWidth > 0 && map.resize().jumpTo(getCamera()),
+    );
+    resizeObserver.observe(container);
+    return () => {
+      resizeObserver.disconnect();
+      setLoaded(null);
+      map.remove();
+    };
+  }, [mapStyle, isAvailable]);
+
+  useEffect(() => {
+    return clockDriver.scheduleDrawing(() => {
+      // A map that has been removed has no style.
+      if (loaded?.map.style) {
+        applyOverlays(loaded.map, loaded.applied, overlays);
+      }
+    });
+  }, [clockDriver, loaded, overlays]);
+
+  useEffect(() => {
+    const options = {
+      ...getCamera(),
+      duration: getAnimationMs(),
+      easing: (progress: number) => progress,
+    };
+    return clockDriver.scheduleDrawing(() => loaded?.map.style && loaded.map.easeTo(options));
+  }, [clockDriver, loaded, latitude, longitude, camera.zoom]);
+
+  useEffect(() => {
+    GESTURES.forEach(gesture => loaded?.map[gesture][isInteractive ? 'enable' : 'disable']());
+  }, [loaded, isInteractive]);
+
+  return (
+    <View style={style} pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <div ref={containerRef} className="fill" data-testid="map" />
+    </View>
+  );
 }
