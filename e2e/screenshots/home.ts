@@ -1,5 +1,7 @@
+import path from 'node:path';
+
 import {createPermissionStatuses} from '../../dev/fakes/FakePermissionProvider';
-import {scene} from '../support/scene';
+import {OUTPUT_DIRECTORY, scene} from '../support/scene';
 
 const GRANTED = createPermissionStatuses('granted');
 
@@ -30,4 +32,14 @@ scene('render-failure', async ({phone, capture}) => {
   });
   await phone.advanceTime(3000);
   await capture('render-failure');
+});
+
+scene('launch-failure', async ({phone}) => {
+  // The next launch fails when it applies the migrations a second time.
+  await phone.queryRows('DELETE FROM migrations');
+  await phone.page.addInitScript(() => (window.reportError = console.error));
+  await phone.relaunch();
+  await phone.getText('already exists').waitFor();
+  // Without services the language cannot be switched, so there are no variants.
+  await phone.page.screenshot({path: path.join(OUTPUT_DIRECTORY, 'launch-failure.png')});
 });

@@ -19,7 +19,7 @@ export const events: Translation<typeof en> = {
   },
   recentCrash: {
     title: '{{kind}} às {{time}}',
-    message: 'Veja o registro ou exporte as provas.',
+    message: 'Reveja ou exporte as provas.',
     action: 'Ver',
   },
   unknownPlace: 'Sem posição do GPS',

@@ -31,7 +31,7 @@ export const recording: Translation<typeof en> = {
     topSpeed: 'Máxima',
     heading: 'Rumo',
     groundSpeed: 'Vel. solo',
-    aboveLaunch: 'Sobre a rampa',
+    aboveLaunch: 'Desnível',
     verticalSpeed: 'Velocidade vertical',
   },
   compassPoints: 'N NNE NE ENE L ESE SE SSE S SSO SO OSO O ONO NO NNO',

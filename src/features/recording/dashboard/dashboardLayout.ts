@@ -6,7 +6,7 @@ import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
 const COMPACT_LANDSCAPE_HEIGHT = 360;
 const COMPACT_PORTRAIT_HEIGHT = 700;
 /** Narrow enough to leave the middle of the road clear. A pilot also needs the variometer. */
-const LANDSCAPE_INSTRUMENTS_WIDTH = 284;
+const LANDSCAPE_INSTRUMENTS_WIDTH = 300;
 const LANDSCAPE_FLIGHT_INSTRUMENTS_WIDTH = 360;
 /** In portrait the main figure starts this far above the bottom of the preview, in its fade. */
 const PREVIEW_OVERLAP = 36;
