@@ -2,7 +2,7 @@ import type {CameraRole} from '@dashcam/core/cameraRole';
 
 import type {CameraConfiguration} from '../../src/platform/camera';
 
-export interface VideoEncoderRequest {
+interface VideoEncoderRequest {
   camera: CameraRole;
   configuration: CameraConfiguration;
   /** Appends to the output file. Throws when the device is full. */
@@ -30,21 +30,5 @@ export function createBlankVideoSource(): VideoSource {
       encodeUntil: async () => undefined,
       finalize: async () => undefined,
     }),
-  };
-}
-
-/** Each recording is a copy of `fixture`, written in proportion to the elapsed time. */
-export function createFixtureVideoSource(fixture: Uint8Array, durationS = 60): VideoSource {
-  return {
-    isPaddedToBitrate: false,
-    createEncoder: async ({writeBytes}) => {
-      let writtenBytes = 0;
-      const encodeUntil = async (elapsedS: number): Promise<void> => {
-        const endByte = Math.floor((fixture.length * elapsedS) / durationS);
-        writeBytes(fixture.subarray(writtenBytes, endByte));
-        writtenBytes = endByte;
-      };
-      return {encodeUntil, finalize: () => encodeUntil(durationS)};
-    },
   };
 }

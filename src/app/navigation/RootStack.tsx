@@ -10,7 +10,7 @@ import {FaultHistoryScreen} from '../../features/obd/screens/FaultHistoryScreen'
 import {ONBOARDING_SCREENS} from '../../features/onboarding/onboardingScreens';
 import {PermissionsScreen} from '../../features/permissions/screens/PermissionsScreen';
 import {PlansScreen} from '../../features/plans/screens/PlansScreen';
-import {PlayerScreen} from '../../features/player/screen/PlayerScreen';
+import {PlayerScreen} from '../../features/player/screens/PlayerScreen';
 import {CreditsScreen} from '../../features/privacy/credits/CreditsScreen';
 import {ChangeEmailScreen} from '../../features/privacy/screens/ChangeEmailScreen';
 import {PrivacyScreen} from '../../features/privacy/screens/PrivacyScreen';

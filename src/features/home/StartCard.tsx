@@ -22,7 +22,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
   const {currentPosition, geocoder, permissions, settings, storage} = useServices();
   useFocusEffect(
     useCallback(() => {
-      void logFailure('refreshUsage', storage.refreshUsage());
+      void logFailure('Reading storage usage', storage.refreshUsage());
     }, [storage]),
   );
 

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dashcam/core/durations';
 import {getLinkExpiry, type LinkExpiry, MAX_LINK_LIFETIME_MS} from '@dashcam/core/links/linkRules';
 import type {LinkScope} from '@dashcam/core/links/trimTrip';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
@@ -7,8 +8,6 @@ import {makeAutoObservable} from 'mobx';
 
 import type {Clock} from '../../platform/clock';
 import type {AccountStore} from '../account/AccountStore';
-
-const MINUTE_MS = 60_000;
 
 export type Period = Pick<LinkScope, 'fromTimestamp' | 'toTimestamp'>;
 

@@ -15,7 +15,6 @@ import {
   type StorageSnapshot,
   type StorageStatus,
   type StorageUsage,
-  VIDEO_BITRATE_BPS,
 } from './storageBudget';
 import {
   clearPhotoFile,
@@ -24,6 +23,7 @@ import {
   findOldestLocalPhoto,
   readStorageTotals,
 } from './storageQueries';
+import {getVideoDurationS} from './videoSize';
 
 interface StorageStoreDependencies {
   database: Database;
@@ -69,8 +69,7 @@ export class StorageStore {
 
   /** `remainingBytes` as road video at the chosen quality. */
   get remainingRecordingS(): number {
-    const bitrateBps = VIDEO_BITRATE_BPS[this.dependencies.settings.values.videoQuality];
-    return (this.remainingBytes * 8) / bitrateBps;
+    return getVideoDurationS(this.remainingBytes, this.dependencies.settings.values.videoQuality);
   }
 
   get status(): StorageStatus {

@@ -11,6 +11,7 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {Text} from '../../../ui/Text';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../../ui/theme/tokens';
 import {useIsTouchLocked} from '../../../ui/touchLock';
+import {formatDate} from '../../history/formatDate';
 import type {ListedEvent} from '../EventStore';
 import {EventCard} from './EventCard';
 import {type EventDay, groupEventsByDay} from './groupEventsByDay';
@@ -56,7 +57,6 @@ function DayHeading({day}: {day: EventDay<ListedEvent>}): ReactElement {
   const {clock} = useServices().platform;
   const formatters = useFormatters();
   const today = DateTime.fromMillis(clock.getTimestamp(), {zone: clock.getTimeZone()});
-  const [{timestamp, timeZone}] = day.data;
 
   function getTitle(): string {
     if (day.key === today.toISODate()) {
@@ -66,8 +66,7 @@ function DayHeading({day}: {day: EventDay<ListedEvent>}): ReactElement {
       return t('common.yesterday');
     }
     const format = day.key.startsWith(String(today.year)) ? 'weekdayDayMonth' : 'date';
-    const title = formatters.formatTimestamp(timestamp, format, timeZone);
-    return title.charAt(0).toUpperCase() + title.slice(1);
+    return formatDate(formatters, day.key, format);
   }
 
   return (

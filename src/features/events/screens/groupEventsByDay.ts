@@ -4,7 +4,7 @@ import type {TripEvent} from '../tripEvent';
 export interface EventDay<Event> {
   /** The ISO date in the time zone where the events happened. */
   key: string;
-  data: [Event, ...Event[]];
+  data: Event[];
 }
 
 /** Keeps the order of `events`. */

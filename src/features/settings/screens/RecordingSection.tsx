@@ -13,8 +13,8 @@ import {SwitchRow} from '../../../ui/ListRow';
 import {PickerRow} from '../../../ui/PickerRow';
 import {Section} from '../../../ui/Section';
 import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
+import {getVideoBytesPerHour} from '../../storage/videoSize';
 import {VIDEO_QUALITIES} from '../settings';
-import {getVideoBytesPerHour} from '../videoSize';
 import {useSaveSettings} from './useSaveSettings';
 
 export const RecordingSection = observer(function RecordingSection(): ReactElement {

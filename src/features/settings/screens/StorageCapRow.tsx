@@ -14,7 +14,7 @@ import {SegmentedControl} from '../../../ui/SegmentedControl';
 import {Stack} from '../../../ui/Stack';
 import {Stat} from '../../../ui/Stat';
 import {Text} from '../../../ui/Text';
-import {getVideoDurationS} from '../videoSize';
+import {getVideoDurationS} from '../../storage/videoSize';
 import {useSaveSettings} from './useSaveSettings';
 
 const CAP_OPTION_ROWS_GB = [
