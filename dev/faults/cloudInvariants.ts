@@ -2,8 +2,7 @@ import {createHash} from 'node:crypto';
 
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import type {EventRecord} from '@dashcam/core/events/eventRecord';
-import {eventRecordSchema} from '@dashcam/core/events/eventRecord';
+import {type EventRecord, eventRecordSchema} from '@dashcam/core/events/eventRecord';
 
 import type {Services} from '../../src/app/createServices';
 import {selectEvents} from '../../src/features/events/eventQueries';

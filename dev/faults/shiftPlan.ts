@@ -31,7 +31,7 @@ export type PhoneFault =
 export type NetworkFault =
   'lost_request' | 'lost_response' | 'stalled' | 'cut_upload' | 'expired_url';
 
-export interface ShiftStep {
+interface ShiftStep {
   action: DriverAction;
   durationS: number;
   /** Strikes when the app has completed `operationCount` more durable operations. */
