@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dashcam/core/durations';
 import fc from 'fast-check';
 
 const STEP_COUNT = 26;
@@ -5,7 +6,6 @@ const MAX_STEP_DURATION_S = 9;
 /** About the count of durable operations from an event's trigger to the end of its upload. */
 const MAX_OPERATION_COUNT = 30;
 const REQUEST_FAULT_COUNT = 64;
-const HOUR_MS = 3_600_000;
 
 /** What the driver and the road do. */
 export type DriverAction =
