@@ -15,6 +15,6 @@ export const permissions: Translation<typeof en> = {
     name: 'Localização o tempo todo',
     reason:
       'O Dashcam GPS coleta dados de localização para registrar sua rota durante a viagem, mesmo quando o app está fechado ou não está em uso.',
-    limit: 'A coleta para quando você encerra a viagem e nunca é usada para anúncios.',
+    limit: 'A coleta termina quando você encerra a viagem e nunca é usada para anúncios.',
   },
 };
