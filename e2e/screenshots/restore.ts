@@ -1,6 +1,8 @@
 import {expect} from '../support/fixtures';
 import {scene} from '../support/scene';
 
+const RESTORE_TIMEOUT_MS = 60_000;
+
 scene('crash restored on a new phone', async ({phone: lostPhone, openPhone, capture}) => {
   await lostPhone.completeOnboarding({vehicleType: 'motorcycle'});
   const email = await lostPhone.signIn();
@@ -17,10 +19,12 @@ scene('crash restored on a new phone', async ({phone: lostPhone, openPhone, capt
   const phone = await openPhone();
   await phone.completeOnboarding();
   await phone.evaluate(({platform}) => {
-    platform.httpClient.selectFault = ({url}) => (url.includes('/trips') ? 'lost_request' : null);
+    platform.httpClient.selectFault = ({url}) => (url.includes('/trips') ? 'stalled' : null);
   });
   await phone.signIn(email);
   await phone.page.getByRole('tab', {name: 'Calendar'}).click();
+  await capture('calendar-loading', {phone});
+  await phone.advanceTime(RESTORE_TIMEOUT_MS);
   await expect(phone.getButton('Try again')).toBeVisible();
   await capture('calendar-restore-failed', {phone});
 
@@ -41,4 +45,7 @@ scene('crash restored on a new phone', async ({phone: lostPhone, openPhone, capt
   await phone.setConditions({network: 'offline'});
   await phone.getButton(/^Impact/).click();
   await capture('player-offline', {phone});
+  await phone.getButton('Back').click();
+  await phone.getButton('Day Play').click();
+  await capture('day-play-offline', {phone});
 });

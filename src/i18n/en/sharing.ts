@@ -6,7 +6,7 @@ export const sharing = {
   create: 'Create link',
   uploading: 'Uploading your route',
   footnote: 'Anyone with the link sees the route, never videos, photos or your email.',
-  offline: 'Connect to the internet to create or cancel a link.',
+  offline: 'Reconnect to create or cancel a link.',
   guest: {
     title: 'Send your route as a link',
     message:

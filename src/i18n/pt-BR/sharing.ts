@@ -9,7 +9,7 @@ export const sharing: Translation<typeof en> = {
   create: 'Criar link',
   uploading: 'Enviando sua rota',
   footnote: 'Quem tiver o link vê a rota, nunca vídeos, fotos ou seu e-mail.',
-  offline: 'Conecte-se à internet para criar ou cancelar um link.',
+  offline: 'Conecte-se para criar ou cancelar um link.',
   guest: {
     title: 'Envie sua rota por link',
     message:

@@ -17,7 +17,7 @@ import {ShareLinksStore} from '../ShareLinksStore';
 import {ActiveLinksSection} from './ActiveLinksSection';
 import {LinkForm} from './LinkForm';
 
-/** Without a period, the form starts with today. */
+/** Without a period, as from Settings, the active links come first and the form starts with today. */
 export const ShareScreen = observer(function ShareScreen({
   route,
 }: StaticScreenProps<Period | undefined>): ReactElement {
@@ -59,13 +59,9 @@ const AccountLinks = observer(function AccountLinks({period}: {period?: Period})
   return (
     <>
       {!isOnline && (
-        <Banner
-          icon={WifiOff}
-          tone="neutral"
-          title={t('common.offline.title')}
-          message={t('sharing.offline')}
-        />
+        <Banner icon={WifiOff} title={t('common.offline.title')} message={t('sharing.offline')} />
       )}
+      {period === undefined && <ActiveLinksSection store={store} />}
       {!hasPlan && (
         <UpgradePrompt
           title={t('sharing.upgrade.title')}
@@ -85,7 +81,7 @@ const AccountLinks = observer(function AccountLinks({period}: {period?: Period})
         />
       )}
       {hasPlan && canUpload && <LinkForm period={period} store={store} />}
-      <ActiveLinksSection store={store} />
+      {period !== undefined && <ActiveLinksSection store={store} />}
     </>
   );
 });
