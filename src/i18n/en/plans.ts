@@ -1,6 +1,7 @@
 export const plans = {
   title: 'Plans',
   trial: 'Pro trial',
+  guest: 'No account',
   products: {monthly: '{{plan}} monthly', yearly: '{{plan}} yearly'},
   stores: {app_store: 'the App Store', play_store: 'Google Play'},
   current: {

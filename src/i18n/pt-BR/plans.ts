@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const plans: Translation<typeof en> = {
   title: 'Planos',
   trial: 'Pro grátis',
+  guest: 'Sem conta',
   products: {monthly: '{{plan}} mensal', yearly: '{{plan}} anual'},
   stores: {app_store: 'App Store', play_store: 'Play Store'},
   current: {
@@ -23,7 +24,7 @@ export const plans: Translation<typeof en> = {
   period: 'Período de cobrança',
   periods: {monthly: 'Mensal', yearly: 'Anual'},
   pricePeriods: {monthly: '/mês', yearly: '/ano'},
-  saving: 'Economize {{savingPercent}}%',
+  saving: '{{savingPercent}}% off',
   benefits: {
     essential: 'Tudo do Essencial',
     retention: '{{dayCount}} dias de rotas e fotos na nuvem',

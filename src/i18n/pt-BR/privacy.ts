@@ -17,14 +17,14 @@ export const privacy: Translation<typeof en> = {
     on: 'Ativado',
     off: 'Desativado: as gravações ficam no celular',
     stillOff: 'O backup está desativado. Ative em Ajustes › Privacidade.',
-    onSince: 'Você autorizou em {{date}}',
+    onSince: 'Autorizado em {{date}}',
     offSince: 'Desativado desde {{date}}',
     withdraw: {
       question: 'Desativar o backup na nuvem?',
       message:
         'Seus celulares continuam gravando, mas param de enviar rotas, vídeos, fotos, dados do motor e posição ao vivo. O que já está na nuvem fica lá até expirar ou você excluir.',
       warning: 'As provas de uma batida ficarão só no celular',
-      warningMessage: 'Se ele for perdido ou destruído, o vídeo vai junto.',
+      warningMessage: 'Sem o celular, você fica sem o vídeo.',
       confirm: 'Desativar backup',
       decline: 'Manter ativado',
       failure: 'O backup continua ativado',
@@ -87,7 +87,7 @@ export const privacy: Translation<typeof en> = {
   },
   email: {
     title: 'Alterar e-mail',
-    current: 'Hoje você entra com',
+    current: 'Seu e-mail atual é',
     label: 'Novo e-mail',
     hint: 'Vamos enviar um código ao novo endereço para confirmar que ele é seu.',
     failure: 'Seu e-mail não foi alterado',
@@ -96,7 +96,7 @@ export const privacy: Translation<typeof en> = {
   export: {
     title: 'Baixar meus dados',
     statuses: {
-      idle: 'Tudo o que está na nuvem, em um arquivo ZIP',
+      idle: 'Tudo da nuvem em um arquivo ZIP',
       downloading: 'Baixando…',
       ready: 'Pronto para salvar',
       no_space: 'Falta espaço neste celular',
@@ -132,7 +132,7 @@ export const privacy: Translation<typeof en> = {
       mapData: 'Dados do mapa',
       mapTiles: 'Servidor do mapa',
       mapSchema: 'Camadas do mapa',
-      places: 'Nomes de cidades, em versão reduzida',
+      places: 'Cidades (lista reduzida)',
       geoid: 'Modelo do nível do mar',
     },
     copyleft: 'Vídeo e áudio',

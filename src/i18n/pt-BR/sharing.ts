@@ -21,7 +21,7 @@ export const sharing: Translation<typeof en> = {
       'Envie um link que abre em qualquer navegador e expira sozinho. Também está incluído no Pro.',
   },
   backupOff: {
-    title: 'O backup na nuvem está desativado',
+    title: 'Backup desativado',
     message: 'O link mostra a rota que está na nuvem. Ative o backup para compartilhar.',
     action: 'Ativar',
   },

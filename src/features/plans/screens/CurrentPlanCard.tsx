@@ -24,12 +24,13 @@ export const CurrentPlanCard = observer(function CurrentPlanCard(): ReactElement
   const description = usePlanDescription();
   const {tier, isTrial} = account.entitlement;
   const isGuest = account.accountId === null;
+  const planName = t(isTrial ? 'plans.trial' : `account.plans.${tier}`);
   return (
     <Card style={styles.card}>
       {tier !== 'free' && <AccentGradient />}
       <Stack gap="xs">
         <Row justify="space-between" align="baseline" isWrapping>
-          <Text variant="heading">{t(isTrial ? 'plans.trial' : `account.plans.${tier}`)}</Text>
+          <Text variant="heading">{isGuest ? t('plans.guest') : planName}</Text>
           {isTrial && (
             <Stat
               value={String(account.trialDaysLeft)}

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Share from 'lucide-react-native/icons/share';
@@ -34,11 +33,16 @@ export const ExportSheet = observer(function ExportSheet({
 }: ExportSheetProps): ReactElement {
   const {t} = useTranslation();
   const {state} = useServices().dataExporter;
+  const isReady = state.status === 'ready';
   return (
-    <Sheet {...sheetProps} title={t('privacy.export.title')} message={t('privacy.export.message')}>
+    <Sheet
+      {...sheetProps}
+      title={t(isReady ? 'privacy.export.ready' : 'privacy.export.title')}
+      message={t(isReady ? 'privacy.export.readyMessage' : 'privacy.export.message')}
+      footer={isReady && <ArchiveButtons />}
+    >
       {state.status === 'downloading' && <DownloadProgress {...state} />}
-      {state.status === 'ready' && <ReadyArchive />}
-      {state.status !== 'downloading' && state.status !== 'ready' && <ExportForm store={store} />}
+      {state.status !== 'downloading' && !isReady && <ExportForm store={store} />}
     </Sheet>
   );
 });
@@ -132,29 +136,21 @@ function DownloadProgress(props: {receivedBytes: number; expectedBytes: number})
   );
 }
 
-function ReadyArchive(): ReactElement {
+function ArchiveButtons(): ReactElement {
   const {t} = useTranslation();
   const {dataExporter} = useServices();
   return (
-    <>
-      <Banner
-        tone="success"
-        icon={CircleCheck}
-        title={t('privacy.export.ready')}
-        message={t('privacy.export.readyMessage')}
+    <Stack gap="sm">
+      <Button
+        icon={Share}
+        label={t('privacy.export.share')}
+        onPress={() => void dataExporter.shareArchive()}
       />
-      <Stack gap="sm">
-        <Button
-          icon={Share}
-          label={t('privacy.export.share')}
-          onPress={() => void dataExporter.shareArchive()}
-        />
-        <Button
-          variant="secondary"
-          label={t('privacy.export.discard')}
-          onPress={() => void dataExporter.discardExport()}
-        />
-      </Stack>
-    </>
+      <Button
+        variant="secondary"
+        label={t('privacy.export.discard')}
+        onPress={() => void dataExporter.discardExport()}
+      />
+    </Stack>
   );
 }
