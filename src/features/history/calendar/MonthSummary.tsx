@@ -4,6 +4,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Card, ListCard} from '../../../ui/Card';
@@ -91,12 +92,15 @@ function RecentDayRow({day, today}: {day: RecentDay; today: string}): ReactEleme
           fallbackIcon={RouteIcon}
         >
           {day.eventCount > 0 && (
-            <Chip
-              tone="event"
-              icon={Zap}
-              label={t('history.eventCount', {count: day.eventCount})}
-              isIconOnly
-            />
+            // A screen reader should hear the date first; the month's grid announces the count.
+            <View aria-hidden>
+              <Chip
+                tone="event"
+                icon={Zap}
+                label={t('history.eventCount', {count: day.eventCount})}
+                isIconOnly
+              />
+            </View>
           )}
         </Thumbnail>
       }
