@@ -1,14 +1,11 @@
 import {VISIBLE_TRIP_CONDITION} from '../src/features/account/tripVisibility';
-import {
-  countServerRows,
-  getAccountId,
-  recordShortTrip,
-  signInThroughScreen,
-} from './flows/accountFlows';
+import {getAccountId, signInThroughScreen} from './flows/accountFlows';
 import {connectFamily} from './flows/familyFlows';
 import {createLink} from './flows/linkFlows';
+import {recordShortTrip} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 import {createTestEmail, type Phone} from './support/Phone';
+import {countServerRows} from './support/serverDatabase';
 
 /** The server's tables that the deletion test fills before it deletes the account. */
 const FILLED_TABLES = [

@@ -3,9 +3,10 @@ import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {unzipSync} from 'fflate';
 
 import {readPackets} from '../dev/testing/videoFixtures/readPackets';
+import {startTripThroughScreen, stopTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
-import {decodeFrame, getFrameDifference} from './videoFrames';
+import {decodeFrame, getFrameDifference} from './support/videoFrames';
 
 /** The post-roll and the merge window, counted from the end of `triggerShock`. */
 const EVENT_CLOSE_MS = 15_000;
@@ -16,8 +17,7 @@ async function startTripOnFreeAccount(phone: Phone) {
   await phone.jumpTime(31 * DAY_MS);
   await phone.evaluate(({services}) => services.account.refreshAccount());
   expect(await phone.evaluate(({services}) => services.account.entitlement.tier)).toBe('free');
-  await phone.getButton('Start').click();
-  await expect(phone.getButton(/Hold to stop/)).toBeVisible();
+  await startTripThroughScreen(phone);
   await phone.setSpeed(40);
   await phone.advanceTime(6000);
   return email;
@@ -31,7 +31,7 @@ async function triggerShock(phone: Phone) {
 }
 
 async function stopTripAndOpenEvents(phone: Phone) {
-  await phone.holdButton(phone.getButton(/Hold to stop/));
+  await stopTripThroughScreen(phone);
   await phone.getButton('Important moments').click();
 }
 
@@ -136,8 +136,7 @@ test(
 test('exports the evidence of a saved moment offline as a guest', async ({phone}) => {
   await phone.completeOnboarding();
   await phone.setConditions({network: 'offline'});
-  await phone.getButton('Start').click();
-  await expect(phone.getButton('Save moment')).toBeVisible();
+  await startTripThroughScreen(phone);
   await phone.advanceTime(3000);
   await phone.getButton('Save moment').click();
   await stopTripAndOpenEvents(phone);

@@ -1,4 +1,5 @@
 import {connectFamily, openFamilyTab} from './flows/familyFlows';
+import {stopTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 import {Phone} from './support/Phone';
 
@@ -24,7 +25,7 @@ test(
     await expect(viewer.getText(/^Live$/)).toBeVisible();
     await expect(viewer.page.getByLabel('40 km/h')).toBeVisible();
 
-    await owner.holdButton(owner.getButton(/Hold to stop|Saving trip/));
+    await stopTripThroughScreen(owner);
     const photo = viewer.getButton('Latest photos from Marina').locator('img').first();
     await expect(async () => {
       await owner.advanceTime(5000);

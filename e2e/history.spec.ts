@@ -1,4 +1,5 @@
 import {createPermissionStatuses} from '../dev/fakes/FakePermissionProvider';
+import {startTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 
 // Without the camera, a long drive takes little real time.
@@ -9,8 +10,7 @@ test(
   {tag: '@acceptance-06'},
   async ({phone}) => {
     await phone.completeOnboarding({vehicleType: 'car', unitSystem: 'metric'});
-    await phone.getButton('Start').click();
-    await expect(phone.getText('Hold to stop')).toBeVisible();
+    await startTripThroughScreen(phone);
     await phone.setSpeed(40);
     await phone.advanceTime(4 * 60_000);
     await phone.setSpeed(0);

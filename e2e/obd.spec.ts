@@ -1,3 +1,4 @@
+import {startTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 
 test.beforeEach(async ({phone}) => {
@@ -38,8 +39,7 @@ test('keeps the snapshot when the write fails', async ({phone}) => {
 test('shows RPM and a new fault on the Dashboard', async ({phone}) => {
   await phone.setConditions({faultSet: 'none'});
   await phone.getButton('Back').click();
-  await phone.getButton('Start').click();
-  await expect(phone.getButton(/Hold to stop/)).toBeVisible();
+  await startTripThroughScreen(phone);
   await phone.advanceTime(6000);
 
   await phone.setConditions({faultSet: 'several'});

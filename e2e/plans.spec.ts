@@ -2,6 +2,7 @@ import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {signInThroughScreen} from './flows/accountFlows';
 import {buyPro, triggerStoreEvent} from './flows/planFlows';
+import {startTripThroughScreen, stopTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 import {createTestEmail, type Phone} from './support/Phone';
 
@@ -34,10 +35,9 @@ test(
     await expect(phone.getButton('Start')).toBeVisible();
     await expect(phone.getText('Your Pro trial has ended')).toBeHidden();
 
-    await phone.getButton('Start').click();
-    await expect(phone.getButton(/Hold to stop/)).toBeVisible();
+    await startTripThroughScreen(phone);
     await phone.advanceTime(5000);
-    await phone.holdButton(phone.getButton(/Hold to stop/));
+    await stopTripThroughScreen(phone);
     await expect
       .poll(() => phone.queryRows("SELECT camera FROM video_segments WHERE state = 'complete'"))
       .toEqual([{camera: 'road'}]);
@@ -78,8 +78,7 @@ for (const event of ['lapse', 'refund'] as const) {
     await buyPro(phone);
     await phone.jumpTime(31 * DAY_MS);
     await phone.relaunch();
-    await phone.getButton('Start').click();
-    await expect(phone.getButton(/Hold to stop/)).toBeVisible();
+    await startTripThroughScreen(phone);
 
     await triggerStoreEvent(phone, event);
 
@@ -87,7 +86,7 @@ for (const event of ['lapse', 'refund'] as const) {
       .poll(() => phone.evaluate(({services}) => services.planEndNotice.endedPlan))
       .toBe('pro');
     await expect(phone.getText('Your Pro plan has ended')).toBeHidden();
-    await phone.holdButton(phone.getButton(/Hold to stop/));
+    await stopTripThroughScreen(phone);
     await expect(phone.getText('Your Pro plan has ended')).toBeVisible();
   });
 }

@@ -1,9 +1,11 @@
 import {strFromU8, unzipSync} from 'fflate';
 
 import {createPermissionStatuses} from '../dev/fakes/FakePermissionProvider';
-import {countServerRows, getAccountId, recordShortTrip} from './flows/accountFlows';
+import {getAccountId} from './flows/accountFlows';
 import {openPrivacy} from './flows/privacyFlows';
+import {recordShortTrip} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
+import {countServerRows} from './support/serverDatabase';
 
 // Without the camera nothing is encoded, and an event is still recorded.
 test.use({conditions: {permissions: {...createPermissionStatuses('granted'), camera: 'blocked'}}});

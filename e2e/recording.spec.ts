@@ -1,5 +1,6 @@
 import {decodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
 
+import {startTripThroughScreen, stopTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
 
@@ -11,14 +12,13 @@ interface SegmentRow {
 }
 
 async function startTrip(phone: Phone) {
-  await phone.getButton('Start').click();
-  await expect(phone.getButton('Hold to stop')).toBeVisible();
+  await startTripThroughScreen(phone);
   await phone.advanceTime(0);
   await expect(phone.getText(/^REC /)).toBeVisible();
 }
 
 async function stopTrip(phone: Phone) {
-  await phone.holdButton(phone.getButton(/Hold to stop|Saving trip/));
+  await stopTripThroughScreen(phone);
   await expect(phone.getButton('Start')).toBeVisible();
 }
 

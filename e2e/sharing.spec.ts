@@ -1,11 +1,12 @@
 import type {Page} from '@playwright/test';
-import pg from 'pg';
 
 import {getAccountId} from './flows/accountFlows';
-import {createLink, openRecipientPage, openShareScreen, recordDrive} from './flows/linkFlows';
+import {createLink, openRecipientPage, openShareScreen} from './flows/linkFlows';
+import {recordDrive} from './flows/tripFlows';
 import {expect, test as base} from './support/fixtures';
 import type {Phone} from './support/Phone';
-import type {TestServer} from './support/startTestServer';
+import {queryServerRows} from './support/serverDatabase';
+import type {PreviewProcess} from './support/startPreviewProcess';
 
 const UNAVAILABLE_MESSAGE = 'This link is no longer available.';
 
@@ -32,15 +33,13 @@ test.beforeEach(async ({phone}) => {
 });
 
 /** Ends the account's trial and gives it a month of Essential. */
-async function grantEssential(phone: Phone, server: TestServer): Promise<void> {
-  const client = new pg.Client(server.databaseUrl);
-  await client.connect();
-  await client.query(
+async function grantEssential(phone: Phone, server: PreviewProcess): Promise<void> {
+  await queryServerRows(
+    server,
     `UPDATE users SET plan = 'essential', plan_period = 'monthly', plan_expires_at = trial_ends_at,
       trial_ends_at = created_at WHERE id = $1`,
     [await getAccountId(phone)],
   );
-  await client.end();
   await phone.evaluate(({services}) => services.account.refreshAccount());
   await expect(phone.getButton(/^Essential/)).toBeVisible();
 }

@@ -3,20 +3,6 @@ import type {Browser, BrowserContextOptions, Page} from '@playwright/test';
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 
-/** Drives in the background, where the camera is off, so that it takes little real time. */
-export async function recordDrive(phone: Phone, durationMs: number): Promise<void> {
-  await phone.setConditions({motion: 'during_trip', hasTraffic: true, speedKmh: 70});
-  await phone.evaluate(({services}) => services.recorder.startTrip());
-  await phone.setConditions({appState: 'background'});
-  await phone.advanceTime(durationMs);
-  await phone.setConditions({appState: 'foreground', motion: 'parked'});
-  await phone.advanceTime(15_000);
-  await phone.evaluate(async ({services, clockDriver}) => {
-    await Promise.all([services.recorder.stopTrip(), clockDriver.advanceTime(2000)]);
-  });
-  await phone.advanceTime(10_000);
-}
-
 /** Starts on a tab. */
 export async function openShareScreen(phone: Phone): Promise<void> {
   await phone.page.getByRole('tab', {name: 'Calendar'}).click();

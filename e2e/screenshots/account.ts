@@ -1,4 +1,5 @@
-import {recordShortTrip, signInThroughScreen} from '../flows/accountFlows';
+import {signInThroughScreen} from '../flows/accountFlows';
+import {recordShortTrip} from '../flows/tripFlows';
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 import {scene} from '../support/scene';

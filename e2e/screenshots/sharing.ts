@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import type {Browser, BrowserContextOptions} from '@playwright/test';
 
-import {createLink, openRecipientPage, openShareScreen, recordDrive} from '../flows/linkFlows';
+import {createLink, openRecipientPage, openShareScreen} from '../flows/linkFlows';
+import {recordDrive} from '../flows/tripFlows';
 import {expect} from '../support/fixtures';
 import {scene} from '../support/scene';
 

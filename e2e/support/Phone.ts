@@ -9,7 +9,7 @@ import {getConditionsKey, type PhoneConditions} from '../../dev/web/phoneConditi
 import type {Settings} from '../../src/features/settings/settings';
 import type {FileEntry} from '../../src/platform/fileSystem';
 import type {SqlRow, SqlValue} from '../../src/platform/sqlite';
-import type {TestServer} from './startTestServer';
+import type {PreviewProcess} from './startPreviewProcess';
 
 const TEST_CONDITIONS: Partial<PhoneConditions> = {
   timeScale: 0,
@@ -22,12 +22,12 @@ const TEST_CONDITIONS: Partial<PhoneConditions> = {
 export class Phone {
   private constructor(
     readonly page: Page,
-    private readonly server: TestServer,
+    private readonly server: PreviewProcess,
   ) {}
 
   static async open(
     page: Page,
-    server: TestServer,
+    server: PreviewProcess,
     conditions: Partial<PhoneConditions>,
   ): Promise<Phone> {
     const phoneId = randomUUID();

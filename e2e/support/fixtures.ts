@@ -3,7 +3,7 @@ import {test as base, expect} from '@playwright/test';
 import type {PhoneConditions} from '../../dev/web/phoneConditions';
 import {FIXED_TIMESTAMP_KEY} from '../../dev/web/worldTime';
 import {Phone} from './Phone';
-import {startTestServer, type TestServer} from './startTestServer';
+import {startPreviewProcess, type PreviewProcess} from './startPreviewProcess';
 
 /** Every test starts on Sunday, 10 January 2027, at 17:00 in São Paulo. */
 const START_TIMESTAMP = Date.UTC(2027, 0, 10, 20);
@@ -17,12 +17,12 @@ interface TestFixtures {
   openPhone: (conditions?: Partial<PhoneConditions>) => Promise<Phone>;
 }
 
-export const test = base.extend<TestFixtures, {server: TestServer}>({
+export const test = base.extend<TestFixtures, {server: PreviewProcess}>({
   // A worker runs one test at a time, so a test may move its server's clock.
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, use) => {
-      const server = await startTestServer(START_TIMESTAMP);
+      const server = await startPreviewProcess(START_TIMESTAMP);
       await use(server);
       await server.stop();
     },

@@ -14,17 +14,16 @@ import {
 } from '../../dev/server/localDatabase';
 import {DevServerClient} from '../../dev/web/devServerClient';
 
-export interface TestServer {
+export interface PreviewProcess {
   /** The origin of the preview and, through its proxy, of the server. */
   url: string;
   databaseUrl: string;
-  mediaDirectory: string;
   devApi: DevServerClient;
   stop: () => Promise<void>;
 }
 
 /** Runs `npm run dev`'s entry point on the built preview, with its own port, database and media. */
-export async function startTestServer(fixedTimestamp: number): Promise<TestServer> {
+export async function startPreviewProcess(fixedTimestamp: number): Promise<PreviewProcess> {
   const port = await findFreePort();
   const databaseName = `dashcam_e2e_${randomUUID().slice(0, 8)}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
@@ -52,7 +51,6 @@ export async function startTestServer(fixedTimestamp: number): Promise<TestServe
   return {
     url,
     databaseUrl,
-    mediaDirectory,
     devApi: new DevServerClient(url),
     stop: async () => {
       child.kill();
