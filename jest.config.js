@@ -48,6 +48,9 @@ module.exports = {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx'],
+      // Animations and notices use global timers, which would fire at random points of a test.
+      // Promise chains still need real tasks: `FakeClock` waits for them with `setImmediate`.
+      fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']},
       // The preset's export conditions select the ES modules; Node's select a CommonJS bundle.
       moduleNameMapper: {'^mediabunny$': require.resolve('mediabunny')},
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],

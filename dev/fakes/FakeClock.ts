@@ -1,8 +1,11 @@
 import type {Clock} from '../../src/platform/clock';
 import type {Unsubscribe} from '../../src/platform/subscription';
 
+/** 2027-01-10 12:00 in São Paulo. */
+export const DEFAULT_TIMESTAMP = Date.UTC(2027, 0, 10, 15);
+
 export interface FakeClockOptions {
-  /** The initial wall-clock time. The default is 2027-01-10 12:00 in São Paulo. */
+  /** The initial wall-clock time. */
   timestamp?: number;
   timeZone?: string;
   /** Resolves in a later task, after every pending microtask. */
@@ -28,7 +31,7 @@ export class FakeClock implements Clock {
   private readonly waitForNextTask: () => Promise<void>;
 
   constructor({
-    timestamp = Date.UTC(2027, 0, 10, 15),
+    timestamp = DEFAULT_TIMESTAMP,
     timeZone = 'America/Sao_Paulo',
     waitForNextTask = () => new Promise(resolve => setImmediate(resolve)),
   }: FakeClockOptions = {}) {

@@ -2,8 +2,8 @@ import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {DateTime} from 'luxon';
 
-import {FakeClock} from '../../../dev/fakes/FakeClock';
-import {startServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {createTestEmail} from '../../../dev/server/testing/signIn';
+import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
 import {PlayerStore} from '../player/PlayerStore';
 
@@ -13,31 +13,23 @@ let server;
 let email;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());
 
 beforeEach(() => {
-  email = `${crypto.randomUUID()}@example.com`;
+  email = createTestEmail();
 });
 
-async function launchGuestPhone() {
-  const timeZone = DateTime.utc().hour < 12 ? 'Etc/GMT-6' : 'Etc/GMT+6';
-  const clock = new FakeClock({timestamp: Date.now(), timeZone});
-  return RecordingHarness.create({serverUrl: server.url, clock});
-}
-
-async function signIn({services, platform}) {
-  await services.accountManager.requestSignInCode(email, 'en');
-  await services.accountManager.signIn(email, await server.getSignInCode(email));
-  await platform.clock.settle();
+function launchGuestPhone() {
+  return RecordingHarness.create({serverUrl: server.url});
 }
 
 /** A new account is on the Pro trial. */
 async function launchSignedInPhone() {
   const phone = await launchGuestPhone();
-  await signIn(phone);
+  await signInPhone(server, phone, email);
   return phone;
 }
 
@@ -91,7 +83,7 @@ describe('photos', () => {
   it('uploads the photos of guest trips once they are adopted', async () => {
     const phone = await launchGuestPhone();
     await recordTrip(phone);
-    await signIn(phone);
+    await signInPhone(server, phone, email);
 
     await phone.services.accountManager.adoptGuestTrips();
     await phone.platform.clock.advance(UPLOAD_DURATION_MS);

@@ -1,7 +1,7 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 
-import {FakeClock} from '../../../dev/fakes/FakeClock';
-import {startServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {createTestEmail} from '../../../dev/server/testing/signIn';
+import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {driveThrough, readLatestEvent, recordImpact} from '../../../dev/testing/eventHarness';
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
 
@@ -9,31 +9,22 @@ let server;
 let email;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());
 
 beforeEach(() => {
-  email = `${crypto.randomUUID()}@example.com`;
+  email = createTestEmail();
 });
 
 function launchGuestPhone() {
-  return RecordingHarness.create({
-    serverUrl: server.url,
-    clock: new FakeClock({timestamp: Date.now()}),
-  });
-}
-
-async function signIn({services, platform}, address = email) {
-  await services.accountManager.requestSignInCode(address, 'en');
-  await services.accountManager.signIn(address, await server.getSignInCode(address));
-  await platform.clock.settle();
+  return RecordingHarness.create({serverUrl: server.url});
 }
 
 async function launchSignedInPhone() {
   const phone = await launchGuestPhone();
-  await signIn(phone);
+  await signInPhone(server, phone, email);
   return phone;
 }
 
@@ -119,7 +110,7 @@ describe('accounts', () => {
     const phone = await launchGuestPhone();
     await recordImpact(phone);
 
-    await signIn(phone);
+    await signInPhone(server, phone, email);
 
     expect(await listCloudEvents(phone)).toEqual([]);
   });
@@ -127,7 +118,7 @@ describe('accounts', () => {
   it('sends the event of a guest once guest trips are accepted', async () => {
     const phone = await launchGuestPhone();
     await recordImpact(phone);
-    await signIn(phone);
+    await signInPhone(server, phone, email);
 
     await phone.services.accountManager.adoptGuestTrips();
     await phone.platform.clock.settle();
@@ -140,7 +131,7 @@ describe('accounts', () => {
     await recordImpact(phone);
     await phone.services.accountManager.signOut();
 
-    await signIn(phone, `other-${email}`);
+    await signInPhone(server, phone, createTestEmail());
 
     expect(await phone.services.events.listEvents()).toEqual([]);
   });

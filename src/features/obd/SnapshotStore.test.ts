@@ -1,10 +1,7 @@
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
-import {
-  type ServerProcess,
-  startServerProcess,
-} from '../../../dev/server/testing/startServerProcess';
-import {launchConnectedPhone} from '../../../dev/testing/launchConnectedPhone';
+import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {SnapshotStore} from './SnapshotStore';
 
 const SNAPSHOT: ObdSnapshot = {
@@ -18,7 +15,7 @@ const SNAPSHOT: ObdSnapshot = {
 let server: ServerProcess;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());

@@ -3,15 +3,14 @@ import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 
 import {createTestEmail} from '../../../dev/server/testing/signIn';
-import {startServerProcess} from '../../../dev/server/testing/startServerProcess';
-import {launchConnectedPhone} from '../../../dev/testing/launchConnectedPhone';
+import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {PrivacyStore} from './PrivacyStore';
 
 let server;
 
 beforeAll(async () => {
-  server = await startServerProcess();
-}, 60_000);
+  server = await startFixedTimeServer();
+});
 
 afterAll(() => server.close());
 

@@ -1,11 +1,8 @@
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 
 import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
-import {
-  type ServerProcess,
-  startServerProcess,
-} from '../../../dev/server/testing/startServerProcess';
-import {launchConnectedPhone} from '../../../dev/testing/launchConnectedPhone';
+import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {SyncTestPhone} from '../../../dev/testing/SyncTestPhone';
 import {listTrackChunks} from '../recording/trackQueries';
 
@@ -14,7 +11,7 @@ const ROUTE_DOWNLOAD = {method: 'GET', path: '/v1/routes/'};
 let server: ServerProcess;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());

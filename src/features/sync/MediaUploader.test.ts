@@ -2,11 +2,8 @@ import {randomBytes, randomUUID} from 'node:crypto';
 
 import {API_LIMITS} from '@dashcam/core/api/limits';
 
-import {
-  type ServerProcess,
-  startServerProcess,
-} from '../../../dev/server/testing/startServerProcess';
-import {launchConnectedPhone} from '../../../dev/testing/launchConnectedPhone';
+import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import type {MediaFile} from './MediaUploader';
 import {NetworkError} from './requestErrors';
 import {classifyFailure} from './retryPolicy';
@@ -16,7 +13,7 @@ const TWO_CHUNK_BYTES = 5_000_100;
 let server: ServerProcess;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());

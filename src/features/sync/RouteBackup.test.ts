@@ -2,17 +2,14 @@ import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 
 import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createFlakyFaultSelector} from '../../../dev/fakes/FakeHttpClient';
-import {
-  type ServerProcess,
-  startServerProcess,
-} from '../../../dev/server/testing/startServerProcess';
-import {launchConnectedPhone} from '../../../dev/testing/launchConnectedPhone';
+import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
+import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {SyncTestPhone} from '../../../dev/testing/SyncTestPhone';
 
 let server: ServerProcess;
 
 beforeAll(async () => {
-  server = await startServerProcess();
+  server = await startFixedTimeServer();
 });
 
 afterAll(() => server.close());
