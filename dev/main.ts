@@ -25,4 +25,8 @@ async function startDevelopment(): Promise<void> {
   console.log(`Dashcam GPS is running at ${publicUrl}`);
 }
 
-void startDevelopment();
+startDevelopment().catch((error: Error) => {
+  console.error(error.message);
+  // The server may already be listening, which would keep the process alive.
+  process.exit(1);
+});

@@ -1,6 +1,6 @@
-import {obdCommand} from '../obd/obdCommand';
 import {InputError, type ReplayCommand} from './command';
 import {motionCommand} from './motionCommand';
+import {obdCommand} from './obdCommand';
 import {trackCommand} from './trackCommand';
 
 const COMMANDS = new Map<string, ReplayCommand>([

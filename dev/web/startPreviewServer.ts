@@ -1,5 +1,3 @@
-import {createServer, preview} from 'vite';
-
 import {createViteConfig} from './viteConfig';
 
 export interface PreviewServerOptions {
@@ -15,6 +13,8 @@ export async function startPreviewServer({
   serverUrl,
   buildDirectory,
 }: PreviewServerOptions): Promise<void> {
+  // tsx would compile a static import to CommonJS, in which Vite's `import.meta.resolve` fails.
+  const {createServer, preview} = await import('vite');
   const listenOptions = {
     port,
     strictPort: true,
@@ -29,7 +29,9 @@ export async function startPreviewServer({
   } else {
     const server = await createServer({
       ...createViteConfig('development'),
-      server: {...listenOptions, warmup: {clientFiles: ['./phone/main.tsx', './panel/main.tsx']}},
+      // Unbundled, each launch of the app would request over 800 modules.
+      experimental: {bundledDev: true},
+      server: listenOptions,
     });
     await server.listen();
   }

@@ -7,7 +7,6 @@ import {createBasemapPlugin} from './basemap/basemapPlugin';
 
 /** The `.web.*` extensions select the libraries' own browser files; the app has none. */
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
-const MODULE_TYPES = {'.js': 'jsx'} as const;
 
 /** The preview lives under `/preview/`, which leaves every other path to the server. */
 export function createViteConfig(mode: 'development' | 'production'): InlineConfig {
@@ -15,7 +14,6 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     configFile: false,
     root: __dirname,
     base: '/preview/',
-    appType: 'mpa',
     mode,
     logLevel: 'warn',
     clearScreen: false,
@@ -26,14 +24,13 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions: EXTENSIONS,
     },
-    optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: MODULE_TYPES}},
     build: {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: ['index.html', 'phone.html'].map(fileName => path.join(__dirname, fileName)),
-        moduleTypes: MODULE_TYPES,
+        moduleTypes: {'.js': 'jsx'},
         checks: {pluginTimings: false},
       },
     },

@@ -21,6 +21,13 @@ interface SliderProps extends ControlProps<number> {
   unit: string;
 }
 
+interface ActionButtonProps {
+  icon?: LucideIcon;
+  label: string;
+  isDisabled?: boolean;
+  onClick: () => unknown;
+}
+
 interface PanelSectionProps {
   icon: LucideIcon;
   title: string;
@@ -154,14 +161,11 @@ export function ActionRow({children}: {children: ReactNode}): ReactElement {
 export function ActionButton({
   icon: Icon,
   label,
+  isDisabled,
   onClick,
-}: {
-  icon?: LucideIcon;
-  label: string;
-  onClick: () => unknown;
-}): ReactElement {
+}: ActionButtonProps): ReactElement {
   return (
-    <button className="action" onClick={() => onClick()}>
+    <button className="action" disabled={isDisabled} onClick={() => onClick()}>
       {Icon && <Icon size={14} />}
       {label}
     </button>

@@ -80,6 +80,10 @@ body {
   > header .action {
     flex: none;
   }
+  .action:disabled {
+    opacity: 0.5;
+    pointer-events: none;
+  }
   h1 {
     margin: 0;
     font: 20px Inter-Bold;

@@ -9,7 +9,7 @@ import type {SectionProps} from '../PhoneHandle';
 export const AppSection = observer(function AppSection({phone}: SectionProps): ReactElement {
   const [isLoadingSamples, setIsLoadingSamples] = useState(false);
   const loadSampleData = async (): Promise<void> => {
-    if (!isLoadingSamples && phone.instance) {
+    if (phone.instance) {
       setIsLoadingSamples(true);
       await phone.instance.loadSampleData().finally(() => setIsLoadingSamples(false));
     }
@@ -41,6 +41,7 @@ export const AppSection = observer(function AppSection({phone}: SectionProps): R
         <ActionButton
           icon={CalendarPlus}
           label={isLoadingSamples ? 'Loading…' : 'Load sample data'}
+          isDisabled={isLoadingSamples || phone.conditions.values.appState === 'killed'}
           onClick={loadSampleData}
         />
       </ActionRow>

@@ -1,5 +1,5 @@
 import {Mail} from 'lucide-react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {DevServerClient, findSignInCode} from '../../devServerClient';
 import {usePolledValue} from '../../usePolledValue';
@@ -9,10 +9,15 @@ const devServer = new DevServerClient(location.origin);
 const VISIBLE_MESSAGE_COUNT = 2;
 
 export function MailboxSection(): ReactElement {
-  const messages = usePolledValue(() => devServer.listMail(), 1000);
+  // Polling ends at the first failure: the server starts only with the preview, which reloads.
+  const [hasServer, setHasServer] = useState(true);
+  const messages = usePolledValue(
+    () => (hasServer ? devServer.listMail().catch(() => setHasServer(false)) : undefined),
+    1000,
+  );
   return (
-    <PanelSection icon={Mail} title="Mailbox" status={messages ? null : 'Server not running'}>
-      {!messages && (
+    <PanelSection icon={Mail} title="Mailbox" status={hasServer ? null : 'Server not running'}>
+      {!hasServer && (
         <p>Start PostgreSQL and restart the preview to sign in. Recording works without it.</p>
       )}
       {messages?.length === 0 && <p>Sign in with any address. Its code arrives here.</p>}

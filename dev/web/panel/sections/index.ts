@@ -15,11 +15,11 @@ import {TimeSection} from './TimeSection';
 
 /** In display order. */
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
+  AppSection,
   DriveSection,
   TimeSection,
   MailboxSection,
   IncidentSection,
-  AppSection,
   NetworkSection,
   StoreSection,
   DisplaySection,

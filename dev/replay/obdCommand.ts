@@ -22,8 +22,8 @@ import type {ParseResult} from '../../src/features/obd/protocol/ObdError';
 import {ReplyBuffer} from '../../src/features/obd/protocol/ReplyBuffer';
 import {compactLine, parseTextResponse} from '../../src/features/obd/protocol/replyLines';
 import {parseServiceResponse} from '../../src/features/obd/protocol/serviceResponse';
-import {InputError, type ReplayCommand} from '../replay/command';
-import {convertToInputError, parseArguments, readInputFile} from '../replay/parseArguments';
+import {InputError, type ReplayCommand} from './command';
+import {convertToInputError, parseArguments, readInputFile} from './parseArguments';
 
 /** A case's `headers` is not needed: the parser recognizes headers by their shape. */
 const casesSchema = z.array(
