@@ -18,8 +18,9 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-beforeEach(() => {
+beforeEach(async () => {
   email = createTestEmail();
+  await server.setClockOffset(0);
 });
 
 function launchGuestPhone() {
@@ -122,10 +123,8 @@ describe('light copies', () => {
 
   it('makes none without a plan', async () => {
     const phone = await launchSignedInPhone();
-    const {account} = phone.services;
-    const {serverTimestamp, profile} = account;
-    await account.updateAccount({account: {...profile, trialEndsAt: 1}, serverTimestamp});
-    account.refreshAccount = async () => false;
+    await server.setClockOffset(31 * DAY_MS);
+    await phone.services.account.refreshAccount();
 
     await recordTrip(phone);
 
