@@ -126,11 +126,15 @@ export class FakeHttpClient implements HttpClient {
   private waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
     return new Promise((resolve, reject) => {
       signal.throwIfAborted();
-      const cancelTimer = this.clock.setTimeout(resolve, delayMs);
-      signal.addEventListener('abort', () => {
+      const abortDelay = (): void => {
         cancelTimer();
         reject(signal.reason);
-      });
+      };
+      const cancelTimer = this.clock.setTimeout(() => {
+        signal.removeEventListener('abort', abortDelay);
+        resolve();
+      }, delayMs);
+      signal.addEventListener('abort', abortDelay);
     });
   }
 }
