@@ -28,7 +28,7 @@ scene('readme', async ({phone, browser}) => {
   const home = await takeScreenshot(phone, 'readme-home', LIGHT);
 
   await phone.page.getByRole('tab', {name: 'Calendar'}).click();
-  await phone.getButton(/^Yesterday/).click();
+  await phone.getButton(/Yesterday/).click();
   await clickSlider(phone, /elevation/i, 0.7);
   const dayDetail = await takeScreenshot(phone, 'readme-day-detail', LIGHT);
 
@@ -52,11 +52,4 @@ scene('readme', async ({phone, browser}) => {
       ${[home, dashboard, dayDetail, player].map(formatPhone).join('')}`,
   );
   await page.screenshot({path: path.join(OUTPUT_DIRECTORY, 'readme.png')});
-});
-
-scene('preview-page', async ({page, server}) => {
-  await page.setViewportSize({width: 1440, height: 900});
-  await page.goto(`${server.url}/preview/`);
-  await expect(page.frameLocator('iframe').getByText('Get started')).toBeVisible();
-  await page.screenshot({path: path.join(OUTPUT_DIRECTORY, 'preview-page.png')});
 });

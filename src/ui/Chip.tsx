@@ -44,7 +44,7 @@ export function Chip({
     <View
       accessible={isIconOnly}
       aria-label={isIconOnly ? label : undefined}
-      style={[styles.chip, {backgroundColor: colors[background]}]}
+      style={[styles.chip, isIconOnly && styles.circle, {backgroundColor: colors[background]}]}
     >
       {leading}
       {icon && <Icon icon={icon} color={foreground} size={14} />}
@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
   },
+  circle: {paddingHorizontal: 7},
   label: {fontVariant: ['tabular-nums']},
 });
