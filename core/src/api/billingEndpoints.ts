@@ -8,7 +8,7 @@ import {timestampSchema} from './fields';
 /** Apple's signed transaction, which holds three certificates, has about 6,000 characters. */
 const MAX_PURCHASE_TOKEN_LENGTH = 20_000;
 
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   store: z.enum(STORES),
   productId: z.enum(PRODUCT_IDS),
   /** The product that replaces `productId` at the next renewal. */

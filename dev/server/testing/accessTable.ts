@@ -5,9 +5,9 @@ import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 
 import type {AccountRecords} from './populateAccount';
 import type {FamilyRecords} from './populateFamily';

@@ -1,10 +1,10 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {linkEndpoints, type ShareLink} from '@dashcam/core/api/linkEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {CloudTrip} from '@dashcam/core/api/tripRoute';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
-import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
 import {buySubscription} from '../../billing/testing/billingRequests';

@@ -7,7 +7,7 @@ import {familyEndpoints, type FollowedPerson} from '@dashcam/core/api/familyEndp
 import {type SignedInClient, signIn} from './signIn';
 import type {TestServer} from './startTestServer';
 import type {TestClient} from './TestClient';
-import {createTestFile, TEST_TIMESTAMP, type TestFile} from './testRecords';
+import {createTestFile, type TestFile} from './testRecords';
 import {uploadFile} from './testUploads';
 
 type LiveUpdate = EndpointInput<typeof familyEndpoints.updateLivePosition>['body'];
@@ -21,12 +21,11 @@ export interface FamilyRecords {
   sharedPhotoUrl: string;
 }
 
-export function createLiveUpdate(overrides: Partial<LiveUpdate> = {}): LiveUpdate {
+function createLiveUpdate(timestamp: number): LiveUpdate {
   return {
     tripId: randomUUID(),
-    timestamp: TEST_TIMESTAMP,
+    timestamp,
     position: {latitude: -30.034647, longitude: -51.217658, speedMps: 13, vehicleType: 'car'},
-    ...overrides,
   };
 }
 
@@ -69,7 +68,7 @@ export async function populateFamily(
   await owner.callEndpoint(familyEndpoints.createInvite);
 
   const timestamp = server.clock.getTimestamp();
-  const liveUpdate = createLiveUpdate({timestamp});
+  const liveUpdate = createLiveUpdate(timestamp);
   await owner.callEndpoint(familyEndpoints.updateLivePosition, {body: liveUpdate});
   const sharedPhoto = createTestFile('photo', {timestamp});
   await uploadFile(owner, sharedPhoto);

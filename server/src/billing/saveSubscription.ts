@@ -9,7 +9,7 @@ import type {Database} from '../database/database';
 import {deriveAccountPlan} from './currentSubscription';
 import {isInvalidPurchaseError, type StoreSubscription} from './storeGateway';
 
-const RETRY_DELAY_MS = 15 * MINUTE_MS;
+export const RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 interface SaveOptions {
   fetchNumber: number;
