@@ -1,10 +1,9 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
+import {MINUTE_MS} from '@dashcam/core/durations';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {createFakePlatform, relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {launchStubbedPhone, SyncTestPhone} from '../../../dev/testing/SyncTestPhone';
-
-const MINUTE_MS = 60_000;
 
 async function launchSignedInPhone() {
   const {phone, stubApi} = await launchStubbedPhone();

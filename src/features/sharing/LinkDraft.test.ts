@@ -1,10 +1,10 @@
+import {MINUTE_MS} from '@dashcam/core/durations';
 import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {observable, runInAction} from 'mobx';
 
 import {LinkDraft} from './LinkDraft';
 
 const NOW = Date.UTC(2027, 0, 10, 15);
-const MINUTE_MS = 60_000;
 const LAST_HOUR = {fromTimestamp: NOW - 60 * MINUTE_MS, toTimestamp: NOW};
 const TODAY = {fromTimestamp: Date.UTC(2027, 0, 10, 3), toTimestamp: NOW};
 

@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@dashcam/core/durations';
 import fc from 'fast-check';
 
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
@@ -7,7 +8,6 @@ import {saveSegment, selectSegments} from '../recording/segmentQueries';
 import {pinSegments, unpinSegments} from './pinQueries';
 
 const MB = 1_000_000;
-const MINUTE_MS = 60_000;
 
 let harness: RecordingHarness;
 let tripId: string;

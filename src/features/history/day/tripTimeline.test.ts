@@ -1,8 +1,9 @@
+import {MINUTE_MS} from '@dashcam/core/durations';
+
 import {createTestSegment} from '../../../../dev/testing/saveTestTrip';
 import type {VideoSegment} from '../../recording/entities';
 import {buildTripTimeline} from './tripTimeline';
 
-const MINUTE_MS = 60_000;
 const trip = {id: 'trip', startedAt: 0};
 
 /** Each item as its kind and the minutes at which it starts and ends. */
