@@ -107,12 +107,13 @@ function RowContent({
 }: RowContentProps & Pick<ListRowProps, 'value' | 'trailing'>): ReactElement {
   // Large text needs the icon's width, and lets `trailing` wrap below it.
   const {isNarrow} = useWindowConstraints();
+  const canTitlesWrap = subtitle !== undefined || (isNarrow && Boolean(trailing));
   return (
     <>
       {icon && !isNarrow && <IconTile icon={icon} tone={iconTone} />}
       {leading}
       <View style={styles.text}>
-        <Stack style={[styles.titles, subtitle !== undefined && styles.titlesWithSubtitle]}>
+        <Stack style={[styles.titles, canTitlesWrap && styles.wrappingTitles]}>
           <Text variant="bodyMedium" color={titleColor}>
             {title}
           </Text>
@@ -152,6 +153,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexShrink: 1},
-  titlesWithSubtitle: {flexBasis: '60%'},
+  wrappingTitles: {flexBasis: '60%'},
   value: {fontSize: 15},
 });
