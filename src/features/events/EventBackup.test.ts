@@ -126,6 +126,19 @@ describe('accounts', () => {
     expect(await listCloudEvents(phone)).toMatchObject([{hasClip: true}]);
   });
 
+  it('sends the event of a deleted guest trip once guest trips are accepted', async () => {
+    const phone = await launchGuestPhone();
+    await recordImpact(phone);
+    await phone.services.recorder.stopTrip();
+    await phone.services.database.executeQuery('DELETE FROM trips');
+    await signInPhone(server, phone, email);
+
+    await phone.services.accountManager.adoptGuestTrips();
+    await phone.platform.clock.settle();
+
+    expect(await listCloudEvents(phone)).toMatchObject([{hasClip: true}]);
+  });
+
   it('hides the event from another account on the same phone', async () => {
     const phone = await launchSignedInPhone();
     await recordImpact(phone);

@@ -34,8 +34,8 @@ export class EventBackup {
       await restoreEvents(this.dependencies, context);
       events.publishChange();
     });
-    syncNotifier.subscribe('guestTripsAdopted', async ({transaction, accountId, tripIds}) => {
-      await this.adoptGuestEvents(transaction, accountId, new Set(tripIds));
+    syncNotifier.subscribe('guestTripsAdopted', async ({transaction, accountId}) => {
+      await this.adoptGuestEvents(transaction, accountId);
       events.publishChange();
     });
     syncNotifier.subscribe('accountDeleted', async ({transaction, accountId}) => {
@@ -98,13 +98,9 @@ export class EventBackup {
     await queries.markClipUploaded(database, eventId);
   }
 
-  private async adoptGuestEvents(
-    transaction: QueryExecutor,
-    accountId: string,
-    tripIds: Set<string>,
-  ): Promise<void> {
+  private async adoptGuestEvents(transaction: QueryExecutor, accountId: string): Promise<void> {
     const guestEvents = await selectEvents(transaction, 'WHERE account_id IS NULL');
-    for (const {id} of guestEvents.filter(event => tripIds.has(event.tripId))) {
+    for (const {id} of guestEvents) {
       await queries.saveEventOwner(transaction, id, accountId);
       await enqueueEventUploads(transaction, this.dependencies.uploadQueue, id);
     }

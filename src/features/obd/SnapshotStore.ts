@@ -75,6 +75,10 @@ export class SnapshotStore {
       api.callEndpoint(obdEndpoints.listSnapshots, {query: {cursor}, signal}),
     );
     await database.runTransaction(async transaction => {
+      // The account may have been deleted during the download.
+      if (signal.aborted) {
+        return;
+      }
       for (const snapshot of snapshots) {
         await queries.saveSnapshot(transaction, accountId, snapshot);
       }
