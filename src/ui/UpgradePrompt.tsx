@@ -11,17 +11,11 @@ import {Text} from './Text';
 interface UpgradePromptProps {
   title: string;
   message: string;
-  actionLabel?: string;
   onPress: () => void;
 }
 
 /** Stands in for a feature that the user's plan does not include. */
-export function UpgradePrompt({
-  title,
-  message,
-  actionLabel,
-  onPress,
-}: UpgradePromptProps): ReactElement {
+export function UpgradePrompt({title, message, onPress}: UpgradePromptProps): ReactElement {
   const {t} = useTranslation();
   return (
     <Card>
@@ -32,7 +26,7 @@ export function UpgradePrompt({
         </Text>
       </Row>
       <Text color="textSecondary">{message}</Text>
-      <Button label={actionLabel ?? t('common.seePlans')} onPress={onPress} />
+      <Button label={t('common.seePlans')} onPress={onPress} />
     </Card>
   );
 }
