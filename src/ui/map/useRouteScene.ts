@@ -20,7 +20,7 @@ export interface RouteSceneProps {
   /** Sets the speed at which the route reaches its fastest colour. */
   vehicleType?: VehicleType;
   events?: readonly Coordinates[];
-  /** A thumbnail: a thinner route, no labels and no marks. */
+  /** A thumbnail: a thinner route, no labels and no endpoint marks. */
   isCompact?: boolean;
 }
 
@@ -52,15 +52,13 @@ export function useRouteScene({
     [recent, vehicleType],
   );
   const marks = useMemo(() => {
+    const eventMarks = (events ?? []).map(event => createEventMark(event, colorScheme));
     if (isCompact) {
-      return [];
+      return eventMarks;
     }
     const endedRoutes = routes ?? [];
     const startedRoutes = liveStart ? [...endedRoutes, [liveStart]] : endedRoutes;
-    return [
-      ...createEndpointMarks(startedRoutes, endedRoutes, colorScheme),
-      ...(events ?? []).map(event => createEventMark(event, colorScheme)),
-    ];
+    return [...createEndpointMarks(startedRoutes, endedRoutes, colorScheme), ...eventMarks];
   }, [colorScheme, events, isCompact, liveStart, routes]);
   const stroke = useMemo(
     () => getRouteStroke(colorScheme, isCompact ? 3.5 : undefined),
