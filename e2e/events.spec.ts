@@ -1,5 +1,5 @@
+import {DAY_MS} from '@dashcam/core/durations';
 import {getClipOffsetS} from '@dashcam/core/events/clipSpans';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {unzipSync} from 'fflate';
 
 import {readPackets} from '../dev/testing/videoFixtures/readPackets';

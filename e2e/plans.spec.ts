@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {signInThroughScreen} from './flows/accountFlows';
 import {buyPro, triggerStoreEvent} from './flows/planFlows';

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {type ProductId, PRODUCTS, type Store} from '@dashcam/core/plans/products';
 
 import type {StoreSubscription} from '../../server/src/billing/storeGateway';

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import type {Phone} from '../support/Phone';
 import {scene} from '../support/scene';

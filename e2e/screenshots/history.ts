@@ -1,9 +1,8 @@
+import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
+
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 import {scene} from '../support/scene';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 async function recordTrip(phone: Phone, drive: () => Promise<void>): Promise<void> {
   await phone.setConditions({motion: 'during_trip', hasTraffic: true});

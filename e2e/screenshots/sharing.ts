@@ -1,13 +1,12 @@
 import path from 'node:path';
 
+import {DAY_MS} from '@dashcam/core/durations';
 import type {Browser, BrowserContextOptions} from '@playwright/test';
 
 import {createLink, openRecipientPage, openShareScreen} from '../flows/linkFlows';
 import {recordDrive} from '../flows/tripFlows';
 import {expect} from '../support/fixtures';
 import {scene} from '../support/scene';
-
-const DAY_MS = 86_400_000;
 
 const PAGE_VARIANTS = {
   'desktop-light-en': {viewport: {width: 1280, height: 800}, colorScheme: 'light', locale: 'en-GB'},

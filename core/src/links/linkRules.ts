@@ -1,5 +1,4 @@
-import {HOUR_MS} from '../durations';
-import {DAY_MS} from '../plans/entitlement';
+import {DAY_MS, HOUR_MS} from '../durations';
 
 export const LINK_ID_LENGTH = 22;
 export const MAX_ACTIVE_LINK_COUNT = 50;

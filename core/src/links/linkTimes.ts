@@ -1,8 +1,7 @@
 import {DateTime} from 'luxon';
 
 import type {LinkSettings} from '../api/linkEndpoints';
-import {HOUR_MS, MINUTE_MS} from '../durations';
-import {DAY_MS} from '../plans/entitlement';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../durations';
 
 type LinkPeriod = Pick<LinkSettings, 'fromTimestamp' | 'toTimestamp' | 'timeZone'>;
 

@@ -1,4 +1,5 @@
-import {DAY_MS, getEntitlement, getTrialDaysLeft, hasFeature} from './entitlement';
+import {DAY_MS} from '../durations';
+import {getEntitlement, getTrialDaysLeft, hasFeature} from './entitlement';
 
 const NOW = Date.UTC(2027, 0, 10);
 const PAST = NOW - DAY_MS;

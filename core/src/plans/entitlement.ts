@@ -1,3 +1,5 @@
+import {DAY_MS} from '../durations';
+
 export const PLANS = ['none', 'essential', 'pro'] as const;
 export const PLAN_PERIODS = ['monthly', 'yearly'] as const;
 
@@ -5,7 +7,6 @@ export type Plan = (typeof PLANS)[number];
 export type PlanPeriod = (typeof PLAN_PERIODS)[number];
 export type Tier = 'free' | 'essential' | 'pro';
 
-export const DAY_MS = 86_400_000;
 export const TRIAL_DAYS = 30;
 
 /** The fields of an account that decide its entitlement. */

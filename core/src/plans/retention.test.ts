@@ -1,4 +1,4 @@
-import {DAY_MS} from './entitlement';
+import {DAY_MS} from '../durations';
 import {getRecordingExpiry} from './retention';
 
 const NOW = Date.UTC(2027, 0, 10);

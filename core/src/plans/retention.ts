@@ -1,4 +1,5 @@
-import {DAY_MS, type Tier} from './entitlement';
+import {DAY_MS} from '../durations';
+import type {Tier} from './entitlement';
 
 export const EVENT_RETENTION_DAYS = 30;
 

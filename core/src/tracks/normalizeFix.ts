@@ -1,6 +1,5 @@
+import {DAY_MS} from '../durations';
 import {isInRange, TRACK_POINT_RANGES, type TrackPoint, type ValueRange} from './trackPoint';
-
-const DAY_MS = 86_400_000;
 
 /** GPS counts weeks in 10 bits, so an old receiver reports dates a multiple of this too early. */
 export const GPS_WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;

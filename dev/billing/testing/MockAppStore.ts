@@ -9,7 +9,7 @@ import {
   type JWSTransactionDecodedPayload,
   Status,
 } from '@apple/app-store-server-library';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {APPLICATION_ID} from '@dashcam/core/plans/products';
 
 import {AppStoreGateway} from '../../../server/src/billing/AppStoreGateway';

@@ -1,7 +1,7 @@
 import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import type {IncomingMessage} from 'node:http';
 
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {APPLICATION_ID} from '@dashcam/core/plans/products';
 import {androidpublisher, type androidpublisher_v3, auth} from '@googleapis/androidpublisher';
 

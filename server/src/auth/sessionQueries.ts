@@ -1,6 +1,6 @@
 import {createHash, randomBytes} from 'node:crypto';
 
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {Database} from '../database/database';

@@ -1,5 +1,5 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';

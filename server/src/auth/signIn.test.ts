@@ -1,6 +1,6 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';

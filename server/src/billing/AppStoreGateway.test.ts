@@ -1,6 +1,6 @@
 import {AutoRenewStatus, Environment, Status} from '@apple/app-store-server-library';
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {fetchAccount, sendNotification} from '../../../dev/billing/testing/billingRequests';
 import {MockAppStore} from '../../../dev/billing/testing/MockAppStore';

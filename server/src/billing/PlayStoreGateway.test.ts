@@ -1,7 +1,7 @@
 import {generateKeyPairSync} from 'node:crypto';
 
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {fetchAccount, sendNotification} from '../../../dev/billing/testing/billingRequests';
 import {createLineItem, MockPlayStore} from '../../../dev/billing/testing/MockPlayStore';

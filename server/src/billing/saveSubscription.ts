@@ -1,6 +1,5 @@
 import {grantsPlan} from '@dashcam/core/api/billingEndpoints';
-import {MINUTE_MS} from '@dashcam/core/durations';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 import {z} from 'zod';
 

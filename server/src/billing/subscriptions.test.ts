@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {createStoreSubscription, sendFakeStoreUpdate} from '../../../dev/billing/fakeStoreUpdate';
 import {buySubscription, fetchAccount} from '../../../dev/billing/testing/billingRequests';

@@ -1,6 +1,6 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';

@@ -5,7 +5,7 @@ import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {
   endTrial,

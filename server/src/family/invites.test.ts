@@ -1,6 +1,6 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {
   fetchFollowedPeople,

@@ -4,8 +4,7 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from '@dashcam/core/api/familyEndpoints';
-import {HOUR_MS} from '@dashcam/core/durations';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS, HOUR_MS} from '@dashcam/core/durations';
 
 import {assertFeature} from '../account/assertFeature';
 import {generateRandomString} from '../auth/generateRandomString';

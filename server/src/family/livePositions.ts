@@ -1,5 +1,5 @@
 import type {LivePosition, ViewerList} from '@dashcam/core/api/familyEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import type {ServerContext} from '../context';

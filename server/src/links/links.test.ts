@@ -1,7 +1,6 @@
 import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
-import {HOUR_MS} from '@dashcam/core/durations';
+import {DAY_MS, HOUR_MS} from '@dashcam/core/durations';
 import {MAX_ACTIVE_LINK_COUNT} from '@dashcam/core/links/linkRules';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';

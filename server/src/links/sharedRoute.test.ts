@@ -2,7 +2,7 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {getDistanceM} from '@dashcam/core/tracks/geodesy';
 
 import {signIn} from '../../../dev/server/testing/signIn';

@@ -1,6 +1,6 @@
 import type {LinkStatus} from '@dashcam/core/api/linkEndpoints';
+import {DAY_MS} from '@dashcam/core/durations';
 import type {SharedTrip} from '@dashcam/core/links/sharedTrip';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
 
 import {computeKeyedHash} from '../auth/keyedHash';
 import {createSignedUrl} from '../auth/signedUrl';

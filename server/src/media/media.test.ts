@@ -2,7 +2,7 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {signIn} from '../../../dev/server/testing/signIn';
 import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';

@@ -1,5 +1,5 @@
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {type RawBuilder, sql} from 'kysely';
 
 import type {ServerContext} from '../context';

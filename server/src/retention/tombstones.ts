@@ -1,5 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {runWithAccountLock} from '../account/accountQueries';

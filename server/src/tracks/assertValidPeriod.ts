@@ -1,5 +1,5 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {ApiError} from '../http/ApiError';
 import type {Period} from './chunkQueries';

@@ -1,6 +1,6 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {encodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
 import {sql} from 'kysely';
 

@@ -1,6 +1,5 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-import {MINUTE_MS} from '@dashcam/core/durations';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
 
 import {createFakePlatform, relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {launchStubbedPhone, SyncTestPhone} from '../../../dev/testing/SyncTestPhone';

@@ -1,5 +1,5 @@
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {DateTime} from 'luxon';
 
 import {createTestEmail} from '../../../dev/server/testing/signIn';

@@ -1,5 +1,5 @@
 import {type CloudMedia, mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 
 import type {Database, QueryExecutor} from '../../database/Database';

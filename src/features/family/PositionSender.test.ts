@@ -1,10 +1,9 @@
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
+import {HOUR_MS} from '@dashcam/core/durations';
 
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
 import {TEST_EMAIL} from '../../../dev/testing/StubApi';
 import {StubFamilyApi, TEST_VIEWER} from '../../../dev/testing/StubFamilyApi';
-
-const HOUR_MS = 3_600_000;
 
 let harness: RecordingHarness;
 let stubApi: StubFamilyApi;

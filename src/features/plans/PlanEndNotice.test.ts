@@ -1,4 +1,4 @@
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {createStoreSubscription} from '../../../dev/billing/fakeStoreUpdate';
 import {BillingStubApi} from '../../../dev/billing/testing/BillingStubApi';

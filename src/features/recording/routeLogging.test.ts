@@ -1,9 +1,8 @@
+import {HOUR_MS} from '@dashcam/core/durations';
 import {GPS_WEEK_ROLLOVER_MS} from '@dashcam/core/tracks/normalizeFix';
 
 import {RecordingHarness} from '../../../dev/testing/recordingHarness';
 import {listTailPoints, listTrackChunks} from './trackQueries';
-
-const HOUR_MS = 3_600_000;
 
 let harness: RecordingHarness;
 

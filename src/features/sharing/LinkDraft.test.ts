@@ -1,5 +1,4 @@
-import {MINUTE_MS} from '@dashcam/core/durations';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
 import {observable, runInAction} from 'mobx';
 
 import {LinkDraft} from './LinkDraft';

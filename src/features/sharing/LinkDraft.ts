@@ -1,7 +1,6 @@
-import {MINUTE_MS} from '@dashcam/core/durations';
+import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
 import {getLinkExpiry, type LinkExpiry, MAX_LINK_LIFETIME_MS} from '@dashcam/core/links/linkRules';
 import type {LinkScope} from '@dashcam/core/links/trimTrip';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 import {DateTime} from 'luxon';
 import {makeAutoObservable} from 'mobx';

@@ -1,7 +1,7 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {RouteChunk} from '@dashcam/core/api/tripRoute';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 
 import type {Database, QueryExecutor} from '../../database/Database';

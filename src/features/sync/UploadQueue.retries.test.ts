@@ -1,8 +1,9 @@
+import {HOUR_MS} from '@dashcam/core/durations';
+
 import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createTestUploadQueue} from '../../../dev/testing/createTestUploadQueue';
 import {ApiError, NetworkError} from './requestErrors';
 
-const HOUR_MS = 3_600_000;
 const REFUSAL = new ApiError(400, 'invalid_request', 'Refused');
 
 /** A queue whose one job, `clip`, has failed with `error` until it ran out of retries. */

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dashcam/core/durations';
 import {Clock} from 'lucide-react';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
@@ -6,7 +7,6 @@ import {usePolledValue} from '../../usePolledValue';
 import {ActionButton, ActionRow, bindCondition, ChoiceRow, PanelSection} from '../controls';
 import type {SectionProps} from '../PhoneHandle';
 
-const HOUR_MS = 3_600_000;
 const JUMPS = {
   '+1 hour': HOUR_MS,
   '+1 day': 24 * HOUR_MS,

@@ -4,7 +4,7 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
-import {DAY_MS} from '@dashcam/core/plans/entitlement';
+import {DAY_MS} from '@dashcam/core/durations';
 import {strFromU8, unzipSync} from 'fflate';
 
 import {populateAccount} from '../../../../dev/server/testing/populateAccount';

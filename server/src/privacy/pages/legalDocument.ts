@@ -1,5 +1,6 @@
+import {DAY_MS} from '@dashcam/core/durations';
 import {MAX_LINK_LIFETIME_MS} from '@dashcam/core/links/linkRules';
-import {DAY_MS, TRIAL_DAYS} from '@dashcam/core/plans/entitlement';
+import {TRIAL_DAYS} from '@dashcam/core/plans/entitlement';
 import {EVENT_RETENTION_DAYS, RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 
 import type {Config} from '../../config';

@@ -1,6 +1,6 @@
-import {getTripTimeZone, listTripDays} from './localDays';
+import {HOUR_MS} from '@dashcam/core/durations';
 
-const HOUR_MS = 3_600_000;
+import {getTripTimeZone, listTripDays} from './localDays';
 
 function createTrip(startedAt: string, timeZone: string, utcOffsetMinutes: number) {
   return {startedAt: Date.parse(startedAt), timeZone, utcOffsetMinutes};
