@@ -79,6 +79,7 @@ export const history = {
     previous: 'Previous photo',
     next: 'Next photo',
     unavailable: 'This photo could not be opened',
+    unreachable: 'This photo is only in the cloud. Check your connection.',
     emptyTitle: 'No photos from this day',
     emptyMessage:
       'A photo is taken each minute while the camera records. The oldest make room for new ones.',

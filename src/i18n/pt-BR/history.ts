@@ -82,6 +82,7 @@ export const history: Translation<typeof en> = {
     previous: 'Foto anterior',
     next: 'Próxima foto',
     unavailable: 'Não foi possível abrir esta foto',
+    unreachable: 'Esta foto está só na nuvem. Confira a conexão.',
     emptyTitle: 'Nenhuma foto deste dia',
     emptyMessage:
       'Uma foto é tirada a cada minuto enquanto a câmera grava. As mais antigas dão lugar às novas.',

@@ -46,7 +46,18 @@ export function SlidePhoto({photo, isVisible}: SlidePhotoProps): ReactElement {
       {hasFailed && (
         <>
           <Icon icon={ImageOff} color="textTertiary" size={40} />
-          <Text color="textSecondary">{t('history.dayPlay.unavailable')}</Text>
+          <Text
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.message}
+          >
+            {t(
+              photo.localPath === null
+                ? 'history.dayPlay.unreachable'
+                : 'history.dayPlay.unavailable',
+            )}
+          </Text>
         </>
       )}
       {uri !== null && (status === 'portrait' || status === 'landscape') && (
@@ -70,6 +81,7 @@ const useStyles = createStyles(colors => ({
     gap: SPACING.md,
     backgroundColor: colors.background,
   },
+  message: {maxWidth: 260},
   hidden: {opacity: 0},
   backdrop: {position: 'absolute', inset: 0, opacity: 0.45},
 }));
