@@ -18,9 +18,9 @@ import {createStyles} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
+import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
 import {formatPeakG} from '../../events/formatPeakG';
 import type {TripEvent} from '../../events/tripEvent';
-import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
 import {joinFacts} from '../joinFacts';
 import type {MissingVideoItem, VideoItem} from './tripTimeline';
 
