@@ -45,7 +45,8 @@ const brazilianPlaces = places
 // A district takes its city's name, as its own can mislead: Macapá has one named like the city of Araxá.
 const brazilianCities = brazilianPlaces.map(place => {
   const seat = brazilianPlaces.find(
-    other => other.name === place.municipality && getDistanceM(place, other) <= MAX_DISTRICT_DISTANCE_M,
+    other =>
+      other.name === place.municipality && getDistanceM(place, other) <= MAX_DISTRICT_DISTANCE_M,
   );
   return {...place, name: seat?.name ?? place.name};
 });

@@ -6,7 +6,7 @@ import {FakeClock} from '../fakes/FakeClock';
 import type {ServerProcess} from '../server/testing/startServerProcess';
 import {waitUntil} from '../server/testing/waitUntil';
 import {recordImpact} from '../testing/eventHarness';
-import {RecordingHarness} from '../testing/recordingHarness';
+import {RecordingHarness} from '../testing/RecordingHarness';
 
 /** The app sends 5 MB a request, so this clip takes two. */
 const CLIP_PADDING_BYTES = 6_000_000;

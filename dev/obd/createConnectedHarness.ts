@@ -1,4 +1,4 @@
-import {RecordingHarness} from '../testing/recordingHarness';
+import {RecordingHarness} from '../testing/RecordingHarness';
 import {FAKE_ADAPTER, type FakeBluetoothProvider} from './FakeBluetoothProvider';
 
 /** Long enough to connect, initialize the adapter and read every value once. */

@@ -7,7 +7,7 @@ import {
   createTestSamples,
   type MotionPhase,
 } from './createTestSamples';
-import type {RecordingHarness} from './recordingHarness';
+import type {RecordingHarness} from './RecordingHarness';
 
 /** Longer than the post-roll and the merge window of a single trigger. */
 export const EVENT_CLOSE_S = 16;

@@ -1,7 +1,7 @@
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import {createSyntheticVideoSource} from '../../dev/fakes/syntheticVideoSource';
 import {recordImpact} from '../../dev/testing/eventHarness';
-import {RecordingHarness} from '../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../dev/testing/RecordingHarness';
 import {StubApi, TEST_EMAIL} from '../../dev/testing/StubApi';
 import {createServices} from './createServices';
 

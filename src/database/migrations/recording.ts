@@ -42,6 +42,8 @@ export const recordingMigration: Migration = {
     )`,
     'CREATE INDEX track_chunks_by_end ON track_chunks (trip_id, to_timestamp)',
 
+    // Loop deletion orders segments and photos by rowid, which a change of the date cannot reorder.
+    // An index lists rows with equal keys in rowid order.
     `CREATE TABLE video_segments (
       id TEXT PRIMARY KEY,
       trip_id TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
@@ -53,10 +55,10 @@ export const recordingMigration: Migration = {
       size_bytes INTEGER NOT NULL,
       has_audio INTEGER NOT NULL,
       is_protected INTEGER NOT NULL
-    ) WITHOUT ROWID`,
+    )`,
     'CREATE INDEX video_segments_by_trip ON video_segments (trip_id, started_at)',
-    `CREATE INDEX deletable_video_segments ON video_segments (started_at)
-      WHERE is_protected = 0 AND local_path IS NOT NULL`,
+    `CREATE INDEX deletable_video_segments ON video_segments (is_protected)
+      WHERE local_path IS NOT NULL`,
     `CREATE INDEX unfinished_video_segments ON video_segments (started_at)
       WHERE state IN ('prepared', 'writing')`,
 
@@ -75,9 +77,9 @@ export const recordingMigration: Migration = {
       longitude REAL,
       local_path TEXT,
       size_bytes INTEGER NOT NULL
-    ) WITHOUT ROWID`,
+    )`,
     'CREATE INDEX day_photos_by_trip ON day_photos (trip_id, timestamp)',
-    'CREATE INDEX local_day_photos ON day_photos (timestamp) WHERE local_path IS NOT NULL',
+    'CREATE INDEX local_day_photos ON day_photos (local_path IS NOT NULL)',
 
     // Triggers keep the totals, so reading them takes constant time whoever changed the rows.
     `CREATE TABLE storage_totals (

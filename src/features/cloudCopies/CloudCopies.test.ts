@@ -4,7 +4,7 @@ import {DateTime} from 'luxon';
 
 import {createTestEmail} from '../../../dev/server/testing/signIn';
 import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {PlayerStore} from '../player/PlayerStore';
 
 const UPLOAD_DURATION_MS = 30_000;

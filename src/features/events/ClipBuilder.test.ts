@@ -7,7 +7,7 @@ import {
   readLatestEvent,
   recordImpact,
 } from '../../../dev/testing/eventHarness';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {probeVideo} from '../video/probeVideo';
 
 let phone;

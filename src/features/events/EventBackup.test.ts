@@ -3,7 +3,7 @@ import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {createTestEmail} from '../../../dev/server/testing/signIn';
 import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {driveThrough, readLatestEvent, recordImpact} from '../../../dev/testing/eventHarness';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let server;
 let email;

@@ -1,6 +1,6 @@
 import {createBumpPhase, createCollisionPhase} from '../../../dev/testing/createTestSamples';
 import {driveThrough, EVENT_CLOSE_S, readLatestEvent} from '../../../dev/testing/eventHarness';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let phone;
 

@@ -5,7 +5,7 @@ import {strFromU8, unzipSync} from 'fflate';
 import {createSyntheticVideoSource} from '../../../dev/fakes/syntheticVideoSource';
 import {recordImpact} from '../../../dev/testing/eventHarness';
 import {readPdfText} from '../../../dev/testing/readPdfText';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let phone;
 let record;

@@ -1,7 +1,7 @@
 import {familyEndpoints} from '@dashcam/core/api/familyEndpoints';
 import {HOUR_MS} from '@dashcam/core/durations';
 
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {TEST_EMAIL} from '../../../dev/testing/StubApi';
 import {StubFamilyApi, TEST_VIEWER} from '../../../dev/testing/StubFamilyApi';
 

@@ -2,7 +2,7 @@ import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 
 import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {createTestSegment, saveTestSegment, saveTestTrip} from '../../../dev/testing/saveTestTrip';
 import {StubApi, TEST_EMAIL} from '../../../dev/testing/StubApi';
 import type {Services} from '../../app/createServices';

@@ -1,5 +1,5 @@
 import {createConnectedHarness} from '../../../dev/obd/createConnectedHarness';
-import type {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import type {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 const P0301 = {code: 'P0301', status: 'stored'};
 

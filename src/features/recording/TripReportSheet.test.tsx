@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {renderApp} from '../../../dev/testing/renderScreen';
 
 async function renderAfterKill({isForeground}: {isForeground: boolean}) {

@@ -1,4 +1,4 @@
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let harness: RecordingHarness;
 

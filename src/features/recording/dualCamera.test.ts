@@ -1,6 +1,6 @@
 import {observable, runInAction} from 'mobx';
 
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {createRecordingServices} from './createRecordingServices';
 
 async function startDualCameraTrip({isSupported = true, isPro = true, isEnabled = true} = {}) {

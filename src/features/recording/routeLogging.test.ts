@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@dashcam/core/durations';
 import {GPS_WEEK_ROLLOVER_MS} from '@dashcam/core/tracks/normalizeFix';
 
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {listTailPoints, listTrackChunks} from './trackQueries';
 
 let harness: RecordingHarness;

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@dashcam/core/durations';
 import fc from 'fast-check';
 
-import {RecordingHarness} from '../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import type {VideoSegment} from '../recording/entities';
 import {insertPhoto} from '../recording/photoQueries';
 import {saveSegment, selectSegments} from '../recording/segmentQueries';
@@ -75,6 +75,12 @@ describe('reclaimSpace', () => {
 
     expect(await reclaimSpace()).toEqual([1]);
     expect(await harness.platform.fileSystem.getSizeBytes('segments/1.mp4')).toBeNull();
+  });
+
+  it('spares the newest segment after the date was set back', async () => {
+    await storeSegments([{}, {}, {startedAt: -MINUTE_MS}]);
+
+    expect(await reclaimSpace()).toEqual([0]);
   });
 
   it('keeps 1 GB of the device free within the cap', async () => {

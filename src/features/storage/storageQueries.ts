@@ -38,16 +38,17 @@ export async function findOldestDeletableSegment(
         WHERE pin.trip_id = segment.trip_id AND segment.started_at <= pin.to_timestamp
           AND segment.started_at + segment.duration_s * 1000 >= pin.from_timestamp
       )
-    ORDER BY started_at LIMIT 1`,
+    ORDER BY segment.rowid LIMIT 1`,
     [preRoll?.tripId ?? null, preRoll?.fromTimestamp ?? 0],
   );
   return segment ?? null;
 }
 
+/** The comparison with 1 lets SQLite use the index on that expression. */
 export async function findOldestLocalPhoto(database: QueryExecutor): Promise<StoredFile | null> {
   const [photo] = await database.executeQuery<StoredFile>(
     `SELECT ${STORED_FILE_COLUMNS} FROM day_photos
-    WHERE local_path IS NOT NULL ORDER BY timestamp LIMIT 1`,
+    WHERE (local_path IS NOT NULL) = 1 ORDER BY rowid LIMIT 1`,
   );
   return photo ?? null;
 }

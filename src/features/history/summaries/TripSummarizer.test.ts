@@ -1,5 +1,5 @@
 import {createTestTrack} from '../../../../dev/testing/createTestTrack';
-import {RecordingHarness} from '../../../../dev/testing/recordingHarness';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
 import {saveTestTrip} from '../../../../dev/testing/saveTestTrip';
 
 const TODAY = '2027-01-10';
