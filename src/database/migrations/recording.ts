@@ -79,7 +79,8 @@ export const recordingMigration: Migration = {
       size_bytes INTEGER NOT NULL
     )`,
     'CREATE INDEX day_photos_by_trip ON day_photos (trip_id, timestamp)',
-    'CREATE INDEX local_day_photos ON day_photos (local_path IS NOT NULL)',
+    'CREATE INDEX local_day_photos ON day_photos (timestamp) WHERE local_path IS NOT NULL',
+    'CREATE INDEX deletable_day_photos ON day_photos (local_path IS NOT NULL)',
 
     // Triggers keep the totals, so reading them takes constant time whoever changed the rows.
     `CREATE TABLE storage_totals (
