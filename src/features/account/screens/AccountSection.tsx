@@ -4,7 +4,6 @@ import Link from 'lucide-react-native/icons/link';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +15,7 @@ import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {BackupStatusStore} from '../BackupStatusStore';
 import {BackupStatusRow} from './BackupStatusRow';
+import {DeleteAccountRow} from './DeleteAccountRow';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {GuestTripsSheet} from './GuestTripsSheet';
 import {SignOutSheet} from './SignOutSheet';
@@ -87,17 +87,7 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
               isDisabled={!canLeaveAccount}
               onPress={() => setOpenSheet('signOut')}
             />
-            {hasSession && (
-              <ListRow
-                icon={Trash}
-                iconTone="danger"
-                title={t('account.deletion.title')}
-                titleColor="dangerText"
-                hasChevron={false}
-                isDisabled={!canLeaveAccount}
-                onPress={() => setOpenSheet('deletion')}
-              />
-            )}
+            {hasSession && <DeleteAccountRow onPress={() => setOpenSheet('deletion')} />}
           </ListCard>
         )}
       </Section>

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Mail from 'lucide-react-native/icons/mail';
-import Trash from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
+import {DeleteAccountRow} from '../../account/screens/DeleteAccountRow';
 import {DeleteAccountSheet} from '../../account/screens/DeleteAccountSheet';
 import {RenameSheet} from '../../family/screens/RenameSheet';
 import type {PrivacyStore} from '../PrivacyStore';
@@ -51,15 +51,7 @@ export const PersonalDataSection = observer(function PersonalDataSection({
           subtitle={t(`privacy.export.statuses.${dataExporter.state.status}`)}
           onPress={() => setOpenSheet('export')}
         />
-        <ListRow
-          icon={Trash}
-          iconTone="danger"
-          title={t('account.deletion.title')}
-          titleColor="dangerText"
-          hasChevron={false}
-          isDisabled={!canLeaveAccount}
-          onPress={() => setOpenSheet('deletion')}
-        />
+        <DeleteAccountRow onPress={() => setOpenSheet('deletion')} />
       </ListCard>
       {openSheet === 'name' && <RenameSheet onClose={closeSheet} />}
       <ExportSheet store={store} isVisible={openSheet === 'export'} onClose={closeSheet} />
