@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import {FamilyScreen} from '../../features/family/screens/FamilyScreen';
 import {CalendarScreen} from '../../features/history/calendar/CalendarScreen';
-import {HomeScreen} from '../../features/home/HomeScreen';
+import {HomeScreen} from '../../features/home/screens/HomeScreen';
 import {createTabOptions, TabBar} from './TabBar';
 
 export const Tabs = createBottomTabNavigator({

@@ -4,10 +4,10 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '../../ui/IconButton';
-import {Row} from '../../ui/Stack';
-import {PlanBadge} from '../account/screens/PlanBadge';
-import {EventsButton} from '../events/screens/EventsButton';
+import {IconButton} from '../../../ui/IconButton';
+import {Row} from '../../../ui/Stack';
+import {PlanBadge} from '../../account/screens/PlanBadge';
+import {EventsButton} from '../../events/screens/EventsButton';
 
 export function HomeHeader(): ReactElement {
   const {t} = useTranslation();

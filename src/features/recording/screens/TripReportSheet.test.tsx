@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
-import {renderApp} from '../../../dev/testing/renderScreen';
+import {relaunchFakePlatform} from '../../../../dev/fakes/createFakePlatform';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
+import {renderApp} from '../../../../dev/testing/renderScreen';
 
 async function renderAfterKill({isForeground}: {isForeground: boolean}) {
   const harness = await RecordingHarness.create();

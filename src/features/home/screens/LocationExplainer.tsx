@@ -5,10 +5,10 @@ import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Button} from '../../ui/Button';
-import {Explainer} from '../../ui/Explainer';
-import {Screen} from '../../ui/Screen';
+import {useServices} from '../../../app/servicesContext';
+import {Button} from '../../../ui/Button';
+import {Explainer} from '../../../ui/Explainer';
+import {Screen} from '../../../ui/Screen';
 import {HomeHeader} from './HomeHeader';
 
 /** Switching location on from the quick settings panel raises no foreground event. */

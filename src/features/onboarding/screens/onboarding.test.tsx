@@ -1,8 +1,8 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
-import {createPermissionStatuses} from '../../../dev/fakes/FakePermissionProvider';
-import {renderApp} from '../../../dev/testing/renderScreen';
+import {createFakePlatform} from '../../../../dev/fakes/createFakePlatform';
+import {createPermissionStatuses} from '../../../../dev/fakes/FakePermissionProvider';
+import {renderApp} from '../../../../dev/testing/renderScreen';
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', {name}));

@@ -4,14 +4,14 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {useFormatters} from '../../i18n/useFormatters';
-import {Banner} from '../../ui/Banner';
-import {Button} from '../../ui/Button';
-import {Card} from '../../ui/Card';
-import {Sheet} from '../../ui/Sheet';
-import {Stat, StatRow} from '../../ui/Stat';
-import {getTripDurationS, type TripProblemReport} from './TripReportStore';
+import {useServices} from '../../../app/servicesContext';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {Banner} from '../../../ui/Banner';
+import {Button} from '../../../ui/Button';
+import {Card} from '../../../ui/Card';
+import {Sheet} from '../../../ui/Sheet';
+import {Stat, StatRow} from '../../../ui/Stat';
+import {getTripDurationS, type TripProblemReport} from '../TripReportStore';
 
 /** Says what was kept of a trip that was interrupted, has a gap or is not saved yet. */
 export const TripReportSheet = observer(function TripReportSheet(): ReactElement | null {

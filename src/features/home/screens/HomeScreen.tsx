@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 
-import {useServices} from '../../app/servicesContext';
-import {TripReportSheet} from '../recording/TripReportSheet';
+import {useServices} from '../../../app/servicesContext';
+import {TripReportSheet} from '../../recording/screens/TripReportSheet';
 import {HomeMap} from './HomeMap';
 import {LocationExplainer} from './LocationExplainer';
 

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Button} from '../../ui/Button';
-import {ListCard} from '../../ui/Card';
-import {FOREGROUND_PERMISSIONS} from '../permissions/PermissionsStore';
-import {PermissionRow} from '../permissions/screens/PermissionRow';
+import {useServices} from '../../../app/servicesContext';
+import {Button} from '../../../ui/Button';
+import {ListCard} from '../../../ui/Card';
+import {FOREGROUND_PERMISSIONS} from '../../permissions/PermissionsStore';
+import {PermissionRow} from '../../permissions/screens/PermissionRow';
 import {OnboardingStep} from './OnboardingStep';
 
 export function PermissionsStepScreen(): ReactElement {

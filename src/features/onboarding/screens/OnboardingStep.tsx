@@ -2,11 +2,11 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Screen} from '../../ui/Screen';
-import {Row, Stack} from '../../ui/Stack';
-import {Text} from '../../ui/Text';
-import {createStyles} from '../../ui/theme/theme';
-import {RADII, SPACING} from '../../ui/theme/tokens';
+import {Screen} from '../../../ui/Screen';
+import {Row, Stack} from '../../../ui/Stack';
+import {Text} from '../../../ui/Text';
+import {createStyles} from '../../../ui/theme/theme';
+import {RADII, SPACING} from '../../../ui/theme/tokens';
 
 const STEP_NUMBERS = [1, 2, 3];
 

@@ -3,10 +3,10 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Button} from '../../ui/Button';
-import {Explainer} from '../../ui/Explainer';
-import {Stack} from '../../ui/Stack';
+import {useServices} from '../../../app/servicesContext';
+import {Button} from '../../../ui/Button';
+import {Explainer} from '../../../ui/Explainer';
+import {Stack} from '../../../ui/Stack';
 import {OnboardingStep} from './OnboardingStep';
 
 /** The prominent disclosure that Google Play requires before the background location prompt. */

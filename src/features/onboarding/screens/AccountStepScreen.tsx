@@ -5,12 +5,12 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Banner} from '../../ui/Banner';
-import {Button} from '../../ui/Button';
-import {Explainer} from '../../ui/Explainer';
-import {Stack} from '../../ui/Stack';
-import {useSaveSettings} from '../settings/screens/useSaveSettings';
+import {useServices} from '../../../app/servicesContext';
+import {Banner} from '../../../ui/Banner';
+import {Button} from '../../../ui/Button';
+import {Explainer} from '../../../ui/Explainer';
+import {Stack} from '../../../ui/Stack';
+import {useSaveSettings} from '../../settings/screens/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 
 export const AccountStepScreen = observer(function AccountStepScreen(): ReactElement {

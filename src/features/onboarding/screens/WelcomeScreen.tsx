@@ -5,11 +5,11 @@ import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../ui/Button';
-import {ListCard} from '../../ui/Card';
-import {ListRow} from '../../ui/ListRow';
-import {Screen} from '../../ui/Screen';
-import {Text} from '../../ui/Text';
+import {Button} from '../../../ui/Button';
+import {ListCard} from '../../../ui/Card';
+import {ListRow} from '../../../ui/ListRow';
+import {Screen} from '../../../ui/Screen';
+import {Text} from '../../../ui/Text';
 import {WelcomeIllustration} from './WelcomeIllustration';
 
 const BENEFITS = [

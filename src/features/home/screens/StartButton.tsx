@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Button} from '../../ui/Button';
+import {useServices} from '../../../app/servicesContext';
+import {Button} from '../../../ui/Button';
 
 /** The navigator shows the Dashboard for as long as the trip runs. */
 export function StartButton(): ReactElement {

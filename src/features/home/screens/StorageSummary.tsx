@@ -2,11 +2,11 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {useFormatters} from '../../i18n/useFormatters';
-import {ProgressBar} from '../../ui/ProgressBar';
-import {Row, Stack} from '../../ui/Stack';
-import {Text} from '../../ui/Text';
+import {useServices} from '../../../app/servicesContext';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {ProgressBar} from '../../../ui/ProgressBar';
+import {Row, Stack} from '../../../ui/Stack';
+import {Text} from '../../../ui/Text';
 
 /** With less than one segment left, recording is already looping. */
 const MIN_SHOWN_DURATION_S = 60;

@@ -5,8 +5,8 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Banner} from '../../ui/Banner';
+import {useServices} from '../../../app/servicesContext';
+import {Banner} from '../../../ui/Banner';
 
 /** Says before Start what would keep a trip from recording full video. */
 export const RecordingHint = observer(function RecordingHint(): ReactElement | null {

@@ -4,9 +4,9 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {useFormatters} from '../../i18n/useFormatters';
-import {Chip} from '../../ui/Chip';
+import {useServices} from '../../../app/servicesContext';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {Chip} from '../../../ui/Chip';
 
 const MAX_GOOD_ACCURACY_M = 25;
 

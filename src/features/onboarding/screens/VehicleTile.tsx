@@ -2,15 +2,15 @@ import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useFormatters} from '../../i18n/useFormatters';
-import {Icon} from '../../ui/Icon';
-import {Stack} from '../../ui/Stack';
-import {Text} from '../../ui/Text';
-import {createStyles} from '../../ui/theme/theme';
-import {RADII, SPACING} from '../../ui/theme/tokens';
-import {Touchable} from '../../ui/Touchable';
-import {useWindowConstraints} from '../../ui/useWindowConstraints';
-import {VEHICLE_ICONS} from '../../ui/vehicleIcons';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {Icon} from '../../../ui/Icon';
+import {Stack} from '../../../ui/Stack';
+import {Text} from '../../../ui/Text';
+import {createStyles} from '../../../ui/theme/theme';
+import {RADII, SPACING} from '../../../ui/theme/tokens';
+import {Touchable} from '../../../ui/Touchable';
+import {useWindowConstraints} from '../../../ui/useWindowConstraints';
+import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
 
 interface VehicleTileProps {
   vehicleType: VehicleType;

@@ -4,10 +4,10 @@ import {type ReactElement, useCallback, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useServices} from '../../app/servicesContext';
-import {RouteMap} from '../../ui/map/RouteMap';
-import {StatusBarFade} from '../../ui/map/StatusBarFade';
-import {MIN_TOUCH_TARGET, SPACING} from '../../ui/theme/tokens';
+import {useServices} from '../../../app/servicesContext';
+import {RouteMap} from '../../../ui/map/RouteMap';
+import {StatusBarFade} from '../../../ui/map/StatusBarFade';
+import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
 import {HomeHeader} from './HomeHeader';
 import {StartCard} from './StartCard';
 

@@ -4,10 +4,10 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../app/servicesContext';
-import {Button} from '../../ui/Button';
-import {Row} from '../../ui/Stack';
-import {useSaveSettings} from '../settings/screens/useSaveSettings';
+import {useServices} from '../../../app/servicesContext';
+import {Button} from '../../../ui/Button';
+import {Row} from '../../../ui/Stack';
+import {useSaveSettings} from '../../settings/screens/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 import {VehicleTile} from './VehicleTile';
 

@@ -1,9 +1,9 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
-import {createTestPoint} from '../../../dev/testing/createTestTrack';
-import {renderApp} from '../../../dev/testing/renderScreen';
-import {saveEventRecord} from '../events/eventQueries';
+import {createTestEventRecord} from '../../../../dev/testing/createTestEventRecord';
+import {createTestPoint} from '../../../../dev/testing/createTestTrack';
+import {renderApp} from '../../../../dev/testing/renderScreen';
+import {saveEventRecord} from '../../events/eventQueries';
 
 function renderWithEvent(kind, ageMinutes) {
   return renderApp({

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 
-import {RADII} from '../../ui/theme/tokens';
+import {RADII} from '../../../ui/theme/tokens';
 
 const {marker, onFill, background} = COLORS.dark;
 
