@@ -4,8 +4,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ListCard} from '../../../ui/Card';
-import {ListRow} from '../../../ui/ListRow';
+import {BenefitList} from '../../../ui/BenefitList';
 
 const BENEFITS = [
   {name: 'events', icon: Zap, tone: 'warning'},
@@ -16,16 +15,10 @@ const BENEFITS = [
 export function AccountBenefits(): ReactElement {
   const {t} = useTranslation();
   return (
-    <ListCard>
-      {BENEFITS.map(({name, icon, tone}) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          iconTone={tone}
-          title={t(`account.benefits.${name}.title`)}
-          subtitle={t(`account.benefits.${name}.subtitle`)}
-        />
-      ))}
-    </ListCard>
+    <BenefitList
+      benefits={BENEFITS}
+      getTitle={name => t(`account.benefits.${name}.title`)}
+      getSubtitle={name => t(`account.benefits.${name}.subtitle`)}
+    />
   );
 }

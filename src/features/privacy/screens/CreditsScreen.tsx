@@ -12,7 +12,7 @@ import {Section} from '../../../ui/Section';
 import {Sheet} from '../../../ui/Sheet';
 import {SkeletonList} from '../../../ui/Skeleton';
 import {Text} from '../../../ui/Text';
-import {useOpenUrl} from '../screens/useOpenUrl';
+import {useOpenUrl} from './useOpenUrl';
 import {
   COPYLEFT_WORKS,
   DATA_WORKS,
@@ -20,7 +20,7 @@ import {
   type LicensedPackage,
   loadLicensedPackages,
   NATIVE_WORKS,
-} from './credits';
+} from '../credits/credits';
 
 export function CreditsScreen(): ReactElement {
   const {t} = useTranslation();
