@@ -11,8 +11,8 @@ import {ONBOARDING_SCREENS} from '../../features/onboarding/screens/onboardingSc
 import {PermissionsScreen} from '../../features/permissions/screens/PermissionsScreen';
 import {PlansScreen} from '../../features/plans/screens/PlansScreen';
 import {PlayerScreen} from '../../features/player/screens/PlayerScreen';
-import {CreditsScreen} from '../../features/privacy/credits/CreditsScreen';
 import {ChangeEmailScreen} from '../../features/privacy/screens/ChangeEmailScreen';
+import {CreditsScreen} from '../../features/privacy/screens/CreditsScreen';
 import {PrivacyScreen} from '../../features/privacy/screens/PrivacyScreen';
 import {DashboardScreen} from '../../features/recording/screens/DashboardScreen';
 import {BackgroundLoggingScreen} from '../../features/settings/screens/BackgroundLoggingScreen';

@@ -12,7 +12,6 @@ import {Section} from '../../../ui/Section';
 import {Sheet} from '../../../ui/Sheet';
 import {SkeletonList} from '../../../ui/Skeleton';
 import {Text} from '../../../ui/Text';
-import {useOpenUrl} from './useOpenUrl';
 import {
   COPYLEFT_WORKS,
   DATA_WORKS,
@@ -21,6 +20,7 @@ import {
   loadLicensedPackages,
   NATIVE_WORKS,
 } from '../credits/credits';
+import {useOpenUrl} from './useOpenUrl';
 
 export function CreditsScreen(): ReactElement {
   const {t} = useTranslation();
