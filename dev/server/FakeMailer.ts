@@ -1,7 +1,8 @@
 import type {Clock} from '../../server/src/context';
 import type {Mailer, MailMessage} from '../../server/src/mail/mailer';
+import {findSignInCode} from '../web/devServerClient';
 
-export interface CapturedMail extends MailMessage {
+interface CapturedMail extends MailMessage {
   timestamp: number;
 }
 
@@ -23,9 +24,9 @@ export class FakeMailer implements Mailer {
 }
 
 /** Returns the code in the first of `messages`. */
-export function extractSignInCode(messages: CapturedMail[]): string {
-  const code = messages[0]?.text.match(/\d{6}/)?.[0];
-  if (code === undefined) {
+export function extractSignInCode(messages: MailMessage[]): string {
+  const code = messages[0] && findSignInCode(messages[0]);
+  if (!code) {
     throw new Error(`No sign-in code in the first of ${messages.length} messages`);
   }
   return code;

@@ -9,12 +9,12 @@ import {
   populateFamily,
   signInWithName,
 } from '../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../dev/server/testing/startTestServer';
 import {TestClient} from '../../dev/server/testing/TestClient';
 import {sendHead} from '../../dev/server/testing/testUploads';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 let records;
 let expectedOwnerState;
@@ -75,15 +75,12 @@ function getSharedValues() {
 }
 
 beforeAll(async () => {
-  server = await startTestServer();
   owner = await signIn(server);
   records = await populateOwner(owner);
   // The first removal cancels the open invite; the later ones then change nothing else.
   await removeViewer(await insertGrant(await signIn(server)));
   expectedOwnerState = await readOwnerState();
 });
-
-afterAll(() => server.close());
 
 it('has a table entry for every route of the server', async () => {
   const {paths} = await (await fetch(`${server.url}/openapi.json`)).json();

@@ -6,8 +6,8 @@ import fc from 'fast-check';
 import {ACCESS_TABLE} from '../../dev/server/testing/accessTable';
 import {populateAccount} from '../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../dev/server/testing/TestClient';
 
 const SEED = 20270110;
@@ -42,16 +42,13 @@ const MALFORMED_SEGMENTS = [
   'x'.repeat(3000),
 ];
 
-let server: TestServer;
+const server = setUpTestServer();
 let records;
 
 beforeAll(async () => {
-  server = await startTestServer();
   const owner = await signIn(server);
   records = {...(await populateAccount(owner)), ...(await populateFamily(server, owner))};
 });
-
-afterAll(() => server.close());
 
 /** Copies of `value` in which one node is replaced. Only an array's first element is varied. */
 function mutateJson(value) {

@@ -1,4 +1,3 @@
-import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import type {Store} from '@dashcam/core/plans/products';
 
@@ -6,10 +5,6 @@ import type {StoreSubscription} from '../../../server/src/billing/storeGateway';
 import type {TestClient} from '../../server/testing/TestClient';
 import {TEST_TIMESTAMP} from '../../server/testing/testRecords';
 import {createStoreSubscription, sendFakeStoreUpdate} from '../fakeStoreUpdate';
-
-export async function fetchAccount(client: TestClient): Promise<Account> {
-  return (await client.callEndpoint(accountEndpoints.getAccount)).account;
-}
 
 export function sendNotification(
   client: TestClient,

@@ -1,6 +1,4 @@
-import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
-import {linkEndpoints, type ShareLink} from '@dashcam/core/api/linkEndpoints';
-import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import type {ShareLink} from '@dashcam/core/api/linkEndpoints';
 import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import type {CloudTrip} from '@dashcam/core/api/tripRoute';
@@ -9,16 +7,16 @@ import type {ObdSnapshot} from '@dashcam/core/obd/obdSnapshot';
 
 import {buySubscription} from '../../billing/testing/billingRequests';
 import type {TestClient} from './TestClient';
-import {createLinkRequest} from './testLinks';
+import {createLink, fetchLinkStatus} from './testLinks';
 import {
   createCloudTrip,
   createEventRecord,
   createObdSnapshot,
-  createRouteChunk,
   createTestFile,
   type TestFile,
 } from './testRecords';
-import {sendPatch, startUpload, uploadFile} from './testUploads';
+import {uploadChunks} from './testRequests';
+import {fetchDownloadUrl, prepareClip, sendPatch, startUpload, uploadFile} from './testUploads';
 
 export interface AccountRecords {
   trip: CloudTrip;
@@ -39,21 +37,16 @@ export interface AccountRecords {
 export async function populateAccount(client: TestClient): Promise<AccountRecords> {
   const trip = createCloudTrip();
   const tripId = trip.id;
-  await client.callEndpoint(tripEndpoints.uploadRoute, {
-    body: {trip, chunks: [createRouteChunk(trip, 0)]},
-  });
+  await uploadChunks(client, trip, [0]);
   await client.callEndpoint(tripEndpoints.deleteTrip, {params: {tripId: createCloudTrip().id}});
 
   const event = createEventRecord({tripId});
-  await client.callEndpoint(eventEndpoints.uploadEvent, {body: event});
-  const clip = createTestFile('event_clip', {mediaId: event.id, tripId});
+  const clip = await prepareClip(client, event);
   await uploadFile(client, clip);
 
   const photo = createTestFile('photo', {tripId});
   await uploadFile(client, photo);
-  const {url: photoUrl} = await client.callEndpoint(mediaEndpoints.getMedia, {
-    params: photo.params,
-  });
+  const photoUrl = await fetchDownloadUrl(client, photo);
 
   const lightCopy = createTestFile('light_copy', {tripId});
   const {uploadUrl} = await startUpload(client, lightCopy);
@@ -62,10 +55,8 @@ export async function populateAccount(client: TestClient): Promise<AccountRecord
   const snapshot = createObdSnapshot();
   await client.callEndpoint(obdEndpoints.uploadSnapshot, {body: snapshot});
 
-  const link = await client.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest()});
-  const {routeParts} = await client.callEndpoint(linkEndpoints.getLinkStatus, {
-    params: {linkId: link.id},
-  });
+  const link = await createLink(client);
+  const {routeParts} = await fetchLinkStatus(client.serverUrl, link);
   const routeUrl = routeParts[0]?.url ?? '';
 
   const {id: purchaseToken} = await buySubscription(client, {status: 'ended'});

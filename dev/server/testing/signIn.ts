@@ -12,13 +12,17 @@ export function createTestEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
+export function requestSignInCode(client: TestClient, email: string): Promise<void> {
+  return client.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+}
+
 /** Signs in through the API. The default `email` gives a new account, in its Pro trial. */
 export async function signIn(
   server: Pick<ServerProcess, 'url' | 'getSignInCode'>,
   email = createTestEmail(),
 ): Promise<SignedInClient> {
   const anonymous = new TestClient(server.url);
-  await anonymous.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+  await requestSignInCode(anonymous, email);
   const {token, account} = await anonymous.callEndpoint(accountEndpoints.verifySignInCode, {
     body: {
       email,

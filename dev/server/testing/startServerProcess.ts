@@ -1,6 +1,7 @@
 import {fork} from 'node:child_process';
 
-import {type CapturedMail, extractSignInCode} from '../FakeMailer';
+import {DevServerClient} from '../../web/devServerClient';
+import {extractSignInCode} from '../FakeMailer';
 import type {DevServerOptions} from '../startDevServer';
 
 /** Relative to the repository root, where tests run. */
@@ -42,21 +43,11 @@ export async function startServerProcess(
     throw new Error(message.errorMessage);
   }
 
+  const devClient = new DevServerClient(message.url);
   return {
     ...message,
-    async getSignInCode(email) {
-      const response = await fetch(
-        `${message.url}/dev-api/mailbox?email=${encodeURIComponent(email)}`,
-      );
-      return extractSignInCode((await response.json()) as CapturedMail[]);
-    },
-    async setClockOffset(offsetMs) {
-      await fetch(`${message.url}/dev-api/clock`, {
-        method: 'PUT',
-        headers: {'content-type': 'application/json'},
-        body: JSON.stringify({offsetMs}),
-      });
-    },
+    getSignInCode: async email => extractSignInCode(await devClient.listMail(email)),
+    setClockOffset: offsetMs => devClient.setClockOffset(offsetMs),
     close() {
       if (child.connected) {
         child.disconnect();

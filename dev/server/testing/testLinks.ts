@@ -1,6 +1,7 @@
 import type {EndpointInput} from '@dashcam/core/api/endpoint';
-import type {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
+import {linkEndpoints, type LinkStatus, type ShareLink} from '@dashcam/core/api/linkEndpoints';
 
+import {TestClient} from './TestClient';
 import {TEST_TIMESTAMP} from './testRecords';
 
 type LinkRequest = EndpointInput<typeof linkEndpoints.createLink>['body'];
@@ -16,4 +17,21 @@ export function createLinkRequest(overrides: Partial<LinkRequest> = {}): LinkReq
     expiry: 'day',
     ...overrides,
   };
+}
+
+export function createLink(
+  owner: TestClient,
+  overrides?: Partial<LinkRequest>,
+): Promise<ShareLink> {
+  return owner.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest(overrides)});
+}
+
+export function cancelLink(owner: TestClient, link: ShareLink): Promise<void> {
+  return owner.callEndpoint(linkEndpoints.cancelLink, {params: {linkId: link.id}});
+}
+
+/** Asks as the link's holder, who has no account. */
+export function fetchLinkStatus(serverUrl: string, link: ShareLink): Promise<LinkStatus> {
+  const holder = new TestClient(serverUrl);
+  return holder.callEndpoint(linkEndpoints.getLinkStatus, {params: {linkId: link.id}});
 }

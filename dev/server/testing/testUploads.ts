@@ -1,9 +1,11 @@
 import {type ClientRequest, request} from 'node:http';
 
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
 
 import type {TestClient} from './TestClient';
-import type {TestFile} from './testRecords';
+import {createEventRecord, createTestFile, type TestFile} from './testRecords';
+import {uploadEvent} from './testRequests';
 
 const TUS_HEADERS = {'tus-resumable': '1.0.0'};
 
@@ -13,6 +15,15 @@ export function createPatchHeaders(offsetBytes: number): Record<string, string> 
     'content-type': 'application/offset+octet-stream',
     'upload-offset': String(offsetBytes),
   };
+}
+
+/** Uploads the event `record`, which a clip needs, and returns a clip of it to upload. */
+export async function prepareClip(
+  client: TestClient,
+  record: EventRecord = createEventRecord(),
+): Promise<TestFile> {
+  await uploadEvent(client, record);
+  return createTestFile('event_clip', {mediaId: record.id, tripId: record.tripId});
 }
 
 /** Declares `file`, which must not be stored yet. */
@@ -61,7 +72,11 @@ export async function uploadFile(client: TestClient, file: TestFile): Promise<vo
   }
 }
 
-export async function downloadFile(client: TestClient, {params}: TestFile): Promise<Buffer> {
-  const {url} = await client.callEndpoint(mediaEndpoints.getMedia, {params});
-  return Buffer.from(await (await fetch(url)).arrayBuffer());
+export async function fetchDownloadUrl(client: TestClient, {params}: TestFile): Promise<string> {
+  return (await client.callEndpoint(mediaEndpoints.getMedia, {params})).url;
+}
+
+export async function downloadFile(client: TestClient, file: TestFile): Promise<Buffer> {
+  const response = await fetch(await fetchDownloadUrl(client, file));
+  return Buffer.from(await response.arrayBuffer());
 }

@@ -8,23 +8,14 @@ import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {startTestServer} from '../../../dev/server/testing/startTestServer';
 import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {downloadFile, openStalledPatch, startUpload} from '../../../dev/server/testing/testUploads';
 import {waitUntil} from '../../../dev/server/testing/waitUntil';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterEach(() => {
-  server.clock.offsetMs = 0;
-});
-
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 /** Tables that do not cascade from `users`. The test that counts rows covers them too. */
 const TABLES_WITHOUT_CASCADE = ['file_deletions', 'sign_in_codes', 'users'];

@@ -1,23 +1,14 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {startTestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({
-    ADDRESS_SIGN_INS_PER_HOUR: '8',
-    ACCOUNT_REQUESTS_PER_MINUTE: '3',
-  });
+const server = setUpTestServer({
+  ADDRESS_SIGN_INS_PER_HOUR: '8',
+  ACCOUNT_REQUESTS_PER_MINUTE: '3',
 });
-
-afterEach(() => {
-  server.clock.offsetMs = 0;
-});
-
-afterAll(() => server.close());
 
 /** Loopback is a trusted proxy by default, so the header sets the client's address. */
 function requestCode(forwardedFor, email = createTestEmail(), serverUrl = server.url) {

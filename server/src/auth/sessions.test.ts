@@ -1,23 +1,16 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {purgeExpiredRecords} from '../retention/purge';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 async function fetchAccountStatus(caller = client) {
   return (await caller.fetchPath('/v1/account')).status;

@@ -2,22 +2,12 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {DAY_MS} from '@dashcam/core/durations';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TestClient} from '../../../dev/server/testing/TestClient';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterEach(() => {
-  server.clock.offsetMs = 0;
-});
-
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 function requestCode(email, language = 'en') {
   const client = new TestClient(server.url);

@@ -2,24 +2,24 @@ import {AutoRenewStatus, Environment, Status} from '@apple/app-store-server-libr
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
-import {fetchAccount, sendNotification} from '../../../dev/billing/testing/billingRequests';
+import {sendNotification} from '../../../dev/billing/testing/billingRequests';
 import {MockAppStore} from '../../../dev/billing/testing/MockAppStore';
 import {startLoopbackApi} from '../../../dev/billing/testing/startLoopbackApi';
 import {TestCertificateChain} from '../../../dev/billing/testing/TestCertificateChain';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TestClient} from '../../../dev/server/testing/TestClient';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {fetchAccount} from '../../../dev/server/testing/testRequests';
 
 const appStore = new MockAppStore();
 const untrustedChain = new TestCertificateChain();
-let server: TestServer;
+const server = setUpTestServer();
 let api;
 let client;
 
 beforeAll(async () => {
   api = await startLoopbackApi(request => appStore.handleRequest(request));
-  server = await startTestServer();
   server.context.storeGateways.app_store = appStore.createGateway(api.url);
 });
 
@@ -28,10 +28,7 @@ beforeEach(async () => {
   client = await signIn(server);
 });
 
-afterAll(async () => {
-  await server.close();
-  api.close();
-});
+afterAll(() => api.close());
 
 function submitToken(purchaseToken) {
   const body = {store: 'app_store', purchaseToken};

@@ -3,39 +3,35 @@ import {generateKeyPairSync} from 'node:crypto';
 import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
-import {fetchAccount, sendNotification} from '../../../dev/billing/testing/billingRequests';
+import {sendNotification} from '../../../dev/billing/testing/billingRequests';
 import {createLineItem, MockPlayStore} from '../../../dev/billing/testing/MockPlayStore';
 import {startLoopbackApi} from '../../../dev/billing/testing/startLoopbackApi';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TestClient} from '../../../dev/server/testing/TestClient';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {fetchAccount} from '../../../dev/server/testing/testRequests';
 import {RETRY_DELAY_MS} from './saveSubscription';
 import {refreshDueSubscriptions} from './synchronizeSubscription';
 
 const ACKNOWLEDGED = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
 
 const playStore = new MockPlayStore();
-let server: TestServer;
+const server = setUpTestServer();
 let api;
 let client;
 
 beforeAll(async () => {
   api = await startLoopbackApi(request => playStore.handleRequest(request));
-  server = await startTestServer();
   server.context.storeGateways.play_store = playStore.createGateway(api.url, server.clock);
 });
 
 beforeEach(async () => {
   playStore.isAcknowledgementFailing = false;
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
 
-afterAll(async () => {
-  await server.close();
-  api.close();
-});
+afterAll(() => api.close());
 
 function submitPurchase({token}, caller = client) {
   const body = {store: 'play_store', purchaseToken: token};

@@ -7,27 +7,22 @@ import {billingEndpoints} from '@dashcam/core/api/billingEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
 import {createStoreSubscription, sendFakeStoreUpdate} from '../../../dev/billing/fakeStoreUpdate';
-import {buySubscription, fetchAccount} from '../../../dev/billing/testing/billingRequests';
+import {buySubscription} from '../../../dev/billing/testing/billingRequests';
 import {TestCertificateChain} from '../../../dev/billing/testing/TestCertificateChain';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {startTestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {fetchAccount} from '../../../dev/server/testing/testRequests';
 import {createStoreGateways} from './createStoreGateways';
 import {saveSubscription} from './saveSubscription';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 function submitPurchase(caller, {store, id}) {
   return caller.callEndpoint(billingEndpoints.submitPurchase, {body: {store, purchaseToken: id}});

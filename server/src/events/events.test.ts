@@ -4,8 +4,8 @@ import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {
   createEventRecord,
   createTestFile,
@@ -13,19 +13,12 @@ import {
 } from '../../../dev/server/testing/testRecords';
 import {downloadFile, startUpload, uploadFile} from '../../../dev/server/testing/testUploads';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 function uploadEvent(record) {
   return client.callEndpoint(eventEndpoints.uploadEvent, {body: record});

@@ -4,8 +4,9 @@ import {API_LIMITS} from '@dashcam/core/api/limits';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
+import {startTestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode} from '../../../dev/server/testing/TestClient';
 import {
   createEventRecord,
@@ -14,19 +15,12 @@ import {
 } from '../../../dev/server/testing/testRecords';
 import {startUpload, uploadFile} from '../../../dev/server/testing/testUploads';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 async function uploadPhoto(overrides) {
   const file = createTestFile('photo', overrides);

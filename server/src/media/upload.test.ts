@@ -4,8 +4,8 @@ import {API_LIMITS} from '@dashcam/core/api/limits';
 import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode} from '../../../dev/server/testing/TestClient';
 import {createTestFile} from '../../../dev/server/testing/testRecords';
 import {
@@ -23,19 +23,12 @@ const {jest} = import.meta;
 
 const POOL_SIZE = 3;
 
-let server: TestServer;
+const server = setUpTestServer({DATABASE_POOL_SIZE: String(POOL_SIZE)});
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer({DATABASE_POOL_SIZE: String(POOL_SIZE)});
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 /** Resolves once the server has written `sentBytes` of the open request. */
 async function stallUpload(file, sentBytes) {

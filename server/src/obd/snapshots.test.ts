@@ -1,22 +1,16 @@
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {obdEndpoints} from '@dashcam/core/api/obdEndpoints';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {createObdSnapshot, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
 
 beforeEach(async () => {
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
 
 function uploadSnapshot(snapshot) {
   return client.callEndpoint(obdEndpoints.uploadSnapshot, {body: snapshot});

@@ -5,8 +5,8 @@ import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
 import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {downloadFile, sendPatch, uploadFile} from '../../../dev/server/testing/testUploads';
@@ -19,13 +19,7 @@ const UPLOAD_ROUTES = [
   'PUT /v1/family/position',
 ];
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 function updateConsent(client, consentVersion) {
   return client.callEndpoint(privacyEndpoints.updateConsent, {body: {consentVersion}});

@@ -3,18 +3,12 @@ import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {computeEmailHash} from '../auth/keyedHash';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
+const server = setUpTestServer();
 
 function requestCode(client, email) {
   const body = {email, language: 'en'};

@@ -3,28 +3,21 @@ import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {createRouteChunk} from '../../../dev/server/testing/testRecords';
 import {waitUntil} from '../../../dev/server/testing/waitUntil';
 import {purgeExpiredRecords} from './purge';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 let records;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   await server.context.database.deleteFrom('users').execute();
   client = await signIn(server);
   records = await populateAccount(client);
 });
-
-afterAll(() => server.close());
 
 async function purgeAfterDays(dayCount) {
   server.clock.offsetMs = dayCount * DAY_MS;

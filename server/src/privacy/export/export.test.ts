@@ -9,8 +9,8 @@ import {strFromU8, unzipSync} from 'fflate';
 
 import {populateAccount} from '../../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../../dev/server/testing/startTestServer';
 import {
   createEventRecord,
   createTestFile,
@@ -26,21 +26,14 @@ const TABLES_WITHOUT_USER_DATA = {
   signInCodes: 'hashes of codes that last ten minutes',
 };
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 let records;
 
 beforeAll(async () => {
-  server = await startTestServer();
   owner = await signIn(server);
   records = {...(await populateAccount(owner)), ...(await populateFamily(server, owner))};
 });
-
-afterEach(() => {
-  server.clock.offsetMs = 0;
-});
-
-afterAll(() => server.close());
 
 async function createExportUrl(client, scope = 'everything') {
   return (await client.callEndpoint(privacyEndpoints.createExportUrl, {body: {scope}})).url;

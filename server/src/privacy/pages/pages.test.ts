@@ -1,19 +1,13 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 
 import {populateAccount} from '../../../../dev/server/testing/populateAccount';
+import {setUpTestServer} from '../../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../../dev/server/testing/startTestServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({
-    OPERATOR_NAME: 'Silva & <b>Filhos</b>',
-    MAP_TILEJSON_URL: 'https://tiles.example.com/planet',
-  });
+const server = setUpTestServer({
+  OPERATOR_NAME: 'Silva & <b>Filhos</b>',
+  MAP_TILEJSON_URL: 'https://tiles.example.com/planet',
 });
-
-afterAll(() => server.close());
 
 async function fetchText(path, init?) {
   return (await fetch(server.url + path, init)).text();
