@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 
 import {FamilyScreen} from '../../features/family/screens/FamilyScreen';
-import {CalendarScreen} from '../../features/history/calendar/CalendarScreen';
+import {CalendarScreen} from '../../features/history/screens/calendar/CalendarScreen';
 import {HomeScreen} from '../../features/home/screens/HomeScreen';
 import {createTabOptions, TabBar} from './TabBar';
 

@@ -3,14 +3,14 @@ import Images from 'lucide-react-native/icons/images';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../../app/servicesContext';
-import {ErrorState, Explainer} from '../../../ui/Explainer';
-import {Screen} from '../../../ui/Screen';
-import {Skeleton} from '../../../ui/Skeleton';
-import {ForcedDarkTheme} from '../../../ui/theme/ForcedDarkTheme';
-import {RADII} from '../../../ui/theme/tokens';
+import {useServices} from '../../../../app/servicesContext';
+import {ErrorState, Explainer} from '../../../../ui/Explainer';
+import {Screen} from '../../../../ui/Screen';
+import {Skeleton} from '../../../../ui/Skeleton';
+import {ForcedDarkTheme} from '../../../../ui/theme/ForcedDarkTheme';
+import {RADII} from '../../../../ui/theme/tokens';
 import {useHistoryQuery} from '../useHistoryQuery';
-import {listSlides} from './slides';
+import {listSlides} from '../../dayPlay/slides';
 import {SlideshowView} from './SlideshowView';
 
 export function DayPlayScreen({route}: StaticScreenProps<{date: string}>): ReactElement {

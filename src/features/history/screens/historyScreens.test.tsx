@@ -2,14 +2,18 @@ import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
 
-import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
-import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord';
-import {createTestTrack} from '../../../dev/testing/createTestTrack';
-import {renderApp} from '../../../dev/testing/renderScreen';
-import {createTestSegment, saveTestSegment, saveTestTrip} from '../../../dev/testing/saveTestTrip';
-import {StubApi, TEST_EMAIL} from '../../../dev/testing/StubApi';
-import type {Services} from '../../app/createServices';
-import {saveEventRecord} from '../events/eventQueries';
+import {createFakePlatform} from '../../../../dev/fakes/createFakePlatform';
+import {createTestEventRecord} from '../../../../dev/testing/createTestEventRecord';
+import {createTestTrack} from '../../../../dev/testing/createTestTrack';
+import {renderApp} from '../../../../dev/testing/renderScreen';
+import {
+  createTestSegment,
+  saveTestSegment,
+  saveTestTrip,
+} from '../../../../dev/testing/saveTestTrip';
+import {StubApi, TEST_EMAIL} from '../../../../dev/testing/StubApi';
+import type {Services} from '../../../app/createServices';
+import {saveEventRecord} from '../../events/eventQueries';
 
 /** Five minutes from 09:00, climbing a metre a second: overwritten, in the background, then filmed. */
 async function saveMorningTrip({database}: Services, date = '2027-01-08', hasAltitude = true) {

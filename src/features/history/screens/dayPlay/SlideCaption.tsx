@@ -2,17 +2,17 @@ import {getVertexAtTimestamp} from '@dashcam/core/tracks/interpolateRoute';
 import {type ReactElement, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 
-import {useServices} from '../../../app/servicesContext';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {RouteMap} from '../../../ui/map/RouteMap';
-import {Row, Stack} from '../../../ui/Stack';
-import {Text} from '../../../ui/Text';
-import {createStyles} from '../../../ui/theme/theme';
-import {RADII} from '../../../ui/theme/tokens';
-import {describePlace} from '../../places/describePlace';
-import type {Day} from '../day/dayQueries';
-import {joinFacts} from '../joinFacts';
-import type {Slide} from './slides';
+import {useServices} from '../../../../app/servicesContext';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {RouteMap} from '../../../../ui/map/RouteMap';
+import {Row, Stack} from '../../../../ui/Stack';
+import {Text} from '../../../../ui/Text';
+import {createStyles} from '../../../../ui/theme/theme';
+import {RADII} from '../../../../ui/theme/tokens';
+import {describePlace} from '../../../places/describePlace';
+import type {Day} from '../../day/dayQueries';
+import {joinFacts} from '../../joinFacts';
+import type {Slide} from '../../dayPlay/slides';
 
 interface SlideCaptionProps {
   day: Day;

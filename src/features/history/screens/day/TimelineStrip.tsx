@@ -3,12 +3,12 @@ import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../../ui/theme/tokens';
-import {useReduceMotion} from '../../../ui/useReduceMotion';
-import type {DayCursor} from './DayCursor';
-import type {DayTrip} from './dayQueries';
+import {SPACING} from '../../../../ui/theme/tokens';
+import {useReduceMotion} from '../../../../ui/useReduceMotion';
+import type {DayCursor} from '../../day/DayCursor';
+import type {DayTrip} from '../../day/dayQueries';
 import {MissingVideoTile, TILE_WIDTH, VideoTile} from './TimelineTile';
-import type {TimelineItem, VideoItem} from './tripTimeline';
+import type {TimelineItem, VideoItem} from '../../day/tripTimeline';
 
 const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
 

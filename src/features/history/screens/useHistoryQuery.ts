@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 
-import {useServices} from '../../app/servicesContext';
-import {useQuery} from '../../app/useQuery';
+import {useServices} from '../../../app/servicesContext';
+import {useQuery} from '../../../app/useQuery';
 
 interface HistoryQuery<Value> {
   /** The last value loaded, which stays while the next one loads; `null` before the first. */

@@ -2,9 +2,9 @@ import type {ProfileChartLayout} from '@dashcam/core/tracks/ProfileChartLayout';
 import {memo, type ReactElement, useId} from 'react';
 import Svg, {Defs, G, Line, LinearGradient, Path, Stop, Text as SvgText} from 'react-native-svg';
 
-import {useFormatters} from '../../../i18n/useFormatters';
-import {useColors} from '../../../ui/theme/theme';
-import {TYPOGRAPHY} from '../../../ui/theme/tokens';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {useColors} from '../../../../ui/theme/theme';
+import {TYPOGRAPHY} from '../../../../ui/theme/tokens';
 
 export const CHART_HEIGHT = 132;
 export const PLOT_MARGINS = {left: 38, top: 8, right: 6, bottom: 22};

@@ -4,16 +4,16 @@ import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type GestureResponderEvent, View} from 'react-native';
 
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Card} from '../../../ui/Card';
-import {Row} from '../../../ui/Stack';
-import {Text} from '../../../ui/Text';
-import {createStyles} from '../../../ui/theme/theme';
-import {RADII, SPACING} from '../../../ui/theme/tokens';
-import {useIsTouchLocked} from '../../../ui/touchLock';
-import {joinFacts} from '../joinFacts';
-import type {DayCursor} from './DayCursor';
-import type {Day} from './dayQueries';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Card} from '../../../../ui/Card';
+import {Row} from '../../../../ui/Stack';
+import {Text} from '../../../../ui/Text';
+import {createStyles} from '../../../../ui/theme/theme';
+import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {useIsTouchLocked} from '../../../../ui/touchLock';
+import {joinFacts} from '../../joinFacts';
+import type {DayCursor} from '../../day/DayCursor';
+import type {Day} from '../../day/dayQueries';
 import {CHART_HEIGHT, PLOT_MARGINS, ProfilePlot} from './ProfilePlot';
 
 const ADJUSTMENT_STEP_COUNT = 20;

@@ -5,18 +5,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useServices} from '../../../app/servicesContext';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Button} from '../../../ui/Button';
-import {Row, Stack} from '../../../ui/Stack';
-import {Stat, StatRow} from '../../../ui/Stat';
-import {Text} from '../../../ui/Text';
-import {SPACING} from '../../../ui/theme/tokens';
-import {listSlides} from '../dayPlay/slides';
-import {formatDate} from '../formatDate';
-import {joinFacts} from '../joinFacts';
-import type {DayCursor} from './DayCursor';
-import type {Day} from './dayQueries';
+import {useServices} from '../../../../app/servicesContext';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Button} from '../../../../ui/Button';
+import {Row, Stack} from '../../../../ui/Stack';
+import {Stat, StatRow} from '../../../../ui/Stat';
+import {Text} from '../../../../ui/Text';
+import {SPACING} from '../../../../ui/theme/tokens';
+import {listSlides} from '../../dayPlay/slides';
+import {formatDate} from '../../formatDate';
+import {joinFacts} from '../../joinFacts';
+import type {DayCursor} from '../../day/DayCursor';
+import type {Day} from '../../day/dayQueries';
 import {ProfileCard} from './ProfileCard';
 
 /** The day's title, totals and profile. */

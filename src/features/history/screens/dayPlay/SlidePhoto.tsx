@@ -3,11 +3,11 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {Icon} from '../../../ui/Icon';
-import {Text} from '../../../ui/Text';
-import {createStyles} from '../../../ui/theme/theme';
-import {SPACING} from '../../../ui/theme/tokens';
-import {type PhotoFile, usePhotoUri} from '../../cloudCopies/usePhotoUri';
+import {Icon} from '../../../../ui/Icon';
+import {Text} from '../../../../ui/Text';
+import {createStyles} from '../../../../ui/theme/theme';
+import {SPACING} from '../../../../ui/theme/tokens';
+import {type PhotoFile, usePhotoUri} from '../../../cloudCopies/usePhotoUri';
 
 interface SlidePhotoProps {
   photo: PhotoFile;

@@ -6,14 +6,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 
-import {useServices} from '../../../app/servicesContext';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Banner} from '../../../ui/Banner';
-import {Button} from '../../../ui/Button';
-import {ListCard} from '../../../ui/Card';
-import {ListRow} from '../../../ui/ListRow';
-import {Sheet} from '../../../ui/Sheet';
-import type {DayTrip} from './dayQueries';
+import {useServices} from '../../../../app/servicesContext';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Banner} from '../../../../ui/Banner';
+import {Button} from '../../../../ui/Button';
+import {ListCard} from '../../../../ui/Card';
+import {ListRow} from '../../../../ui/ListRow';
+import {Sheet} from '../../../../ui/Sheet';
+import type {DayTrip} from '../../day/dayQueries';
 
 interface TripOptionsSheetProps {
   trip: DayTrip;

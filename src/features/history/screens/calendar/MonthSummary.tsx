@@ -6,18 +6,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Card, ListCard} from '../../../ui/Card';
-import {Chip} from '../../../ui/Chip';
-import {ListRow} from '../../../ui/ListRow';
-import {Section} from '../../../ui/Section';
-import {Stat, StatRow} from '../../../ui/Stat';
-import {Thumbnail} from '../../../ui/Thumbnail';
-import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
-import {formatDate} from '../formatDate';
-import {joinFacts} from '../joinFacts';
-import type {CalendarMonth, RecentDay} from './calendarQueries';
-import {getMonth, parseDate} from './monthGrid';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Card, ListCard} from '../../../../ui/Card';
+import {Chip} from '../../../../ui/Chip';
+import {ListRow} from '../../../../ui/ListRow';
+import {Section} from '../../../../ui/Section';
+import {Stat, StatRow} from '../../../../ui/Stat';
+import {Thumbnail} from '../../../../ui/Thumbnail';
+import {usePhotoUri} from '../../../cloudCopies/usePhotoUri';
+import {formatDate} from '../../formatDate';
+import {joinFacts} from '../../joinFacts';
+import type {CalendarMonth, RecentDay} from '../../calendar/calendarQueries';
+import {getMonth, parseDate} from '../../calendar/monthGrid';
 import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 interface MonthSummaryProps {

@@ -3,13 +3,13 @@ import {type ReactElement, useMemo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {RouteMap} from '../../../ui/map/RouteMap';
-import {BackButton} from '../../../ui/ScreenHeader';
-import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
-import {ShareButton} from '../../sharing/screens/ShareButton';
-import {listEventPositions} from '../listEventPositions';
-import type {DayCursor} from './DayCursor';
-import type {Day} from './dayQueries';
+import {RouteMap} from '../../../../ui/map/RouteMap';
+import {BackButton} from '../../../../ui/ScreenHeader';
+import {MIN_TOUCH_TARGET, SPACING} from '../../../../ui/theme/tokens';
+import {ShareButton} from '../../../sharing/screens/ShareButton';
+import {listEventPositions} from '../../listEventPositions';
+import type {DayCursor} from '../../day/DayCursor';
+import type {Day} from '../../day/dayQueries';
 
 interface DayMapProps {
   /** `null` while the day loads. */

@@ -10,19 +10,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Chip} from '../../../ui/Chip';
-import {Icon} from '../../../ui/Icon';
-import {Text} from '../../../ui/Text';
-import {createStyles} from '../../../ui/theme/theme';
-import {RADII, SPACING} from '../../../ui/theme/tokens';
-import {Thumbnail} from '../../../ui/Thumbnail';
-import {Touchable} from '../../../ui/Touchable';
-import {usePhotoUri} from '../../cloudCopies/usePhotoUri';
-import {formatPeakG} from '../../events/formatPeakG';
-import type {TripEvent} from '../../events/tripEvent';
-import {joinFacts} from '../joinFacts';
-import type {MissingVideoItem, VideoItem} from './tripTimeline';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Chip} from '../../../../ui/Chip';
+import {Icon} from '../../../../ui/Icon';
+import {Text} from '../../../../ui/Text';
+import {createStyles} from '../../../../ui/theme/theme';
+import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {Thumbnail} from '../../../../ui/Thumbnail';
+import {Touchable} from '../../../../ui/Touchable';
+import {usePhotoUri} from '../../../cloudCopies/usePhotoUri';
+import {formatPeakG} from '../../../events/formatPeakG';
+import type {TripEvent} from '../../../events/tripEvent';
+import {joinFacts} from '../../joinFacts';
+import type {MissingVideoItem, VideoItem} from '../../day/tripTimeline';
 
 export const TILE_WIDTH = 116;
 

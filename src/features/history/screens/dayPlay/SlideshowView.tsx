@@ -12,21 +12,21 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {useServices} from '../../../app/servicesContext';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {IconButton} from '../../../ui/IconButton';
-import {ProgressBar} from '../../../ui/ProgressBar';
-import {Row, Stack} from '../../../ui/Stack';
-import {Text} from '../../../ui/Text';
-import {createStyles, useColors} from '../../../ui/theme/theme';
-import {SPACING} from '../../../ui/theme/tokens';
-import {useReduceMotion} from '../../../ui/useReduceMotion';
-import type {Day} from '../day/dayQueries';
-import {formatDate} from '../formatDate';
+import {useServices} from '../../../../app/servicesContext';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {IconButton} from '../../../../ui/IconButton';
+import {ProgressBar} from '../../../../ui/ProgressBar';
+import {Row, Stack} from '../../../../ui/Stack';
+import {Text} from '../../../../ui/Text';
+import {createStyles, useColors} from '../../../../ui/theme/theme';
+import {SPACING} from '../../../../ui/theme/tokens';
+import {useReduceMotion} from '../../../../ui/useReduceMotion';
+import type {Day} from '../../day/dayQueries';
+import {formatDate} from '../../formatDate';
 import {SlideCaption} from './SlideCaption';
 import {SlidePhoto} from './SlidePhoto';
-import type {Slide} from './slides';
-import {Slideshow} from './Slideshow';
+import type {Slide} from '../../dayPlay/slides';
+import {Slideshow} from '../../dayPlay/Slideshow';
 
 /** Darkens the photo's top and bottom, which keeps the text on them readable in any light. */
 const SCRIM_STOPS = [

@@ -3,15 +3,15 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useServices} from '../../../app/servicesContext';
-import {useFormatters} from '../../../i18n/useFormatters';
-import {Text} from '../../../ui/Text';
-import {type ColorName, createStyles, useColors} from '../../../ui/theme/theme';
-import {RADII, SPACING} from '../../../ui/theme/tokens';
-import {Touchable} from '../../../ui/Touchable';
-import {formatDate} from '../formatDate';
-import type {CalendarDay} from './calendarQueries';
-import {getMonth, listMonthWeeks} from './monthGrid';
+import {useServices} from '../../../../app/servicesContext';
+import {useFormatters} from '../../../../i18n/useFormatters';
+import {Text} from '../../../../ui/Text';
+import {type ColorName, createStyles, useColors} from '../../../../ui/theme/theme';
+import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {Touchable} from '../../../../ui/Touchable';
+import {formatDate} from '../../formatDate';
+import type {CalendarDay} from '../../calendar/calendarQueries';
+import {getMonth, listMonthWeeks} from '../../calendar/monthGrid';
 
 interface MonthViewProps {
   month: string;
