@@ -1,5 +1,7 @@
-import {getBearingDeg, getDistanceM, interpolateCoordinates} from '@dashcam/core/tracks/geodesy';
+import {getDistanceM, interpolateCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
+
+import {getBearingDeg} from './displacement';
 
 export interface Waypoint extends Coordinates {
   altitudeM: number;

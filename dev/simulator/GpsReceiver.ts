@@ -1,7 +1,6 @@
-import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
-
 import type {LocationFix} from '../../src/platform/location';
 import type {Waypoint} from './Course';
+import {offsetCoordinates} from './displacement';
 import {createNoise} from './noise';
 
 /** The EGM96 geoid's height above the ellipsoid in Chicago. */

@@ -1,6 +1,5 @@
-import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
-
 import {Course, type Waypoint} from './Course';
+import {offsetCoordinates} from './displacement';
 import streetLoops from './streetLoops.json';
 
 /** Downtown Chicago, inside the basemap. Offsets below are metres east and north of it. */

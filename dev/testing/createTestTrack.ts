@@ -1,5 +1,6 @@
-import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {TrackPoint} from '@dashcam/core/tracks/trackPoint';
+
+import {offsetCoordinates} from '../simulator/displacement';
 
 /** A precise fix in São Paulo, heading east at 10 m/s. */
 export function createTestPoint(overrides: Partial<TrackPoint> = {}): TrackPoint {

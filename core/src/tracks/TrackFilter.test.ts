@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import {offsetCoordinates} from '../../../dev/simulator/displacement';
 import {createTestPoint, createTestTrack} from '../../../dev/testing/createTestTrack';
-import {offsetCoordinates} from './geodesy';
 import {GPS_WEEK_ROLLOVER_MS} from './normalizeFix';
 import {encodeTrackChunk} from './trackChunk';
 import {TrackFilter} from './TrackFilter';

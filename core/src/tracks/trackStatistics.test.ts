@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import {offsetCoordinates} from '../../../dev/simulator/displacement';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
-import {offsetCoordinates} from './geodesy';
 import type {TrackPoint} from './trackPoint';
 import {
   computeTrackStatistics,
