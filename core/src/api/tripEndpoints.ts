@@ -57,6 +57,14 @@ export const tripEndpoints = {
     query: pageQuerySchema,
     response: createPageSchema(listedTripSchema),
   },
+  listDeletedTrips: {
+    method: 'GET',
+    path: '/v1/deleted-trips',
+    summary: 'List the trips deleted in the last 90 days. A trip that expired is not among them.',
+    access: 'session',
+    query: pageQuerySchema,
+    response: createPageSchema(z.object({id: idSchema})),
+  },
   deleteTrip: {
     method: 'DELETE',
     path: '/v1/trips/:tripId',

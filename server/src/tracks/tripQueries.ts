@@ -93,6 +93,24 @@ export function listTrips(
     .execute();
 }
 
+/** Returns one page: the deleted trips whose id is greater than `cursor`. */
+export function listDeletedTrips(
+  database: Database,
+  userId: string,
+  cursor: string | undefined,
+  timestamp: number,
+): Promise<{id: string}[]> {
+  const tombstones = database
+    .selectFrom('tombstones')
+    .where(builder => builder.and({userId, kind: 'trip'}))
+    .where('expiresAt', '>', timestamp);
+  return (cursor === undefined ? tombstones : tombstones.where('id', '>', cursor))
+    .select('id')
+    .orderBy('id')
+    .limit(API_LIMITS.pageSize)
+    .execute();
+}
+
 async function loadRoutes(
   database: Database,
   tripQuery: SelectQueryBuilder<Schema, 'trips', object>,

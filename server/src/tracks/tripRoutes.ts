@@ -10,7 +10,13 @@ import {deleteMediaRows} from '../media/mediaQueries';
 import {deleteRecord} from '../retention/tombstones';
 import {assertValidPeriod} from './assertValidPeriod';
 import {storeRoute} from './routeUpload';
-import {deleteTrip, findPeriodRoutes, findTripRoute, listTrips} from './tripQueries';
+import {
+  deleteTrip,
+  findPeriodRoutes,
+  findTripRoute,
+  listDeletedTrips,
+  listTrips,
+} from './tripQueries';
 
 export function registerTripRoutes(server: FastifyInstance, context: ServerContext): void {
   const {database, clock} = context;
@@ -34,6 +40,11 @@ export function registerTripRoutes(server: FastifyInstance, context: ServerConte
 
   registerEndpoint(server, context, tripEndpoints.listTrips, async ({account, query}) => {
     const trips = await listTrips(database, account.id, query.cursor, clock.getTimestamp());
+    return createPage(trips, API_LIMITS.pageSize, trip => trip.id);
+  });
+
+  registerEndpoint(server, context, tripEndpoints.listDeletedTrips, async ({account, query}) => {
+    const trips = await listDeletedTrips(database, account.id, query.cursor, clock.getTimestamp());
     return createPage(trips, API_LIMITS.pageSize, trip => trip.id);
   });
 
