@@ -17,6 +17,7 @@ export async function auditScreen(page: Page): Promise<string[]> {
     .filter({visible: true});
   const faults = [
     ...(await texts.evaluateAll(findTextFaults, UNTRANSLATED_PATTERN)),
+    ...(await texts.evaluateAll(findOverlappingTexts)),
     ...(await controls.evaluateAll(findControlFaults, MIN_TOUCH_TARGET)),
   ];
   return [...new Set(faults)];
@@ -79,6 +80,45 @@ function findTextFaults(elements: Element[], untranslatedPattern: string): strin
     })
       .filter(([, isFaulty]) => isFaulty)
       .map(([fault]) => `${fault}: "${element.textContent.slice(0, 60)}"`),
+  );
+}
+
+/** Runs in the page, so it can use only its parameters. */
+function findOverlappingTexts(elements: Element[]): string[] {
+  const TOLERANCE_PX = 3;
+
+  function intersectRects(first: DOMRect, second: DOMRect): DOMRect {
+    const left = Math.max(first.left, second.left);
+    const top = Math.max(first.top, second.top);
+    const width = Math.max(0, Math.min(first.right, second.right) - left);
+    const height = Math.max(0, Math.min(first.bottom, second.bottom) - top);
+    return new DOMRect(left, top, width, height);
+  }
+
+  /** The part of the text's box that holds glyphs and that no ancestor clips or scrolls away. */
+  function getVisibleRect(element: Element): DOMRect {
+    const range = new Range();
+    range.selectNodeContents(element);
+    let rect = intersectRects(range.getBoundingClientRect(), element.getBoundingClientRect());
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      if (getComputedStyle(parent).overflow !== 'visible') {
+        rect = intersectRects(rect, parent.getBoundingClientRect());
+      }
+    }
+    return rect;
+  }
+
+  const texts = elements
+    .filter(element => element.checkVisibility({opacityProperty: true}))
+    .map(element => ({element, rect: getVisibleRect(element)}));
+  return texts.flatMap((first, index) =>
+    texts
+      .slice(index + 1)
+      .filter(second => {
+        const {width, height} = intersectRects(first.rect, second.rect);
+        return Math.min(width, height) > TOLERANCE_PX && !first.element.contains(second.element);
+      })
+      .map(second => `overlap: "${first.element.textContent}" and "${second.element.textContent}"`),
   );
 }
 

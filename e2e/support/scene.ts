@@ -1,15 +1,15 @@
-import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import type {Page} from '@playwright/test';
 
 import {auditScreen} from './auditScreen';
+import {CONTACT_SHEET_VIEWPORT, type Screenshot, writeContactSheet} from './contactSheet';
 import {expect, test} from './fixtures';
 import type {Phone} from './Phone';
 import {parseVariant, parseVariants, type Variant} from './screenshotVariants';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const VARIANTS = parseVariants(process.env.VARIANTS);
+const VARIANT_SELECTION = process.env.VARIANTS ?? 'all';
 const BASE_VARIANT = parseVariant('dark-en');
 const HIDDEN_NOTICE_STYLE = '[data-testid=toastAnimatedContainer] {display: none}';
 
@@ -20,48 +20,48 @@ interface CaptureOptions {
   prepare?: () => Promise<unknown>;
   /** Notices disappear in real time, so pictures leave them out unless this is set. */
   showsNotice?: boolean;
+  /** For screens that are used in landscape. */
+  includesLandscape?: boolean;
 }
 
 /**
  * A scene drives the app once, in English. Each `capture` then switches theme, language and size
  * in place, and writes `screenshots/<name>/<variant>.png` and a contact sheet, `screenshots/<name>.png`.
- * It prints the faults that `auditScreen` finds in each variant.
+ * A fault that `auditScreen` finds is printed, and fails the scene at its end.
  */
-export const scene = test.extend<{
-  capture: (name: string, options?: CaptureOptions) => Promise<void>;
-}>({
-  capture: ({phone: scenePhone, browser}, use) =>
-    use(async (name, {phone = scenePhone, ...options} = {}) => {
-      const figures = [];
-      for (const variant of VARIANTS) {
-        const image = await takeScreenshot(phone, name, variant, options);
+export const scene = test.extend<
+  {capture: (name: string, options?: CaptureOptions) => Promise<void>},
+  {contactSheetPage: Page}
+>({
+  contactSheetPage: [
+    async ({browser}, use) =>
+      use(await browser.newPage({deviceScaleFactor: 1, viewport: CONTACT_SHEET_VIEWPORT})),
+    {scope: 'worker'},
+  ],
+
+  capture: async ({phone: scenePhone, contactSheetPage}, use) => {
+    let faultCount = 0;
+    await use(async (name, {phone = scenePhone, includesLandscape = false, ...options} = {}) => {
+      const screenshots: Screenshot[] = [];
+      for (const variant of parseVariants(VARIANT_SELECTION, includesLandscape)) {
+        screenshots.push({variant, image: await takeScreenshot(phone, name, variant, options)});
         const faults = await auditScreen(phone.page);
         faults.forEach(fault => console.warn(`AUDIT ${name}/${variant.name} ${fault}`));
-        figures.push(formatFigure(variant, image));
+        faultCount += faults.length;
       }
       await applyVariant(phone, BASE_VARIANT);
-
-      const sheetPage = await browser.newPage({
-        deviceScaleFactor: 1,
-        viewport: {width: 1640, height: 100},
-      });
-      await sheetPage.setContent(
-        `<body style="display: flex; flex-wrap: wrap; gap: 16px; width: fit-content; margin: 0; padding: 16px;
-          background: #555c66; color: #fff; font: 14px sans-serif">${figures.join('')}`,
-      );
-      await writeFile(
-        path.join(OUTPUT_DIRECTORY, `${name}.png`),
-        await sheetPage.locator('body').screenshot(),
-      );
-      await sheetPage.close();
-    }),
+      const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+      await writeContactSheet(contactSheetPage, screenshots, outputPath);
+    });
+    expect(faultCount, 'AUDIT lines').toBe(0);
+  },
 });
 
 export async function takeScreenshot(
   phone: Phone,
   name: string,
   variant: Variant,
-  {prepare, showsNotice = false}: Omit<CaptureOptions, 'phone'> = {},
+  {prepare, showsNotice = false}: Pick<CaptureOptions, 'prepare' | 'showsNotice'> = {},
 ): Promise<Buffer> {
   await applyVariant(phone, variant);
   await prepare?.();
@@ -86,7 +86,7 @@ async function waitForRendering(page: Page): Promise<void> {
   await page.evaluate(async () => {
     for (
       let stableFrameCount = 0, frameCount = 0, lastLayout = '';
-      stableFrameCount < 6 && frameCount < 120;
+      stableFrameCount < 4 && frameCount < 120;
       frameCount++
     ) {
       await new Promise(requestAnimationFrame);
@@ -99,9 +99,4 @@ async function waitForRendering(page: Page): Promise<void> {
     await Promise.allSettled([...document.images].map(image => image.decode()));
   });
   await expect(page.locator('[data-testid=map][aria-busy=true]:visible')).toHaveCount(0);
-}
-
-function formatFigure({name, viewport}: Variant, image: Buffer): string {
-  const source = `data:image/png;base64,${image.toString('base64')}`;
-  return `<div><img width="${viewport.width}" src="${source}"><br>${name}</div>`;
 }

@@ -8,27 +8,41 @@ export interface Variant {
   viewport: {width: number; height: number};
 }
 
-const DEFAULT_NAMES = ['', '-small'].flatMap(size =>
-  ['dark-en', 'light-en', 'dark-pt', 'light-pt'].map(name => name + size),
-);
-const PRESETS: Record<string, string[]> = {
-  default: DEFAULT_NAMES,
-  quick: ['dark-en', 'light-pt', 'dark-pt-small', 'light-pt-small-text150'],
-  all: [
-    ...DEFAULT_NAMES,
-    'light-en-text150',
-    'dark-pt-small-text150',
-    'dark-en-landscape',
-    'light-pt-small-landscape',
-  ],
-};
-const OPTIONS = ['dark', 'light', 'en', 'pt', 'small', 'landscape', 'text150'];
+interface Preset {
+  portrait: string[];
+  /** Added for the screens that are used in landscape. */
+  landscape: string[];
+}
 
-/** `selection` lists presets and variants, separated by commas, such as `dark-en,light-pt-small`. */
-export function parseVariants(selection = 'default'): Variant[] {
+const PRESETS: Record<string, Preset> = {
+  all: {
+    portrait: ['', '-small'].flatMap(size =>
+      ['dark-en', 'light-en', 'light-pt', 'dark-pt', 'dark-pt-text150'].map(name => name + size),
+    ),
+    landscape: [
+      'dark-en-landscape',
+      'light-pt-landscape-text150',
+      'light-en-small-landscape',
+      'dark-pt-small-landscape-text150',
+    ],
+  },
+  quick: {
+    portrait: ['dark-en', 'light-pt', 'dark-pt-small', 'light-pt-small-text150'],
+    landscape: ['dark-pt-landscape', 'dark-pt-small-landscape-text150'],
+  },
+};
+const OPTIONS = ['dark', 'light', 'en', 'pt', 'small', 'tall', 'landscape', 'text150'];
+/** Shows at once what a phone shows by scrolling. */
+const TALL_HEIGHT = 1600;
+
+/** `selection` lists presets and variants, separated by commas, such as `quick,light-pt-tall`. */
+export function parseVariants(selection: string, includesLandscape: boolean): Variant[] {
   return selection
     .split(',')
-    .flatMap(name => PRESETS[name] ?? name)
+    .flatMap(name => {
+      const preset = PRESETS[name];
+      return preset ? [...preset.portrait, ...(includesLandscape ? preset.landscape : [])] : name;
+    })
     .map(parseVariant);
 }
 
@@ -39,7 +53,8 @@ export function parseVariant(name: string): Variant {
       `Variant (${name}) must be ${Object.keys(PRESETS).join(', ')} or a combination of ${OPTIONS.join(', ')}`,
     );
   }
-  const [width, height] = SCREEN_SIZES[options.includes('small') ? 'small' : 'regular'];
+  const [width, screenHeight] = SCREEN_SIZES[options.includes('small') ? 'small' : 'regular'];
+  const height = options.includes('tall') ? TALL_HEIGHT : screenHeight;
   return {
     name,
     theme: options.includes('light') ? 'light' : 'dark',
