@@ -1,4 +1,3 @@
-import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 
 import type {Services} from '../../src/app/createServices';
@@ -10,6 +9,7 @@ import {
 import {FakeClock} from '../fakes/FakeClock';
 import {createSyntheticVideoSource} from '../fakes/syntheticVideoSource';
 import type {ServerProcess} from '../server/testing/startServerProcess';
+import {offsetCoordinates} from '../simulator/displacement';
 import {
   createBumpPhase,
   createCollisionPhase,
