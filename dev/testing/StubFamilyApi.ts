@@ -62,10 +62,11 @@ export class StubFamilyApi extends StubApi {
     this.stubOutput(familyEndpoints.endLiveTrip, () => undefined);
     this.stubOutput(familyEndpoints.acceptInvite, () => undefined);
     this.stubOutput(familyEndpoints.deleteGrant, () => undefined);
-    this.stubOutput(familyEndpoints.createInvite, () => ({
-      code: 'ABCDEF234',
-      expiresAt: getTimestamp(),
-    }));
+    this.stubOutput(familyEndpoints.cancelInvites, () => void (this.hasOpenInvite = false));
+    this.stubOutput(familyEndpoints.createInvite, () => {
+      this.hasOpenInvite = true;
+      return {code: 'ABCDEF234', expiresAt: getTimestamp()};
+    });
     this.stubOutput(familyEndpoints.listFollowedPeople, () => ({
       people: this.people,
       serverTimestamp: getTimestamp(),

@@ -8,11 +8,8 @@ import {RecordingNotifier} from '../../src/features/recording/RecordingNotifier'
 import {insertTrackChunk} from '../../src/features/recording/trackQueries';
 import {saveTrip, TRIP_COLUMNS} from '../../src/features/recording/tripQueries';
 import {SettingsStore} from '../../src/features/settings/SettingsStore';
-import {
-  createSyncServices,
-  startSync,
-  type SyncServices,
-} from '../../src/features/sync/createSyncServices';
+import {createSyncServices, type SyncServices} from '../../src/features/sync/createSyncServices';
+import {startSync} from '../../src/features/sync/startSync';
 import {createFakePlatform, type FakePlatform} from '../fakes/createFakePlatform';
 import {createTestTrack} from './createTestTrack';
 import {StubApi, TEST_EMAIL} from './StubApi';

@@ -15,11 +15,8 @@ import {
   type RecordingServices,
 } from '../features/recording/createRecordingServices';
 import {StorageCleaner} from '../features/storage/StorageCleaner';
-import {
-  createSyncServices,
-  startSync,
-  type SyncServices,
-} from '../features/sync/createSyncServices';
+import {createSyncServices, type SyncServices} from '../features/sync/createSyncServices';
+import {startSync} from '../features/sync/startSync';
 import {deleteExports} from '../files/exportFiles';
 import type {Platform} from '../platform/platform';
 import {type BaseServices, createBaseServices} from './createBaseServices';

@@ -69,6 +69,12 @@ export const familyEndpoints = {
     access: 'session',
     response: inviteSchema,
   },
+  cancelInvites: {
+    method: 'DELETE',
+    path: '/v1/family/invites',
+    summary: 'Cancel every unused code of this account.',
+    access: 'session',
+  },
   acceptInvite: {
     method: 'POST',
     path: '/v1/family/grants',

@@ -5,7 +5,7 @@ import {assertFeature} from '../account/assertFeature';
 import type {ServerContext} from '../context';
 import {registerEndpoint} from '../http/registerEndpoint';
 import {listFollowedPeople} from './followedPeople';
-import {deleteGrant, listViewers} from './grantQueries';
+import {deleteGrant, deleteInvites, listViewers} from './grantQueries';
 import {acceptInvite, createInvite} from './invites';
 import {saveLiveUpdate} from './livePositions';
 
@@ -14,6 +14,10 @@ export function registerFamilyRoutes(server: FastifyInstance, context: ServerCon
 
   registerEndpoint(server, context, familyEndpoints.createInvite, ({account}) =>
     createInvite(context, account),
+  );
+
+  registerEndpoint(server, context, familyEndpoints.cancelInvites, ({account}) =>
+    deleteInvites(database, account.id),
   );
 
   registerEndpoint(server, context, familyEndpoints.acceptInvite, ({account, body}) =>

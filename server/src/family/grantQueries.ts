@@ -18,6 +18,10 @@ export async function countGrants(
   return grantCount;
 }
 
+export async function deleteInvites(database: Database, ownerId: string): Promise<void> {
+  await database.deleteFrom('familyInvites').where('userId', '=', ownerId).execute();
+}
+
 /**
  * Does nothing unless `userId` is the grant's owner or its viewer. A removal by the owner also
  * cancels the open invites, with one of which the viewer could come back.
@@ -31,7 +35,7 @@ export function deleteGrant(database: Database, grantId: string, userId: string)
       .returning('userId')
       .executeTakeFirst();
     if (grant?.userId === userId) {
-      await transaction.deleteFrom('familyInvites').where('userId', '=', userId).execute();
+      await deleteInvites(transaction, userId);
     }
   });
 }

@@ -134,6 +134,18 @@ it('refuses an earlier code from a viewer whom the owner has removed', async () 
   await expect(acceptInvite(viewer)).rejects.toMatchObject({code: 'invalid_code'});
 });
 
+it('refuses a code that the owner has cancelled', async () => {
+  await owner.callEndpoint(familyEndpoints.cancelInvites);
+
+  await expect(acceptInvite(viewer)).rejects.toMatchObject({code: 'invalid_code'});
+});
+
+it("keeps the owner's invites when another account cancels its own", async () => {
+  await viewer.callEndpoint(familyEndpoints.cancelInvites);
+
+  expect(await readInviteRows()).toHaveLength(1);
+});
+
 it('keeps the open invites when a viewer leaves', async () => {
   await grantAccess(owner, viewer);
   const [{grantId}] = await fetchViewers();

@@ -2,9 +2,11 @@ import {type Account, accountEndpoints} from '@dashcam/core/api/accountEndpoints
 import type {Language} from '@dashcam/core/language';
 import {CONSENT_VERSION} from '@dashcam/core/privacy/consent';
 
+import {logFailure} from '../../concurrency/logFailure';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {SettingsStore} from '../settings/SettingsStore';
 import type {ApiClient} from '../sync/ApiClient';
+import {hasErrorCode} from '../sync/requestErrors';
 import type {SyncNotifier} from '../sync/SyncNotifier';
 import {deleteAccountJobs} from '../sync/uploadJobQueries';
 import {
@@ -16,6 +18,7 @@ import {
   unassignTrips,
 } from './accountQueries';
 import type {AccountStore} from './AccountStore';
+import type {SessionStore} from './SessionStore';
 
 /** Deleting an account also deletes its files. */
 const DELETION_TIMEOUT_MS = 60_000;
@@ -31,6 +34,7 @@ interface AccountManagerDependencies {
   database: Database;
   api: ApiClient;
   account: AccountStore;
+  session: SessionStore;
   settings: Pick<SettingsStore, 'values'>;
   syncNotifier: SyncNotifier;
   isTripActive: () => boolean;
@@ -81,11 +85,23 @@ export class AccountManager {
 
   /** Works offline. The account's trips and queued uploads stay, hidden until it signs in again. */
   async signOut(): Promise<void> {
-    const {api, account} = this.dependencies;
     this.assertCanLeaveAccount();
-    // Offline, the server keeps a token that no phone holds any more.
-    api.callEndpoint(accountEndpoints.signOut, {}).catch(() => undefined);
-    await account.endSession();
+    await this.dependencies.account.endSession();
+    void this.revokeRetiredTokens();
+  }
+
+  /** Never rejects. A token that the server could not be told of stays for the next call. */
+  async revokeRetiredTokens(): Promise<void> {
+    const {api, session} = this.dependencies;
+    for (const token of await session.listRetiredTokens().catch(() => [])) {
+      const isRevoked = await api.callEndpoint(accountEndpoints.signOut, {token}).then(
+        () => true,
+        (error: unknown) => hasErrorCode(error, 'unauthorized'),
+      );
+      if (isRevoked) {
+        await logFailure('Deleting a revoked token', session.deleteRetiredToken(token));
+      }
+    }
   }
 
   /** Nothing changes on the phone unless the server confirms the deletion. */
@@ -106,10 +122,12 @@ export class AccountManager {
   async adoptGuestTrips(): Promise<void> {
     const {database, syncNotifier} = this.dependencies;
     const accountId = this.requireAccountId();
-    await database.runTransaction(async transaction => {
+    const adoptedTripIds = await database.runTransaction(async transaction => {
       const tripIds = await assignGuestTrips(transaction, accountId);
       await syncNotifier.notifyListeners('guestTripsAdopted', {transaction, accountId, tripIds});
+      return tripIds;
     });
+    await syncNotifier.notifyListeners('adoptionCommitted', {accountId, tripIds: adoptedTripIds});
   }
 
   private async releaseLocalData(transaction: QueryExecutor, accountId: string): Promise<void> {

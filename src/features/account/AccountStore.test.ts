@@ -28,12 +28,12 @@ describe('session', () => {
     expect(JSON.stringify(rows)).not.toContain('token-of');
   });
 
-  it('deletes a token that the keychain kept from an earlier installation', async () => {
+  it('does not use a token that the keychain kept from an earlier installation', async () => {
     const {secureStore} = (await launchSignedInPhone()).platform;
 
     await SyncTestPhone.launch(await createFakePlatform({secureStore}));
 
-    expect(secureStore.items.size).toBe(0);
+    expect(await secureStore.getItem('session')).toBeNull();
   });
 
   it('keeps the account without a session when the token is revoked', async () => {
@@ -55,6 +55,23 @@ describe('session', () => {
 });
 
 describe('entitlement', () => {
+  it('is not replaced by a refresh that was answered before a purchase', async () => {
+    const {account, platform, stubApi} = await launchSignedInPhone();
+    const {fetchResponse} = platform.httpClient;
+    const planExpiresAt = stubApi.serverTimestamp + DAY_MS;
+    platform.httpClient.fetchResponse = async (url, request) => {
+      await account.updateAccount({
+        account: {...stubApi.account, plan: 'pro', planExpiresAt},
+        serverTimestamp: stubApi.serverTimestamp + 1,
+      });
+      return fetchResponse(url, request);
+    };
+
+    await account.refreshAccount();
+
+    expect(account.entitlement.isTrial).toBe(false);
+  });
+
   it('is a 30-day Pro trial for a new account', async () => {
     const {account} = await launchSignedInPhone();
 

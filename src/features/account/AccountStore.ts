@@ -113,9 +113,15 @@ export class AccountStore {
     this.updateServerTimestamp();
     try {
       await this.loadSession();
-      await this.updateAccount(
-        await this.dependencies.api.callEndpoint(accountEndpoints.getAccount, {}),
-      );
+      const earlierCache = this.cache;
+      const response = await this.dependencies.api.callEndpoint(accountEndpoints.getAccount, {});
+      // A slow response must not undo a purchase or a consent that was confirmed meanwhile.
+      if (
+        this.cache === earlierCache ||
+        response.serverTimestamp >= this.confirmedServerTimestamp
+      ) {
+        await this.updateAccount(response);
+      }
       return true;
     } catch {
       return false;
@@ -146,7 +152,7 @@ export class AccountStore {
     return this.changes.enqueueOperation(async () => {
       await writePreference(database, PREFERENCE_KEY, null);
       this.setCache(null);
-      await session.deleteToken();
+      await session.retireToken();
     });
   }
 

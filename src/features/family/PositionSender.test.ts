@@ -69,7 +69,7 @@ it('sends no backlog after a time offline', async () => {
   const earlierCount = getUpdates().length;
   const reconnectedAt = harness.platform.clock.getTimestamp();
 
-  harness.platform.network.setConnectionType('cellular');
+  harness.platform.network.setConnectionType('metered');
   await drive(15);
 
   const updates = getUpdates().slice(earlierCount);
@@ -134,6 +134,36 @@ it('stops when the account can no longer upload', async () => {
   await drive(30);
 
   expect(getUpdates()).toHaveLength(1);
+});
+
+describe('after signing in during a guest trip', () => {
+  beforeEach(async () => {
+    await harness.services.accountManager.signOut();
+    await startDriving(5);
+    await harness.services.accountManager.signIn(TEST_EMAIL, '123456');
+  });
+
+  it('sends no position', async () => {
+    await drive(30);
+
+    expect(getUpdates()).toEqual([]);
+  });
+
+  it('names no active viewer', async () => {
+    const {viewers} = harness.services.family;
+
+    await viewers.refreshViewers();
+
+    expect(viewers.activeViewers).toEqual([]);
+  });
+
+  it('starts once the trip is adopted', async () => {
+    await harness.services.accountManager.adoptGuestTrips();
+
+    await drive(15);
+
+    expect(getUpdates()).toHaveLength(1);
+  });
 });
 
 it('sends the end of the trip', async () => {

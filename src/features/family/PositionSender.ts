@@ -72,7 +72,7 @@ export class PositionSender {
   }
 
   private isSharing(liveTrip: LiveTrip): boolean {
-    return this.liveTrip === liveTrip && this.dependencies.viewers.isSharing;
+    return this.liveTrip === liveTrip && this.dependencies.viewers.isSharingTrip;
   }
 
   private sendLatestPoint(liveTrip: LiveTrip): Promise<void> {

@@ -18,10 +18,14 @@ const MAX_LIST_AGE_MS = 5 * 60_000;
 export class ViewerStore {
   /** `null` until the server has answered. */
   viewers: Viewer[] | null = null;
+  /** A code that this account issued can still be used. */
+  hasOpenInvite = false;
   hasRefreshFailed = false;
 
+  /** The owner of the running trip; `null` for a guest trip. */
+  private tripAccountId: string | null = null;
   private serverClock: ServerClock | null = null;
-  /** The server's time until which nobody is expected to join. */
+  /** The server's time until which nobody is expected to join, unless an invite is open. */
   private freshUntil = 0;
   private readonly requests = new RequestSequence();
 
@@ -43,9 +47,18 @@ export class ViewerStore {
     return this.hasPlan && this.dependencies.account.canUpload;
   }
 
-  /** The viewers who are sent this phone's position during a trip. */
+  /** False for a trip that began before sign-in, until it is backed up to the account. */
+  get isSharingTrip(): boolean {
+    return this.isSharing && this.tripAccountId === this.dependencies.account.accountId;
+  }
+
+  /** The viewers who are sent the running trip's position. */
   get activeViewers(): Viewer[] {
-    return this.isSharing ? (this.viewers ?? []) : [];
+    return this.isSharingTrip ? (this.viewers ?? []) : [];
+  }
+
+  setTripAccountId(accountId: string | null): void {
+    this.tripAccountId = accountId;
   }
 
   /** An estimate from the last response; the phone's time before the first. */
@@ -63,7 +76,7 @@ export class ViewerStore {
 
   /** Never rejects. */
   async refreshViewersIfStale(): Promise<void> {
-    if (this.getServerTimestamp() >= this.freshUntil) {
+    if (this.hasOpenInvite || this.getServerTimestamp() >= this.freshUntil) {
       await this.refreshViewers();
     }
   }
@@ -81,9 +94,13 @@ export class ViewerStore {
 
   async createInvite(): Promise<Invite> {
     const invite = await this.dependencies.api.callEndpoint(familyEndpoints.createInvite, {});
-    this.requests.discardPendingRequests();
-    this.freshUntil = 0;
+    this.setHasOpenInvite(true);
     return invite;
+  }
+
+  async cancelInvites(): Promise<void> {
+    await this.dependencies.api.callEndpoint(familyEndpoints.cancelInvites, {});
+    this.setHasOpenInvite(false);
   }
 
   /** The viewer stays listed until the server confirms, because until then they can still see. */
@@ -95,6 +112,7 @@ export class ViewerStore {
   clearViewers(): void {
     this.requests.discardPendingRequests();
     this.viewers = null;
+    this.hasOpenInvite = false;
     this.hasRefreshFailed = false;
     this.freshUntil = 0;
   }
@@ -103,7 +121,8 @@ export class ViewerStore {
     const {clock} = this.dependencies;
     this.viewers = viewers;
     this.hasRefreshFailed = false;
-    this.freshUntil = hasOpenInvite ? 0 : serverTimestamp + MAX_LIST_AGE_MS;
+    this.hasOpenInvite = hasOpenInvite;
+    this.freshUntil = serverTimestamp + MAX_LIST_AGE_MS;
     this.serverClock = new ServerClock(clock, {
       serverTimestamp,
       deviceTimestamp: clock.getTimestamp(),
@@ -115,8 +134,14 @@ export class ViewerStore {
     this.freshUntil = 0;
   }
 
-  private dropViewer(grantId: string): void {
+  private setHasOpenInvite(hasOpenInvite: boolean): void {
     this.requests.discardPendingRequests();
+    this.hasOpenInvite = hasOpenInvite;
+  }
+
+  /** The server cancels the open invites with a removal. */
+  private dropViewer(grantId: string): void {
+    this.setHasOpenInvite(false);
     this.viewers = this.viewers?.filter(viewer => viewer.grantId !== grantId) ?? null;
   }
 }

@@ -39,6 +39,8 @@ interface ApiClientDependencies {
 interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Replaces the current session's token. */
+  token?: string;
 }
 
 export class ApiClient {
@@ -51,7 +53,7 @@ export class ApiClient {
   ): Promise<EndpointOutput<E>> {
     const {serverUrl, httpClient, timers, session} = this.dependencies;
     const {path, ...request} = encodeRequest(endpoint, input);
-    const token = endpoint.access === 'session' ? this.requireToken() : null;
+    const token = endpoint.access === 'session' ? (input.token ?? this.requireToken()) : null;
     const headers = {...request.headers, ...(token ? {authorization: `Bearer ${token}`} : {})};
     const timeoutMs =
       (input.timeoutMs ?? DEFAULT_TIMEOUT_MS) +

@@ -110,6 +110,18 @@ it('runs the remaining restorers after one fails, and reports the failure', asyn
   expect([lastRestorer.mock.calls.length, cloudRestore.state]).toEqual([1, 'failed']);
 });
 
+it('runs an urgent restorer before the trips are stored', async () => {
+  const {oldPhone, newPhone, cloudRestore} = await launchTwoPhones();
+  await oldPhone.recordTrip(1, 10);
+  let tripCount;
+  const countTrips = async () => void (tripCount = (await newPhone.listVisibleTrips()).length);
+  cloudRestore.registerRestorer(countTrips, {isUrgent: true});
+
+  await cloudRestore.restoreAll();
+
+  expect(tripCount).toBe(1);
+});
+
 it('does not list the trips again on a reconnection within 15 minutes', async () => {
   const {newPhone} = await launchTwoPhones();
 

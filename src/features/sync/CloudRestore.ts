@@ -33,7 +33,7 @@ interface CloudRestoreDependencies {
   clock: Pick<Clock, 'getTimestamp'>;
 }
 
-/** Brings the account's cloud records to this phone: trips first, then each feature's own. */
+/** Brings the account's cloud records to this phone: the trips, and each feature's own. */
 export class CloudRestore {
   state: 'idle' | 'restoring' | 'failed' = 'idle';
 
@@ -54,8 +54,13 @@ export class CloudRestore {
     );
   }
 
-  registerRestorer(restorer: Restorer): void {
-    this.restorers.push(restorer);
+  /** A restorer runs after the trips are stored, unless `isUrgent` puts it before them. */
+  registerRestorer(restorer: Restorer, {isUrgent = false} = {}): void {
+    if (isUrgent) {
+      this.restorers.unshift(restorer);
+    } else {
+      this.restorers.push(restorer);
+    }
   }
 
   /** Joins a restore that is already running. Never rejects: see `state`. */
