@@ -3,6 +3,8 @@ import type {Unsubscribe} from '../../src/platform/subscription';
 import {Emitter} from './Emitter';
 
 export class FakeAppLifecycle implements AppLifecycle {
+  onRestart: () => void = () => undefined;
+
   private isInForeground = true;
   private readonly changes = new Emitter<boolean>();
 
@@ -12,6 +14,10 @@ export class FakeAppLifecycle implements AppLifecycle {
 
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe {
     return this.changes.subscribe(listener);
+  }
+
+  async restartApp(): Promise<void> {
+    this.onRestart();
   }
 
   setForeground(isForeground: boolean): void {

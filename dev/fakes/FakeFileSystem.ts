@@ -54,7 +54,14 @@ export class FakeFileSystem implements FileSystem {
 
   async openWriter(path: string): Promise<FileWriter> {
     this.writeFile(path, new Uint8Array(0));
-    return {append: async bytes => this.appendFile(path, bytes), close: async () => undefined};
+    return {
+      append: async bytes => this.appendFile(path, bytes),
+      overwrite: async (offset, bytes) => {
+        this.getFile(path).content.overwrite(offset, bytes);
+        this.changes.emit(path);
+      },
+      close: async () => undefined,
+    };
   }
 
   async moveFile(sourcePath: string, targetPath: string): Promise<void> {

@@ -13,6 +13,7 @@ export class FakeLocationProvider implements LocationProvider {
   lastKnownFix: LocationFix | null = null;
   /** The foreground service's notification; `null` while not tracking. */
   notification: TrackingNotification | null = null;
+  serviceSettingsOpenCount = 0;
 
   private readonly foregroundFixes = new Emitter<LocationFix>();
   private onFixes: ((fixes: LocationFix[]) => Promise<void>) | null = null;
@@ -28,6 +29,11 @@ export class FakeLocationProvider implements LocationProvider {
 
   async isServiceEnabled(): Promise<boolean> {
     return this.isEnabled;
+  }
+
+  async openServiceSettings(): Promise<void> {
+    this.serviceSettingsOpenCount += 1;
+    this.permissions.onOpenSystemSettings();
   }
 
   async getLastKnownFix(): Promise<LocationFix | null> {

@@ -2,6 +2,8 @@
 export interface FileContent {
   readonly sizeBytes: number;
   append(bytes: Uint8Array): void;
+  /** `bytes` must end within `sizeBytes`. */
+  overwrite(offset: number, bytes: Uint8Array): void;
   /** The range `[startByte, endByte)`, clamped to `sizeBytes`. */
   read(startByte: number, endByte: number): Promise<Uint8Array>;
   getUri(path: string): string;
@@ -21,6 +23,10 @@ export class MemoryFileContent implements FileContent {
     }
     this.buffer.set(bytes, this.sizeBytes);
     this.sizeBytes = sizeBytes;
+  }
+
+  overwrite(offset: number, bytes: Uint8Array): void {
+    this.buffer.set(bytes, offset);
   }
 
   async read(startByte: number, endByte: number): Promise<Uint8Array> {

@@ -1,3 +1,4 @@
+import {reloadAppAsync} from 'expo';
 import {AppState} from 'react-native';
 
 import type {AppLifecycle} from '../platform/appLifecycle';
@@ -16,4 +17,6 @@ export const nativeAppLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
+
+  restartApp: () => reloadAppAsync(),
 };

@@ -12,6 +12,8 @@ export interface FileReader {
 
 export interface FileWriter {
   append(bytes: Uint8Array): Promise<void>;
+  /** Replaces bytes that were already appended. The next `append` still goes to the end. */
+  overwrite(offset: number, bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -16,6 +16,8 @@ export interface TrackingNotification {
 export interface LocationProvider {
   /** False when location is switched off for the whole device. */
   isServiceEnabled(): Promise<boolean>;
+  /** Opens the device's location switch on Android. iOS can only open the app's own settings. */
+  openServiceSettings(): Promise<void>;
   getLastKnownFix(): Promise<LocationFix | null>;
   /** Foreground updates for the Home map. */
   watchPosition(onFix: (fix: LocationFix) => void): Unsubscribe;

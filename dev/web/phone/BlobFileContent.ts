@@ -19,6 +19,13 @@ export class BlobFileContent implements FileContent {
     this.releaseUri();
   }
 
+  overwrite(offset: number, bytes: Uint8Array): void {
+    const {blob} = this;
+    const tail = blob.slice(offset + bytes.length);
+    this.blob = new Blob([blob.slice(0, offset), new Uint8Array(bytes), tail]);
+    this.releaseUri();
+  }
+
   async read(startByte: number, endByte: number): Promise<Uint8Array> {
     return new Uint8Array(
       await this.clock.trackOperation(this.blob.slice(startByte, endByte).arrayBuffer()),

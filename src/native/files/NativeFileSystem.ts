@@ -53,6 +53,12 @@ export class NativeFileSystem implements FileSystem {
     const handle = file.open(FileMode.WriteOnly);
     return {
       append: async bytes => handle.writeBytes(bytes),
+      async overwrite(offset, bytes) {
+        const endOffset = handle.offset;
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+        handle.offset = endOffset;
+      },
       close: async () => handle.close(),
     };
   }

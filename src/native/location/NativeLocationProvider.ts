@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import {defineTask} from 'expo-task-manager';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
 import type {LocationFix, LocationProvider, TrackingNotification} from '../../platform/location';
 import type {Unsubscribe} from '../../platform/subscription';
@@ -27,6 +27,12 @@ export class NativeLocationProvider implements LocationProvider {
 
   isServiceEnabled(): Promise<boolean> {
     return Location.hasServicesEnabledAsync();
+  }
+
+  openServiceSettings(): Promise<void> {
+    return Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings();
   }
 
   async getLastKnownFix(): Promise<LocationFix | null> {
