@@ -7,6 +7,9 @@ import type {TestClient} from './TestClient';
 import {createEventRecord, createTestFile, type TestFile} from './testRecords';
 import {uploadEvent} from './testRequests';
 
+/** More than the sockets of a loopback connection hold, so an unread download stays running. */
+export const UNBUFFERED_SIZE_BYTES = 30_000_000;
+
 const TUS_HEADERS = {'tus-resumable': '1.0.0'};
 
 export function createPatchHeaders(offsetBytes: number): Record<string, string> {

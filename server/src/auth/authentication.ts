@@ -61,6 +61,10 @@ export async function authenticateToken(
   return session;
 }
 
+function createRevokedSessionError(): ApiError {
+  return new ApiError('invalid_signature', 'The session of this URL is revoked');
+}
+
 /**
  * For a signed URL, which names the session that it was issued to.
  * @throws ApiError `invalid_signature` or `rate_limited`.
@@ -72,7 +76,22 @@ export async function authenticateSignedUrl(
   const sessionId = verifySignedUrl(context, request);
   const session = await findSession(context, sql`sessions.id = ${sessionId}`);
   if (session === null) {
-    throw new ApiError('invalid_signature', 'The session of this URL is revoked');
+    throw createRevokedSessionError();
   }
   return session;
+}
+
+/**
+ * For a response that is still being sent. It counts no request and ignores the URL's expiry.
+ * @throws ApiError `invalid_signature`.
+ */
+export async function assertSessionActive(
+  {database}: ServerContext,
+  sessionId: string,
+): Promise<void> {
+  await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(createRevokedSessionError);
 }

@@ -1,14 +1,13 @@
 import {idSchema} from '@dashcam/core/api/fields';
 import {mediaParamsSchema} from '@dashcam/core/api/mediaEndpoints';
-import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 
-import {authenticateSignedUrl} from '../auth/authentication';
 import {createSignedUrl, signedQuerySchema} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {findMedia, type MediaKey} from './mediaQueries';
+import {sendMediaFile} from './sendMediaFile';
 
 export function createDownloadUrl(
   context: ServerContext,
@@ -19,8 +18,7 @@ export function createDownloadUrl(
 }
 
 export function registerDownloadRoutes(server: FastifyInstance, context: ServerContext): void {
-  const {database, config, clock} = context;
-  server.register(fastifyStatic, {root: config.mediaDirectory, serve: false, cacheControl: false});
+  const {database, clock} = context;
 
   server.withTypeProvider<ZodTypeProvider>().route({
     method: ['GET', 'HEAD'],
@@ -30,15 +28,13 @@ export function registerDownloadRoutes(server: FastifyInstance, context: ServerC
       params: mediaParamsSchema.extend({ownerId: idSchema}),
       querystring: signedQuerySchema.partial(),
     },
-    async handler(request, reply) {
-      const {account} = await authenticateSignedUrl(context, request);
-      const {ownerId, kind, mediaId} = request.params;
-      const key = {userId: ownerId, kind, id: mediaId};
-      const media = await findMedia(database, key, clock.getTimestamp());
-      if (media === undefined || media.userId !== account.id) {
-        throw new ApiError('not_found', `${kind} (${mediaId}) is not stored`);
-      }
-      return reply.sendFile(media.storageKey);
-    },
+    handler: ({params: {ownerId, kind, mediaId}}, reply) =>
+      sendMediaFile(context, reply, async userId => {
+        const media = await findMedia(database, {userId, kind, id: mediaId}, clock.getTimestamp());
+        if (media?.userId !== ownerId) {
+          throw new ApiError('not_found', `${kind} (${mediaId}) is not stored`);
+        }
+        return media;
+      }),
   });
 }

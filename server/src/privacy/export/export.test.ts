@@ -16,7 +16,7 @@ import {
   createTestFile,
   TEST_TIMESTAMP,
 } from '../../../../dev/server/testing/testRecords';
-import {uploadFile} from '../../../../dev/server/testing/testUploads';
+import {UNBUFFERED_SIZE_BYTES, uploadFile} from '../../../../dev/server/testing/testUploads';
 import {TABLE_EXPORTERS} from './tableExporters';
 
 /** Tables that hold nothing about a person. Every other table needs an entry in `TABLE_EXPORTERS`. */
@@ -182,4 +182,15 @@ it('refuses the URL after a sign-out', async () => {
   await client.callEndpoint(accountEndpoints.signOut);
 
   expect((await fetch(url)).status).toBe(403);
+});
+
+it('aborts a running download when another phone revokes its session', async () => {
+  const client = await signIn(server);
+  const otherPhone = await signIn(server, client.account.email);
+  await uploadFile(client, createTestFile('light_copy', {sizeBytes: UNBUFFERED_SIZE_BYTES}));
+  const response = await fetch(await createExportUrl(client));
+
+  await otherPhone.callEndpoint(privacyEndpoints.signOutOtherSessions);
+
+  await expect(response.blob()).rejects.toThrow('terminated');
 });

@@ -4,11 +4,12 @@ import type {FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 
-import {authenticateSignedUrl} from '../../auth/authentication';
+import {assertSessionActive, authenticateSignedUrl} from '../../auth/authentication';
 import {enforceRateLimit, type RateLimit} from '../../auth/rateLimit';
 import {createSignedUrl, signedQuerySchema} from '../../auth/signedUrl';
 import type {ServerContext} from '../../context';
 import {registerEndpoint} from '../../http/registerEndpoint';
+import {sendRevocableStream} from '../../http/sendRevocableStream';
 import {createZipStream} from './createZipStream';
 import {listExportEntries} from './tableExporters';
 
@@ -29,14 +30,15 @@ export function registerExportRoutes(server: FastifyInstance, context: ServerCon
       querystring: signedQuerySchema.partial(),
     },
     async handler(request, reply) {
-      const {account} = await authenticateSignedUrl(context, request);
+      const {account, sessionId} = await authenticateSignedUrl(context, request);
       await enforceRateLimit(context, DOWNLOAD_LIMIT, {userId: account.id});
       const timestamp = context.clock.getTimestamp();
       const entries = listExportEntries({...context, ...request.params, account, timestamp});
-      return reply
+      const archive = createZipStream(entries, new Date(timestamp));
+      reply
         .type('application/zip')
-        .header('content-disposition', 'attachment; filename="dashcam-gps-data.zip"')
-        .send(createZipStream(entries, new Date(timestamp)));
+        .header('content-disposition', 'attachment; filename="dashcam-gps-data.zip"');
+      return sendRevocableStream(reply, archive, () => assertSessionActive(context, sessionId));
     },
   });
 }
