@@ -1,14 +1,12 @@
-import {type PropsWithChildren, type ReactElement, type ReactNode, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Stack} from './Stack';
@@ -20,7 +18,8 @@ import {useIsTouchLocked} from './touchLock';
 import {useAnimatedTarget} from './useAnimatedTarget';
 import {useDragToDismiss} from './useDragToDismiss';
 
-const MIN_PINNED_FOOTER_SCREEN_HEIGHT = 480;
+/** With less room, as in landscape or above the keyboard, a pinned footer would hide the content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 440;
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -28,7 +27,7 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   message?: string;
-  /** Stays in view below the content, unless the screen is so low that both must scroll. */
+  /** Stays in view below the content, unless there is so little room that both must scroll. */
   footer?: ReactNode;
 }
 
@@ -37,6 +36,7 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTouchLocked = useIsTouchLocked();
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
 
   useEffect(() => {
     if (isVisible && isTouchLocked) {
@@ -63,7 +63,12 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <SheetPanel onClose={onClose} {...panelProps} />
+        <View
+          style={styles.availableArea}
+          onLayout={({nativeEvent}) => setAvailableHeight(nativeEvent.layout.height)}
+        >
+          <SheetPanel onClose={onClose} availableHeight={availableHeight} {...panelProps} />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -74,14 +79,14 @@ function SheetPanel({
   message,
   footer,
   onClose,
+  availableHeight,
   children,
-}: Omit<SheetProps, 'isVisible'>): ReactElement {
+}: Omit<SheetProps, 'isVisible'> & {availableHeight: number}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entryOffset = useAnimatedTarget(0, 160);
   const drag = useDragToDismiss(onClose);
-  const {height} = useWindowDimensions();
-  const isFooterPinned = footer !== undefined && height >= MIN_PINNED_FOOTER_SCREEN_HEIGHT;
+  const isFooterPinned = footer !== undefined && availableHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const bottomMargin = {paddingBottom: Math.max(insets.bottom, 20)};
   return (
     <Animated.View
@@ -112,7 +117,13 @@ function SheetPanel({
 }
 
 const useStyles = createStyles(colors => ({
-  scrim: {flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim},
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  availableArea: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   panel: {
     flexShrink: 1,
     width: '100%',
