@@ -1,11 +1,18 @@
 import type {Page} from '@playwright/test';
 
+import {getContrast, MIN_TEXT_CONTRAST, type Rgb} from '../../dev/testing/getContrast';
 import {en} from '../../src/i18n/en';
 import {MIN_TOUCH_TARGET} from '../../src/ui/theme/tokens';
 
 /** Matches a message key or an interpolation that reached the screen. */
 const UNTRANSLATED_PATTERN = `(^|\\s)(${Object.keys(en).join('|')})\\.[a-z]\\w+|\\{\\{|\\b(undefined|NaN)\\b`;
 const IGNORED_SELECTOR = '#system *, [aria-hidden=true] *, [data-testid=toastAnimatedContainer] *';
+
+interface TextColors {
+  text: string;
+  foreground: Rgb;
+  background: Rgb;
+}
 
 /** Describes each layout, accessibility and translation fault of the top screen or sheet. */
 export async function auditScreen(page: Page): Promise<string[]> {
@@ -18,6 +25,7 @@ export async function auditScreen(page: Page): Promise<string[]> {
   const faults = [
     ...(await texts.evaluateAll(findTextFaults, UNTRANSLATED_PATTERN)),
     ...(await texts.evaluateAll(findOverlappingTexts)),
+    ...findContrastFaults(await texts.evaluateAll(readTextColors)),
     ...(await controls.evaluateAll(findControlFaults, MIN_TOUCH_TARGET)),
   ];
   return [...new Set(faults)];
@@ -120,6 +128,31 @@ function findOverlappingTexts(elements: Element[]): string[] {
       })
       .map(second => `overlap: "${first.element.textContent}" and "${second.element.textContent}"`),
   );
+}
+
+/** Runs in the page. Leaves out text that is disabled, or whose background is translucent. */
+function readTextColors(elements: Element[]): TextColors[] {
+  const parseColor = (color: string): number[] => color.match(/[\d.]+/g)!.map(Number);
+  return elements.flatMap(element => {
+    for (let parent: Element | null = element; parent; parent = parent.parentElement) {
+      const background = parseColor(getComputedStyle(parent).backgroundColor);
+      const alpha = background[3] ?? 1;
+      if (alpha === 1 && !element.closest('[aria-disabled=true]')) {
+        const foreground = parseColor(getComputedStyle(element).color);
+        return {text: element.textContent, foreground, background};
+      }
+      if (alpha > 0) {
+        break;
+      }
+    }
+    return [];
+  });
+}
+
+function findContrastFaults(texts: TextColors[]): string[] {
+  return texts
+    .filter(({foreground, background}) => getContrast(foreground, background) < MIN_TEXT_CONTRAST)
+    .map(({text}) => `low contrast: "${text.slice(0, 60)}"`);
 }
 
 /** Runs in the page, so it can use only its parameters. */

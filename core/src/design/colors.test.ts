@@ -1,15 +1,8 @@
+import {getContrast, MIN_TEXT_CONTRAST} from '../../../dev/testing/getContrast';
 import {COLORS} from './colors';
 
-function getLuminance(hexColor) {
-  const [red, green, blue] = [1, 3, 5]
-    .map(offset => parseInt(hexColor.slice(offset, offset + 2), 16) / 255)
-    .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrast(foreground, background) {
-  const luminances = [foreground, background].map(color => getLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
+function parseHexColor(hexColor) {
+  return [1, 3, 5].map(offset => parseInt(hexColor.slice(offset, offset + 2), 16));
 }
 
 const TEXT_COLORS = [
@@ -36,7 +29,9 @@ it.each(['light', 'dark'])('gives all text in the %s scheme a contrast of 4.5', 
   const colors = COLORS[colorScheme];
 
   const failingPairs = COLOR_PAIRS.filter(
-    ([foreground, background]) => getContrast(colors[foreground], colors[background]) < 4.5,
+    ([foreground, background]) =>
+      getContrast(parseHexColor(colors[foreground]), parseHexColor(colors[background])) <
+      MIN_TEXT_CONTRAST,
   );
 
   expect(failingPairs).toEqual([]);
