@@ -23,6 +23,8 @@ export class FakeVehicle {
   hasFuelLevel = true;
   clearBehavior: ClearBehavior = 'accept';
   faults: Fault[] = [];
+  /** Requests for this service get no answer, which the adapter reports as `NO DATA`. */
+  silentService: number | null = null;
   getSpeedKmh = (): number => 0;
 
   get isCan(): boolean {
@@ -30,7 +32,7 @@ export class FakeVehicle {
   }
 
   answerRequest([service = 0, pid = 0]: number[]): EcuResponse[] {
-    if (!this.isIgnitionOn) {
+    if (!this.isIgnitionOn || service === this.silentService) {
       return [];
     }
     const status = STATUS_BY_SERVICE[service];

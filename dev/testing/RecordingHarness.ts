@@ -2,6 +2,7 @@ import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates, TrackPoint} from '@dashcam/core/tracks/trackPoint';
 
 import {createServices, type Services} from '../../src/app/createServices';
+import type {ActiveTrip} from '../../src/features/recording/ActiveTrip';
 import type {Trip, VideoSegment} from '../../src/features/recording/entities';
 import {readTrackPoints} from '../../src/features/recording/readTrackPoints';
 import {selectSegments} from '../../src/features/recording/segmentQueries';
@@ -33,6 +34,14 @@ export class RecordingHarness {
     return new RecordingHarness(platform, await createServices(platform));
   }
 
+  get activeTrip(): ActiveTrip {
+    const {activeTrip} = this.services.recorder;
+    if (!activeTrip) {
+      throw new Error('No trip is running');
+    }
+    return activeTrip;
+  }
+
   /** Kills the app. `whileClosed` changes the phone before the next launch. */
   async relaunch(whileClosed?: (platform: FakePlatform) => void): Promise<RecordingHarness> {
     const platform = await relaunchFakePlatform(this.platform);
@@ -43,6 +52,11 @@ export class RecordingHarness {
   async startTrip(): Promise<void> {
     await this.services.recorder.startTrip();
     await this.platform.clock.advance(0);
+  }
+
+  /** Runs timers without delivering a fix. */
+  advanceSeconds(durationS: number): Promise<void> {
+    return this.platform.clock.advance(durationS * 1000);
   }
 
   /** A fix at the current time and position, at 10 m/s. */

@@ -51,7 +51,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     obd: await createObdServices({...withSync, isTripActive}),
     family: createFamilyServices(withRecording),
     dataExporter: new DataExporter(withSync),
-    currentPosition: new CurrentPositionStore(platform.location),
+    currentPosition: new CurrentPositionStore(platform),
   };
   await startServices(services);
   return services;

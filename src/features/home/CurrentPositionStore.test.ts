@@ -1,3 +1,4 @@
+import {FakeClock} from '../../../dev/fakes/FakeClock';
 import {createTestPoint} from '../../../dev/testing/createTestTrack';
 import {CurrentPositionStore} from './CurrentPositionStore';
 
@@ -7,9 +8,10 @@ const LIVE_FIX = createTestPoint({latitude: 2});
 function watchPosition() {
   const cachedFix = Promise.resolve(CACHED_FIX);
   const location = {getLastKnownFix: () => cachedFix, watchPosition: jest.fn()};
-  const store = new CurrentPositionStore(location);
+  const clock = new FakeClock();
+  const store = new CurrentPositionStore({clock, location});
   store.watchPosition();
-  return {store, cachedFix, emitFix: location.watchPosition.mock.calls[0][0]};
+  return {store, clock, cachedFix, emitFix: location.watchPosition.mock.calls[0][0]};
 }
 
 describe('CurrentPositionStore', () => {
@@ -28,5 +30,14 @@ describe('CurrentPositionStore', () => {
     await cachedFix;
 
     expect(store.position).toBe(LIVE_FIX);
+  });
+
+  it('has a position but no live fix 15 s after the last fix', async () => {
+    const {store, clock, emitFix} = watchPosition();
+    emitFix(LIVE_FIX);
+
+    await clock.advance(15_000);
+
+    expect(store).toMatchObject({position: LIVE_FIX, liveFix: null});
   });
 });

@@ -74,10 +74,14 @@ export class AdapterScanner {
 
   private addDevice({id, name, serviceUuids}: BluetoothDevice): void {
     const hasUartService = serviceUuids.some(uuid => UART_SERVICE_UUIDS.includes(uuid));
-    if ((name === null && !hasUartService) || this.devices.some(device => device.id === id)) {
-      return;
-    }
     const isLikelyAdapter = hasUartService || ADAPTER_NAME_PATTERN.test(name ?? '');
-    this.devices.push({id, name: name ?? id, isLikelyAdapter});
+    // A device spreads its name and its services over several advertisements.
+    const knownDevice = this.devices.find(device => device.id === id);
+    if (knownDevice) {
+      knownDevice.name = name ?? knownDevice.name;
+      knownDevice.isLikelyAdapter ||= isLikelyAdapter;
+    } else if (name !== null || hasUartService) {
+      this.devices.push({id, name: name ?? id, isLikelyAdapter});
+    }
   }
 }

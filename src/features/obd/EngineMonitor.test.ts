@@ -42,12 +42,22 @@ describe('EngineMonitor', () => {
     expect(commands).not.toContain('012F');
   });
 
+  it('keeps the known codes when the reply with the stored codes is lost', async () => {
+    const {harness} = await createConnectedHarness();
+
+    harness.platform.bluetooth.vehicle.silentService = 0x03;
+    await harness.advanceSeconds(16);
+
+    expect(harness.services.obd.engine.faults).toEqual([{code: 'P0301', status: 'stored'}]);
+  });
+
   it('polls RPM more often than coolant', async () => {
     const {harness, commands} = await createConnectedHarness();
 
     await harness.platform.clock.advance(30_000);
 
-    const countRequests = (expected: string) => commands.filter(sent => sent === expected).length;
+    const countRequests = (expected: string) =>
+      commands.filter(command => command === expected).length;
     expect(countRequests('010C')).toBeGreaterThan(2 * countRequests('0105'));
   });
 

@@ -31,6 +31,8 @@ export class EngineMonitor {
   readings: EngineReadings = {...NO_READINGS};
   /** `null` until the codes of the current session have been read. */
   faults: Fault[] | null = null;
+  /** True with `faults` still `null` means that the codes are unreadable. */
+  hasRequestedFaults = false;
   isWarningLightOn = false;
 
   private session: VehicleSession | null = null;
@@ -64,13 +66,18 @@ export class EngineMonitor {
     });
   }
 
+  /** A failure keeps the codes of the last successful read. */
   async refreshFaults(session: VehicleSession): Promise<void> {
-    const {isWarningLightOn} = await session.readMonitorStatus();
-    const faults = await session.readFaults();
-    runInAction(() => {
-      this.isWarningLightOn = isWarningLightOn;
-      this.faults = faults;
-    });
+    try {
+      const monitorStatus = await session.readMonitorStatus();
+      const faults = await session.readFaults(monitorStatus);
+      runInAction(() => {
+        this.isWarningLightOn = monitorStatus.isWarningLightOn;
+        this.faults = faults;
+      });
+    } finally {
+      runInAction(() => (this.hasRequestedFaults = true));
+    }
   }
 
   /** Rejects when no reading succeeds. One that fails alone becomes `null`. */
@@ -119,6 +126,7 @@ export class EngineMonitor {
     this.session = null;
     this.readings = {...NO_READINGS};
     this.faults = null;
+    this.hasRequestedFaults = false;
     this.isWarningLightOn = false;
   }
 }

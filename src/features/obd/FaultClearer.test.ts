@@ -50,6 +50,14 @@ describe('FaultClearer', () => {
     expect(commands).not.toContain('04');
   });
 
+  it('sends nothing when the reply with the stored codes is lost', async () => {
+    const {harness, commands} = await createConnectedHarness();
+    harness.platform.bluetooth.vehicle.silentService = 0x03;
+
+    expect(await clearFaults(harness)).toBe('no_reply');
+    expect(commands).not.toContain('04');
+  });
+
   it('sends nothing while the vehicle is moving', async () => {
     const {harness, commands} = await createConnectedHarness();
     harness.platform.bluetooth.vehicle.getSpeedKmh = () => 5;

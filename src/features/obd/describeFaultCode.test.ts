@@ -6,6 +6,7 @@ describe('describeFaultCode', () => {
     ['P0301', 'Misfire in cylinder 1'],
     ['P0489', 'Emission controls'],
     ['P1340', 'Ignition or misfire (manufacturer’s code)'],
+    ['P2404', 'Emission controls'],
     ['P2A00', 'Engine or transmission'],
     ['C0035', 'Brakes, steering or suspension'],
   ])('describes %s as "%s"', (code, expected) => {

@@ -2,14 +2,14 @@ import type {TFunction} from 'i18next';
 
 import {faultCodes} from '../../i18n/en/faultCodes';
 
-/** SAE J2012 groups codes by their letter and, for P0 and P1 codes, by their third character. */
+/** SAE J2012 groups codes by their letter and, for P0 to P2 codes, by their third character. */
 const SYSTEMS = [
-  [/^P[01][0-2]/, 'fuelAndAir'],
-  [/^P[01]3/, 'ignition'],
-  [/^P[01]4/, 'emissions'],
+  [/^P[0-2][0-2]/, 'fuelAndAir'],
+  [/^P[0-2]3/, 'ignition'],
+  [/^P[0-2]4/, 'emissions'],
   [/^P[01]5/, 'speedAndIdle'],
-  [/^P[01]6/, 'controlUnit'],
-  [/^P[01][7-9]/, 'transmission'],
+  [/^P[0-2]6/, 'controlUnit'],
+  [/^P([01][7-9]|2[78])/, 'transmission'],
   [/^P0[A-E]/, 'hybrid'],
   [/^C/, 'chassis'],
   [/^B/, 'body'],

@@ -114,12 +114,13 @@ export class ActiveTrip {
     return this.initialTrip.vehicleType;
   }
 
+  /** In order of priority. The route's come first, since the status chip reports lost video too. */
   get warnings(): TripWarning[] {
     const warnings: (TripWarning | false)[] = [
       this.isPauseBannerVisible && 'camera_paused',
-      ...this.video.warnings,
       this.locationTracker.isUnavailable && 'location_off',
       this.routeLogger.hasUnsavedPoints && 'route_unsaved',
+      ...this.video.warnings,
     ];
     return warnings.filter(warning => warning !== false);
   }

@@ -50,6 +50,11 @@ export class TripRecorder {
     return this.dependencies.dualCamera.isOffered;
   }
 
+  /** Dual camera is offered and its setting is on. */
+  get isDualCameraEnabled(): boolean {
+    return this.dependencies.dualCamera.isEnabled;
+  }
+
   /** The time on the running trip's clock, which its points and segments share. */
   getTimestamp(): number {
     return (this.activeTrip?.tripClock ?? this.dependencies.clock).getTimestamp();

@@ -51,13 +51,13 @@ export function createRecordingServices({
   ...services
 }: RecordingDependencies): RecordingServices {
   const base = {...platform, ...services, notifier, backgroundTimers};
-  const storage = new StorageStore(base);
   const touchLock = new TouchLock(platform.clock);
   const tripReports = new TripReportStore(services);
   const dualCamera = new DualCameraAccess({
     ...base,
     hasProPlan: () => hasFeature(account.entitlement.tier, 'dualCamera'),
   });
+  const storage = new StorageStore({...base, dualCamera});
   const photoExtractor = new PhotoExtractor(base);
   void logFailure('Detecting dual camera', dualCamera.detectSupport());
 

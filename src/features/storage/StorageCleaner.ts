@@ -1,11 +1,7 @@
 import type {QueryExecutor} from '../../database/Database';
 import type {FileSystem} from '../../platform/fileSystem';
-import {
-  clearFile,
-  listDeletableFiles,
-  STORAGE_CATEGORIES,
-  type StorageCategory,
-} from './storageCategories';
+import {clearFile, listDeletableFiles} from './categoryQueries';
+import {STORAGE_CATEGORIES, type StorageCategory} from './storageCategories';
 
 interface StorageCleanerDependencies {
   platform: {fileSystem: Pick<FileSystem, 'deleteFile'>};
@@ -29,9 +25,10 @@ export interface CategorySummary {
 export class StorageCleaner {
   constructor(private readonly dependencies: StorageCleanerDependencies) {}
 
-  /** Observable. Also refreshes the storage totals. */
+  /** Also refreshes the storage totals. */
   async summarizeCategories(): Promise<CategorySummary[]> {
     const {account, database, history, storage} = this.dependencies;
+    // Reading the observable makes `useQuery` call this again when the history changes.
     void history.revision;
     await storage.refreshUsage();
     return Promise.all(

@@ -113,6 +113,16 @@ describe('reclaimSpace', () => {
     expect(await reclaimSpace()).toEqual([0]);
   });
 
+  it('spares the pre-roll while a range of another trip is retained', async () => {
+    await storeSegments([{sizeBytes: 1200 * MB}]);
+    const {storage} = harness.services;
+    storage.retainSegments({tripId: 'other', fromTimestamp: 0, toTimestamp: 1});
+
+    await storage.reclaimSpace({tripId, fromTimestamp: 30_000, toTimestamp: 60_000});
+
+    expect(storage.usedBytes).toBe(1200 * MB);
+  });
+
   it('deletes the excess once when called twice at a time', async () => {
     await storeSegments([{}, {}, {}]);
     const [, deletedIndexes] = await Promise.all([reclaimSpace(), reclaimSpace()]);
@@ -196,8 +206,6 @@ describe('figures', () => {
 });
 
 describe('during a trip', () => {
-  const getWarnings = () => harness.services.recorder.activeTrip?.warnings;
-
   it('records at 720p with a warning when everything is protected', async () => {
     await storeSegments([{isProtected: true, sizeBytes: 1000 * MB}]);
     await harness.startTrip();
@@ -206,7 +214,7 @@ describe('during a trip', () => {
     expect(harness.platform.camera.openedConfigurations.slice(1)).toMatchObject([
       {quality: '720p'},
     ]);
-    expect(getWarnings()).toEqual(['all_protected']);
+    expect(harness.activeTrip.warnings).toEqual(['all_protected']);
   });
 
   it('keeps the pre-roll when everything else is protected', async () => {
@@ -224,7 +232,7 @@ describe('during a trip', () => {
     await harness.startTrip();
     await harness.drive(5);
 
-    expect(getWarnings()).toEqual(['device_full']);
+    expect(harness.activeTrip.warnings).toEqual(['device_full']);
     expect(await harness.readPoints()).toHaveLength(5);
   });
 
@@ -234,6 +242,6 @@ describe('during a trip', () => {
     harness.platform.fileSystem.setFreeBytes(5000 * MB);
     await harness.platform.clock.advance(15_000);
 
-    expect(harness.services.recorder.activeTrip?.video.status).toBe('recording');
+    expect(harness.activeTrip.video.status).toBe('recording');
   });
 });

@@ -12,6 +12,7 @@ import {
   getRemainingBytes,
   getStorageStatus,
   getUsedBytes,
+  getVideoBytes,
   type StorageSnapshot,
   type StorageStatus,
   type StorageUsage,
@@ -23,10 +24,10 @@ import {
   findOldestLocalPhoto,
   readStorageTotals,
 } from './storageQueries';
-import {getVideoDurationS} from './videoSize';
 
 interface StorageStoreDependencies {
   database: Database;
+  dualCamera: {readonly isEnabled: boolean};
   fileSystem: Pick<FileSystem, 'deleteFile' | 'getFreeBytes'>;
   settings: Pick<SettingsStore, 'values'>;
 }
@@ -38,7 +39,6 @@ export class StorageStore {
   private freeBytes = Infinity;
   /** Concurrent runs would each delete the whole excess. */
   private readonly reclaimQueue = new SerialQueue();
-  /** Oldest first. */
   private readonly retainedRanges = new Set<TripRange>();
 
   constructor(private readonly dependencies: StorageStoreDependencies) {
@@ -67,9 +67,8 @@ export class StorageStore {
     return Math.max(0, getRemainingBytes(this.snapshot));
   }
 
-  /** `remainingBytes` as road video at the chosen quality. */
   get remainingRecordingS(): number {
-    return getVideoDurationS(this.remainingBytes, this.dependencies.settings.values.videoQuality);
+    return this.getRecordingDurationS(this.remainingBytes);
   }
 
   get status(): StorageStatus {
@@ -78,6 +77,13 @@ export class StorageStore {
 
   private get snapshot(): StorageSnapshot {
     return {usage: this.usage, capBytes: this.capBytes, freeBytes: this.freeBytes};
+  }
+
+  /** How long the chosen cameras record into `sizeBytes` at the chosen quality. */
+  getRecordingDurationS(sizeBytes: number): number {
+    const {dualCamera, settings} = this.dependencies;
+    const cameraCount = dualCamera.isEnabled ? 2 : 1;
+    return sizeBytes / (cameraCount * getVideoBytes(settings.values.videoQuality, 1));
   }
 
   /** Event clips count toward the cap and are never deleted here. */
@@ -134,8 +140,8 @@ export class StorageStore {
    */
   private deleteOldestSegment(preRoll: TripRange | null): Promise<number | null> {
     return this.dependencies.database.runTransaction(async transaction => {
-      const [retainedRange = preRoll] = this.retainedRanges;
-      const segment = await findOldestDeletableSegment(transaction, retainedRange);
+      const retainedRanges = [...this.retainedRanges, ...(preRoll ? [preRoll] : [])];
+      const segment = await findOldestDeletableSegment(transaction, retainedRanges);
       if (!segment) {
         return null;
       }

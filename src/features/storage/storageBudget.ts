@@ -32,8 +32,13 @@ export interface StorageSnapshot {
 /** `all_protected` lowers the quality to 720p; `device_full` stops the video. */
 export type StorageStatus = 'ok' | 'all_protected' | 'device_full';
 
+/** The size of one camera's video. */
+export function getVideoBytes(quality: VideoQuality, durationS: number): number {
+  return (VIDEO_BITRATE_BPS[quality] / 8) * durationS;
+}
+
 function getSegmentBytes(quality: VideoQuality): number {
-  return (VIDEO_BITRATE_BPS[quality] / 8) * SEGMENT_DURATION_S;
+  return getVideoBytes(quality, SEGMENT_DURATION_S);
 }
 
 export function getUsedBytes(usage: StorageUsage): number {

@@ -24,22 +24,23 @@ export async function readStorageTotals(database: QueryExecutor): Promise<Storag
   return totals;
 }
 
-/** The oldest finished segment that is not protected, not pinned and does not end in `preRoll`. */
+/** The oldest finished segment that is not protected or pinned, and ends before `retainedRanges`. */
 export async function findOldestDeletableSegment(
   database: QueryExecutor,
-  preRoll: TripRange | null,
+  retainedRanges: readonly TripRange[],
 ): Promise<StoredFile | null> {
+  const rangeCondition = 'AND NOT (trip_id = ? AND started_at + duration_s * 1000 >= ?) ';
   const [segment] = await database.executeQuery<StoredFile>(
     `SELECT ${STORED_FILE_COLUMNS} FROM video_segments AS segment
     WHERE is_protected = 0 AND local_path IS NOT NULL AND state IN ('complete', 'damaged')
-      AND NOT (trip_id IS ? AND started_at + duration_s * 1000 >= ?)
+      ${rangeCondition.repeat(retainedRanges.length)}
       AND NOT EXISTS (
         SELECT 1 FROM segment_pins AS pin
         WHERE pin.trip_id = segment.trip_id AND segment.started_at <= pin.to_timestamp
           AND segment.started_at + segment.duration_s * 1000 >= pin.from_timestamp
       )
     ORDER BY segment.rowid LIMIT 1`,
-    [preRoll?.tripId ?? null, preRoll?.fromTimestamp ?? 0],
+    retainedRanges.flatMap(range => [range.tripId, range.fromTimestamp]),
   );
   return segment ?? null;
 }

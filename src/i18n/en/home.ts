@@ -4,8 +4,9 @@ export const home = {
   start: 'Start',
   startFailed: {
     title: 'The trip could not start',
-    message: 'Check that location is on and that the phone has free storage, then try again.',
+    message: 'Free up some storage on this phone and try again.',
   },
+  dualCamera: '2 cameras',
   routeOnly: 'Route only',
   gpsSearching: 'Finding GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',

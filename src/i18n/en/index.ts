@@ -15,7 +15,7 @@ import {privacy} from './privacy';
 import {recording} from './recording';
 import {settings} from './settings';
 import {sharing} from './sharing';
-import {storageView} from './storageView';
+import {storage} from './storage';
 
 export const en = {
   account,
@@ -35,5 +35,5 @@ export const en = {
   recording,
   settings,
   sharing,
-  storageView,
+  storage,
 };

@@ -4,7 +4,6 @@ export const obd = {
   permission: {
     title: 'Allow Bluetooth',
     message: 'The app reads your engine through a Bluetooth adapter plugged into the OBD-II port.',
-    action: 'Allow',
   },
   bluetooth: {
     off: {title: 'Bluetooth is off', message: 'Turn on Bluetooth to reach your OBD-II adapter.'},
@@ -53,6 +52,8 @@ export const obd = {
   faults: {
     title: 'Fault codes',
     reading: 'Reading codes…',
+    unreadable: 'The codes could not be read',
+    retrying: 'We keep trying.',
     none: 'No fault codes',
     warningLightOn: 'The engine warning light is on.',
     permanentNote: 'Permanent codes go away by themselves once the vehicle confirms the repair.',

@@ -10,11 +10,10 @@ export const recording = {
     starting: 'Starting camera',
     route_only: 'Route only {{elapsedTime}}',
   },
-  settings: 'Settings',
   locked: 'Locked',
+  road: 'Road',
   cabin: 'Cabin',
   searchingGps: 'Searching for GPS',
-  noVideo: 'No video',
   stop: {
     hold: 'Hold to stop',
     action: 'Stop trip',
@@ -33,7 +32,6 @@ export const recording = {
   },
   /** Sixteen points, clockwise from north. */
   compassPoints: 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW',
-  allowCamera: 'Allow',
   warnings: {
     camera_paused: 'Camera paused — route still logging',
     camera_denied: 'No camera access — logging the route only',

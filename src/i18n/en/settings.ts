@@ -12,7 +12,7 @@ export const settings = {
     '1080p': 'Sharpest number plates · {{size}} an hour',
     '720p': 'Less heat and storage · {{size}} an hour',
     microphone: 'Record sound',
-    microphoneDenied: 'Microphone access is off',
+    microphoneDenied: 'Allow the microphone under Permissions',
     dualCamera: 'Road and cabin cameras',
   },
   sensitivity: {

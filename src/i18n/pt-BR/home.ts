@@ -7,8 +7,9 @@ export const home: Translation<typeof en> = {
   start: 'Iniciar',
   startFailed: {
     title: 'Não foi possível iniciar a viagem',
-    message: 'Veja se a localização está ativada e se há espaço no celular, e tente de novo.',
+    message: 'Libere espaço neste celular e tente de novo.',
   },
+  dualCamera: '2 câmeras',
   routeOnly: 'Só rota',
   gpsSearching: 'Buscando GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',

@@ -17,7 +17,7 @@ import {privacy} from './privacy';
 import {recording} from './recording';
 import {settings} from './settings';
 import {sharing} from './sharing';
-import {storageView} from './storageView';
+import {storage} from './storage';
 
 export const ptBR: Translation<typeof en> = {
   account,
@@ -37,5 +37,5 @@ export const ptBR: Translation<typeof en> = {
   recording,
   settings,
   sharing,
-  storageView,
+  storage,
 };

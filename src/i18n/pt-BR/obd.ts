@@ -7,7 +7,6 @@ export const obd: Translation<typeof en> = {
   permission: {
     title: 'Permita o Bluetooth',
     message: 'O app lê o motor por um adaptador Bluetooth ligado à porta OBD-II.',
-    action: 'Permitir',
   },
   bluetooth: {
     off: {
@@ -59,6 +58,8 @@ export const obd: Translation<typeof en> = {
   faults: {
     title: 'Códigos de falha',
     reading: 'Lendo códigos…',
+    unreadable: 'Não foi possível ler os códigos',
+    retrying: 'Seguimos tentando.',
     none: 'Nenhum código de falha',
     warningLightOn: 'A luz de injeção está acesa.',
     permanentNote: 'Códigos permanentes somem sozinhos quando o veículo confirma o conserto.',

@@ -15,7 +15,7 @@ export const settings: Translation<typeof en> = {
     '1080p': 'Placas mais nítidas · {{size}} por hora',
     '720p': 'Menos calor e espaço · {{size}} por hora',
     microphone: 'Gravar som',
-    microphoneDenied: 'Sem acesso ao microfone',
+    microphoneDenied: 'Libere o microfone em Permissões',
     dualCamera: 'Câmeras da via e da cabine',
   },
   sensitivity: {

@@ -7,7 +7,7 @@ import {Button} from '../../../ui/Button';
 /** The navigator shows the Dashboard for as long as the trip runs. */
 export function StartButton(): ReactElement {
   const {t} = useTranslation();
-  const {notices, permissions, recorder} = useServices();
+  const {notices, recorder} = useServices();
   const [isStarting, setIsStarting] = useState(false);
 
   async function startTrip(): Promise<void> {
@@ -20,7 +20,6 @@ export function StartButton(): ReactElement {
         title: t('home.startFailed.title'),
         message: t('home.startFailed.message'),
       });
-      await permissions.refreshStatuses();
     } finally {
       setIsStarting(false);
     }

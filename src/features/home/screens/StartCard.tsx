@@ -19,7 +19,7 @@ import {StorageSummary} from './StorageSummary';
 /** Its details scroll when the text is large, so that Start always stays on screen. */
 export const StartCard = observer(function StartCard(): ReactElement {
   const {t} = useTranslation();
-  const {currentPosition, geocoder, permissions, settings, storage} = useServices();
+  const {currentPosition, geocoder, permissions, recorder, settings, storage} = useServices();
   useFocusEffect(
     useCallback(() => {
       void logFailure('Reading storage usage', storage.refreshUsage());
@@ -28,10 +28,12 @@ export const StartCard = observer(function StartCard(): ReactElement {
 
   const {position} = currentPosition;
   const hasVideo = permissions.isGranted('camera') && storage.status !== 'device_full';
+  const videoQuality = storage.status === 'all_protected' ? '720p' : settings.values.videoQuality;
   const details = [
     position && geocoder.lookup(position.latitude, position.longitude),
     t(`common.vehicles.${settings.values.vehicleType}`),
-    hasVideo ? settings.values.videoQuality : t('home.routeOnly'),
+    hasVideo ? videoQuality : t('home.routeOnly'),
+    hasVideo && recorder.isDualCameraEnabled && t('home.dualCamera'),
   ];
   return (
     <Card variant="floating" style={styles.card}>

@@ -75,13 +75,15 @@ export class VehicleSession {
     return this.sendRequest([LIVE_DATA_SERVICE, MONITOR_STATUS_PID], parseMonitorStatusResponse);
   }
 
-  /** Silence counts as no codes, so call `readMonitorStatus` first. */
-  async readFaults(): Promise<Fault[]> {
+  /** Silence means no codes, unless `storedCodeCount` shows that a reply was lost. */
+  async readFaults({storedCodeCount}: MonitorStatus): Promise<Fault[]> {
     const faults: Fault[] = [];
     for (const status of FAULT_STATUSES) {
-      const codes = await this.sendRequest([FAULT_SERVICES[status]], reply =>
+      const request = this.sendRequest([FAULT_SERVICES[status]], reply =>
         parseDtcResponse(status, reply, this.busType),
-      ).catch(ignoreUnsupported);
+      );
+      const isReplyRequired = status === 'stored' && storedCodeCount > 0;
+      const codes = await (isReplyRequired ? request : request.catch(ignoreUnsupported));
       faults.push(...(codes ?? []).map(code => ({code, status})));
     }
     return faults;

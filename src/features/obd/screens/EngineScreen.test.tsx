@@ -13,13 +13,23 @@ async function openEngineScreen(configurePlatform?: (platform: FakePlatform) => 
     await advanceTime(durationMs);
   };
   await pressButton('Engine', 11_000);
-  return {pressButton};
+  return {platform, pressButton};
 }
 
 it('explains a denied Bluetooth permission', async () => {
   await openEngineScreen(({permissions}) => (permissions.statuses.bluetooth = 'blocked'));
 
   expect(screen.getByText('Allow Bluetooth')).toBeOnTheScreen();
+});
+
+it('opens the system settings when the radio reports that access is denied', async () => {
+  const {platform, pressButton} = await openEngineScreen(({bluetooth}) =>
+    bluetooth.setState('unauthorized'),
+  );
+
+  await pressButton('Open Settings', 0);
+
+  expect(platform.permissions.systemSettingsOpenCount).toBe(1);
 });
 
 it('says that Bluetooth is off', async () => {
@@ -53,6 +63,17 @@ it('shows a dash for an unsupported reading', async () => {
   await pressButton('OBDII', 4000);
 
   expect(screen.getByLabelText('Fuel — %')).toBeOnTheScreen();
+});
+
+it('says that the codes cannot be read', async () => {
+  const {pressButton} = await openEngineScreen(({bluetooth}) => {
+    bluetooth.vehicle.faults = [{code: 'P0301', status: 'stored'}];
+    bluetooth.vehicle.silentService = 0x03;
+  });
+
+  await pressButton('OBDII', 4000);
+
+  expect(screen.getByText('The codes could not be read')).toBeOnTheScreen();
 });
 
 it('opens the empty history without an adapter', async () => {

@@ -25,7 +25,16 @@ export const EngineScreen = observer(function EngineScreen(): ReactElement {
   useEffect(() => (isUsable ? connection.retainConnection() : undefined), [connection, isUsable]);
 
   if (!isPermitted || bluetoothState === 'unauthorized') {
-    const isRequestable = permissions.statuses.bluetooth === 'requestable';
+    const action =
+      permissions.statuses.bluetooth === 'requestable'
+        ? {
+            label: t('permissions.allow'),
+            onPress: () => void permissions.requestPermission('bluetooth'),
+          }
+        : {
+            label: t('common.openSystemSettings'),
+            onPress: () => void permissions.openSystemSettings(),
+          };
     return (
       <DisconnectedLayout>
         <Explainer
@@ -33,10 +42,7 @@ export const EngineScreen = observer(function EngineScreen(): ReactElement {
           tone="accent"
           title={t('obd.permission.title')}
           message={t('obd.permission.message')}
-          action={{
-            label: t(isRequestable ? 'obd.permission.action' : 'common.openSystemSettings'),
-            onPress: () => void permissions.resolvePermission('bluetooth'),
-          }}
+          action={action}
         />
       </DisconnectedLayout>
     );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -16,7 +17,7 @@ export const FaultSection = observer(function FaultSection(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {engine, snapshots} = useServices().obd;
-  const {faults} = engine;
+  const {faults, hasRequestedFaults} = engine;
   const notes = [
     engine.isWarningLightOn && t('obd.faults.warningLightOn'),
     faults?.some(({status}) => status === 'permanent') && t('obd.faults.permanentNote'),
@@ -24,7 +25,17 @@ export const FaultSection = observer(function FaultSection(): ReactElement {
   return (
     <Section title={t('obd.faults.title')} footnote={notes.join(' ') || undefined}>
       <ListCard>
-        {faults === null && <ListRow icon={ScanSearch} title={t('obd.faults.reading')} />}
+        {faults === null && !hasRequestedFaults && (
+          <ListRow icon={ScanSearch} title={t('obd.faults.reading')} />
+        )}
+        {faults === null && hasRequestedFaults && (
+          <ListRow
+            icon={CircleAlert}
+            iconTone="warning"
+            title={t('obd.faults.unreadable')}
+            subtitle={t('obd.faults.retrying')}
+          />
+        )}
         {faults?.length === 0 && (
           <ListRow icon={CircleCheck} iconTone="success" title={t('obd.faults.none')} />
         )}

@@ -62,6 +62,7 @@ export class TripVideo {
       conditions: computed,
       configuration: computed,
       status: computed,
+      cameraCount: computed,
       warnings: computed,
     });
   }
@@ -76,6 +77,14 @@ export class TripVideo {
       return 'recording';
     }
     return this.configuration && !this.faults.hasRoadFailed ? 'starting' : 'route_only';
+  }
+
+  /** The cameras that are recording or starting. */
+  get cameraCount(): 0 | 1 | 2 {
+    if (this.status === 'route_only') {
+      return 0;
+    }
+    return this.configuration?.hasCabinCamera ? 2 : 1;
   }
 
   /** The most serious first. */

@@ -11,8 +11,8 @@ const MAX_LIVE_VERTEX_COUNT = 500;
 const SIGNAL_TIMEOUT_MS = 6_000;
 /** GPS altitude is too noisy for a difference between consecutive fixes. */
 const VERTICAL_SPEED_WINDOW_MS = 5_000;
-/** At a lower speed the reported course is noise. */
-const MIN_HEADING_SPEED_MPS = 0.7;
+/** A lower speed, and the course reported with it, is noise. */
+const MIN_MOVING_SPEED_MPS = 0.7;
 
 /** What the Dashboard shows. A measurement is `null` when it is unknown or out of date. */
 export interface Readings extends TripTotals {
@@ -42,6 +42,7 @@ export class Telemetry {
   private readonly routeBuilder = new RouteBuilder(MAX_LIVE_VERTEX_COUNT);
   private recentAltitudes: {timestamp: number; altitudeM: number}[] = [];
   private startAltitudeM: number | null = null;
+  private hasMoved = false;
   private cancelSignalTimer: Unsubscribe | null = null;
 
   constructor(private readonly clock: Pick<Clock, 'setTimeout'>) {
@@ -59,8 +60,12 @@ export class Telemetry {
     const {altitudeM} = point;
     const {distanceM, maxSpeedMps, elevationGainM} = this.routeBuilder.getStatistics();
     const speedMps = this.routeBuilder.getCurrentSpeedMps();
-    const isMoving = (speedMps ?? 0) >= MIN_HEADING_SPEED_MPS;
-    this.startAltitudeM ??= altitudeM;
+    const isMoving = (speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+    // The first fixes have the worst altitude, so the start follows them until the vehicle moves.
+    if (!this.hasMoved || this.startAltitudeM === null) {
+      this.startAltitudeM = altitudeM;
+    }
+    this.hasMoved ||= isMoving;
     this.readings = {
       hasSignal: true,
       distanceM,

@@ -35,31 +35,32 @@ interface DashboardBannersProps {
   maxBannerCount: number;
 }
 
-/** Everything that the driver must see without a touch. The parent spaces the banners. */
+/**
+ * Everything that the driver must see without a touch. Banners that disappear by themselves come
+ * first, so that a lasting warning cannot hide them. The parent spaces the banners.
+ */
 export const DashboardBanners = observer(function DashboardBanners({
   activeTrip,
   maxBannerCount,
 }: DashboardBannersProps): ReactElement {
   const {t} = useTranslation();
-  const {eventRecorder, permissions} = useServices();
-  const warningCount = maxBannerCount - (eventRecorder.notice ? 1 : 0);
+  const {eventRecorder, obd, permissions} = useServices();
   const allowCamera = {
-    label: t('recording.allowCamera'),
+    label: t('permissions.allow'),
     onPress: () => void permissions.resolvePermission('camera'),
   };
-  return (
-    <>
-      <EventNotice />
-      {activeTrip.warnings.slice(0, warningCount).map(warning => (
-        <Banner
-          key={warning}
-          tone="alert"
-          icon={WARNING_ICONS[warning]}
-          title={t(`recording.warnings.${warning}`)}
-          action={warning === 'camera_denied' ? allowCamera : undefined}
-        />
-      ))}
-      {activeTrip.warnings.length < warningCount && <FaultWarningBanner />}
-    </>
-  );
+  const banners = [
+    eventRecorder.notice && <EventNotice key="event" />,
+    obd.faultWarning.code !== null && <FaultWarningBanner key="fault" />,
+    ...activeTrip.warnings.map(warning => (
+      <Banner
+        key={warning}
+        tone="alert"
+        icon={WARNING_ICONS[warning]}
+        title={t(`recording.warnings.${warning}`)}
+        action={warning === 'camera_denied' ? allowCamera : undefined}
+      />
+    )),
+  ];
+  return <>{banners.filter(Boolean).slice(0, maxBannerCount)}</>;
 });

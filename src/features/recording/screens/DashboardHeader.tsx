@@ -39,7 +39,7 @@ export const DashboardHeader = observer(function DashboardHeader({
       <IconButton
         icon={Settings}
         variant="overlay"
-        accessibilityLabel={t('recording.settings')}
+        accessibilityLabel={t('settings.title')}
         isDisabled={recorder.isStopping}
         onPress={() => navigation.navigate('Settings')}
       />

@@ -21,7 +21,7 @@ const MAP_ZOOMS: Record<VehicleType, number> = {
   truck: 14,
   bicycle: 14.5,
   boat: 13.5,
-  flight: 13,
+  flight: 14,
 };
 
 interface DashboardMapProps {

@@ -8,6 +8,19 @@ import {createTestTrack} from '../../../../dev/testing/createTestTrack';
 import {renderApp, renderScreen} from '../../../../dev/testing/renderScreen';
 import {DashboardScreen} from './DashboardScreen';
 
+const PORTRAIT_FRAME = {x: 0, y: 0, width: 390, height: 844};
+const LANDSCAPE_FRAME = {x: 0, y: 0, width: 844, height: 390};
+
+/** `getFrame` may be an observable expression. */
+function renderInFrame(getFrame, options) {
+  const FramedDashboard = observer(() => (
+    <SafeAreaFrameContext value={getFrame()}>
+      <DashboardScreen />
+    </SafeAreaFrameContext>
+  ));
+  return renderScreen(<FramedDashboard />, options);
+}
+
 async function renderDashboard(vehicleType: VehicleType = 'car') {
   const app = await renderApp({
     prepare: async ({recorder, settings}) => {
@@ -71,6 +84,19 @@ it('replaces REC with a banner when the battery is low', async () => {
   expect(screen.getByText(/^Battery low/)).toBeOnTheScreen();
 });
 
+it('shows a new engine fault in place of a lasting warning when one banner fits', async () => {
+  const {services} = await renderInFrame(() => LANDSCAPE_FRAME, {
+    prepare: ({recorder}, {permissions}) => {
+      permissions.statuses.camera = 'blocked';
+      return recorder.startTrip();
+    },
+  });
+
+  act(() => services.obd.faultWarning.announceNewFaults([{code: 'P0217', status: 'stored'}]));
+
+  expect(screen.getByText('Engine overheating')).toBeOnTheScreen();
+});
+
 it('disables Settings while moving', async () => {
   const {drive} = await renderDashboard();
   await drive();
@@ -90,15 +116,10 @@ it('stops the trip by the screen-reader action while locked', async () => {
 });
 
 it('keeps the preview mounted across a rotation', async () => {
-  const frame = observable.box({x: 0, y: 0, width: 390, height: 844});
-  const RotatingDashboard = observer(() => (
-    <SafeAreaFrameContext value={frame.get()}>
-      <DashboardScreen />
-    </SafeAreaFrameContext>
-  ));
-  await renderScreen(<RotatingDashboard />, {prepare: ({recorder}) => recorder.startTrip()});
+  const frame = observable.box(PORTRAIT_FRAME);
+  await renderInFrame(() => frame.get(), {prepare: ({recorder}) => recorder.startTrip()});
   const preview = screen.getByTestId('road-preview');
-  act(() => runInAction(() => frame.set({x: 0, y: 0, width: 844, height: 390})));
+  act(() => runInAction(() => frame.set(LANDSCAPE_FRAME)));
 
   expect(preview).toBeOnTheScreen();
   expect(preview).toHaveStyle({width: 844, height: 390});

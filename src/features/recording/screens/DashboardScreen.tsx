@@ -1,7 +1,7 @@
 import {COLORS} from '@dashcam/core/design/colors';
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -13,14 +13,9 @@ import type {ActiveTrip} from '../ActiveTrip';
 import {DashboardActions} from './DashboardActions';
 import {DashboardBanners} from './DashboardBanners';
 import {DashboardHeader} from './DashboardHeader';
-import {
-  computeDashboardLayout,
-  type DashboardLayout,
-  getInstrumentsOffset,
-  HEADER_HEIGHT,
-} from './dashboardLayout';
+import {computeDashboardLayout, type DashboardLayout} from './dashboardLayout';
 import {DashboardMap} from './DashboardMap';
-import {DashboardPreviews} from './DashboardPreviews';
+import {DashboardPreviews, SplitViewLabels} from './DashboardPreviews';
 import {Instruments} from './Instruments';
 import {hasHeadingFigure} from './selectFigures';
 
@@ -42,17 +37,23 @@ export const DashboardScreen = observer(function DashboardScreen(): ReactElement
   );
 });
 
-function Dashboard({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
-  const layout = computeDashboardLayout(
-    useSafeAreaFrame(),
-    useSafeAreaInsets(),
-    activeTrip.vehicleType,
-  );
+const Dashboard = observer(function Dashboard({
+  activeTrip,
+}: {
+  activeTrip: ActiveTrip;
+}): ReactElement {
+  const {cameraCount} = activeTrip.video;
+  const layout = computeDashboardLayout({
+    screenSize: useSafeAreaFrame(),
+    insets: useSafeAreaInsets(),
+    vehicleType: activeTrip.vehicleType,
+    cameraCount,
+  });
   const {top, right, bottom, left} = layout.padding;
   const Content = layout.isLandscape ? LandscapeContent : PortraitContent;
   return (
     <>
-      <DashboardPreviews video={activeTrip.video} layout={layout} />
+      <DashboardPreviews layout={layout} isRouteOnly={cameraCount === 0} />
       <View
         style={[
           styles.fill,
@@ -63,15 +64,16 @@ function Dashboard({activeTrip}: {activeTrip: ActiveTrip}): ReactElement {
       </View>
     </>
   );
-}
+});
 
 function PortraitContent({activeTrip, layout}: ContentProps): ReactElement {
   return (
     <Stack isFlexible gap="md">
       <View style={styles.shrinkable}>
-        <Stack gap="sm" style={{minHeight: getInstrumentsOffset(layout)}}>
+        <Stack gap="sm" style={{minHeight: layout.instrumentsOffset}}>
           <DashboardHeader activeTrip={activeTrip} />
           <DashboardBanners activeTrip={activeTrip} maxBannerCount={layout.isCompact ? 1 : 2} />
+          {layout.cabinFrame && !layout.isCompact && <SplitViewLabels />}
         </Stack>
         <Instruments activeTrip={activeTrip} layout={layout} />
       </View>
@@ -81,38 +83,35 @@ function PortraitContent({activeTrip, layout}: ContentProps): ReactElement {
   );
 }
 
-const LandscapeContent = observer(function LandscapeContent({
-  activeTrip,
-  layout,
-}: ContentProps): ReactElement {
-  const {cabinFrame} = layout;
-  const mapOffset = activeTrip.video.configuration?.hasCabinCamera
-    ? cabinFrame.height + SPACING.md
-    : 0;
+/** A banner takes its height from the instruments, so that it never covers them. */
+function LandscapeContent({activeTrip, layout}: ContentProps): ReactElement {
+  const {cabinFrame, instrumentsWidth, mapWidth} = layout;
+  const [instrumentsHeight, setInstrumentsHeight] = useState<number>();
   return (
     <View style={styles.columns}>
-      <Stack isFlexible justify="space-between">
+      <Stack isFlexible gap="sm">
         <DashboardHeader activeTrip={activeTrip} />
-        <Stack gap="md" style={{width: layout.instrumentsWidth}}>
-          <Instruments activeTrip={activeTrip} layout={layout} />
+        <DashboardBanners activeTrip={activeTrip} maxBannerCount={1} />
+        <Stack isFlexible gap="sm" style={{width: instrumentsWidth}}>
+          <Stack
+            isFlexible
+            justify="flex-end"
+            onLayout={event => setInstrumentsHeight(event.nativeEvent.layout.height)}
+          >
+            <Instruments activeTrip={activeTrip} layout={layout} maxHeight={instrumentsHeight} />
+          </Stack>
           <DashboardActions />
         </Stack>
       </Stack>
-      <View style={{width: cabinFrame.width, marginTop: mapOffset}}>
+      <View style={{width: mapWidth, marginTop: cabinFrame ? cabinFrame.height + SPACING.md : 0}}>
         <DashboardMap
           activeTrip={activeTrip}
           showsHeading={!hasHeadingFigure(activeTrip.vehicleType)}
         />
       </View>
-      <Stack
-        gap="sm"
-        style={[styles.floatingBanners, {width: layout.isCompact ? '100%' : layout.headerWidth}]}
-      >
-        <DashboardBanners activeTrip={activeTrip} maxBannerCount={1} />
-      </Stack>
     </View>
   );
-});
+}
 
 /** On the root screen Android's back button would close the activity, and the camera with it. */
 function blockBackButton(): (() => void) | undefined {
@@ -127,6 +126,5 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: COLORS.dark.background},
   fill: {flex: 1},
   shrinkable: {flexShrink: 1, overflow: 'hidden'},
-  floatingBanners: {position: 'absolute', top: HEADER_HEIGHT, left: 0},
   columns: {flex: 1, flexDirection: 'row', gap: SPACING.md},
 });

@@ -16,15 +16,22 @@ import {MainFigure} from './MainFigure';
 import {selectFigures} from './selectFigures';
 import {Variometer} from './Variometer';
 
+/** The row of small figures at its largest text size. */
+const SMALL_FIGURES_HEIGHT = 60;
+/** The small figures are left out rather than make the main figure lower than this. */
+const MIN_MAIN_FIGURE_HEIGHT = 68;
+
 interface InstrumentsProps {
   activeTrip: ActiveTrip;
   layout: DashboardLayout;
+  maxHeight?: number;
 }
 
 /** One very large figure, a gauge beside it and three small figures, chosen by vehicle. */
 export const Instruments = observer(function Instruments({
   activeTrip,
   layout,
+  maxHeight = Infinity,
 }: InstrumentsProps): ReactElement {
   const {t} = useTranslation();
   const {vehicleType} = activeTrip;
@@ -36,32 +43,36 @@ export const Instruments = observer(function Instruments({
   const hasVariometer = vehicleType === 'flight';
   // In landscape a compass would lie in the middle of the road.
   const hasCompass = !hasVariometer && !layout.isLandscape;
-  const gaugeSize =
-    hasVariometer || hasCompass ? (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0) : 0;
+  const gaugeSize = (layout.isCompact ? 72 : 88) + (isBoat ? 16 : 0);
+  const gaugeWidth = hasVariometer || hasCompass ? gaugeSize : 0;
+  const hasSmallFigures = maxHeight >= MIN_MAIN_FIGURE_HEIGHT + SMALL_FIGURES_HEIGHT;
+  const mainFigureHeight = maxHeight - (hasSmallFigures ? SMALL_FIGURES_HEIGHT : 0);
   return (
     <Stack style={styles.instruments}>
       <Row justify="space-between">
         <MainFigure
           figure={mainFigure}
-          width={layout.instrumentsWidth - gaugeSize - 3 * SPACING.sm}
-          maxFontSize={layout.isCompact ? 92 : 132}
+          width={layout.instrumentsWidth - gaugeWidth - 3 * SPACING.sm}
+          maxHeight={Math.min(mainFigureHeight, layout.isCompact ? 98 : 140)}
         />
         {hasVariometer && <Variometer verticalSpeedMps={readings.verticalSpeedMps} />}
         {hasCompass && (
           <Compass headingDeg={readings.headingDeg} size={gaugeSize} pointCount={isBoat ? 16 : 8} />
         )}
       </Row>
-      <Row isWrapping align="flex-start">
-        {smallFigures.map(({name, ...figure}) => (
-          <Stack key={name} style={styles.smallFigure}>
-            {name === 'topSpeed' && isEngineConnected ? (
-              <RpmFigure size={figureSize} />
-            ) : (
-              <Stat testID={`figure-${name}`} size={figureSize} {...figure} />
-            )}
-          </Stack>
-        ))}
-      </Row>
+      {hasSmallFigures && (
+        <Row isWrapping align="flex-start">
+          {smallFigures.map(({name, ...figure}) => (
+            <Stack key={name} style={styles.smallFigure}>
+              {name === 'topSpeed' && isEngineConnected ? (
+                <RpmFigure size={figureSize} />
+              ) : (
+                <Stat testID={`figure-${name}`} size={figureSize} {...figure} />
+              )}
+            </Stack>
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 });

@@ -6,25 +6,26 @@ import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
 import type {Figure} from './selectFigures';
 
-/** Advance widths in the figure font, in em. */
-const DIGIT_WIDTH = 0.52;
-const SEPARATOR_WIDTH = 0.24;
+const LINE_HEIGHT_EM = 1.06;
+/** Advance widths in the figure font. */
+const DIGIT_WIDTH_EM = 0.52;
+const SEPARATOR_WIDTH_EM = 0.24;
 const UNIT_CHARACTER_WIDTH_PT = 13;
 
 interface MainFigureProps {
   figure: Figure;
   width: number;
-  maxFontSize: number;
+  maxHeight: number;
 }
 
 /** Sized for three digits or more, so that the figure does not jump at 100 km/h. */
-export function MainFigure({figure, width, maxFontSize}: MainFigureProps): ReactElement {
+export function MainFigure({figure, width, maxHeight}: MainFigureProps): ReactElement {
   const {name, label, value, unit} = figure;
   const digitCount = value.replace(/[.,]/g, '').length;
   const valueWidthEm =
-    Math.max(3, digitCount) * DIGIT_WIDTH + (digitCount > 3 ? SEPARATOR_WIDTH : 0);
+    Math.max(3, digitCount) * DIGIT_WIDTH_EM + (digitCount > 3 ? SEPARATOR_WIDTH_EM : 0);
   const valueWidth = width - unit.length * UNIT_CHARACTER_WIDTH_PT - SPACING.sm;
-  const fontSize = Math.floor(Math.min(maxFontSize, valueWidth / valueWidthEm));
+  const fontSize = Math.floor(Math.min(maxHeight / LINE_HEIGHT_EM, valueWidth / valueWidthEm));
   return (
     <Row
       accessible
@@ -35,7 +36,7 @@ export function MainFigure({figure, width, maxFontSize}: MainFigureProps): React
       <Text
         variant="figureHero"
         color={/\d/.test(value) ? 'textPrimary' : 'textTertiary'}
-        style={[styles.text, {fontSize, lineHeight: Math.round(fontSize * 1.06)}]}
+        style={[styles.text, {fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM)}]}
       >
         {value}
       </Text>

@@ -1,22 +1,38 @@
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 
-import {MIN_TOUCH_TARGET, SPACING} from '../../../ui/theme/tokens';
+import {SPACING} from '../../../ui/theme/tokens';
 
 const COMPACT_LANDSCAPE_HEIGHT = 360;
 const COMPACT_PORTRAIT_HEIGHT = 700;
 /** Narrow enough to leave the middle of the road clear. A pilot also needs the variometer. */
 const LANDSCAPE_INSTRUMENTS_WIDTH = 300;
 const LANDSCAPE_FLIGHT_INSTRUMENTS_WIDTH = 360;
-/** In portrait the main figure starts this far above the bottom of the preview, in its fade. */
+/** The map's share of the landscape width. It grows when there is no video behind it. */
+const MAP_WIDTH_FRACTION = 0.32;
+const ROUTE_ONLY_MAP_WIDTH_FRACTION = 0.5;
+const MIN_HEADER_WIDTH = 360;
+/** In portrait the main figure starts this far above the bottom of the previews, in their fade. */
 const PREVIEW_OVERLAP = 36;
-
-/** The row of chips and the gap below it. */
-export const HEADER_HEIGHT = MIN_TOUCH_TARGET + SPACING.sm;
+const SPLIT_GAP = 2;
 
 interface Size {
   width: number;
   height: number;
+}
+
+/** A rectangle in screen coordinates. */
+interface Frame extends Size {
+  top: number;
+  left: number;
+}
+
+interface LayoutOptions {
+  screenSize: Size;
+  insets: EdgeInsets;
+  vehicleType: VehicleType;
+  /** 0 in route-only mode. */
+  cameraCount: 0 | 1 | 2;
 }
 
 /** Both previews are positioned absolutely, so that a rotation moves them without a remount. */
@@ -25,19 +41,19 @@ export interface DashboardLayout {
   /** A small phone: one banner at a time, and smaller instruments. */
   isCompact: boolean;
   padding: EdgeInsets;
-  /** The road preview starts at the screen's top left corner. */
-  roadSize: Size;
-  /** In landscape the map lies below this frame and is as wide. */
-  cabinFrame: Size & {top: number; right: number};
-  headerWidth: number;
+  /** The area of the footage, from the screen's top left corner. */
+  previewSize: Size;
+  roadFrame: Frame;
+  /** The right half of the footage in portrait, and a tile above the map in landscape. */
+  cabinFrame: Frame | null;
   instrumentsWidth: number;
+  /** Portrait: the least distance from the top of the content to the main figure. */
+  instrumentsOffset: number;
+  mapWidth: number;
 }
 
-export function computeDashboardLayout(
-  screenSize: Size,
-  insets: EdgeInsets,
-  vehicleType: VehicleType,
-): DashboardLayout {
+export function computeDashboardLayout(options: LayoutOptions): DashboardLayout {
+  const {insets, screenSize} = options;
   const padding = {
     top: insets.top + SPACING.sm,
     bottom: Math.max(insets.bottom, SPACING.md),
@@ -45,59 +61,57 @@ export function computeDashboardLayout(
     right: Math.max(insets.right, SPACING.md),
   };
   return screenSize.width > screenSize.height
-    ? computeLandscapeLayout(screenSize, padding, vehicleType)
-    : computePortraitLayout(screenSize, padding);
+    ? computeLandscapeLayout(options, padding)
+    : computePortraitLayout(options, padding);
 }
 
-/** The portrait distance from the top of the content to the main figure. */
-export function getInstrumentsOffset({roadSize, padding}: DashboardLayout): number {
-  return roadSize.height - PREVIEW_OVERLAP - padding.top;
-}
-
-function computePortraitLayout({width, height}: Size, padding: EdgeInsets): DashboardLayout {
+function computePortraitLayout(
+  {screenSize: {width, height}, cameraCount}: LayoutOptions,
+  padding: EdgeInsets,
+): DashboardLayout {
   const isCompact = height < COMPACT_PORTRAIT_HEIGHT;
   const contentWidth = width - padding.left - padding.right;
-  const roadHeight = Math.round(height * (isCompact ? 0.36 : 0.38));
-  const cabinTop = padding.top + HEADER_HEIGHT;
+  const previewHeight = Math.round(height * (isCompact ? 0.36 : 0.38));
+  const isSplit = cameraCount === 2;
+  const roadWidth = isSplit ? (width - SPLIT_GAP) / 2 : width;
+  const roadFrame = {top: 0, left: 0, width: roadWidth, height: previewHeight};
   return {
     isLandscape: false,
     isCompact,
     padding,
-    roadSize: {width, height: roadHeight},
-    cabinFrame: {
-      top: cabinTop,
-      right: padding.right,
-      width: Math.round(contentWidth * 0.34),
-      height: roadHeight - PREVIEW_OVERLAP - cabinTop,
-    },
-    headerWidth: contentWidth,
+    previewSize: {width, height: previewHeight},
+    roadFrame,
+    cabinFrame: isSplit ? {...roadFrame, left: roadWidth + SPLIT_GAP} : null,
     instrumentsWidth: contentWidth,
+    instrumentsOffset: cameraCount === 0 ? 0 : previewHeight - PREVIEW_OVERLAP - padding.top,
+    mapWidth: contentWidth,
   };
 }
 
 function computeLandscapeLayout(
-  {width, height}: Size,
+  {screenSize: {width, height}, vehicleType, cameraCount}: LayoutOptions,
   padding: EdgeInsets,
-  vehicleType: VehicleType,
 ): DashboardLayout {
-  const contentWidth = width - padding.left - padding.right;
-  const sideColumnWidth = Math.round(contentWidth * 0.32);
-  const headerWidth = contentWidth - sideColumnWidth - SPACING.md;
+  const columnsWidth = width - padding.left - padding.right - SPACING.md;
+  const mapFraction = cameraCount === 0 ? ROUTE_ONLY_MAP_WIDTH_FRACTION : MAP_WIDTH_FRACTION;
+  const headerWidth = Math.max(MIN_HEADER_WIDTH, Math.round(columnsWidth * (1 - mapFraction)));
+  const mapWidth = columnsWidth - headerWidth;
+  const cabinFrame = {
+    top: padding.top,
+    left: width - padding.right - mapWidth,
+    width: mapWidth,
+    height: Math.round((height - padding.top - padding.bottom) * 0.4),
+  };
   return {
     isLandscape: true,
     isCompact: height < COMPACT_LANDSCAPE_HEIGHT,
     padding,
-    roadSize: {width, height},
-    cabinFrame: {
-      top: padding.top,
-      right: padding.right,
-      width: sideColumnWidth,
-      height: Math.round((height - padding.top - padding.bottom) * 0.4),
-    },
-    headerWidth,
-    instrumentsWidth: Math.min(
+    previewSize: {width, height},
+    roadFrame: {top: 0, left: 0, width, height},
+    cabinFrame: cameraCount === 2 ? cabinFrame : null,
+    instrumentsWidth:
       vehicleType === 'flight' ? LANDSCAPE_FLIGHT_INSTRUMENTS_WIDTH : LANDSCAPE_INSTRUMENTS_WIDTH,
-      headerWidth,
-    ),
+    instrumentsOffset: 0,
+    mapWidth,
   };
 }

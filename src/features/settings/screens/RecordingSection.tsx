@@ -1,3 +1,4 @@
+import {HOUR_S} from '@dashcam/core/units';
 import {VEHICLE_TYPES} from '@dashcam/core/vehicleType';
 import Mic from 'lucide-react-native/icons/mic';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
@@ -13,7 +14,7 @@ import {SwitchRow} from '../../../ui/ListRow';
 import {PickerRow} from '../../../ui/PickerRow';
 import {Section} from '../../../ui/Section';
 import {VEHICLE_ICONS} from '../../../ui/vehicleIcons';
-import {getVideoBytesPerHour} from '../../storage/videoSize';
+import {getVideoBytes} from '../../storage/storageBudget';
 import {VIDEO_QUALITIES} from '../settings';
 import {useSaveSettings} from './useSaveSettings';
 
@@ -56,7 +57,7 @@ export const RecordingSection = observer(function RecordingSection(): ReactEleme
             value,
             label: value,
             description: t(`settings.recording.${value}`, {
-              size: formatters.formatBytes(getVideoBytesPerHour(value)).text,
+              size: formatters.formatBytes(getVideoBytes(value, HOUR_S)).text,
             }),
           }))}
           value={videoQuality}

@@ -29,7 +29,7 @@ export function FreeCategorySheet({
     setState('deleting');
     storageCleaner.freeCategory(category).then(
       () => {
-        notices.showNotice({tone: 'success', title: t('storageView.freed', {size})});
+        notices.showNotice({tone: 'success', title: t('storage.freed', {size})});
         onClose();
       },
       () => setState('failed'),
@@ -40,21 +40,21 @@ export function FreeCategorySheet({
     <ConfirmationSheet
       isVisible
       onClose={onClose}
-      title={t(`storageView.categories.${category}.question`)}
-      message={t(`storageView.categories.${category}.consequence`)}
-      confirmLabel={t('storageView.confirm', {size})}
+      title={t(`storage.categories.${category}.question`)}
+      message={t(`storage.categories.${category}.consequence`)}
+      confirmLabel={t('storage.confirm', {size})}
       isDestructive
       isLoading={state === 'deleting'}
       onConfirm={freeCategory}
     >
       {unbackedFileCount > 0 && (
-        <Banner icon={CloudOff} title={t('storageView.unbacked', {count: unbackedFileCount})} />
+        <Banner icon={CloudOff} title={t('storage.unbacked', {count: unbackedFileCount})} />
       )}
       {unbackedFileCount < fileCount && (
-        <Banner icon={Cloud} tone="accent" title={t('storageView.backedUp')} />
+        <Banner icon={Cloud} tone="accent" title={t('storage.backedUp')} />
       )}
       {state === 'failed' && (
-        <Banner icon={CircleAlert} tone="danger" title={t('storageView.failed')} />
+        <Banner icon={CircleAlert} tone="danger" title={t('storage.failed')} />
       )}
     </ConfirmationSheet>
   );

@@ -23,3 +23,14 @@ it('has nothing left to free after confirmation', async () => {
 
   expect(screen.getByRole('button', FREE_LOOP_VIDEO)).toBeDisabled();
 });
+
+it('raises the cap', async () => {
+  const {services, advanceTime} = await renderScreen(<StorageScreen />);
+
+  fireEvent.press(screen.getByRole('button', {name: /Storage cap/}));
+  fireEvent.press(screen.getByRole('radio', {name: '32 GB'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Set to 32 GB'}));
+  await advanceTime(0);
+
+  expect(services.settings.values.storageCapGb).toBe(32);
+});

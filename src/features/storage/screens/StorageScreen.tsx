@@ -12,7 +12,7 @@ import {useServices} from '../../../app/servicesContext';
 import {useQuery} from '../../../app/useQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Button} from '../../../ui/Button';
-import {Card} from '../../../ui/Card';
+import {Card, ListCard} from '../../../ui/Card';
 import {ErrorState} from '../../../ui/Explainer';
 import {IconTile} from '../../../ui/IconTile';
 import {ProgressBar} from '../../../ui/ProgressBar';
@@ -27,6 +27,7 @@ import type {Tone} from '../../../ui/theme/tone';
 import {getCategoryBytes, STORAGE_CATEGORIES, type StorageCategory} from '../storageCategories';
 import type {CategorySummary} from '../StorageCleaner';
 import {FreeCategorySheet} from './FreeCategorySheet';
+import {StorageCapRow} from './StorageCapRow';
 
 /** An icon tile's tone is the legend of the bar's colour. */
 const APPEARANCES: Record<StorageCategory, {icon: LucideIcon; tone: Tone; color: ColorName}> = {
@@ -40,24 +41,29 @@ export function StorageScreen(): ReactElement {
   const {t} = useTranslation();
   const {storageCleaner} = useServices();
   const query = useQuery(useCallback(() => storageCleaner.summarizeCategories(), [storageCleaner]));
-  const [selected, setSelected] = useState<CategorySummary | null>(null);
+  const [selectedSummary, setSelectedSummary] = useState<CategorySummary | null>(null);
   return (
-    <Screen title={t('storageView.title')}>
+    <Screen title={t('storage.title')}>
       <UsageCard />
+      <ListCard>
+        <StorageCapRow />
+      </ListCard>
       {query.status === 'loading' && <SkeletonList rowCount={4} />}
       {query.status === 'failed' && <ErrorState onRetry={query.retry} />}
       {query.status === 'loaded' && (
-        <Section footnote={t('storageView.footnote')}>
+        <Section footnote={t('storage.footnote')}>
           {query.value.map(summary => (
             <CategoryCard
               key={summary.category}
               summary={summary}
-              onFree={() => setSelected(summary)}
+              onFree={() => setSelectedSummary(summary)}
             />
           ))}
         </Section>
       )}
-      {selected && <FreeCategorySheet summary={selected} onClose={() => setSelected(null)} />}
+      {selectedSummary && (
+        <FreeCategorySheet summary={selectedSummary} onClose={() => setSelectedSummary(null)} />
+      )}
     </Screen>
   );
 }
@@ -68,7 +74,7 @@ const UsageCard = observer(function UsageCard(): ReactElement {
   const {storage} = useServices();
   const {usage, usedBytes, capBytes, remainingBytes, remainingRecordingS} = storage;
   const fullBytes = Math.max(capBytes, usedBytes);
-  const label = t('storageView.used', {cap: formatters.formatBytes(capBytes).text});
+  const label = t('storage.used');
   return (
     <Card>
       <Stat size="large" label={label} {...formatters.formatBytes(usedBytes)} />
@@ -82,10 +88,10 @@ const UsageCard = observer(function UsageCard(): ReactElement {
       />
       <Text variant="caption" color="textSecondary">
         {remainingBytes > 0
-          ? t('storageView.remaining', {
+          ? t('storage.remaining', {
               duration: formatters.formatDuration(remainingRecordingS).text,
             })
-          : t('storageView.full')}
+          : t('storage.full')}
       </Text>
     </Card>
   );
@@ -102,7 +108,7 @@ const CategoryCard = observer(function CategoryCard({
   const formatters = useFormatters();
   const {usage} = useServices().storage;
   const {icon, tone} = APPEARANCES[category];
-  const title = t(`storageView.categories.${category}.title`);
+  const title = t(`storage.categories.${category}.title`);
   return (
     <Card>
       <Row gap="md" isWrapping>
@@ -114,8 +120,8 @@ const CategoryCard = observer(function CategoryCard({
           </Text>
         </Stack>
         <Button
-          label={t('storageView.free')}
-          accessibilityLabel={t('storageView.freeLabel', {category: title})}
+          label={t('storage.free')}
+          accessibilityLabel={t('storage.freeLabel', {category: title})}
           variant="secondary"
           size="small"
           isDisabled={fileCount === 0}
@@ -123,7 +129,7 @@ const CategoryCard = observer(function CategoryCard({
         />
       </Row>
       <Text variant="caption" color="textSecondary">
-        {t(`storageView.categories.${category}.description`)}
+        {t(`storage.categories.${category}.description`)}
       </Text>
     </Card>
   );

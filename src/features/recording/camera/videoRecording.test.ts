@@ -1,5 +1,5 @@
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
-import {selectSegments} from './segmentQueries';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
+import {selectSegments} from '../segmentQueries';
 
 let harness: RecordingHarness;
 
@@ -7,15 +7,13 @@ beforeEach(async () => {
   harness = await RecordingHarness.create();
 });
 
-const advanceSeconds = (durationS: number) => harness.platform.clock.advance(durationS * 1000);
-const getActiveTrip = () => harness.services.recorder.activeTrip!;
 const readDurations = async () =>
   (await harness.readSegments()).map(segment => Math.round(segment.durationS));
 
 describe('segments', () => {
   it('finishes a 60 s segment with sound each minute', async () => {
     await harness.startTrip();
-    await advanceSeconds(125);
+    await harness.advanceSeconds(125);
 
     expect(await harness.readSegments()).toMatchObject([
       {
@@ -38,7 +36,7 @@ describe('segments', () => {
 
   it('starts each segment as the previous one ends', async () => {
     await harness.startTrip();
-    await advanceSeconds(61);
+    await harness.advanceSeconds(61);
 
     const [first, second] = await harness.readSegments();
     expect(second!.startedAt - first!.startedAt).toBe(60_000);
@@ -46,7 +44,7 @@ describe('segments', () => {
 
   it('leaves only complete segments when the trip stops', async () => {
     await harness.startTrip();
-    await advanceSeconds(70);
+    await harness.advanceSeconds(70);
     await harness.services.recorder.stopTrip();
 
     expect(await selectSegments(harness.services.database, 'ORDER BY started_at')).toMatchObject([
@@ -67,7 +65,7 @@ describe('segments', () => {
     await harness.startTrip();
     harness.platform.camera.orientation = 'up';
     await harness.services.settings.updateSettings({videoQuality: '720p'});
-    await advanceSeconds(1);
+    await harness.advanceSeconds(1);
 
     expect(harness.platform.camera.configuration).toMatchObject({
       quality: '720p',
@@ -84,18 +82,18 @@ describe('finalizeSegmentsAt', () => {
 
   it('postpones a rollover that falls before timestamp', async () => {
     await harness.startTrip();
-    await advanceSeconds(55);
-    await Promise.all([finalizeAfter(10), advanceSeconds(10)]);
+    await harness.advanceSeconds(55);
+    await Promise.all([finalizeAfter(10), harness.advanceSeconds(10)]);
 
     expect(await readDurations()).toEqual([65, 0]);
   });
 
   it('resolves with the segment already complete', async () => {
     await harness.startTrip();
-    await advanceSeconds(20);
+    await harness.advanceSeconds(20);
     const [segments] = await Promise.all([
       finalizeAfter(10).then(() => harness.readSegments()),
-      advanceSeconds(10),
+      harness.advanceSeconds(10),
     ]);
 
     expect(segments[0]).toMatchObject({state: 'complete', durationS: expect.closeTo(30, 0)});
@@ -103,7 +101,7 @@ describe('finalizeSegmentsAt', () => {
 
   it('extends the hold for a later timestamp', async () => {
     await harness.startTrip();
-    await Promise.all([finalizeAfter(10), finalizeAfter(18), advanceSeconds(18)]);
+    await Promise.all([finalizeAfter(10), finalizeAfter(18), harness.advanceSeconds(18)]);
 
     expect(await readDurations()).toEqual([18, 0]);
   });
@@ -111,9 +109,9 @@ describe('finalizeSegmentsAt', () => {
   it('postpones a change of quality until timestamp', async () => {
     await harness.startTrip();
     const finalization = finalizeAfter(10);
-    await advanceSeconds(3);
+    await harness.advanceSeconds(3);
     await harness.services.settings.updateSettings({videoQuality: '720p'});
-    await Promise.all([finalization, advanceSeconds(8)]);
+    await Promise.all([finalization, harness.advanceSeconds(8)]);
 
     expect(await readDurations()).toEqual([10, 0]);
     expect(harness.platform.camera.configuration?.quality).toBe('720p');
@@ -122,7 +120,7 @@ describe('finalizeSegmentsAt', () => {
   it('resolves early when the trip stops', async () => {
     await harness.startTrip();
     const finalization = finalizeAfter(10);
-    await advanceSeconds(4);
+    await harness.advanceSeconds(4);
     await Promise.all([harness.services.recorder.stopTrip(), finalization]);
 
     expect(await readDurations()).toEqual([4]);
@@ -130,26 +128,33 @@ describe('finalizeSegmentsAt', () => {
 });
 
 describe('background', () => {
-  const spendInBackground = async (durationS: number) => {
+  const driveInBackground = async (durationS: number) => {
     harness.platform.appLifecycle.setForeground(false);
     await harness.drive(durationS);
     harness.platform.appLifecycle.setForeground(true);
-    await advanceSeconds(0);
+    await harness.advanceSeconds(0);
   };
 
-  it('stores the trip as paused and closes the camera', async () => {
+  it('stores the trip as paused', async () => {
     await harness.startTrip();
     harness.platform.appLifecycle.setForeground(false);
-    await advanceSeconds(0);
+    await harness.advanceSeconds(0);
 
     expect((await harness.readLastTrip()).state).toBe('paused');
+  });
+
+  it('closes the camera', async () => {
+    await harness.startTrip();
+    harness.platform.appLifecycle.setForeground(false);
+    await harness.advanceSeconds(0);
+
     expect(harness.platform.camera.configuration).toBeNull();
   });
 
   it('logs points but no video', async () => {
     await harness.startTrip();
     await harness.drive(10);
-    await spendInBackground(120);
+    await driveInBackground(120);
 
     const [before, after] = await harness.readSegments();
     expect(after!.startedAt - before!.startedAt - before!.durationS * 1000).toBeCloseTo(
@@ -159,44 +164,15 @@ describe('background', () => {
     expect(await harness.readPoints()).toHaveLength(130);
   });
 
-  it('shows camera_paused for 15 s after the return', async () => {
+  it.each([
+    [14, ['camera_paused']],
+    [15, []],
+  ])('%d s after the return has the warnings %j', async (durationS, expected) => {
     await harness.startTrip();
-    await spendInBackground(5);
-    expect(getActiveTrip().warnings).toEqual(['camera_paused']);
+    await driveInBackground(5);
+    await harness.advanceSeconds(durationS);
 
-    await advanceSeconds(15);
-    expect(getActiveTrip().warnings).toEqual([]);
-  });
-});
-
-describe('day photos', () => {
-  const readPhotos = () =>
-    harness.services.database.executeQuery('SELECT * FROM day_photos ORDER BY timestamp');
-
-  it('saves one photo a minute at the position of its frame', async () => {
-    await harness.startTrip();
-    await harness.drive(121);
-
-    const points = await harness.readPoints();
-    expect(await readPhotos()).toMatchObject(
-      [points[58]!, points[118]!].map(point => ({longitude: expect.closeTo(point.longitude, 3)})),
-    );
-  });
-
-  it('saves a photo without a position when there is no fix', async () => {
-    await harness.startTrip();
-    await advanceSeconds(61);
-
-    expect(await readPhotos()).toMatchObject([{latitude: null, longitude: null}]);
-  });
-
-  it('keeps recording when frame extraction fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    harness.platform.videoProcessor.isFailing = true;
-    await harness.startTrip();
-    await advanceSeconds(61);
-
-    expect(await readDurations()).toEqual([60, 0]);
+    expect(harness.activeTrip.warnings).toEqual(expected);
   });
 });
 
@@ -206,7 +182,7 @@ describe('permissions', () => {
     await harness.startTrip();
     await harness.drive(5);
 
-    expect(getActiveTrip().warnings).toEqual(['camera_denied']);
+    expect(harness.activeTrip.warnings).toEqual(['camera_denied']);
     expect(await harness.readSegments()).toEqual([]);
     expect(await harness.readPoints()).toHaveLength(5);
   });

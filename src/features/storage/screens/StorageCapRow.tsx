@@ -14,8 +14,7 @@ import {SegmentedControl} from '../../../ui/SegmentedControl';
 import {Stack} from '../../../ui/Stack';
 import {Stat} from '../../../ui/Stat';
 import {Text} from '../../../ui/Text';
-import {getVideoDurationS} from '../../storage/videoSize';
-import {useSaveSettings} from './useSaveSettings';
+import {useSaveSettings} from '../../settings/screens/useSaveSettings';
 
 const CAP_OPTION_ROWS_GB = [
   [1, 2, 4, 8],
@@ -32,12 +31,12 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
   const formatters = useFormatters();
   const {settings, storage} = useServices();
   const saveSettings = useSaveSettings();
-  const {storageCapGb, videoQuality} = settings.values;
+  const {storageCapGb} = settings.values;
   const [isOpen, setIsOpen] = useState(false);
   const [selectedCapGb, setSelectedCapGb] = useState(storageCapGb);
   const selectedCapBytes = selectedCapGb * BYTES_PER_GB;
   const excessBytes = storage.usedBytes - selectedCapBytes;
-  const duration = formatters.formatDuration(getVideoDurationS(selectedCapBytes, videoQuality));
+  const duration = formatters.formatDuration(storage.getRecordingDurationS(selectedCapBytes));
 
   function openSheet(): void {
     setSelectedCapGb(storageCapGb);

@@ -1,8 +1,8 @@
 import {HOUR_MS} from '@dashcam/core/durations';
 import {GPS_WEEK_ROLLOVER_MS} from '@dashcam/core/tracks/normalizeFix';
 
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
-import {listTailPoints, listTrackChunks} from './trackQueries';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
+import {listTailPoints, listTrackChunks} from '../trackQueries';
 
 let harness: RecordingHarness;
 
@@ -12,7 +12,6 @@ beforeEach(async () => {
   await harness.startTrip();
 });
 
-const getActiveTrip = () => harness.services.recorder.activeTrip!;
 const readChunks = async () =>
   listTrackChunks(harness.services.database, (await harness.readLastTrip()).id);
 const readOffsetsS = async () => {
@@ -24,9 +23,9 @@ describe('storage of points', () => {
   it('commits each point before its fix is acknowledged', async () => {
     await harness.drive(5);
 
-    expect(await listTailPoints(harness.services.database, getActiveTrip().trip.id)).toHaveLength(
-      5,
-    );
+    expect(
+      await listTailPoints(harness.services.database, harness.activeTrip.trip.id),
+    ).toHaveLength(5);
   });
 
   it('seals a numbered chunk each minute and at the end', async () => {
@@ -100,7 +99,7 @@ describe('bad fixes', () => {
     harness.position = {latitude: -17, longitude: 179.998};
     await harness.drive(61);
 
-    expect(getActiveTrip().trip.distanceM).toBeCloseTo(600, -2);
+    expect(harness.activeTrip.trip.distanceM).toBeCloseTo(600, -2);
   });
 });
 
@@ -148,7 +147,7 @@ describe('a database that rejects writes', () => {
   });
 
   it('shows a warning', () => {
-    expect(getActiveTrip().warnings).toContain('route_unsaved');
+    expect(harness.activeTrip.warnings).toContain('route_unsaved');
   });
 
   it('loses no point once writes succeed', async () => {
@@ -211,13 +210,21 @@ describe('gaps', () => {
     await harness.drive(3);
     await harness.platform.clock.advance(6000);
 
-    expect(getActiveTrip().telemetry.readings).toMatchObject({hasSignal: false, speedMps: null});
+    expect(harness.activeTrip.telemetry.readings).toMatchObject({hasSignal: false, speedMps: null});
   });
 
   it('warns while location services are off', async () => {
     harness.platform.location.isEnabled = false;
     await harness.platform.clock.advance(15_000);
 
-    expect(getActiveTrip().warnings).toEqual(['location_off']);
+    expect(harness.activeTrip.warnings).toEqual(['location_off']);
+  });
+
+  it('lists location_off before a warning of reduced video', async () => {
+    harness.platform.location.isEnabled = false;
+    harness.platform.camera.setFault('audio_in_use');
+    await harness.advanceSeconds(15);
+
+    expect(harness.activeTrip.warnings).toEqual(['location_off', 'audio_interrupted']);
   });
 });

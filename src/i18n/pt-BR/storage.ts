@@ -1,10 +1,10 @@
-import type {storageView as en} from '../en/storageView';
+import type {storage as en} from '../en/storage';
 import type {Translation} from '../translation';
 
-export const storageView: Translation<typeof en> = {
+export const storage: Translation<typeof en> = {
   open: 'Liberar espaço',
   title: 'Armazenamento',
-  used: 'Em uso (limite de {{cap}})',
+  used: 'Em uso',
   remaining: '{{duration}} de gravação até o vídeo mais antigo ser sobrescrito.',
   full: 'As novas gravações sobrescrevem o vídeo desprotegido mais antigo.',
   free: 'Liberar',

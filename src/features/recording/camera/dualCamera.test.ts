@@ -1,7 +1,7 @@
 import {observable, runInAction} from 'mobx';
 
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
-import {createRecordingServices} from './createRecordingServices';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
+import {createRecordingServices} from '../createRecordingServices';
 
 async function startDualCameraTrip({isSupported = true, isPro = true, isEnabled = true} = {}) {
   const harness = await RecordingHarness.create();
@@ -33,6 +33,13 @@ it('counts both cameras toward loop storage', async () => {
   await clock.advance(61_000);
 
   expect(storage.usage.loopVideoBytes).toBeCloseTo(120_000_000, -5);
+});
+
+it('halves remainingRecordingS', async () => {
+  const singleCamera = await startDualCameraTrip({isEnabled: false});
+  const dualCamera = await startDualCameraTrip();
+
+  expect(dualCamera.storage.remainingRecordingS).toBe(singleCamera.storage.remainingRecordingS / 2);
 });
 
 it('takes day photos from the road camera only', async () => {

@@ -1,7 +1,7 @@
-export const storageView = {
+export const storage = {
   open: 'Free up space',
   title: 'Storage',
-  used: 'In use ({{cap}} cap)',
+  used: 'In use',
   remaining: '{{duration}} of recording before the oldest video is overwritten.',
   full: 'New recordings overwrite the oldest unprotected video.',
   free: 'Free up',

@@ -1,4 +1,4 @@
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
+import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
 
 let harness: RecordingHarness;
 
@@ -9,20 +9,17 @@ beforeEach(async () => {
   await harness.drive(10);
 });
 
-const advanceSeconds = (durationS: number) => harness.platform.clock.advance(durationS * 1000);
-const getActiveTrip = () => harness.services.recorder.activeTrip!;
-
 async function setFault(fault: Parameters<typeof harness.platform.camera.setFault>[0]) {
   harness.platform.camera.setFault(fault);
-  await advanceSeconds(0);
+  await harness.advanceSeconds(0);
 }
 
 describe('a failed camera', () => {
   it('replaces REC with a warning', async () => {
     await setFault('failed');
 
-    expect(getActiveTrip().video.status).toBe('route_only');
-    expect(getActiveTrip().warnings).toEqual(['camera_failed']);
+    expect(harness.activeTrip.video.status).toBe('route_only');
+    expect(harness.activeTrip.warnings).toEqual(['camera_failed']);
   });
 
   it('plays a warning haptic', async () => {
@@ -54,7 +51,7 @@ describe('a failed camera', () => {
       throw new Error('The camera device could not be opened');
     });
     await setFault('failed');
-    await advanceSeconds(100);
+    await harness.advanceSeconds(100);
 
     expect(attemptTimesS).toEqual([1, 3, 7, 15, 31, 61, 91]);
   });
@@ -62,17 +59,17 @@ describe('a failed camera', () => {
   it('records again once it works', async () => {
     await setFault('failed');
     await setFault(null);
-    await advanceSeconds(1);
+    await harness.advanceSeconds(1);
 
-    expect(getActiveTrip().video.status).toBe('recording');
-    expect(getActiveTrip().warnings).toEqual([]);
+    expect(harness.activeTrip.video.status).toBe('recording');
+    expect(harness.activeTrip.warnings).toEqual([]);
   });
 
   it('lets the trip stop when openSession never settles', async () => {
     jest.spyOn(harness.platform.camera, 'openSession').mockReturnValue(new Promise(() => {}));
     await setFault('failed');
-    await advanceSeconds(2);
-    await Promise.all([harness.services.recorder.stopTrip(), advanceSeconds(10)]);
+    await harness.advanceSeconds(2);
+    await Promise.all([harness.services.recorder.stopTrip(), harness.advanceSeconds(10)]);
 
     expect((await harness.readLastTrip()).state).toBe('ended');
   });
@@ -81,27 +78,27 @@ describe('a failed camera', () => {
 describe('a stalled camera', () => {
   it('loses REC within 25 s', async () => {
     await setFault('stalled');
-    await advanceSeconds(25);
+    await harness.advanceSeconds(25);
 
-    expect(getActiveTrip().warnings).toEqual(['camera_failed']);
+    expect(harness.activeTrip.warnings).toEqual(['camera_failed']);
   });
 
   it('is not suspected during the 10 s between two flushes', async () => {
     await setFault('stalled');
-    await advanceSeconds(12);
+    await harness.advanceSeconds(12);
     await setFault(null);
-    await advanceSeconds(30);
+    await harness.advanceSeconds(30);
 
     expect(harness.platform.camera.openedConfigurations).toHaveLength(1);
   });
 
   it('never shows REC while start does not settle', async () => {
     await setFault('stalled');
-    await advanceSeconds(25);
+    await harness.advanceSeconds(25);
     const statuses = new Set<string>();
     for (let elapsedS = 0; elapsedS < 60; elapsedS++) {
-      await advanceSeconds(1);
-      statuses.add(getActiveTrip().video.status);
+      await harness.advanceSeconds(1);
+      statuses.add(harness.activeTrip.video.status);
     }
 
     expect([...statuses]).toEqual(['route_only']);
@@ -109,11 +106,11 @@ describe('a stalled camera', () => {
 
   it('records again after the start timeout once it works', async () => {
     await setFault('stalled');
-    await advanceSeconds(40);
+    await harness.advanceSeconds(40);
     await setFault(null);
-    await advanceSeconds(20);
+    await harness.advanceSeconds(20);
 
-    expect(getActiveTrip().video.status).toBe('recording');
+    expect(harness.activeTrip.video.status).toBe('recording');
   });
 });
 
@@ -125,12 +122,12 @@ describe('a phone call', () => {
       state: 'writing',
       hasAudio: false,
     });
-    expect(getActiveTrip().warnings).toEqual(['audio_interrupted']);
+    expect(harness.activeTrip.warnings).toEqual(['audio_interrupted']);
   });
 
   it('keeps recording through a long call', async () => {
     await setFault('audio_in_use');
-    await advanceSeconds(300);
+    await harness.advanceSeconds(300);
     await harness.services.recorder.stopTrip();
 
     const segments = await harness.readSegments();
@@ -141,7 +138,7 @@ describe('a phone call', () => {
   it('gets the sound back after the call', async () => {
     await setFault('audio_in_use');
     await setFault(null);
-    await advanceSeconds(30);
+    await harness.advanceSeconds(30);
 
     expect(harness.platform.camera.configuration?.hasAudio).toBe(true);
   });
@@ -153,22 +150,22 @@ describe('heat', () => {
     await setFault(null);
 
     expect(harness.platform.camera.configuration?.quality).toBe('720p');
-    expect(getActiveTrip().warnings).toEqual(['heat_reduced']);
+    expect(harness.activeTrip.warnings).toEqual(['heat_reduced']);
   });
 
   it('goes route only when it lasts', async () => {
     await setFault('overheated');
-    await advanceSeconds(5);
+    await harness.advanceSeconds(5);
 
-    expect(getActiveTrip().warnings).toEqual(['overheated']);
+    expect(harness.activeTrip.warnings).toEqual(['overheated']);
     expect(harness.platform.camera.configuration).toBeNull();
   });
 
   it('tries 720p again after 10 minutes', async () => {
     await setFault('overheated');
-    await advanceSeconds(5);
+    await harness.advanceSeconds(5);
     await setFault(null);
-    await advanceSeconds(600);
+    await harness.advanceSeconds(600);
 
     expect(harness.platform.camera.configuration?.quality).toBe('720p');
   });
@@ -177,25 +174,25 @@ describe('heat', () => {
 describe('battery', () => {
   it('finalizes the segment and goes route only at 5%, unplugged', async () => {
     harness.platform.battery.setStatus({level: Math.fround(0.05), isPluggedIn: false});
-    await advanceSeconds(0);
+    await harness.advanceSeconds(0);
 
     expect(await harness.readSegments()).toMatchObject([{state: 'complete'}]);
-    expect(getActiveTrip().warnings).toEqual(['battery_low']);
+    expect(harness.activeTrip.warnings).toEqual(['battery_low']);
   });
 
   it('records at 5% while plugged in', async () => {
     harness.platform.battery.setStatus({level: 0.05, isPluggedIn: true});
-    await advanceSeconds(0);
+    await harness.advanceSeconds(0);
 
-    expect(getActiveTrip().video.status).toBe('recording');
+    expect(harness.activeTrip.video.status).toBe('recording');
   });
 
   it('notices a level that no event reported', async () => {
     jest
       .spyOn(harness.platform.battery, 'getStatus')
       .mockResolvedValue({level: 0.04, isPluggedIn: false});
-    await advanceSeconds(15);
+    await harness.advanceSeconds(15);
 
-    expect(getActiveTrip().warnings).toEqual(['battery_low']);
+    expect(harness.activeTrip.warnings).toEqual(['battery_low']);
   });
 });

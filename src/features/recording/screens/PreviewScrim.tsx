@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+
+import {useColors} from '../../../ui/theme/theme';
+import {SPACING} from '../../../ui/theme/tokens';
+import type {DashboardLayout} from './dashboardLayout';
+
+type GradientStop = readonly [offset: number, opacity: number];
+
+/** The background colour lies behind the status bar and the main figure. */
+const PORTRAIT_STOPS: readonly GradientStop[] = [
+  [0, 0.45],
+  [0.25, 0],
+  [0.62, 0],
+  [0.88, 0.85],
+  [1, 1],
+];
+
+/** The landscape scrim fades out over this width beyond the instruments. */
+const LANDSCAPE_FADE_WIDTH = 130;
+
+/** Darkens the footage behind the figures, so that they stay readable against a bright sky. */
+export function PreviewScrim({layout}: {layout: DashboardLayout}): ReactElement {
+  const {background} = useColors();
+  const {isLandscape, previewSize} = layout;
+  const id = isLandscape ? 'horizontalScrim' : 'verticalScrim';
+  const stops = isLandscape ? getLandscapeStops(layout) : PORTRAIT_STOPS;
+  return (
+    <Svg {...previewSize} style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient
+          key={id}
+          id={id}
+          x1={0}
+          y1={0}
+          x2={Number(isLandscape)}
+          y2={Number(!isLandscape)}
+        >
+          {stops.map(([offset, opacity]) => (
+            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
+function getLandscapeStops({
+  instrumentsWidth,
+  padding,
+  previewSize,
+}: DashboardLayout): GradientStop[] {
+  const instrumentsEnd = padding.left + instrumentsWidth;
+  return [
+    [0, 0.9],
+    [(instrumentsEnd - SPACING.xl) / previewSize.width, 0.72],
+    [(instrumentsEnd + LANDSCAPE_FADE_WIDTH / 2) / previewSize.width, 0.18],
+    [(instrumentsEnd + LANDSCAPE_FADE_WIDTH) / previewSize.width, 0],
+  ];
+}
