@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import type {Language} from '@dashcam/core/language';
 import type {Page} from '@playwright/test';
 
 import {auditScreen} from './auditScreen';
@@ -20,6 +21,8 @@ interface CaptureOptions {
   prepare?: () => Promise<unknown>;
   /** Notices disappear in real time, so pictures leave them out unless this is set. */
   showsNotice?: boolean;
+  /** Replaces the app's language setting, which does not exist before a successful launch. */
+  setLanguage?: (language: Language) => Promise<void>;
   /** For screens that are used in landscape. */
   includesLandscape?: boolean;
 }
@@ -49,7 +52,7 @@ export const scene = test.extend<
         faults.forEach(fault => console.warn(`AUDIT ${name}/${variant.name} ${fault}`));
         faultCount += faults.length;
       }
-      await applyVariant(phone, BASE_VARIANT);
+      await applyVariant(phone, BASE_VARIANT, options.setLanguage);
       const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
       await writeContactSheet(contactSheetPage, screenshots, outputPath);
     });
@@ -61,9 +64,13 @@ export async function takeScreenshot(
   phone: Phone,
   name: string,
   variant: Variant,
-  {prepare, showsNotice = false}: Pick<CaptureOptions, 'prepare' | 'showsNotice'> = {},
+  {
+    prepare,
+    setLanguage,
+    showsNotice = false,
+  }: Omit<CaptureOptions, 'phone' | 'includesLandscape'> = {},
 ): Promise<Buffer> {
-  await applyVariant(phone, variant);
+  await applyVariant(phone, variant, setLanguage);
   await prepare?.();
   await waitForRendering(phone.page);
   return phone.page.screenshot({
@@ -75,10 +82,11 @@ export async function takeScreenshot(
 async function applyVariant(
   phone: Phone,
   {theme, language, textScale, viewport}: Variant,
+  setLanguage = (value: Language) => phone.updateSettings({language: value}),
 ): Promise<void> {
   await phone.page.setViewportSize(viewport);
   await phone.setConditions({theme, textScale});
-  await phone.updateSettings({language});
+  await setLanguage(language);
 }
 
 /** Waits for layout to stop changing, then for images and maps. */

@@ -15,6 +15,16 @@ describe('App', () => {
     expect(await screen.findByText('O app não conseguiu abrir')).toBeOnTheScreen();
   });
 
+  it('restarts the process to retry a failed launch', async () => {
+    const platform = await createFakePlatform();
+    platform.appLifecycle.onRestart = jest.fn();
+    render(<App platform={platform} services={Promise.reject(new Error('disk I/O error'))} />);
+
+    await userEvent.press(await screen.findByRole('button', {name: 'Try again'}));
+
+    expect(platform.appLifecycle.onRestart).toHaveBeenCalled();
+  });
+
   it('shows a notice that was raised before the first render', async () => {
     await renderApp({
       prepare: ({notices}) => notices.showNotice({tone: 'info', title: 'Trip recovered'}),

@@ -40,9 +40,14 @@ function AppContent({platform, services}: AppProps): ReactElement {
     return <LaunchScreen />;
   }
   if (launchResult.status === 'rejected') {
+    // Only a new process can retry: the services built before the failure keep their listeners.
     return (
       <I18nextProvider i18n={createI18n(selectLanguage(platform.device.getLocales()))}>
-        <FailureScreen cause="launchFailure" error={launchResult.reason as unknown} />
+        <FailureScreen
+          cause="launchFailure"
+          error={launchResult.reason as unknown}
+          onRetry={() => void platform.appLifecycle.restartApp()}
+        />
       </I18nextProvider>
     );
   }

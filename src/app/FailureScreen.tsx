@@ -10,13 +10,13 @@ import {Text} from '../ui/Text';
 interface FailureScreenProps {
   cause: 'launchFailure' | 'renderFailure';
   error: unknown;
-  onRetry?: () => void;
+  onRetry: () => void;
 }
 
 export function FailureScreen({cause, error, onRetry}: FailureScreenProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Screen footer={onRetry && <Button label={t('common.retry')} onPress={onRetry} />}>
+    <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
       <Explainer
         icon={CircleAlert}
         tone="danger"

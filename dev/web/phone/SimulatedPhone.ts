@@ -65,6 +65,7 @@ export class SimulatedPhone {
       MapView: createMapView(clockDriver, () => !conditions.values.isMapFailing),
       VideoView,
     };
+    fakePlatform.appLifecycle.onRestart = () => void this.relaunchApp();
     fakePlatform.bluetooth.vehicle.getSpeedKmh = () => this.drive.speedMps * 3.6;
     applyConditions(conditions, fakePlatform);
     this.drive = new DriveSimulator(fakePlatform, () => this.getDriveControls());

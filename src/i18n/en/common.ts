@@ -25,7 +25,7 @@ export const common = {
   launchFailure: {
     title: 'The app could not start',
     message:
-      'Your recordings are still on this phone. Free up some storage, then close the app and open it again.',
+      'Your recordings are still on this phone. If the phone is full, free up some storage and try again.',
   },
   renderFailure: {
     title: 'This screen stopped working',

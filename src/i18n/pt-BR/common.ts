@@ -27,7 +27,8 @@ export const common: Translation<typeof en> = {
   map: {label: 'Mapa', unavailable: 'Mapa indisponível'},
   launchFailure: {
     title: 'O app não conseguiu abrir',
-    message: 'Suas gravações continuam neste celular. Libere espaço, feche o app e abra de novo.',
+    message:
+      'Suas gravações continuam neste celular. Se ele estiver cheio, libere espaço e tente de novo.',
   },
   renderFailure: {
     title: 'Esta tela parou de funcionar',
