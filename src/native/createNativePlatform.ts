@@ -3,16 +3,16 @@ import {Platform as OperatingSystem} from 'react-native';
 import type {MapTileSource} from '../platform/mapView';
 import type {Platform} from '../platform/platform';
 import {NativeBillingProvider} from './billing/NativeBillingProvider';
+import {NativeBluetoothProvider} from './bluetooth/NativeBluetoothProvider';
 import {NativeCameraProvider} from './camera/NativeCameraProvider';
 import {PreviewOutputStore} from './camera/PreviewOutputStore';
 import {NativeFileSystem} from './files/NativeFileSystem';
 import {NativeSqliteConnection} from './files/NativeSqliteConnection';
 import {NativeVideoProcessor} from './files/NativeVideoProcessor';
 import {NativeLocationProvider} from './location/NativeLocationProvider';
-import {nativeAccelerometer} from './nativeAccelerometer';
+import {NativeAccelerometer} from './NativeAccelerometer';
 import {nativeAppLifecycle} from './nativeAppLifecycle';
 import {nativeBatteryMonitor} from './nativeBatteryMonitor';
-import {NativeBluetoothProvider} from './NativeBluetoothProvider';
 import {nativeClock} from './nativeClock';
 import {NativeDevice} from './NativeDevice';
 import {nativeSecureStore} from './nativeSecureStore';
@@ -34,7 +34,7 @@ export function createNativePlatform(): Platform {
   return {
     ...BUILD_CONFIGURATION,
 
-    accelerometer: nativeAccelerometer,
+    accelerometer: new NativeAccelerometer(nativeAppLifecycle),
     appLifecycle: nativeAppLifecycle,
     battery: nativeBatteryMonitor,
     billing: new NativeBillingProvider(OperatingSystem.OS === 'ios' ? 'app_store' : 'play_store'),

@@ -44,7 +44,7 @@ const CAPABILITIES = [
   {
     name: 'Bluetooth LE',
     android: ['BLUETOOTH', 'BLUETOOTH_ADMIN', 'BLUETOOTH_CONNECT', 'BLUETOOTH_SCAN'],
-    ios: ['NSBluetoothAlwaysUsageDescription'],
+    ios: ['NSBluetoothAlwaysUsageDescription', 'NSBluetoothPeripheralUsageDescription'],
   },
   {
     name: 'saving from the share sheet',

@@ -1,6 +1,7 @@
 import type {CameraRole} from '@dashcam/core/cameraRole';
 import type {
   CameraSession as VisionCameraSession,
+  CameraVideoOutput,
   InterruptionReason,
   ListenerSubscription,
   Recorder,
@@ -33,8 +34,7 @@ export class NativeCameraSession implements CameraSession {
       streams.map(stream => stream.connection),
       {allowBackgroundAudioPlayback: true, allowHapticsAndSystemSoundsPlayback: true},
     );
-    // iOS defaults to HEVC and accepts a codec only on a connected output. Android ignores this.
-    await Promise.all(streams.map(stream => stream.videoOutput.setOutputSettings({codec: 'h264'})));
+    await Promise.all(streams.map(stream => selectH264Codec(stream.videoOutput)));
     // After `configure`, during which Android replays the last error of an earlier session.
     this.subscriptions = [
       session.addOnErrorListener(error => onEvent({type: 'error', error})),
@@ -72,6 +72,16 @@ export class NativeCameraSession implements CameraSession {
     } finally {
       this.session.dispose();
     }
+  }
+}
+
+/**
+ * iOS defaults to HEVC, which many computers cannot play, and lists codecs only for a connected
+ * output. It rejects H.264 for a 10-bit camera format. Android lists none and records H.264.
+ */
+async function selectH264Codec(videoOutput: CameraVideoOutput): Promise<void> {
+  if (videoOutput.getSupportedVideoCodecs().includes('h264')) {
+    await videoOutput.setOutputSettings({codec: 'h264'});
   }
 }
 

@@ -5,6 +5,7 @@ async function startTestRecorder() {
     isRecording: true,
     startRecording: jest.fn().mockResolvedValue(undefined),
     stopRecording: jest.fn().mockResolvedValue(undefined),
+    dispose: jest.fn(),
   };
   const onFinished = jest.fn();
   const recorder = new NativeVideoRecorder(libraryRecorder, new Set());
@@ -29,6 +30,22 @@ describe('NativeVideoRecorder', () => {
     failRecording(error);
 
     expect(onFinished.mock.calls).toEqual([[error]]);
+  });
+
+  it('disposes of the native recorder when the file is closed', async () => {
+    const {libraryRecorder, finishRecording} = await startTestRecorder();
+
+    finishRecording();
+
+    expect(libraryRecorder.dispose).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the native recorder while a stopped file is being closed', async () => {
+    const {recorder, libraryRecorder} = await startTestRecorder();
+
+    await recorder.stop();
+
+    expect(libraryRecorder.dispose).not.toHaveBeenCalled();
   });
 
   it('does not stop the shared output after its own recording has finished', async () => {

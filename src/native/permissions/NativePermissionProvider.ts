@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {
   checkMultiple,
   checkNotifications,
+  type NotificationsResponse,
   openSettings,
   requestMultiple,
   requestNotifications,
@@ -23,7 +24,7 @@ export class NativePermissionProvider implements PermissionProvider {
   private readonly blockedPermissions = new Set<PermissionName>();
 
   async getStatus(permission: PermissionName): Promise<PermissionStatus> {
-    const status = await queryStatus(permission, 'check');
+    const status = await checkStatus(permission);
     if (status === 'granted') {
       this.blockedPermissions.delete(permission);
     }
@@ -31,13 +32,14 @@ export class NativePermissionProvider implements PermissionProvider {
   }
 
   async requestPermission(permission: PermissionName): Promise<PermissionStatus> {
-    const status = await queryStatus(permission, 'request');
-    if (status === 'blocked' && Platform.OS === 'android') {
+    const answer = await showPrompt(permission);
+    if (answer === 'blocked' && Platform.OS === 'android') {
       this.blockedPermissions.add(permission);
     } else {
       this.blockedPermissions.delete(permission);
     }
-    return status;
+    // The answer is not the status: iOS answers `unavailable` for Bluetooth while the radio is off.
+    return this.getStatus(permission);
   }
 
   openSystemSettings(): Promise<void> {
@@ -45,16 +47,12 @@ export class NativePermissionProvider implements PermissionProvider {
   }
 }
 
-async function queryStatus(
-  permission: PermissionName,
-  operation: 'check' | 'request',
-): Promise<PermissionStatus> {
+async function checkStatus(permission: PermissionName): Promise<PermissionStatus> {
   if (permission === 'notifications') {
-    return queryNotificationStatus(operation);
+    return queryNotificationStatus(checkNotifications);
   }
-  const queryMultiple = operation === 'check' ? checkMultiple : requestMultiple;
   const status = combineStatuses(
-    Object.values(await queryMultiple(SYSTEM_PERMISSIONS[permission])),
+    Object.values(await checkMultiple(SYSTEM_PERMISSIONS[permission])),
   );
   if (Platform.OS === 'ios' && permission === 'location' && status === 'granted') {
     // Approximate location is kilometres off, and only the system settings make it precise.
@@ -64,11 +62,15 @@ async function queryStatus(
   return status;
 }
 
+async function showPrompt(permission: PermissionName): Promise<PermissionStatus> {
+  return permission === 'notifications'
+    ? queryNotificationStatus(requestNotifications)
+    : combineStatuses(Object.values(await requestMultiple(SYSTEM_PERMISSIONS[permission])));
+}
+
 /** The app's one notification is that of Android's foreground service, so iOS is never asked. */
-async function queryNotificationStatus(operation: 'check' | 'request'): Promise<PermissionStatus> {
-  if (Platform.OS === 'ios') {
-    return 'granted';
-  }
-  const {status} = await (operation === 'check' ? checkNotifications() : requestNotifications());
-  return combineStatuses([status]);
+async function queryNotificationStatus(
+  querySystem: () => Promise<NotificationsResponse>,
+): Promise<PermissionStatus> {
+  return Platform.OS === 'ios' ? 'granted' : combineStatuses([(await querySystem()).status]);
 }

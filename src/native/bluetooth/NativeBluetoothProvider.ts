@@ -1,5 +1,12 @@
 import {fromByteArray, toByteArray} from 'base64-js';
-import {BleManager, type Characteristic, type Device, fullUUID, State} from 'react-native-ble-plx';
+import {
+  BleManager,
+  type Characteristic,
+  type Device,
+  fullUUID,
+  ScanMode,
+  State,
+} from 'react-native-ble-plx';
 
 import type {
   BluetoothDevice,
@@ -7,8 +14,8 @@ import type {
   BluetoothState,
   SerialConnection,
   SerialListener,
-} from '../platform/bluetooth';
-import type {Unsubscribe} from '../platform/subscription';
+} from '../../platform/bluetooth';
+import type {Unsubscribe} from '../../platform/subscription';
 import {selectUartCharacteristics} from './selectUartCharacteristics';
 
 /** Without it, iOS waits forever for a device that is out of reach. */
@@ -42,9 +49,10 @@ export class NativeBluetoothProvider implements BluetoothProvider {
   }
 
   startScan(onDevice: (device: BluetoothDevice) => void, onError: () => void): Unsubscribe {
-    // Unfiltered: many adapters do not advertise their UART service.
+    // Unfiltered: many adapters do not advertise their UART service. Android's default scan mode
+    // listens for only a tenth of the time.
     this.manager
-      .startDeviceScan(null, null, (_error, device) => {
+      .startDeviceScan(null, {scanMode: ScanMode.LowLatency}, (_error, device) => {
         if (device) {
           onDevice({
             id: device.id,

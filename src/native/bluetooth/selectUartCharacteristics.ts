@@ -1,6 +1,6 @@
 import type {Characteristic} from 'react-native-ble-plx';
 
-import {UART_SERVICE_UUIDS} from '../platform/bluetooth';
+import {UART_SERVICE_UUIDS} from '../../platform/bluetooth';
 
 /** The Bluetooth SIG's own services, 1800 to 187F, never carry a serial stream. */
 const STANDARD_SERVICE_PATTERN = /^000018[0-7]/;
