@@ -1,4 +1,3 @@
-import {offsetCoordinates} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates, TrackPoint} from '@dashcam/core/tracks/trackPoint';
 
 import {createServices, type Services} from '../../src/app/createServices';
@@ -15,6 +14,7 @@ import {
   relaunchFakePlatform,
 } from '../fakes/createFakePlatform';
 import {createSyntheticVideoSource} from '../fakes/syntheticVideoSource';
+import {offsetCoordinates} from '../simulator/displacement';
 import {createTestPoint} from './createTestTrack';
 
 /** The app's real services on a fake phone that drives east. */

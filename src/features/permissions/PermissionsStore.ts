@@ -13,7 +13,7 @@ import type {
 
 interface PermissionsDependencies {
   permissions: PermissionProvider;
-  location: Pick<LocationProvider, 'isServiceEnabled'>;
+  location: Pick<LocationProvider, 'isServiceEnabled' | 'openServiceSettings'>;
   appLifecycle: AppLifecycle;
   clock: Pick<Clock, 'setTimeout'>;
 }
@@ -124,6 +124,16 @@ export class PermissionsStore {
       'Opening the system settings',
       this.dependencies.permissions.openSystemSettings(),
     );
+  }
+
+  /** Opens the prompt or the system screen that removes `locationBlocker`. Never rejects. */
+  resolveLocationBlocker(): Promise<void> {
+    return this.isLocationServiceEnabled
+      ? this.resolvePermission('location')
+      : logFailure(
+          'Opening the location settings',
+          this.dependencies.location.openServiceSettings(),
+        );
   }
 
   private async refreshStatus(permission: PermissionName): Promise<void> {

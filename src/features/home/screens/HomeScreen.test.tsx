@@ -93,6 +93,12 @@ describe('HomeScreen', () => {
     expect(await screen.findByText('Protected videos')).toBeOnTheScreen();
   });
 
+  it('announces 720p when storage is full of protected video', async () => {
+    await renderApp({prepare: ({storage}) => storage.setEventClipBytes(16e9)});
+
+    expect(screen.getByText('Car · 720p')).toBeOnTheScreen();
+  });
+
   it('announces route-only mode when the camera is denied', async () => {
     await renderWithBlockedPermission('camera');
 
@@ -104,6 +110,19 @@ describe('HomeScreen', () => {
 
     expect(screen.getByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Start'})).toBeNull();
+  });
+
+  it("opens the device's location switch when location services are off", async () => {
+    const {platform} = await renderApp({
+      prepare: ({permissions}, {location}) => {
+        location.isEnabled = false;
+        return permissions.refreshStatuses();
+      },
+    });
+
+    await userEvent.press(screen.getByRole('button', {name: 'Open Settings'}));
+
+    expect(platform.location.serviceSettingsOpenCount).toBe(1);
   });
 
   it('keeps Settings reachable when location is denied', async () => {

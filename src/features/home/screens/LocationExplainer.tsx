@@ -26,20 +26,14 @@ export const LocationExplainer = observer(function LocationExplainer(): ReactEle
     }
   }, [isServiceDisabled, permissions]);
 
-  const action =
-    permissions.locationBlocker === 'permission_requestable' ? (
-      <Button
-        icon={MapPin}
-        label={t('home.locationOff.allow')}
-        onPress={() => void permissions.requestPermission('location')}
-      />
-    ) : (
-      <Button
-        icon={SettingsIcon}
-        label={t('common.openSystemSettings')}
-        onPress={() => void permissions.openSystemSettings()}
-      />
-    );
+  const isRequestable = permissions.locationBlocker === 'permission_requestable';
+  const action = (
+    <Button
+      icon={isRequestable ? MapPin : SettingsIcon}
+      label={t(isRequestable ? 'home.locationOff.allow' : 'common.openSystemSettings')}
+      onPress={() => void permissions.resolveLocationBlocker()}
+    />
+  );
   return (
     <Screen isTab header={<HomeHeader />} footer={action}>
       <Explainer

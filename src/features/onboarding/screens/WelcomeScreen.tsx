@@ -5,9 +5,8 @@ import Zap from 'lucide-react-native/icons/zap';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {BenefitList} from '../../../ui/BenefitList';
 import {Button} from '../../../ui/Button';
-import {ListCard} from '../../../ui/Card';
-import {ListRow} from '../../../ui/ListRow';
 import {Screen} from '../../../ui/Screen';
 import {Text} from '../../../ui/Text';
 import {WelcomeIllustration} from './WelcomeIllustration';
@@ -32,17 +31,11 @@ export function WelcomeScreen(): ReactElement {
     >
       <WelcomeIllustration />
       <Text variant="title">{t('onboarding.welcome.title')}</Text>
-      <ListCard>
-        {BENEFITS.map(({name, icon, tone}) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            iconTone={tone}
-            title={t(`onboarding.welcome.${name}Title`)}
-            subtitle={t(`onboarding.welcome.${name}Message`)}
-          />
-        ))}
-      </ListCard>
+      <BenefitList
+        benefits={BENEFITS}
+        getTitle={name => t(`onboarding.welcome.${name}Title`)}
+        getSubtitle={name => t(`onboarding.welcome.${name}Message`)}
+      />
     </Screen>
   );
 }
