@@ -1,11 +1,14 @@
-import {getMetersPerDegree, type Offset, wrapLongitude} from '@dashcam/core/tracks/geodesy';
+import {
+  getMetersPerDegree,
+  getOffset,
+  type Offset,
+  wrapLongitude,
+} from '@dashcam/core/tracks/geodesy';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 
 /** Direction between nearby positions, clockwise from true north, in [0, 360). */
 export function getBearingDeg(from: Coordinates, to: Coordinates): number {
-  const scale = getMetersPerDegree((from.latitude + to.latitude) / 2);
-  const eastM = wrapLongitude(to.longitude - from.longitude) * scale.eastM;
-  const northM = (to.latitude - from.latitude) * scale.northM;
+  const {eastM, northM} = getOffset(from, to);
   return ((Math.atan2(eastM, northM) * 180) / Math.PI + 360) % 360;
 }
 

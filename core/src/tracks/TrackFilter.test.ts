@@ -111,6 +111,41 @@ describe('jumps', () => {
   });
 });
 
+describe('spikes', () => {
+  it.each([1, 2, 3])('leaves out an excursion of 30 m that lasts %d fixes', fixCount => {
+    const {points} = filterFixes(displaceFixes(track, 20, 20 + fixCount, 30));
+
+    expect(points).toEqual([...track.slice(0, 20), ...track.slice(20 + fixCount)]);
+  });
+
+  it('names the reason', () => {
+    expect(filterFixes(displaceFixes(track, 20, 21, 30)).reasons[20]).toBe('spike');
+  });
+
+  it('keeps every fix of a turn at 1 g', () => {
+    const fixes = createTestTrack({
+      pointCount: 30,
+      speedMps: 30,
+      accuracyM: 2,
+      getOverrides: index => ({headingDeg: (index * 19) % 360}),
+    });
+
+    expect(filterFixes(fixes).points.slice(0, 25)).toEqual(fixes.slice(0, 25));
+  });
+
+  it.each([
+    [33, 0],
+    [0, 33],
+  ])('holds no fix when the reported speed goes from %d to %d m/s', (firstMps, lastMps) => {
+    const fixes = createTestTrack({
+      pointCount: 10,
+      getOverrides: index => ({speedMps: index < 5 ? firstMps : lastMps}),
+    });
+
+    expect(filterFixes(fixes).reasons.slice(1)).toEqual(Array(9).fill(null));
+  });
+});
+
 describe('accuracy', () => {
   it('rejects a coarse fix among precise ones', () => {
     const fixes = [...track.slice(0, 5), {...track[5]!, accuracyM: 300}];

@@ -1,5 +1,6 @@
 import type {VehicleType} from '../vehicleType';
 import {normalizeFix} from './normalizeFix';
+import {SpikeFilter} from './SpikeFilter';
 import {TRACK_POINT_RANGES, type TrackPoint} from './trackPoint';
 import {isPrecise, measureStep, type TrackStep} from './trackStep';
 
@@ -23,7 +24,7 @@ const JUMP_CONFIRMATION_MS = 15_000;
 const MAX_JUMP_CONFIRMATION_MS = 120_000;
 const MIN_FALSE_ZERO_SPEED_MPS = 2;
 
-/** `unconfirmed` and `impossible_jump` fixes are returned later if the next ones bear them out. */
+/** A fix with one of the last three reasons is returned later if the next ones bear it out. */
 type RejectionReason =
   | 'invalid'
   | 'cached'
@@ -31,7 +32,8 @@ type RejectionReason =
   | 'out_of_order'
   | 'inaccurate'
   | 'unconfirmed'
-  | 'impossible_jump';
+  | 'impossible_jump'
+  | 'spike';
 
 interface FilterResult {
   /** To append to the track: usually the fix alone, preceded by any held fixes that it confirms. */
@@ -51,6 +53,7 @@ interface Run {
 /** Turns one trip's raw fixes into points of ascending time that `encodeTrackChunk` accepts. */
 export class TrackFilter {
   private readonly maxSpeedMps: number;
+  private readonly spikeFilter = new SpikeFilter();
   private acceptedRun: Run | null = null;
   private heldRun: Run | null = null;
   private heldPoints: TrackPoint[] = [];
@@ -182,11 +185,12 @@ export class TrackFilter {
     );
   }
 
-  private acceptRun(run: Run, points: TrackPoint[]): FilterResult {
+  private acceptRun(run: Run, runPoints: TrackPoint[]): FilterResult {
     this.acceptedRun = run;
     this.heldRun = null;
     this.heldPoints = [];
-    return {points, rejectionReason: null};
+    const points = runPoints.flatMap(point => this.spikeFilter.addPoint(point));
+    return {points, rejectionReason: points.length > 0 ? null : 'spike'};
   }
 }
 

@@ -33,6 +33,15 @@ export function getMetersPerDegree(latitude: number): Offset {
   };
 }
 
+/** The displacement between nearby positions. */
+export function getOffset(from: Coordinates, to: Coordinates): Offset {
+  const scale = getMetersPerDegree((from.latitude + to.latitude) / 2);
+  return {
+    eastM: wrapLongitude(to.longitude - from.longitude) * scale.eastM,
+    northM: (to.latitude - from.latitude) * scale.northM,
+  };
+}
+
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
   const latitudeDelta = to.latitude - from.latitude;
   const longitudeDelta = wrapLongitude(to.longitude - from.longitude);
