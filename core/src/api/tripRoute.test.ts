@@ -39,6 +39,15 @@ it('rejects every truncation of a route', () => {
   );
 });
 
+it('rejects a sequenceNumber that the database cannot hold', () => {
+  const [{trip}] = fc.sample(routes, PARAMETERS);
+  const chunks = [{sequenceNumber: 2 ** 31, data: Uint8Array.of(1)}];
+
+  expect(() => tripRouteCodec.decode(tripRouteCodec.encode({trip, chunks}))).toThrow(
+    'sequenceNumber (2147483648) must be at most 2147483647',
+  );
+});
+
 it('rejects arbitrary bytes without throwing', () => {
   fc.assert(
     fc.property(fc.uint8Array({maxLength: 200}), bytes => {

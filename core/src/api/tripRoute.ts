@@ -22,17 +22,17 @@ export const cloudTripSchema = z.object({
 
 const bytesSchema = z.custom<Uint8Array>(value => ArrayBuffer.isView(value), 'Expected bytes');
 
-const routeChunkSchema = z.object({
+export interface RouteChunk {
   /** A chunk is immutable: the first upload of a number is kept. */
-  sequenceNumber: z.int().min(0).max(MAX_SEQUENCE_NUMBER),
+  sequenceNumber: number;
   /** The output of `encodeTrackChunk`. */
-  data: bytesSchema,
-});
+  data: Uint8Array;
+}
 
-const tripRouteSchema = z.object({trip: cloudTripSchema, chunks: z.array(routeChunkSchema)});
+/** `readRouteChunk` checks each chunk, because a schema takes longer than the rest of a day's read. */
+const tripRouteSchema = z.object({trip: cloudTripSchema, chunks: z.custom<RouteChunk[]>()});
 
 export type CloudTrip = z.infer<typeof cloudTripSchema>;
-export type RouteChunk = z.infer<typeof routeChunkSchema>;
 export type TripRoute = z.infer<typeof tripRouteSchema>;
 
 function writeTripRoute(writer: PbfWriter, {trip, chunks}: TripRoute): void {
@@ -60,7 +60,18 @@ function assertWithinBounds(reader: PbfReader): void {
   }
 }
 
-/** Only the framing is checked here; `tripRouteSchema` validates the values. */
+function readRouteChunk(reader: PbfReader): RouteChunk {
+  const chunk = {sequenceNumber: reader.readVarint(), data: reader.readBytes()};
+  assertWithinBounds(reader);
+  if (chunk.sequenceNumber > MAX_SEQUENCE_NUMBER) {
+    throw new Error(
+      `sequenceNumber (${chunk.sequenceNumber}) must be at most ${MAX_SEQUENCE_NUMBER}`,
+    );
+  }
+  return chunk;
+}
+
+/** `tripRouteSchema` validates the trip's values. */
 function readTripRoute(reader: PbfReader): TripRoute {
   const formatVersion = reader.readVarint();
   if (formatVersion !== FORMAT_VERSION) {
@@ -78,8 +89,7 @@ function readTripRoute(reader: PbfReader): TripRoute {
   assertWithinBounds(reader);
   const chunks: RouteChunk[] = [];
   while (chunks.length < chunkCount) {
-    chunks.push({sequenceNumber: reader.readVarint(), data: reader.readBytes()});
-    assertWithinBounds(reader);
+    chunks.push(readRouteChunk(reader));
   }
   return {trip, chunks};
 }

@@ -37,8 +37,13 @@ const COLUMNS: readonly Column[] = [
   {field: 'headingDeg', scale: 1, isLinear: false},
 ];
 
-/** `NaN` stands for `null`, so that the engine stores the numbers unboxed. */
-type DecodedColumns = [number[], number[], number[], number[], number[], number[], number[]];
+/** A typed array cannot hold `null`. */
+const NULL_VALUE = -Infinity;
+
+/** The columns of the chunk that is being decoded. Allocating them would take longer than decoding. */
+const decodedColumns = Object.fromEntries(
+  COLUMNS.map(({field}) => [field, new Float64Array(MAX_TRACK_CHUNK_POINT_COUNT)]),
+) as Record<keyof TrackPoint, Float64Array>;
 
 /**
  * Encodes 1 to `MAX_TRACK_CHUNK_POINT_COUNT` points in ascending order of time.
@@ -46,7 +51,10 @@ type DecodedColumns = [number[], number[], number[], number[], number[], number[
  */
 export function encodeTrackChunk(points: readonly TrackPoint[]): Uint8Array {
   checkPointCount(points.length);
-  checkTimestampOrder(points.map(point => Math.round(point.timestamp)));
+  checkTimestampOrder(
+    points.map(point => Math.round(point.timestamp)),
+    points.length,
+  );
   const writer = new PbfWriter();
   writer.writeVarint(FORMAT_VERSION);
   COLUMNS.forEach((column, index) => {
@@ -60,23 +68,23 @@ export function encodeTrackChunk(points: readonly TrackPoint[]): Uint8Array {
  * @throws TrackChunkError for any bytes that are not a whole, valid chunk.
  */
 export function decodeTrackChunk(bytes: Uint8Array): TrackPoint[] {
-  const [timestamps, latitudes, longitudes, altitudes, speeds, accuracies, headings] = readColumns(
-    bytes,
-  ) as DecodedColumns;
-  checkTimestampOrder(timestamps);
-  return timestamps.map((timestamp, index) => ({
-    timestamp,
-    latitude: latitudes[index] as number,
-    longitude: longitudes[index] as number,
-    altitudeM: toNullable(altitudes[index] as number),
-    speedMps: toNullable(speeds[index] as number),
-    accuracyM: toNullable(accuracies[index] as number),
-    headingDeg: toNullable(headings[index] as number),
-  }));
-}
-
-function toNullable(value: number): number | null {
-  return Number.isNaN(value) ? null : value;
+  const points = new Array<TrackPoint>(decodeColumns(bytes));
+  const {timestamp, latitude, longitude, altitudeM, speedMps, accuracyM, headingDeg} =
+    decodedColumns;
+  // This loop makes no call, because without a JIT a call costs more than the rest of a value.
+  for (let index = 0; index < points.length; index++) {
+    points[index] = {
+      timestamp: timestamp[index],
+      latitude: latitude[index],
+      longitude: longitude[index],
+      altitudeM: altitudeM[index] === NULL_VALUE ? null : altitudeM[index],
+      speedMps: speedMps[index] === NULL_VALUE ? null : speedMps[index],
+      accuracyM: accuracyM[index] === NULL_VALUE ? null : accuracyM[index],
+      headingDeg: headingDeg[index] === NULL_VALUE ? null : headingDeg[index],
+    } as TrackPoint;
+  }
+  checkTimestampOrder(timestamp, points.length);
+  return points;
 }
 
 /** A value is stored as its steps above this origin, which leaves 0 to stand for `null`. */
@@ -101,30 +109,8 @@ function encodeColumn(column: Column, points: readonly TrackPoint[]): number[] {
   });
 }
 
-function decodeColumn(column: Column, zigzagDeltas: number[]): number[] {
-  const {scale, isLinear} = column;
-  const origin = getColumnOrigin(column);
-  const maxCode = TRACK_POINT_RANGES[column.field].max * scale - origin;
-  const minCode = isLinear ? 1 : 0;
-  const values = new Array<number>(zigzagDeltas.length);
-  let code = 0;
-  let slope = 0;
-  // A plain loop: a callback would keep `code` and `slope` on the heap.
-  for (let index = 0; index < zigzagDeltas.length; index++) {
-    const zigzag = zigzagDeltas[index] as number;
-    // Undone here because pbf's signed reader makes two calls a value, which is slow without a JIT.
-    const step = slope + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
-    code += step;
-    slope = isLinear && index > 0 ? step : 0;
-    if (code < minCode || code > maxCode) {
-      throw createRangeError(column, index, (code + origin) / scale);
-    }
-    values[index] = code === 0 ? NaN : (code + origin) / scale;
-  }
-  return values;
-}
-
-function readColumns(bytes: Uint8Array): number[][] {
+/** Fills `decodedColumns` and returns the number of points. */
+function decodeColumns(bytes: Uint8Array): number {
   if (bytes.length === 0 || bytes.length > MAX_TRACK_CHUNK_SIZE_BYTES) {
     throw new TrackChunkError(
       `sizeBytes (${bytes.length}) must be between 1 and ${MAX_TRACK_CHUNK_SIZE_BYTES}`,
@@ -135,34 +121,57 @@ function readColumns(bytes: Uint8Array): number[][] {
   }
   const reader = new PbfReader(bytes);
   reader.pos = 1;
-  let pointCount: number | undefined;
-  const columns = COLUMNS.map((column, index) => {
-    const deltas = readPackedField(reader, index + 1, column);
-    pointCount ??= checkPointCount(deltas.length);
-    if (deltas.length !== pointCount) {
+  let pointCount = 0;
+  COLUMNS.forEach((column, index) => {
+    const valueCount = readField(reader, index + 1, column);
+    pointCount ||= checkPointCount(valueCount);
+    if (valueCount !== pointCount) {
       throw new TrackChunkError(
-        `${column.field} column length (${deltas.length}) must equal pointCount (${pointCount})`,
+        `${column.field} column length (${valueCount}) must equal pointCount (${pointCount})`,
       );
     }
-    return decodeColumn(column, deltas);
   });
   if (reader.pos !== bytes.length) {
     throw new TrackChunkError(`sizeBytes (${bytes.length}) must equal the data's (${reader.pos})`);
   }
-  return columns;
+  return pointCount;
 }
 
-function readPackedField(reader: PbfReader, fieldNumber: number, {field}: Column): number[] {
-  let values: number[] | null;
+/** Returns the number of values in the field. */
+function readField(reader: PbfReader, fieldNumber: number, column: Column): number {
   try {
-    values = reader.nextField() === fieldNumber ? reader.readPackedVarint() : null;
+    if (reader.nextField() !== fieldNumber) {
+      throw new TrackChunkError(`${column.field} column (field ${fieldNumber}) is missing`);
+    }
+    return decodeColumn(reader, column);
   } catch (cause) {
-    throw new TrackChunkError(`${field} column is truncated or holds an invalid varint`, {cause});
+    const message = `${column.field} column is truncated or holds an invalid varint`;
+    throw cause instanceof TrackChunkError ? cause : new TrackChunkError(message, {cause});
   }
-  if (values === null) {
-    throw new TrackChunkError(`${field} column (field ${fieldNumber}) is missing`);
+}
+
+function decodeColumn(reader: PbfReader, column: Column): number {
+  const {field, scale, isLinear} = column;
+  const values = decodedColumns[field];
+  const origin = getColumnOrigin(column);
+  const maxCode = TRACK_POINT_RANGES[field].max * scale - origin;
+  const minCode = isLinear ? 1 : 0;
+  const endOffset = reader.readPackedEnd();
+  let code = 0;
+  let slope = 0;
+  let index = 0;
+  for (; reader.pos < endOffset; index++) {
+    const zigzag = reader.readVarint();
+    // Undone here, because pbf's signed reader makes a second call for each value.
+    const step = slope + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
+    code += step;
+    slope = isLinear && index > 0 ? step : 0;
+    if (code < minCode || code > maxCode) {
+      throw createRangeError(column, index, (code + origin) / scale);
+    }
+    values[index] = code === 0 ? NULL_VALUE : (code + origin) / scale;
   }
-  return values;
+  return index;
 }
 
 function checkPointCount(pointCount: number): number {
@@ -174,15 +183,15 @@ function checkPointCount(pointCount: number): number {
   return pointCount;
 }
 
-function checkTimestampOrder(timestamps: readonly number[]): void {
-  let previous = -Infinity;
-  for (const timestamp of timestamps) {
+function checkTimestampOrder(timestamps: ArrayLike<number>, pointCount: number): void {
+  for (let index = 1; index < pointCount; index++) {
+    const timestamp = timestamps[index] as number;
+    const previous = timestamps[index - 1] as number;
     if (timestamp <= previous) {
       throw new TrackChunkError(
         `timestamp (${timestamp}) must be greater than the previous point's (${previous})`,
       );
     }
-    previous = timestamp;
   }
 }
 
