@@ -112,7 +112,7 @@ describe('light copies', () => {
     expect(await listLightCopyFiles(phone)).toEqual([]);
   });
 
-  it('makes none during a trip', async () => {
+  it('makes none during a trip while loop storage has room', async () => {
     const phone = await launchSignedInPhone();
     await phone.startTrip();
 
@@ -226,6 +226,64 @@ describe('light copies', () => {
     await phone.platform.clock.advance(UPLOAD_DURATION_MS);
 
     expect(await listCloudIds(phone, 'light_copy')).toEqual([]);
+  });
+});
+
+describe('light copies during a trip that fills loop storage', () => {
+  async function launchNearlyFullPhone() {
+    const phone = await launchSignedInPhone();
+    phone.platform.battery.setStatus({level: 0.9, isPluggedIn: true});
+    phone.platform.fileSystem.setFreeBytes(1.25e9);
+    return phone;
+  }
+
+  async function driveIntoStalledTranscode() {
+    const phone = await launchNearlyFullPhone();
+    const signals = stallTranscodes(phone);
+    await phone.startTrip();
+    await phone.drive(64);
+    return {phone, signals};
+  }
+
+  it('uploads the copy of a segment that is overwritten before the trip ends', async () => {
+    const phone = await launchNearlyFullPhone();
+    await phone.startTrip();
+
+    await phone.drive(184);
+
+    const [segment] = await phone.readSegments();
+    expect(segment.state).toBe('overwritten');
+    expect(await listCloudIds(phone, 'light_copy')).toContain(segment.id);
+  });
+
+  it('makes none on battery power', async () => {
+    const phone = await launchNearlyFullPhone();
+    phone.platform.battery.setStatus({level: 0.9, isPluggedIn: false});
+    await phone.startTrip();
+
+    await phone.drive(64);
+
+    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
+  });
+
+  it('aborts the transcode at an event', async () => {
+    const {phone, signals} = await driveIntoStalledTranscode();
+
+    phone.services.eventRecorder.saveMoment();
+    await phone.drive(1);
+
+    expect(signals.map(signal => signal.aborted)).toEqual([true]);
+  });
+
+  it('makes no further copy after a camera fault during a transcode', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const {phone, signals} = await driveIntoStalledTranscode();
+
+    phone.platform.camera.setFault('failed');
+    phone.platform.camera.setFault(null);
+    await phone.drive(70);
+
+    expect(signals.map(signal => signal.aborted)).toEqual([true]);
   });
 });
 

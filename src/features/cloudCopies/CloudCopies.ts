@@ -10,18 +10,18 @@ import type {SyncServices} from '../sync/createSyncServices';
 import {listPhotosWithoutCopy} from './backlogQueries';
 import {CLOUD_COPY_KINDS, getCopyPolicy, getLightCopyPath, LIGHT_COPY_DIRECTORY} from './cloudCopy';
 import * as queries from './cloudCopyQueries';
-import {LightCopyTranscoder} from './LightCopyTranscoder';
+import {LightCopyTranscoder, type TranscoderDependencies} from './LightCopyTranscoder';
 import {restoreCloudCopies} from './restoreCloudCopies';
 import {uploadCloudCopy} from './uploadCloudCopy';
 
 /** Family members see a trip's photos as they are taken, so those upload on any network. */
 const NETWORK_BY_KIND = {photo: 'any', light_copy: 'unmetered'} as const;
 
-interface CloudCopiesDependencies extends SyncServices {
+interface CloudCopiesDependencies
+  extends SyncServices, Pick<TranscoderDependencies, 'eventRecorder' | 'recorder' | 'storage'> {
   platform: Platform;
   database: Database;
   recordingNotifier: RecordingNotifier;
-  recorder: {readonly isTripActive: boolean};
   history: {readonly revision: number; markChanged(): void};
 }
 
@@ -53,6 +53,7 @@ export class CloudCopies {
       restoreCloudCopies(dependencies, context).finally(() => history.markChanged()),
     );
     recordingNotifier.subscribe('photoSaved', ({photo}) => this.enqueuePhotos(photo.timestamp - 1));
+    recordingNotifier.subscribe('segmentFinished', this.transcoder.requestRun);
     syncNotifier.subscribe('guestTripsAdopted', async () => this.requestUpdate());
     syncNotifier.subscribe('accountDeleted', ({transaction, accountId}) =>
       queries.deleteAccountCopies(transaction, accountId),

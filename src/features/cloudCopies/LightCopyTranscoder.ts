@@ -2,87 +2,82 @@ import {BYTES_PER_GB} from '@dashcam/core/units';
 import {reaction} from 'mobx';
 
 import {coalesceCalls} from '../../concurrency/coalesceCalls';
-import {withTimeout} from '../../concurrency/withTimeout';
-import type {Database} from '../../database/Database';
 import type {Platform} from '../../platform/platform';
+import type {EventRecorder} from '../events/EventRecorder';
 import type {VideoSegment} from '../recording/entities';
-import type {UploadQueue} from '../sync/UploadQueue';
-import {changeTranscodeCount, findSegmentWithoutCopy, hasPendingClip} from './backlogQueries';
-import {
-  type CloudCopy,
-  type CopyAccount,
-  type CopyPolicy,
-  getCopyPolicy,
-  getLightCopyPath,
-} from './cloudCopy';
-import {saveCloudCopy, updateCloudCopy} from './cloudCopyQueries';
+import type {TripRecorder} from '../recording/TripRecorder';
+import type {StorageStore} from '../storage/StorageStore';
+import {findOverwriteHorizon, findSegmentWithoutCopy, hasPendingClip} from './backlogQueries';
+import {type CopyAccount, type CopyPolicy, getCopyPolicy} from './cloudCopy';
+import {createLightCopy, type LightCopyDependencies} from './createLightCopy';
 
-/** With the sound, about 2 MB a minute. */
-const TRANSCODE_OPTIONS = {maxDimensionPx: 640, bitrateBps: 200_000};
-const TRANSCODE_TIMEOUT_MS = 180_000;
 const RETRY_DELAY_MS = 60_000;
 const MIN_FREE_BYTES = BYTES_PER_GB / 2;
 const MIN_UNPLUGGED_BATTERY_LEVEL = 0.3;
+/** Ten minutes at 1080p. During a trip, a segment is copied this long before it is overwritten. */
+const OVERWRITE_LEAD_BYTES = 0.6 * BYTES_PER_GB;
 
-interface LightCopyTranscoderDependencies {
+export interface TranscoderDependencies extends LightCopyDependencies {
   platform: Pick<Platform, 'appLifecycle' | 'battery' | 'clock' | 'fileSystem' | 'videoProcessor'>;
-  database: Database;
   account: CopyAccount & {readonly canUpload: boolean};
-  recorder: {readonly isTripActive: boolean};
-  uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
+  recorder: Pick<TripRecorder, 'activeTrip'>;
+  eventRecorder: Pick<EventRecorder, 'notice'>;
+  storage: Pick<StorageStore, 'remainingBytes'>;
 }
 
 /**
- * Makes light copies between trips, on any network, so that a segment can be overwritten before
- * the phone reaches Wi-Fi. The encoder belongs to the camera and to event clips first.
+ * Decides when light copies are made. The encoder belongs to the camera and to event clips first,
+ * so a segment waits for the end of the trip unless loop storage would overwrite it before then.
  */
 export class LightCopyTranscoder {
   /** Works through the segments without a copy. Call it whenever there may be new ones. */
   readonly requestRun = coalesceCalls(() => this.transcodeBacklog());
 
-  private abortController: AbortController | null = null;
+  private abortController = new AbortController();
+  private isTranscoding = false;
+  /** A transcode may have caused a camera fault in this trip, which therefore gets no other. */
+  private faultedTripId: string | null = null;
 
-  constructor(private readonly dependencies: LightCopyTranscoderDependencies) {
-    const {platform, recorder} = dependencies;
-    const followAvailability = (): void =>
-      this.isEncoderAvailable() ? this.requestRun() : this.abortController?.abort();
-    reaction(() => recorder.isTripActive, followAvailability);
-    platform.appLifecycle.subscribe(followAvailability);
-    platform.battery.subscribe(followAvailability);
-  }
-
-  /** iOS takes the encoder from an app in the background. */
-  private isEncoderAvailable(): boolean {
-    const {platform, recorder} = this.dependencies;
-    return !recorder.isTripActive && platform.appLifecycle.isForeground();
-  }
-
-  private async canTranscode(): Promise<boolean> {
-    const {account, database, platform} = this.dependencies;
-    if (!account.canUpload || !this.isEncoderAvailable()) {
-      return false;
-    }
-    const {level, isPluggedIn} = await platform.battery.getStatus();
-    return (
-      (isPluggedIn || (level ?? 1) >= MIN_UNPLUGGED_BATTERY_LEVEL) &&
-      (await platform.fileSystem.getFreeBytes()) >= MIN_FREE_BYTES &&
-      !(await hasPendingClip(database))
+  constructor(private readonly dependencies: TranscoderDependencies) {
+    const {eventRecorder, platform, recorder} = dependencies;
+    const restartRun = (): void => {
+      this.abortController.abort();
+      this.requestRun();
+    };
+    reaction(() => recorder.activeTrip, restartRun);
+    reaction(() => eventRecorder.notice === null, restartRun);
+    reaction(
+      () => this.hasCameraWarning(),
+      hasCameraWarning => {
+        if (hasCameraWarning && this.isTranscoding && !this.abortController.signal.aborted) {
+          this.faultedTripId = recorder.activeTrip?.trip.id ?? null;
+        }
+        restartRun();
+      },
     );
+    platform.appLifecycle.subscribe(restartRun);
+    platform.battery.subscribe(this.requestRun);
+  }
+
+  private hasCameraWarning(): boolean {
+    return (this.dependencies.recorder.activeTrip?.video.warnings.length ?? 0) > 0;
   }
 
   private async transcodeBacklog(): Promise<void> {
-    const {account, database, platform} = this.dependencies;
+    const {account, platform} = this.dependencies;
     try {
       for (;;) {
-        // Created before the checks, so that a trip which starts during them aborts it.
+        // Created before the checks, so that a change during them aborts it.
         this.abortController = new AbortController();
         const policy = getCopyPolicy(account);
-        const segment =
-          policy && (await this.canTranscode()) && (await findSegmentWithoutCopy(database, policy));
+        const segment = policy && (await this.canTranscode()) && (await this.findSegment(policy));
         if (!segment) {
           return;
         }
-        await this.makeLightCopy(segment, policy, this.abortController);
+        this.isTranscoding = true;
+        await createLightCopy(this.dependencies, segment, policy, this.abortController).finally(
+          () => (this.isTranscoding = false),
+        );
       }
     } catch (error) {
       console.warn('Making a light copy failed', error);
@@ -90,65 +85,40 @@ export class LightCopyTranscoder {
     }
   }
 
-  private async makeLightCopy(
-    {id, tripId, startedAt, localPath}: VideoSegment,
-    {accountId, retentionMs}: CopyPolicy,
-    abortController: AbortController,
-  ): Promise<void> {
-    const {database, platform, uploadQueue} = this.dependencies;
-    const copy: CloudCopy = {
-      kind: 'light_copy',
-      mediaId: id,
-      tripId,
-      state: 'transcoding',
-      expiresAt: startedAt + retentionMs,
-    };
-    const outputPath = getLightCopyPath(id);
-    await saveCloudCopy(database, copy);
-    await changeTranscodeCount(database, id, 1);
-    let isQueued = false;
-    try {
-      if (!(await this.transcodeFile(localPath ?? '', outputPath, abortController))) {
-        await changeTranscodeCount(database, id, -1);
-        return;
-      }
-      isQueued = await database.runTransaction(async transaction => {
-        // The user may have deleted the video or its trip during the transcode.
-        const isKept = await updateCloudCopy(transaction, {...copy, state: 'queued'}, copy.state);
-        if (isKept) {
-          await uploadQueue.enqueueJob(transaction, {accountId, kind: 'light_copy', entityId: id});
-        }
-        return isKept;
-      });
-    } finally {
-      if (!isQueued) {
-        await platform.fileSystem.deleteFile(outputPath);
-      }
-    }
+  private async canTranscode(): Promise<boolean> {
+    const {account, database, platform} = this.dependencies;
+    return (
+      account.canUpload &&
+      // iOS takes the encoder from an app in the background.
+      platform.appLifecycle.isForeground() &&
+      !this.isEncoderNeededByTrip() &&
+      (await this.hasEnoughPower()) &&
+      (await platform.fileSystem.getFreeBytes()) >= MIN_FREE_BYTES &&
+      !(await hasPendingClip(database))
+    );
   }
 
-  /** Resolves to false when the encoder had to be given up. */
-  private async transcodeFile(
-    inputPath: string,
-    outputPath: string,
-    abortController: AbortController,
-  ): Promise<boolean> {
-    const {clock, videoProcessor} = this.dependencies.platform;
-    const {signal} = abortController;
-    try {
-      await withTimeout(
-        clock,
-        videoProcessor.transcodeVideo(inputPath, outputPath, TRANSCODE_OPTIONS, signal),
-        TRANSCODE_TIMEOUT_MS,
-        'transcodeVideo',
-      );
-      return true;
-    } catch (error) {
-      if (signal.aborted) {
-        return false;
-      }
-      abortController.abort();
-      throw error;
-    }
+  private isEncoderNeededByTrip(): boolean {
+    const {eventRecorder, recorder} = this.dependencies;
+    return (
+      eventRecorder.notice !== null ||
+      this.hasCameraWarning() ||
+      recorder.activeTrip?.trip.id === this.faultedTripId
+    );
+  }
+
+  /** During a trip, all of the battery is for recording. */
+  private async hasEnoughPower(): Promise<boolean> {
+    const {platform, recorder} = this.dependencies;
+    const {level, isPluggedIn} = await platform.battery.getStatus();
+    return isPluggedIn || (!recorder.activeTrip && (level ?? 1) >= MIN_UNPLUGGED_BATTERY_LEVEL);
+  }
+
+  private async findSegment(policy: CopyPolicy): Promise<VideoSegment | null> {
+    const {database, recorder, storage} = this.dependencies;
+    const maxTimestamp = recorder.activeTrip
+      ? await findOverwriteHorizon(database, OVERWRITE_LEAD_BYTES - storage.remainingBytes)
+      : Number.MAX_SAFE_INTEGER;
+    return maxTimestamp === null ? null : findSegmentWithoutCopy(database, policy, maxTimestamp);
   }
 }

@@ -41,6 +41,7 @@ export async function findPhoto(
 export async function findSegmentWithoutCopy(
   database: QueryExecutor,
   {accountId, minTimestamp}: CopyPolicy,
+  maxTimestamp: number,
 ): Promise<VideoSegment | null> {
   const [segment] = await selectSegments(
     database,
@@ -48,13 +49,28 @@ export async function findSegmentWithoutCopy(
       SELECT media_id, state AS copy_state, transcode_count FROM cloud_copies
       WHERE kind = 'light_copy'
     ) ON media_id = id
-    WHERE trip_id IN (${RETAINED_TRIP_IDS}) AND started_at > ?
+    WHERE trip_id IN (${RETAINED_TRIP_IDS}) AND started_at > ? AND started_at <= ?
       AND state = 'complete' AND local_path IS NOT NULL
       AND (copy_state IS NULL OR (copy_state = 'transcoding' AND transcode_count < ?))
     ORDER BY coalesce(transcode_count, 0), started_at LIMIT 1`,
-    [accountId, minTimestamp, minTimestamp, MAX_TRANSCODE_COUNT],
+    [accountId, minTimestamp, minTimestamp, maxTimestamp, MAX_TRANSCODE_COUNT],
   );
   return segment ?? null;
+}
+
+/** When the newest segment starts that loop storage overwrites to free `sizeBytes`, if any. */
+export async function findOverwriteHorizon(
+  database: QueryExecutor,
+  sizeBytes: number,
+): Promise<number | null> {
+  const [row] = await database.executeQuery<{startedAt: number | null}>(
+    `SELECT max(started_at) AS startedAt FROM (
+      SELECT started_at, total(size_bytes) OVER (ORDER BY started_at) - size_bytes AS older_bytes
+      FROM video_segments WHERE local_path IS NOT NULL AND is_protected = 0
+    ) WHERE older_bytes < ?`,
+    [sizeBytes],
+  );
+  return row?.startedAt ?? null;
 }
 
 export async function changeTranscodeCount(
