@@ -28,14 +28,12 @@ export class InterruptedUpload {
     const email = `${crypto.randomUUID()}@example.com`;
     await phone.services.accountManager.requestSignInCode(email, 'en');
     await phone.services.accountManager.signIn(email, await server.getSignInCode(email));
-    // Light copies wait for Wi-Fi, which leaves the clip as the only large file.
-    phone.platform.network.setConnectionType('metered');
     return new InterruptedUpload(phone, server.mediaDirectory);
   }
 
   /** `injectFault` runs when the server has acknowledged one request and is writing the second. */
   async recordImpact(injectFault: () => Promise<unknown>): Promise<void> {
-    const {httpClient} = this.phone.platform;
+    const {clock, httpClient, network} = this.phone.platform;
     this.enlargeClips();
     httpClient.fetchResponse = (url, options) => {
       const offsetHeader = new Headers(options.headers).get('upload-offset');
@@ -47,7 +45,11 @@ export class InterruptedUpload {
       const chunks = this.generateChunks(body, Number(offsetHeader), injectFault);
       return fetch(url, {...options, body: chunks, duplex: 'half'} as unknown as RequestInit);
     };
+    // No early clip is built offline, and light copies wait for Wi-Fi: the clip is the one upload.
+    network.setConnectionType('offline');
     await recordImpact(this.phone);
+    network.setConnectionType('metered');
+    await clock.settle();
   }
 
   /** The path of the clip's unfinished file on the media volume. */

@@ -9,7 +9,7 @@ import {
 } from './createTestSamples';
 import type {RecordingHarness} from './RecordingHarness';
 
-/** Longer than the post-roll and the merge window of a single trigger. */
+/** Longer than the post-roll of a trigger, and than its merge window. */
 export const EVENT_CLOSE_S = 16;
 
 /** Drives for 3 s, with `phase` starting 1 s before the end. Returns when `phase` started. */

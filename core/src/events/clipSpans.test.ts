@@ -1,4 +1,4 @@
-import {getClipDurationS, getClipOffsetS, getClipTimestamp} from './clipSpans';
+import {getClipDurationS, getClipOffsetS, getClipTimestamp, trimClipSpans} from './clipSpans';
 
 const spans = [
   {offsetS: 0, durationS: 4, timestamp: 100_000},
@@ -20,4 +20,8 @@ it.each([
 
 it('sums the durations of the spans', () => {
   expect(getClipDurationS(spans)).toBe(20);
+});
+
+it('trims the spans to a shorter duration', () => {
+  expect(trimClipSpans(spans, 3)).toEqual([{offsetS: 0, durationS: 3, timestamp: 100_000}]);
 });

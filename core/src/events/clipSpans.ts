@@ -15,3 +15,10 @@ export function getClipOffsetS(spans: readonly ClipSpan[], timestamp: number): n
 export function getClipDurationS(spans: readonly ClipSpan[]): number {
   return spans.reduce((sum, span) => sum + span.durationS, 0);
 }
+
+/** The spans of the clip's first `durationS` seconds. */
+export function trimClipSpans(spans: readonly ClipSpan[], durationS: number): ClipSpan[] {
+  return spans
+    .filter(span => span.offsetS < durationS)
+    .map(span => ({...span, durationS: Math.min(span.durationS, durationS - span.offsetS)}));
+}

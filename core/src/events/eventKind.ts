@@ -18,3 +18,8 @@ export function getMoreSevereKind(first: EventKind, second: EventKind): EventKin
 export function isCrashKind(kind: EventKind): boolean {
   return kind === 'impact' || kind === 'fall';
 }
+
+/** A phone that is thrown from its mount in a crash reports `phone_drop`. */
+export function canDamagePhone(kind: EventKind): boolean {
+  return kind !== 'manual' && kind !== 'minor_shock';
+}

@@ -57,7 +57,7 @@ export const eventRecordSchema = z.object({
   accelerationTrace: accelerationTraceSchema,
   /** From a minute before the event to the end of its post-roll. */
   route: z.array(routePointSchema).max(MAX_ROUTE_POINT_COUNT),
-  /** `null` until the clip has been built; empty when no video covers the event. */
+  /** Of the latest clip: `null` until one has been built, and empty when no video covers the event. */
   clipSpans: z.array(clipSpanSchema).max(MAX_CLIP_SPAN_COUNT).nullable(),
 });
 

@@ -3,7 +3,7 @@ import {type EventKind, getMoreSevereKind} from './eventKind';
 const PRE_ROLL_MS = 10_000;
 const POST_ROLL_MS = 10_000;
 /** Counted from an event's first trigger, so a long series of shocks cannot make an endless clip. */
-export const MERGE_WINDOW_MS = 15_000;
+const MERGE_WINDOW_MS = 15_000;
 
 /** One detection. `timestamp` is on the clock of the detector's input. */
 export interface EventTrigger {

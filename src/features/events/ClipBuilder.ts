@@ -1,20 +1,20 @@
-import {getClipDurationS, getClipOffsetS} from '@dashcam/core/events/clipSpans';
-import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
+import {getClipOffsetS} from '@dashcam/core/events/clipSpans';
+import type {EventRecord} from '@dashcam/core/events/eventRecord';
 
-import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
 import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
-import {withTimeout} from '../../concurrency/withTimeout';
+import {waitForDelay} from '../../concurrency/waitForDelay';
 import {writeWithRetry} from '../../concurrency/writeWithRetry';
-import type {Database} from '../../database/Database';
-import {clearDirectory, writeFile} from '../../files/fileOperations';
-import type {FileEntry} from '../../platform/fileSystem';
-import type {Platform} from '../../platform/platform';
-import {listSegmentsInRange, protectSegmentsInRange} from '../recording/segmentQueries';
+import type {QueryExecutor} from '../../database/Database';
+import {clearDirectory} from '../../files/fileOperations';
+import {protectSegmentsInRange} from '../recording/segmentQueries';
 import type {UploadQueue} from '../sync/UploadQueue';
-import {joinVideos} from '../video/joinVideos';
-import {probeVideo} from '../video/probeVideo';
-import {deleteOrphanedEventFiles, getClipPath, getThumbnailPath} from './eventFiles';
+import {
+  deleteOrphanedEventFiles,
+  getClipPath,
+  getThumbnailPath,
+  TEMPORARY_CLIP_DIRECTORY,
+} from './eventFiles';
 import {
   findEvent,
   findEventRecord,
@@ -25,44 +25,33 @@ import {
 import type {EventStore} from './EventStore';
 import {saveEvent} from './saveEvent';
 import {getClipRange} from './tripEvent';
+import {type Clip, type ClipDependencies, hasRecordedFrame, writeClip} from './writeClip';
 
-const TEMPORARY_DIRECTORY = 'temporary/clips';
-const UNSCALED_PATH = `${TEMPORARY_DIRECTORY}/unscaled.mp4`;
-const SCALED_PATH = `${TEMPORARY_DIRECTORY}/scaled.mp4`;
-const THUMBNAIL_PATH = `${TEMPORARY_DIRECTORY}/thumbnail.jpg`;
-
-const TRANSCODE_OPTIONS = {maxDimensionPx: 854, bitrateBps: 1_000_000};
-/** Past this, uploading the larger file is quicker than waiting for the encoder. */
-const TRANSCODE_TIMEOUT_MS = 45_000;
-const MAX_TRANSCODE_LOSS_S = 1;
+const THUMBNAIL_PATH = `${TEMPORARY_CLIP_DIRECTORY}/thumbnail.jpg`;
 /** Each attempt cuts and transcodes the video again. */
 const BUILD_RETRY_INTERVAL_MS = 60_000;
+const EARLY_POST_ROLL_MS = 1000;
+const RECORDED_FRAME_POLL_INTERVAL_MS = 1000;
 
-interface ClipBuilderDependencies {
-  platform: Pick<Platform, 'fileSystem' | 'videoProcessor'>;
-  database: Database;
-  timers: BackgroundTimers;
-  uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
+interface ClipBuilderDependencies extends ClipDependencies {
+  uploadQueue: Pick<UploadQueue, 'canRunKind' | 'cancelJob' | 'enqueueJob'>;
   events: Pick<EventStore, 'publishChange'>;
 }
 
-interface Clip extends FileEntry {
-  spans: ClipSpan[];
-}
-
-/** Cuts each event's clip from the road camera's finished segments, one clip at a time. */
+/** Builds clips one at a time. Each replaces the event's previous clip, here and in the cloud. */
 export class ClipBuilder {
   private readonly builds = new SerialQueue();
+  /** Their post-roll is still being recorded, so a clip of theirs is not the final one. */
+  private readonly openEventIds = new Set<string>();
 
   constructor(private readonly dependencies: ClipBuilderDependencies) {}
 
   /** Finishes the work that an earlier process left. Call it at launch, after trip recovery. */
   async buildPendingClips(): Promise<void> {
     const {database, platform} = this.dependencies;
-    const cleanup = this.builds.enqueueOperation(async () => {
-      await clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY);
-      await deleteOrphanedEventFiles(database, platform.fileSystem);
-    });
+    const cleanup = this.enqueueBuild(() =>
+      deleteOrphanedEventFiles(database, platform.fileSystem),
+    );
     const events = await selectEvents(
       database,
       `WHERE is_clip_pending = 1 OR (clip_path IS NOT NULL AND thumbnail_path IS NULL)
@@ -74,96 +63,93 @@ export class ClipBuilder {
     }
   }
 
-  /** Never rejects: after a failure, such as a full disk, the clip stays pinned and is retried. */
+  /** Call it at each trigger. The event stays open until `buildClip`. */
+  openEvent(eventId: string): void {
+    this.openEventIds.add(eventId);
+  }
+
+  /**
+   * Backs up the video so far once the camera has written the second after `triggerTimestamp`, in
+   * case the phone does not outlast the post-roll. Does nothing unless it can be uploaded at once.
+   */
+  async buildEarlyClip({id, tripId}: EventRecord, triggerTimestamp: number): Promise<void> {
+    const {timers, uploadQueue} = this.dependencies;
+    const timestamp = triggerTimestamp + EARLY_POST_ROLL_MS;
+    while (this.openEventIds.has(id)) {
+      const isReady =
+        uploadQueue.canRunKind('event_clip') &&
+        (await hasRecordedFrame(this.dependencies, tripId, timestamp));
+      // The cut can still fail, because Android rewrites an open file's index in place.
+      if (isReady && (await this.enqueueBuild(() => this.updateClip(id)))) {
+        return;
+      }
+      await waitForDelay(timers, RECORDED_FRAME_POLL_INTERVAL_MS);
+    }
+  }
+
+  /** Never rejects: after a failure, such as a full disk, the video stays pinned for a retry. */
   async buildClip(eventId: string): Promise<void> {
-    const {platform, timers} = this.dependencies;
-    const build = (): Promise<void> =>
-      this.buildMissingFiles(eventId).finally(() =>
-        clearDirectory(platform.fileSystem, TEMPORARY_DIRECTORY),
-      );
+    this.openEventIds.delete(eventId);
+    const build = async (): Promise<void> => {
+      await this.updateClip(eventId);
+      await this.saveThumbnail(eventId);
+    };
     await writeWithRetry(
-      timers,
-      () => this.builds.enqueueOperation(build),
+      this.dependencies.timers,
+      () => this.enqueueBuild(build),
       BUILD_RETRY_INTERVAL_MS,
     );
   }
 
-  private async buildMissingFiles(eventId: string): Promise<void> {
-    const record = await findEventRecord(this.dependencies.database, eventId);
-    if (record?.clipSpans === null) {
-      await this.finishEvent(record);
-    }
-    await this.saveThumbnail(eventId);
+  private enqueueBuild<Result>(build: () => Promise<Result>): Promise<Result> {
+    const {fileSystem} = this.dependencies.platform;
+    return this.builds.enqueueOperation(() =>
+      build().finally(() => clearDirectory(fileSystem, TEMPORARY_CLIP_DIRECTORY)),
+    );
   }
 
-  private async finishEvent(record: EventRecord): Promise<void> {
-    const {database, events, platform, uploadQueue} = this.dependencies;
-    const clip = await this.writeClip(record);
+  /** Returns whether there was video to cut. */
+  private async updateClip(eventId: string): Promise<boolean> {
+    const {database, events, uploadQueue} = this.dependencies;
+    const event = await findEvent(database, eventId);
+    const cutRecord = await findEventRecord(database, eventId);
+    if (!event?.isClipPending || !cutRecord) {
+      return false;
+    }
+    const wasOpen = this.openEventIds.has(eventId);
+    const clip = await writeClip(this.dependencies, cutRecord);
     await database.runTransaction(async transaction => {
-      // The user may have deleted the event in the meantime.
-      if (!(await findEvent(transaction, record.id))) {
+      // The event may have been deleted, or have merged another trigger, in the meantime.
+      const record = await findEventRecord(transaction, eventId);
+      if (!record) {
         return;
       }
+      const isClipPending = wasOpen || record.revision !== cutRecord.revision;
       if (clip) {
-        const path = getClipPath(record.id);
-        await platform.fileSystem.moveFile(clip.path, path);
-        await saveClipFile(transaction, record.id, {path, sizeBytes: clip.sizeBytes});
+        await this.replaceClipFile(transaction, eventId, clip);
+      } else if (isClipPending) {
+        return;
       } else {
-        // Footage that could not be cut is the only video of the event.
+        // Video that could not be cut may be the only video of the event.
         await protectSegmentsInRange(transaction, getClipRange(record));
       }
-      await saveEvent(transaction, uploadQueue, {...record, clipSpans: clip?.spans ?? []});
+      const clipSpans = clip?.spans ?? record.clipSpans ?? [];
+      await saveEvent(transaction, uploadQueue, {...record, clipSpans}, {isClipPending});
     });
     events.publishChange();
+    return clip !== null;
   }
 
-  /** Returns a temporary file, or `null` when no video covers the event. */
-  private async writeClip(record: EventRecord): Promise<Clip | null> {
-    const {fileSystem} = this.dependencies.platform;
-    const range = getClipRange(record);
-    const segments = await listSegmentsInRange(this.dependencies.database, range);
-    const sources = segments.flatMap(({camera, localPath, startedAt}) =>
-      camera === 'road' && localPath !== null ? [{path: localPath, startedAt}] : [],
-    );
-    const video = await joinVideos(fileSystem, {
-      ...range,
-      sources,
-      keyTimestamp: record.timestamp,
-    }).catch((error: unknown) =>
-      console.warn(`Cutting the clip of event (${record.id}) failed`, error),
-    );
-    if (!video) {
-      return null;
-    }
-    await writeFile(fileSystem, UNSCALED_PATH, video.bytes);
-    const unscaledClip = {path: UNSCALED_PATH, sizeBytes: video.bytes.length, spans: video.spans};
-    return this.downscaleClip(unscaledClip).catch((error: unknown) => {
-      console.warn(`Downscaling the clip of event (${record.id}) failed`, error);
-      return unscaledClip;
-    });
-  }
-
-  private async downscaleClip({path, spans}: Clip): Promise<Clip> {
-    const {platform, timers} = this.dependencies;
-    const abortController = new AbortController();
-    const transcode = platform.videoProcessor.transcodeVideo(
-      path,
-      SCALED_PATH,
-      TRANSCODE_OPTIONS,
-      abortController.signal,
-    );
-    await withTimeout(timers, transcode, TRANSCODE_TIMEOUT_MS, 'transcodeVideo').catch(
-      (error: unknown) => {
-        abortController.abort();
-        throw error;
-      },
-    );
-    const probe = await probeVideo(platform.fileSystem, SCALED_PATH);
-    const minDurationS = getClipDurationS(spans) - MAX_TRANSCODE_LOSS_S;
-    if (probe.status !== 'playable' || probe.durationS < minDurationS) {
-      throw new Error(`The transcoded file is not a playable video of ${minDurationS} s or more`);
-    }
-    return {path: SCALED_PATH, sizeBytes: probe.sizeBytes, spans};
+  private async replaceClipFile(
+    transaction: QueryExecutor,
+    eventId: string,
+    clip: Clip,
+  ): Promise<void> {
+    const {platform, uploadQueue} = this.dependencies;
+    const path = getClipPath(eventId);
+    await uploadQueue.cancelJob(transaction, 'event_clip', eventId);
+    await platform.fileSystem.moveFile(clip.path, path);
+    await saveClipFile(transaction, eventId, {path, sizeBytes: clip.sizeBytes});
   }
 
   /** Runs after the upload has been queued, which must not wait for a picture. */

@@ -1,8 +1,15 @@
 import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {getClipDurationS, getClipTimestamp} from '@dashcam/core/events/clipSpans';
 
 import {createTestEmail} from '../../../dev/server/testing/signIn';
 import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
-import {driveThrough, readLatestEvent, recordImpact} from '../../../dev/testing/eventHarness';
+import {createBumpPhase} from '../../../dev/testing/createTestSamples';
+import {
+  driveThrough,
+  EVENT_CLOSE_S,
+  readLatestEvent,
+  recordImpact,
+} from '../../../dev/testing/eventHarness';
 import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let server;
@@ -74,7 +81,7 @@ describe('upload', () => {
 
     await recordImpact(phone);
 
-    expect(await listUploadStates(phone)).toEqual(['done']);
+    expect(await listUploadStates(phone)).toEqual(['done_without_clip']);
   });
 
   it('sends after a relaunch what was queued offline', async () => {
@@ -102,6 +109,68 @@ describe('upload', () => {
     await phone.platform.clock.settle();
 
     expect(await listUploadStates(phone)).toEqual(['done']);
+  });
+});
+
+describe('early clip', () => {
+  async function driveIntoShock(phase?) {
+    const phone = await launchSignedInPhone();
+    await phone.startTrip();
+    await phone.drive(15);
+    await driveThrough(phone, phase);
+    await phone.drive(3);
+    return phone;
+  }
+
+  async function fetchCloudClip(phone) {
+    const {id} = (await readLatestEvent(phone)).event;
+    const response = await fetch(await phone.services.api.fetchMediaUrl('event_clip', id));
+    return new Uint8Array(await response.arrayBuffer());
+  }
+
+  it('shows the impact in the cloud 4 s after it', async () => {
+    const [{record, hasClip}] = await listCloudEvents(await driveIntoShock());
+
+    const clipEndTimestamp = getClipTimestamp(record.clipSpans, getClipDurationS(record.clipSpans));
+    expect(hasClip).toBe(true);
+    expect(clipEndTimestamp).toBeGreaterThan(record.timestamp);
+  });
+
+  it('does not interrupt the camera', async () => {
+    const phone = await driveIntoShock();
+
+    expect(await phone.readSegments()).toMatchObject([{state: 'writing'}]);
+  });
+
+  it('is replaced by the final clip', async () => {
+    const phone = await driveIntoShock();
+    const earlyClip = await fetchCloudClip(phone);
+
+    await phone.drive(EVENT_CLOSE_S);
+
+    expect((await fetchCloudClip(phone)).length).toBeGreaterThan(earlyClip.length);
+  });
+
+  it('is not built for a bump', async () => {
+    const phone = await driveIntoShock(createBumpPhase(5));
+
+    expect(await listCloudEvents(phone)).toMatchObject([{hasClip: false}]);
+  });
+
+  it('stays the clip when a kill leaves the segment unreadable', async () => {
+    const phone = await driveIntoShock();
+    const {clipSpans} = (await readLatestEvent(phone)).record;
+    const [{localPath}] = await phone.readSegments();
+
+    const relaunchedPhone = await phone.relaunch(({fileSystem}) =>
+      fileSystem.writeFile(localPath, new Uint8Array(5000)),
+    );
+    await relaunchedPhone.platform.clock.settle();
+
+    expect(await readLatestEvent(relaunchedPhone)).toMatchObject({
+      event: {isClipPending: false},
+      record: {clipSpans},
+    });
   });
 });
 

@@ -30,10 +30,13 @@ export class EventBackup {
     this.registerJob('event_deletion', async (eventId, {signal}) => {
       await api.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId}, signal});
     });
-    cloudRestore.registerRestorer(async context => {
-      await restoreEvents(this.dependencies, context);
-      events.publishChange();
-    });
+    cloudRestore.registerRestorer(
+      async context => {
+        await restoreEvents(this.dependencies, context);
+        events.publishChange();
+      },
+      {isUrgent: true},
+    );
     syncNotifier.subscribe('guestTripsAdopted', async ({transaction, accountId}) => {
       await this.adoptGuestEvents(transaction, accountId);
       events.publishChange();

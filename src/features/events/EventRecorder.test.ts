@@ -51,9 +51,17 @@ it('stores a trace whose peak lies at the shock', async () => {
   expect(peakTimestamp - shockTimestamp).toBe(50);
 });
 
-it('merges a second trigger within 15 s', async () => {
+it('merges a trigger that comes during the post-roll', async () => {
   await driveThrough(phone, createBumpPhase(5));
-  await phone.drive(9);
+  await phone.drive(3);
+  await driveThrough(phone);
+
+  expect(await listKinds()).toEqual(['impact']);
+});
+
+it('merges a trigger that comes after the post-roll and within 15 s', async () => {
+  await driveThrough(phone, createBumpPhase(5));
+  await phone.drive(10);
   await driveThrough(phone);
 
   expect(await listKinds()).toEqual(['impact']);

@@ -1,14 +1,15 @@
+import {canDamagePhone} from '@dashcam/core/events/eventKind';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {
   canMergeTrigger,
   type EventTrigger,
   getClipWindow,
-  MERGE_WINDOW_MS,
   mergeTrigger,
 } from '@dashcam/core/events/eventTrigger';
 import {makeObservable, observableRef, runInAction} from 'mobx';
 
 import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
+import {logFailure} from '../../concurrency/logFailure';
 import {SerialQueue} from '../../concurrency/SerialQueue';
 import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database} from '../../database/Database';
@@ -21,11 +22,14 @@ import type {SettingsStore} from '../settings/SettingsStore';
 import type {StorageStore} from '../storage/StorageStore';
 import type {UploadQueue} from '../sync/UploadQueue';
 import type {ClipBuilder} from './ClipBuilder';
-import {findEvent} from './eventQueries';
+import {findEventRecord} from './eventQueries';
 import type {EventStore} from './EventStore';
 import {saveEvent} from './saveEvent';
 import {getClipRange} from './tripEvent';
 import {TripSensors} from './TripSensors';
+
+/** Keeps the next segment out of the event, which would otherwise protect and export it too. */
+const ROLLOVER_MARGIN_MS = 250;
 
 interface EventRecorderDependencies {
   platform: Pick<Platform, 'accelerometer' | 'appLifecycle' | 'device'>;
@@ -37,17 +41,19 @@ interface EventRecorderDependencies {
   timers: BackgroundTimers;
   uploadQueue: Pick<UploadQueue, 'enqueueJob'>;
   events: Pick<EventStore, 'publishChange'>;
-  clipBuilder: Pick<ClipBuilder, 'buildClip'>;
+  clipBuilder: Pick<ClipBuilder, 'openEvent' | 'buildEarlyClip' | 'buildClip'>;
 }
 
-/** An event whose post-roll is being recorded. Its `revision` is 0 until it has been stored. */
-interface OpenEvent {
+/** The stored record has the current `revision` and `clipSpans`, which the clip builder changes. */
+interface RecordedEvent {
   record: EventRecord;
   sensors: TripSensors;
   /** Increases with each trigger, so that only the last trigger's post-roll closes the event. */
   triggerCount: number;
-  /** Call it once the stored event pins its segments. */
-  releaseSegments: Unsubscribe;
+  isStored: boolean;
+  hasRequestedEarlyClip: boolean;
+  /** Call it once the stored event pins its segments, which a full disk delays. */
+  releaseSegments: Unsubscribe | null;
 }
 
 interface EventNotice extends Pick<EventRecord, 'id' | 'kind' | 'peakG'> {
@@ -60,7 +66,7 @@ export class EventRecorder {
   notice: EventNotice | null = null;
 
   private sensors: TripSensors | null = null;
-  private latestEvent: OpenEvent | null = null;
+  private latestEvent: RecordedEvent | null = null;
   private readonly operations = new SerialQueue();
 
   constructor(private readonly dependencies: EventRecorderDependencies) {
@@ -96,25 +102,18 @@ export class EventRecorder {
     this.latestEvent = null;
   }
 
+  /** A trigger that merges after the post-roll reopens the event, whose clip is then built again. */
   private async recordTrigger(sensors: TripSensors, trigger: EventTrigger): Promise<void> {
-    const {recorder} = this.dependencies;
-    const event = this.mergeOrOpenEvent(sensors, trigger);
+    const {clipBuilder, recorder, storage} = this.dependencies;
+    const event = this.mergeOrCreateEvent(sensors, trigger);
     const triggerCount = ++event.triggerCount;
-    // The segment also stays open for the merge window, so no later trigger falls in a rollover gap.
-    const segmentsFinalized = recorder.finalizeSegmentsAt(
-      Math.max(getClipWindow(event.record).toTimestamp, event.record.timestamp + MERGE_WINDOW_MS),
-    );
+    const range = getClipRange(event.record);
+    event.releaseSegments ??= storage.retainSegments(range);
+    const segmentsFinalized = recorder.finalizeSegmentsAt(range.toTimestamp + ROLLOVER_MARGIN_MS);
+    clipBuilder.openEvent(event.record.id);
     captureTrace(event);
-    // The write that closes the event makes up for a failure of this one.
-    const isSaved = await this.storeEvent(event).then(
-      () => true,
-      (error: unknown) => {
-        console.warn(`Storing event (${event.record.id}) failed`, error);
-        return false;
-      },
-    );
-    const {id, kind, peakG} = event.record;
-    runInAction(() => (this.notice = {id, kind, peakG, isSaved}));
+    await this.announceEvent(event);
+    this.requestEarlyClip(event, trigger);
 
     await segmentsFinalized;
     if (event.triggerCount === triggerCount) {
@@ -123,44 +122,72 @@ export class EventRecorder {
   }
 
   /** While the disk is full, the event stays in memory and its write is repeated. */
-  private async closeEvent(event: OpenEvent): Promise<void> {
+  private async closeEvent(event: RecordedEvent): Promise<void> {
     const {clipBuilder, timers} = this.dependencies;
+    const {triggerCount} = event;
     const {id} = event.record;
-    this.latestEvent = this.latestEvent === event ? null : this.latestEvent;
+    const isReopened = (): boolean => event.triggerCount > triggerCount;
     captureTrace(event);
-    await writeWithRetry(timers, async () => {
-      await this.storeEvent(event);
-      event.releaseSegments();
-      void clipBuilder.buildClip(id);
-    });
     runInAction(() => (this.notice = this.notice?.id === id ? null : this.notice));
+    await writeWithRetry(timers, async () => {
+      if (!isReopened()) {
+        await this.storeEvent(event);
+      }
+      if (!isReopened()) {
+        event.releaseSegments?.();
+        event.releaseSegments = null;
+        void clipBuilder.buildClip(id);
+      }
+    });
   }
 
-  private mergeOrOpenEvent(sensors: TripSensors, trigger: EventTrigger): OpenEvent {
-    const {platform, storage} = this.dependencies;
+  private mergeOrCreateEvent(sensors: TripSensors, trigger: EventTrigger): RecordedEvent {
+    const {device} = this.dependencies.platform;
     const event = this.latestEvent;
     if (event && canMergeTrigger(event.record, trigger)) {
       event.record = {...event.record, ...mergeTrigger(event.record, trigger)};
       return event;
     }
-    platform.device.playHaptic('warning');
-    const record = createRecord(platform.device.createUuid(), sensors.trip, trigger);
-    const releaseSegments = storage.retainSegments(getClipRange(record));
-    this.latestEvent = {record, sensors, triggerCount: 0, releaseSegments};
+    device.playHaptic('warning');
+    this.latestEvent = {
+      record: createRecord(device.createUuid(), sensors.trip, trigger),
+      sensors,
+      triggerCount: 0,
+      isStored: false,
+      hasRequestedEarlyClip: false,
+      releaseSegments: null,
+    };
     return this.latestEvent;
   }
 
-  private storeEvent(event: OpenEvent): Promise<void> {
+  /** Stores the event and shows the outcome. The write after the post-roll makes up for a failure. */
+  private async announceEvent(event: RecordedEvent): Promise<void> {
+    await logFailure(`Storing event (${event.record.id})`, this.storeEvent(event));
+    const {id, kind, peakG} = event.record;
+    runInAction(() => (this.notice = {id, kind, peakG, isSaved: event.isStored}));
+  }
+
+  private requestEarlyClip(event: RecordedEvent, {kind, timestamp}: EventTrigger): void {
+    if (canDamagePhone(kind) && !event.hasRequestedEarlyClip) {
+      event.hasRequestedEarlyClip = true;
+      const build = this.dependencies.clipBuilder.buildEarlyClip(event.record, timestamp);
+      void logFailure(`Building the early clip of event (${event.record.id})`, build);
+    }
+  }
+
+  private storeEvent(event: RecordedEvent): Promise<void> {
     const {database, events, uploadQueue} = this.dependencies;
     return this.operations.enqueueOperation(async () => {
-      const {record} = event;
       await database.runTransaction(async transaction => {
-        const isDeleted = record.revision > 0 && !(await findEvent(transaction, record.id));
+        const storedRecord = await findEventRecord(transaction, event.record.id);
+        const isDeleted = event.isStored && !storedRecord;
         if (!isDeleted) {
-          await saveEvent(transaction, uploadQueue, record);
+          const {revision, clipSpans} = storedRecord ?? event.record;
+          const record = {...event.record, revision, clipSpans};
+          await saveEvent(transaction, uploadQueue, record, {isClipPending: true});
         }
       });
-      event.record = {...event.record, revision: record.revision + 1};
+      event.isStored = true;
       events.publishChange();
     });
   }
@@ -172,7 +199,7 @@ export class EventRecorder {
 }
 
 /** The sensors keep only a few minutes of samples, which a repeated write could outlast. */
-function captureTrace(event: OpenEvent): void {
+function captureTrace(event: RecordedEvent): void {
   const {fromTimestamp, toTimestamp} = getClipWindow(event.record);
   const accelerationTrace = event.sensors.readTrace(fromTimestamp, toTimestamp);
   event.record = {...event.record, accelerationTrace};

@@ -60,7 +60,7 @@ export class EventStore {
       ...EVENT_UPLOAD_KINDS.map(kind => uploadQueue.readJobStatuses(kind)),
     ]);
     return events
-      .filter(event => !event.isRestored || this.hasCloudCopy(event))
+      .filter(event => !event.isRestored || isInCloud(event, account.serverTimestamp))
       .map(event => ({
         ...event,
         jobStatuses: statusMaps.flatMap(statuses => statuses.get(event.id) ?? []),
@@ -88,14 +88,14 @@ export class EventStore {
     return event && record && {event, record};
   }
 
-  /** Observable. */
-  hasCloudCopy(event: TripEvent): boolean {
-    return isInCloud(event, this.dependencies.account.serverTimestamp);
+  /** On this phone or in the cloud. Observable. */
+  hasClip(event: TripEvent): boolean {
+    return event.clipPath !== null || this.hasCloudClip(event);
   }
 
   /** Observable. */
   hasCloudClip(event: TripEvent): boolean {
-    return event.hasCloudClip && this.hasCloudCopy(event);
+    return event.hasCloudClip && isInCloud(event, this.dependencies.account.serverTimestamp);
   }
 
   /** Observable. */

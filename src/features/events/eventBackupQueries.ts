@@ -43,10 +43,10 @@ export async function saveRestoredEvent(
   accountId: string,
   {record, receivedAt, expiresAt, hasClip}: CloudEvent,
 ): Promise<void> {
-  await saveEventRecord(transaction, record);
+  await saveEventRecord(transaction, record, {isClipPending: false});
   await transaction.executeQuery(
-    `UPDATE trip_events SET account_id = ?, is_restored = 1, is_clip_pending = 0, received_at = ?,
-      expires_at = ?, has_cloud_clip = ?
+    `UPDATE trip_events SET account_id = ?, is_restored = 1, received_at = ?, expires_at = ?,
+      has_cloud_clip = ?
     WHERE id = ?`,
     [accountId, receivedAt, expiresAt, Number(hasClip), record.id],
   );

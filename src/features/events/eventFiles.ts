@@ -3,6 +3,8 @@ import type {FileSystem} from '../../platform/fileSystem';
 import {selectEvents} from './eventQueries';
 
 const EVENT_DIRECTORY = 'events';
+/** Holds the files of the one clip that is being built. */
+export const TEMPORARY_CLIP_DIRECTORY = 'temporary/clips';
 
 export function getClipPath(eventId: string): string {
   return `${EVENT_DIRECTORY}/${eventId}.mp4`;

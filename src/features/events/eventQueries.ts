@@ -60,7 +60,11 @@ export async function findEventRecord(
 }
 
 /** Inserts the event with its trip's owner, or replaces the record of the event with its id. */
-export async function saveEventRecord(database: QueryExecutor, record: EventRecord): Promise<void> {
+export async function saveEventRecord(
+  database: QueryExecutor,
+  record: EventRecord,
+  {isClipPending} = {isClipPending: record.clipSpans === null},
+): Promise<void> {
   await database.executeQuery(
     `INSERT INTO trip_events (id, trip_id, account_id, kind, timestamp, time_zone, latitude,
       longitude, peak_g, is_clip_pending, record_json)
@@ -78,7 +82,7 @@ export async function saveEventRecord(database: QueryExecutor, record: EventReco
       record.latitude,
       record.longitude,
       record.peakG,
-      Number(record.clipSpans === null),
+      Number(isClipPending),
       JSON.stringify(record),
     ],
   );

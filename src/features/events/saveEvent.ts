@@ -17,19 +17,24 @@ const MAX_SPEED_AGE_MS = 3000;
 
 /**
  * Stores the next revision of `record` with the route logged so far, and queues its upload. Its
- * segments stay pinned until it has a clip, and are protected for good after a crash.
+ * segments stay pinned while its clip is pending, and are protected for good after a crash.
  */
 export async function saveEvent(
   transaction: QueryExecutor,
   uploadQueue: Pick<UploadQueue, 'enqueueJob'>,
   record: EventRecord,
+  {isClipPending}: {isClipPending: boolean},
 ): Promise<void> {
   const recordWithRoute = await addRoute(transaction, record);
-  await saveEventRecord(transaction, {...recordWithRoute, revision: record.revision + 1});
+  await saveEventRecord(
+    transaction,
+    {...recordWithRoute, revision: record.revision + 1},
+    {isClipPending},
+  );
   await enqueueEventUploads(transaction, uploadQueue, record.id);
 
   const range = getClipRange(record);
-  await (record.clipSpans === null
+  await (isClipPending
     ? pinSegments(transaction, record.id, range)
     : unpinSegments(transaction, record.id));
   if (isCrashKind(record.kind)) {

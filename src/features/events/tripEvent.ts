@@ -1,4 +1,4 @@
-import type {EventRecord} from '@dashcam/core/events/eventRecord';
+import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
 import {getClipWindow} from '@dashcam/core/events/eventTrigger';
 
 import type {TripRange} from '../recording/entities';
@@ -10,7 +10,7 @@ export interface TripEvent extends Pick<
 > {
   /** `null` for a guest's event. */
   accountId: string | null;
-  /** The post-roll is still being recorded, or the clip is being built. */
+  /** The post-roll is still being recorded, or the final clip is being built. */
   isClipPending: boolean;
   /** `FileSystem` paths, or `null` when this phone has no such file. */
   clipPath: string | null;
@@ -26,4 +26,12 @@ export interface TripEvent extends Pick<
 /** The part of its trip that an event's clip covers. */
 export function getClipRange(record: EventRecord): TripRange {
   return {tripId: record.tripId, ...getClipWindow(record)};
+}
+
+/** Never empty: without a clip, one span of the period that a clip would cover. */
+export function getClipSpans(record: EventRecord): ClipSpan[] {
+  const {fromTimestamp, toTimestamp} = getClipWindow(record);
+  return record.clipSpans?.length
+    ? record.clipSpans
+    : [{offsetS: 0, durationS: (toTimestamp - fromTimestamp) / 1000, timestamp: fromTimestamp}];
 }

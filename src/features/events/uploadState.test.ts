@@ -5,6 +5,7 @@ const FAILED_JOB = {state: 'failed'};
 
 it.each([
   ['done', 'in the cloud without jobs', {}, {}],
+  ['done_without_clip', 'whose record alone is in the cloud', {hasCloudClip: false}, {}],
   ['local', 'that has expired', {expiresAt: 1000}, {}],
   ['local', 'of a guest', {expiresAt: null}, {canUpload: false}],
   ['saving', 'without its clip yet', {isClipPending: true}, {}],
@@ -21,7 +22,7 @@ it.each([
   ['turned_off', 'without consent', {}, {jobStatuses: [PENDING_JOB], canUpload: false}],
 ])('is %s for an event %s', (expected, _, event, conditions) => {
   const actual = getUploadState(
-    {isClipPending: false, expiresAt: 2000, ...event},
+    {isClipPending: false, hasCloudClip: true, expiresAt: 2000, ...event},
     {
       jobStatuses: [],
       isUploading: false,

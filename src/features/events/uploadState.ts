@@ -6,6 +6,7 @@ import type {TripEvent} from './tripEvent';
  * - `saving`: the clip is not ready yet.
  * - `paused`: the account may not upload, because its session was revoked.
  * - `turned_off`: the account has withdrawn its consent to cloud backup.
+ * - `done_without_clip`: there was no video, or the phone that recorded it did not upload it.
  */
 export type EventUploadState =
   | 'local'
@@ -16,7 +17,8 @@ export type EventUploadState =
   | 'turned_off'
   | 'uploading'
   | 'failed'
-  | 'done';
+  | 'done'
+  | 'done_without_clip';
 
 interface UploadConditions {
   /** Of the event's unfinished record and clip jobs. */
@@ -39,7 +41,10 @@ export function getUploadState(event: TripEvent, conditions: UploadConditions): 
   if (event.isClipPending) {
     return 'saving';
   }
-  return isInCloud(event, serverTimestamp) ? 'done' : 'local';
+  if (!isInCloud(event, serverTimestamp)) {
+    return 'local';
+  }
+  return event.hasCloudClip ? 'done' : 'done_without_clip';
 }
 
 export function isInCloud({expiresAt}: TripEvent, serverTimestamp: number): boolean {

@@ -6,6 +6,8 @@ import {createSyntheticVideoSource} from '../../../dev/fakes/syntheticVideoSourc
 import {recordImpact} from '../../../dev/testing/eventHarness';
 import {readPdfText} from '../../../dev/testing/readPdfText';
 import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
+import {getClipPath} from '../events/eventFiles';
+import {saveEventRecord} from '../events/eventQueries';
 
 let phone;
 let record;
@@ -59,6 +61,32 @@ it('states the SHA-256 of every other file in the report', async () => {
   expect((await readPdfText(report)).match(/\b[0-9a-f]{64}\b/g)).toEqual(hashes);
 });
 
+it('states in the report the duration of the attached clip, not that of the record', async () => {
+  const clipSpans = [{...record.clipSpans[0], durationS: 35}];
+  await saveEventRecord(phone.services.database, {...record, clipSpans});
+
+  expect(await readPdfText((await exportFiles())['report.pdf'])).toContain(
+    '20 s, with the incident',
+  );
+});
+
+it('states in the report that there is no clip when its file is gone', async () => {
+  await phone.platform.fileSystem.deleteFile(getClipPath(record.id));
+
+  expect(await readPdfText((await exportFiles())['report.pdf'])).toContain('No clip');
+});
+
+it('shares the clip alone under a name with the time of the event', async () => {
+  await phone.services.evidenceExporter.exportClip(record.id);
+
+  expect(phone.platform.shareSheet.sharedItems).toMatchObject([
+    {
+      path: 'temporary/evidence/clip_2027-01-10_12-00-17.mp4',
+      bytes: await phone.platform.fileSystem.readFile(getClipPath(record.id)),
+    },
+  ]);
+});
+
 it('writes every point of the route to the GPX', async () => {
   const gpx = strFromU8((await exportFiles())['route.gpx']);
 
@@ -73,9 +101,8 @@ it('leaves out a segment whose file is missing', async () => {
 });
 
 it('refuses when the archive would not fit on the phone', async () => {
-  await phone
-    .readSegments()
-    .then(([{localPath}]) => phone.platform.fileSystem.padFile(localPath, 2e6));
+  const [segment] = await phone.readSegments();
+  phone.platform.fileSystem.padFile(segment.localPath, 2e6);
   phone.platform.fileSystem.setFreeBytes(1e6);
 
   expect(await exportEvent()).toBe('no_space');

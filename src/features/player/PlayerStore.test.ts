@@ -3,6 +3,7 @@ import {createTestEventRecord} from '../../../dev/testing/createTestEventRecord'
 import {savePlayableTrip} from '../../../dev/testing/savePlayableTrip';
 import {createTestSegment} from '../../../dev/testing/saveTestTrip';
 import {createServices} from '../../app/createServices';
+import {saveRestoredEvent} from '../events/eventBackupQueries';
 import {saveClipFile, saveEventRecord} from '../events/eventQueries';
 import {saveSegment} from '../recording/segmentQueries';
 import {PlayerStore} from './PlayerStore';
@@ -145,6 +146,16 @@ describe('events', () => {
     await platform.clock.settle();
 
     expect(player.source.state.uri).toBe('file:///events/clip.mp4');
+  });
+
+  it('says that the video is not uploaded when another phone sent only the record', async () => {
+    const record = createTestEventRecord({clipSpans: null});
+    const cloudEvent = {record, receivedAt: 0, expiresAt: Number.MAX_SAFE_INTEGER, hasClip: false};
+    await saveRestoredEvent(services.database, 'account', cloudEvent);
+
+    const player = await openPlayer({eventId: record.id});
+
+    expect(player.source.state.problem).toBe('not_uploaded');
   });
 
   it('scrubs an event without video over the period of a clip', async () => {

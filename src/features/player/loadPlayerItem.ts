@@ -4,8 +4,8 @@ import type {QueryExecutor} from '../../database/Database';
 import {applyCloudCopies} from '../cloudCopies/applyCloudCopies';
 import {listStoredMediaIds} from '../cloudCopies/cloudCopyQueries';
 import {listTripEvents} from '../events/eventQueries';
-import type {EventStore} from '../events/EventStore';
-import {getClipRange} from '../events/tripEvent';
+import type {EventDetails, EventStore} from '../events/EventStore';
+import {getClipRange, getClipSpans} from '../events/tripEvent';
 import {getTripTimeZone} from '../history/summaries/localDays';
 import type {VideoSegment} from '../recording/entities';
 import {readTrackPoints} from '../recording/readTrackPoints';
@@ -18,6 +18,7 @@ import type {
   PlayerItem,
   PlayerTarget,
   SegmentItem,
+  VideoLocation,
 } from './playerItem';
 
 /** The map shows this much of the route before and after the video. */
@@ -58,18 +59,6 @@ async function loadEventItem(
   }
   const {event, record} = details;
   const range = getClipRange(record);
-  const clipSpans = record.clipSpans ?? [];
-  const hasClip = clipSpans.length > 0;
-  // Without a clip, the trace and the route can still be scrubbed over the clip's period.
-  const durationS = (range.toTimestamp - range.fromTimestamp) / 1000;
-  const spans = hasClip ? clipSpans : [{offsetS: 0, durationS, timestamp: range.fromTimestamp}];
-  const reasonWithoutClip = event.isClipPending ? 'saving' : 'not_recorded';
-  const location = {
-    mediaId: eventId,
-    localPath: event.clipPath,
-    cloudKind: events.hasCloudClip(event) ? 'event_clip' : null,
-    absenceReason: hasClip ? 'missing' : reasonWithoutClip,
-  } as const;
   const points = record.route.filter(
     point => point.timestamp >= range.fromTimestamp - ROUTE_MARGIN_MS,
   );
@@ -83,8 +72,28 @@ async function loadEventItem(
     points,
     route: buildRoute(points),
     events: [event],
-    videos: {road: {location, spans}},
+    videos: {road: {location: getClipLocation(events, details), spans: getClipSpans(record)}},
     segments: await listSegmentsInRange(database, range),
+  };
+}
+
+function getClipLocation(
+  events: ItemDependencies['events'],
+  {event, record}: EventDetails,
+): VideoLocation {
+  const noClip = {mediaId: event.id, localPath: null, cloudKind: null};
+  if (event.isClipPending) {
+    // An early clip is not played, because the final one is about to replace its file.
+    return {...noClip, absenceReason: 'saving'};
+  }
+  if (record.clipSpans?.length === 0) {
+    return {...noClip, absenceReason: 'not_recorded'};
+  }
+  return {
+    mediaId: event.id,
+    localPath: event.clipPath,
+    cloudKind: events.hasCloudClip(event) ? 'event_clip' : null,
+    absenceReason: event.isRestored && !event.hasCloudClip ? 'not_uploaded' : 'missing',
   };
 }
 

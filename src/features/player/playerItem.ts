@@ -12,7 +12,7 @@ export type PlayerTarget = {segmentId: string} | {eventId: string};
 
 /** Why there is no video. Each has a message under `player.problems`. */
 export type AbsenceReason =
-  'saving' | 'not_recorded' | 'overwritten' | 'deleted' | 'missing' | 'damaged';
+  'saving' | 'not_recorded' | 'not_uploaded' | 'overwritten' | 'deleted' | 'missing' | 'damaged';
 
 /** Where a video may be found, in the order in which to try. */
 export interface VideoLocation {

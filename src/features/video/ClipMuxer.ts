@@ -1,13 +1,11 @@
 import {
-  BufferTarget,
   EncodedAudioPacketSource,
   type EncodedPacket,
   EncodedPacketSink,
   EncodedVideoPacketSource,
   type Input,
   type InputTrack,
-  Mp4OutputFormat,
-  Output,
+  type Output,
 } from 'mediabunny';
 
 import type {VideoFormat} from './videoFormat';
@@ -23,26 +21,25 @@ export class ClipMuxer {
   /** The length of what has been appended. */
   durationS = 0;
 
-  private readonly output = new Output({
-    format: new Mp4OutputFormat({fastStart: false}),
-    target: new BufferTarget(),
-  });
   private readonly videoSource: EncodedVideoPacketSource;
   private readonly audioSource: EncodedAudioPacketSource | null;
   private lastAudioTimestampS = -Infinity;
 
-  private constructor(private readonly format: VideoFormat) {
+  private constructor(
+    output: Output,
+    private readonly format: VideoFormat,
+  ) {
     this.videoSource = new EncodedVideoPacketSource(format.video.codec);
-    this.output.addVideoTrack(this.videoSource, {rotation: format.video.rotation});
+    output.addVideoTrack(this.videoSource, {rotation: format.video.rotation});
     this.audioSource = format.audio && new EncodedAudioPacketSource(format.audio.codec);
     if (this.audioSource) {
-      this.output.addAudioTrack(this.audioSource);
+      output.addAudioTrack(this.audioSource);
     }
   }
 
-  static async start(format: VideoFormat): Promise<ClipMuxer> {
-    const muxer = new ClipMuxer(format);
-    await muxer.output.start();
+  static async start(output: Output, format: VideoFormat): Promise<ClipMuxer> {
+    const muxer = new ClipMuxer(output, format);
+    await output.start();
     return muxer;
   }
 
@@ -79,11 +76,6 @@ export class ClipMuxer {
       packet = await sink.getNextPacket(packet);
     }
     return firstPacket.timestamp - originS;
-  }
-
-  async finalize(): Promise<Uint8Array> {
-    await this.output.finalize();
-    return new Uint8Array(this.output.target.buffer ?? new ArrayBuffer(0));
   }
 
   /** Sound is copied in step with the video, so that a player can stream the result. */

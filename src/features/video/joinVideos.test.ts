@@ -6,8 +6,7 @@ import {joinVideos} from './joinVideos';
 const FRAMES_PER_SECOND = 10;
 
 /** `startsS` maps each fixture's name to the second at which it starts. */
-function joinAround(keyS, startsS) {
-  const fileSystem = new FakeFileSystem();
+async function joinAround(keyS, startsS, fileSystem = new FakeFileSystem()) {
   const sources = Object.entries(startsS).map(([name, startS]) => {
     const isDamaged = name === 'damaged';
     fileSystem.writeFile(
@@ -17,12 +16,14 @@ function joinAround(keyS, startsS) {
     return {path: name, startedAt: startS * 1000};
   });
   const keyTimestamp = keyS * 1000;
-  return joinVideos(fileSystem, {
+  const video = await joinVideos(fileSystem, {
+    outputPath: 'output',
     sources,
     keyTimestamp,
     fromTimestamp: keyTimestamp - 10_000,
     toTimestamp: keyTimestamp + 10_000,
   });
+  return video && {...video, bytes: await fileSystem.readFile('output')};
 }
 
 async function readFrames(bytes) {
@@ -125,4 +126,18 @@ it('returns null when the only source is damaged', async () => {
 
 it('returns null when the only source ends before the window', async () => {
   expect(await joinAround(40, {first: 0})).toBeNull();
+});
+
+it('returns the size of the output file', async () => {
+  const {bytes, sizeBytes} = await joinAround(12, {first: 0});
+
+  expect(sizeBytes).toBe(bytes.length);
+});
+
+it('rejects when the output does not fit on the disk', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const fileSystem = new FakeFileSystem();
+  fileSystem.capacityBytes = readVideoFixture('first').length + 1000;
+
+  await expect(joinAround(12, {first: 0}, fileSystem)).rejects.toThrow('Writing path (output)');
 });

@@ -30,6 +30,7 @@ export const events = {
     uploading: 'Uploading {{percent}}%',
     failed: 'Upload failed',
     done: 'Backed up',
+    done_without_clip: 'Backed up, no video',
   },
   cloudExpiry: 'until {{date}}',
   retry: 'Retry',
@@ -44,10 +45,16 @@ export const events = {
     message: 'Keep the evidence even if you lose this phone.',
     action: 'Sign in',
   },
+  backupOff: {
+    title: 'Cloud backup is off',
+    message: 'New moments stay on this phone only.',
+    action: 'Turn on',
+  },
   empty: {
     title: 'No important moments',
     message:
       'A crash, a fall or a sudden stop during a trip is saved here, with video from 10 seconds before to 10 seconds after.',
+    restore: 'New phone? Sign in',
   },
   cloudUnreachable:
     'There are no moments on this phone, and those in the cloud could not be loaded.',

@@ -1,5 +1,7 @@
 export const evidence = {
+  title: 'Export this moment',
   export: 'Export evidence',
+  exportClip: 'Send only the clip',
   purpose: 'One file for your insurer or the police.',
   contents: {
     report: {title: 'PDF report', included: 'With the route and the measurements'},

@@ -15,6 +15,7 @@ export const player = {
   hideControls: 'Hide controls',
   showCamera: {road: 'Show road', cabin: 'Show cabin'},
   cloudCopy: 'From the cloud',
+  checkCloud: 'Check again',
   protect: 'Protect',
   protected: 'Protected',
   protection: {
@@ -23,7 +24,6 @@ export const player = {
     failed: 'The protection could not be changed',
   },
   export: 'Export',
-  evidenceTitle: 'Export this moment',
   exportFailed: {
     title: 'Video not exported',
     local: 'Check that the phone has free storage, and try again.',
@@ -47,6 +47,10 @@ export const player = {
     not_recorded: {
       title: 'No video of this moment',
       message: 'The camera was not recording. The route and the measurements were saved.',
+    },
+    not_uploaded: {
+      title: 'The video is not in the cloud yet',
+      message: 'If the phone that recorded it still turns on, connect it and open the app there.',
     },
     overwritten: {
       title: 'This video was overwritten',

@@ -33,6 +33,7 @@ export const events: Translation<typeof en> = {
     uploading: 'Enviando {{percent}}%',
     failed: 'Falha no envio',
     done: 'Na nuvem',
+    done_without_clip: 'Na nuvem, sem vídeo',
   },
   cloudExpiry: 'até {{date}}',
   retry: 'Tentar de novo',
@@ -46,10 +47,16 @@ export const events: Translation<typeof en> = {
     message: 'Guarde as provas mesmo se perder o celular.',
     action: 'Entrar',
   },
+  backupOff: {
+    title: 'Backup na nuvem desativado',
+    message: 'Os novos momentos ficam só neste celular.',
+    action: 'Ativar',
+  },
   empty: {
     title: 'Nenhum momento importante',
     message:
       'Uma batida, queda ou parada brusca durante a viagem fica salva aqui, com vídeo de 10 segundos antes a 10 segundos depois.',
+    restore: 'Celular novo? Entre na conta',
   },
   cloudUnreachable: 'Não há momentos neste celular, e não foi possível carregar os da nuvem.',
   deletion: {

@@ -2,7 +2,9 @@ import type {evidence as en} from '../en/evidence';
 import type {Translation} from '../translation';
 
 export const evidence: Translation<typeof en> = {
+  title: 'Exportar este momento',
   export: 'Exportar provas',
+  exportClip: 'Enviar só o clipe',
   purpose: 'Um só arquivo para a seguradora ou a polícia.',
   contents: {
     report: {title: 'Relatório em PDF', included: 'Com a rota e as medições'},

@@ -18,6 +18,7 @@ export const player: Translation<typeof en> = {
   hideControls: 'Ocultar controles',
   showCamera: {road: 'Ver a via', cabin: 'Ver a cabine'},
   cloudCopy: 'Da nuvem',
+  checkCloud: 'Verificar de novo',
   protect: 'Proteger',
   protected: 'Protegido',
   protection: {
@@ -26,7 +27,6 @@ export const player: Translation<typeof en> = {
     failed: 'Não foi possível alterar a proteção',
   },
   export: 'Exportar',
-  evidenceTitle: 'Exportar este momento',
   exportFailed: {
     title: 'Vídeo não exportado',
     local: 'Veja se o celular tem espaço livre e tente de novo.',
@@ -51,6 +51,10 @@ export const player: Translation<typeof en> = {
     not_recorded: {
       title: 'Este momento não tem vídeo',
       message: 'A câmera não estava gravando. A rota e as medições foram salvas.',
+    },
+    not_uploaded: {
+      title: 'O vídeo ainda não está na nuvem',
+      message: 'Se o celular que gravou ainda liga, conecte-o à internet e abra o app nele.',
     },
     overwritten: {
       title: 'Este vídeo foi sobrescrito',

@@ -32,7 +32,10 @@ export function DeleteEventSheet({
   return (
     <ConfirmationSheet
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={() => {
+        setState('idle');
+        onClose();
+      }}
       title={t('events.deletion.title')}
       message={t(event.accountId === null ? 'events.deletion.local' : 'events.deletion.cloud')}
       confirmLabel={t('common.delete')}

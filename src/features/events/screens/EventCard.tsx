@@ -40,7 +40,6 @@ export const EventCard = observer(function EventCard({
     [geocoder, latitude, longitude],
   );
   const time = formatters.formatTimestamp(event.timestamp, 'time', event.timeZone);
-  const hasClip = event.clipPath !== null || events.hasCloudClip(event);
   const missingClipIcon = event.isClipPending ? Video : VideoOff;
 
   return (
@@ -51,7 +50,7 @@ export const EventCard = observer(function EventCard({
             uri={thumbnailPath && platform.fileSystem.getUri(thumbnailPath)}
             width="30%"
             aspectRatio={4 / 3}
-            fallbackIcon={hasClip ? Play : missingClipIcon}
+            fallbackIcon={events.hasClip(event) ? Play : missingClipIcon}
           />
           <Stack isFlexible gap="xs">
             <Row justify="space-between" align="baseline" isWrapping>

@@ -40,6 +40,12 @@ it('explains what is saved when there are no events', async () => {
   expect(screen.getByText('No important moments')).toBeOnTheScreen();
 });
 
+it('offers a guest without events to bring them from another phone', async () => {
+  await renderScreen(<EventsScreen />);
+
+  expect(screen.getByRole('button', {name: 'New phone? Sign in'})).toBeOnTheScreen();
+});
+
 it('does not claim that there are no events when the cloud is unreachable', async () => {
   const platform = await createFakePlatform();
   new StubApi(platform).stubError(eventEndpoints.listEvents, 'service_unavailable');

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {useQuery} from '../../../app/useQuery';
 import {Banner} from '../../../ui/Banner';
+import {Button} from '../../../ui/Button';
 import {EmptyState} from '../../../ui/EmptyState';
 import {ErrorState} from '../../../ui/Explainer';
 import {Screen} from '../../../ui/Screen';
@@ -46,7 +47,8 @@ export const EventsScreen = observer(function EventsScreen(): ReactElement {
 /** An empty list means "none" only once the cloud has answered. */
 const NoEvents = observer(function NoEvents(): ReactElement {
   const {t} = useTranslation();
-  const {cloudRestore, network} = useServices();
+  const navigation = useNavigation();
+  const {account, cloudRestore, network} = useServices();
   if (cloudRestore.state === 'restoring') {
     return <SkeletonList rowCount={4} />;
   }
@@ -60,7 +62,15 @@ const NoEvents = observer(function NoEvents(): ReactElement {
     );
   }
   return (
-    <EmptyState icon={Zap} title={t('events.empty.title')} message={t('events.empty.message')} />
+    <EmptyState icon={Zap} title={t('events.empty.title')} message={t('events.empty.message')}>
+      {!account.hasSession && (
+        <Button
+          label={t('events.empty.restore')}
+          variant="secondaryAccent"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </EmptyState>
   );
 });
 
@@ -68,8 +78,21 @@ const BackupBanner = observer(function BackupBanner(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {account} = useServices();
-  if (account.hasSession) {
+  if (account.canUpload) {
     return null;
+  }
+  if (account.hasSession) {
+    return (
+      <Banner
+        icon={CloudOff}
+        title={t('events.backupOff.title')}
+        message={t('events.backupOff.message')}
+        action={{
+          label: t('events.backupOff.action'),
+          onPress: () => navigation.navigate('Privacy'),
+        }}
+      />
+    );
   }
   return (
     <Banner

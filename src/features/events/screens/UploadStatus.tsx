@@ -28,6 +28,7 @@ const CHIP_STYLES: Record<EventUploadState, {tone: Tone; icon: LucideIcon}> = {
   uploading: {tone: 'accent', icon: CloudUpload},
   failed: {tone: 'danger', icon: CloudAlert},
   done: {tone: 'success', icon: CloudCheck},
+  done_without_clip: {tone: 'neutral', icon: CloudCheck},
 };
 
 /** The event's upload state and, once it is backed up, the day on which the cloud deletes it. */
@@ -44,7 +45,7 @@ export const UploadStatus = observer(function UploadStatus({
   return (
     <Row isWrapping gap="xs">
       <Chip label={t(`events.uploadStates.${state}`, {percent})} {...CHIP_STYLES[state]} />
-      {state === 'done' && event.expiresAt !== null && (
+      {(state === 'done' || state === 'done_without_clip') && event.expiresAt !== null && (
         <Text variant="label" color="textTertiary">
           {t('events.cloudExpiry', {
             date: formatters.formatTimestamp(event.expiresAt, 'shortDayMonth'),

@@ -12,11 +12,11 @@ import {useServices} from '../../../app/servicesContext';
 import {Row} from '../../../ui/Stack';
 import {SPACING} from '../../../ui/theme/tokens';
 import {DeleteEventSheet} from '../../events/screens/DeleteEventSheet';
+import {ExportEvidenceSheet} from '../../evidence/screens/ExportEvidenceSheet';
 import type {PlayerItem, SegmentItem} from '../playerItem';
 import type {PlayerStore} from '../PlayerStore';
 import {ActionButton} from './ActionButton';
 import {DeleteSegmentSheet} from './DeleteSegmentSheet';
-import {ExportEvidenceSheet} from './ExportEvidenceSheet';
 
 interface ActionProps<Item = PlayerItem> {
   player: PlayerStore;
@@ -62,7 +62,8 @@ export function PlayerActions({player, item}: ActionProps): ReactElement {
       {item.kind === 'event' ? (
         <>
           <ExportEvidenceSheet
-            item={item}
+            event={item.event}
+            segments={item.segments}
             isVisible={openSheet === 'export'}
             onClose={() => setOpenSheet(null)}
           />

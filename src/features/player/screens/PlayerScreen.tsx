@@ -4,11 +4,13 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {ErrorState, Explainer} from '../../../ui/Explainer';
 import {Screen} from '../../../ui/Screen';
 import {Skeleton} from '../../../ui/Skeleton';
+import {Stack} from '../../../ui/Stack';
 import {ForcedDarkTheme} from '../../../ui/theme/ForcedDarkTheme';
 import {RADII} from '../../../ui/theme/tokens';
 import type {PlayerTarget} from '../playerItem';
@@ -58,7 +60,7 @@ const Player = observer(function Player({
   }
   return (
     <Screen title={title}>
-      {status === 'loading' && <Skeleton height={220} borderRadius={RADII.card} />}
+      {status === 'loading' && <PlayerSkeleton />}
       {status === 'failed' && <ErrorState onRetry={() => void player.loadItem()} />}
       {status === 'not_found' && (
         <Explainer
@@ -71,3 +73,17 @@ const Player = observer(function Player({
     </Screen>
   );
 });
+
+function PlayerSkeleton(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')}>
+      <Stack gap="lg" align="center">
+        <Skeleton height={200} borderRadius={RADII.card} />
+        <Skeleton height={32} />
+        <Skeleton height={56} width={56} borderRadius={RADII.pill} />
+        <Skeleton height={200} borderRadius={RADII.card} />
+      </Stack>
+    </View>
+  );
+}

@@ -7,10 +7,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VideoOff from 'lucide-react-native/icons/video-off';
+import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useServices} from '../../../app/servicesContext';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
@@ -21,6 +23,7 @@ import type {VideoProblem} from '../VideoSource';
 const PROBLEM_ICONS: Record<VideoProblem, LucideIcon> = {
   saving: Hourglass,
   not_recorded: VideoOff,
+  not_uploaded: CloudAlert,
   overwritten: RefreshCw,
   deleted: Trash2,
   missing: FileX,
@@ -50,9 +53,24 @@ export function VideoProblemView({problem, onRetry}: VideoProblemViewProps): Rea
       {problem === 'unreachable' && (
         <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
       )}
+      {problem === 'not_uploaded' && <CheckCloudButton />}
     </View>
   );
 }
+
+const CheckCloudButton = observer(function CheckCloudButton(): ReactElement {
+  const {t} = useTranslation();
+  const {cloudRestore} = useServices();
+  return (
+    <Button
+      label={t('player.checkCloud')}
+      variant="text"
+      size="small"
+      isLoading={cloudRestore.state === 'restoring'}
+      onPress={() => void cloudRestore.restoreAll()}
+    />
+  );
+});
 
 const useStyles = createStyles(colors => ({
   problem: {
