@@ -38,6 +38,7 @@ export function createStoreSubscription(
     expiresAt: timestamp + 30 * DAY_MS,
     willRenew: true,
     needsAcknowledgement: false,
+    isTestPurchase: false,
     ...overrides,
   };
 }

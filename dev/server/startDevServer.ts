@@ -1,4 +1,9 @@
-import {type Environment, parseConfig} from '../../server/src/config';
+import {mkdir} from 'node:fs/promises';
+import path from 'node:path';
+
+import {parseConfig} from '../../server/src/config';
+import {ACCOUNTS_DIRECTORY} from '../../server/src/media/MediaVolume';
+import type {Environment} from '../../server/src/parseEnvironment';
 import {type RunningServer, startServer} from '../../server/src/startServer';
 import {FakeStoreGateway} from '../billing/FakeStoreGateway';
 import {registerFakeStoreRoutes} from '../billing/fakeStoreRoutes';
@@ -48,6 +53,8 @@ export interface DevServer extends RunningServer {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const {port, publicUrl, databaseUrl = getDatabaseUrl(), mediaDirectory = '.data/media'} = options;
   await createMissingDatabase(databaseUrl);
+  // Checkouts share one database, so it may list files that this one lacks.
+  await mkdir(path.join(mediaDirectory, ACCOUNTS_DIRECTORY), {recursive: true});
   const config = parseConfig({
     ...DEV_ENVIRONMENT,
     PORT: String(port),
@@ -55,7 +62,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     MAP_TILEJSON_URL: `${publicUrl ?? 'http://127.0.0.1'}/basemap/tiles.json`,
     MAP_ATTRIBUTION: '© OpenStreetMap',
     DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: mediaDirectory,
+    MEDIA_DIRECTORY: path.resolve(mediaDirectory),
     ...options.environment,
   });
   const clock = new MovableClock(() => options.fixedTimestamp ?? Date.now());

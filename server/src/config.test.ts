@@ -14,6 +14,12 @@ const ENVIRONMENT = {
 
 it.each([
   ['PUBLIC_URL', 'https://example.com/dashcam'],
+  ['PUBLIC_URL', 'http://dashcam.example.com'],
+  ['PUBLIC_URL', 'dashcam.example.com'],
+  ['DATABASE_URL', 'postgres://user:p@ss#word@127.0.0.1/dashcam'],
+  ['SMTP_URL', 'smtps://user:123/456@mail.example.com'],
+  ['SMTP_URL', 'smtps://user:123?456@mail.example.com'],
+  ['MEDIA_DIRECTORY', 'media'],
   ['DATABASE_POOL_SIZE', '1'],
   ['TRUSTED_PROXIES', 'proxy.example.com'],
 ])('refuses and names %s=%s', (name, value) => {
@@ -30,4 +36,24 @@ it('accepts named ranges, addresses and CIDR ranges in TRUSTED_PROXIES', () => {
   const expected = 'loopback, 10.0.0.1,2001:db8::/32';
 
   expect(parseConfig({...ENVIRONMENT, TRUSTED_PROXIES: expected}).trustedProxies).toBe(expected);
+});
+
+it('accepts a DATABASE_URL that names a Unix socket', () => {
+  const expected = 'postgres:///dashcam?host=/var/run/postgresql';
+
+  expect(parseConfig({...ENVIRONMENT, DATABASE_URL: expected}).databaseUrl).toBe(expected);
+});
+
+it('ignores surrounding whitespace and the letter case of LOG_LEVEL', () => {
+  expect(parseConfig({...ENVIRONMENT, LOG_LEVEL: ' WARN\r'}).logLevel).toBe('warn');
+});
+
+it('has no review account by default', () => {
+  expect(parseConfig(ENVIRONMENT).reviewAccount).toBeNull();
+});
+
+it('refuses STORE_REVIEW_EMAIL without STORE_REVIEW_CODE', () => {
+  expect(() => parseConfig({...ENVIRONMENT, STORE_REVIEW_EMAIL: 'review@example.com'})).toThrow(
+    'STORE_REVIEW_CODE: must be set',
+  );
 });

@@ -1,11 +1,32 @@
 import path from 'node:path';
 
+import {emailSchema, signInCodeSchema} from '@dashcam/core/api/accountEndpoints';
 import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
+
+import {isLoopbackUrl} from './http/isLoopbackUrl';
+import {type Environment, parseEnvironment, parseOptionalGroup} from './parseEnvironment';
 
 const MIN_SECRET_LENGTH = 32;
 
 const countSchema = z.coerce.number().int().min(1);
+
+/** An unescaped `/`, `?` or `#` in a password ends the host early, so a part of it becomes the host. */
+function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
+  const error = `must be a URL like ${example}, with any /, ? or # in a password percent-encoded`;
+  return z.url({protocol, error, abort: true}).refine(text => {
+    const {pathname, search, hash} = new URL(text);
+    return hash === '' && !pathname.includes('@') && !/^[^=]*@/.test(search);
+  }, error);
+}
+
+const publicUrlSchema = z
+  .url({protocol: /^https?$/, error: 'must be a URL like https://dashcam.example.com', abort: true})
+  .transform(text => new URL(text))
+  // Pages name their assets from the root, so a path prefix would break them.
+  .refine(url => /^\/*$/.test(url.pathname + url.search), 'must have no path')
+  // Signed URLs start with it, and a release build of the app refuses plain HTTP.
+  .refine(url => url.protocol === 'https:' || isLoopbackUrl(url), 'must start with https://');
 
 /** Fastify also takes the names of three ranges. */
 function isProxyRange(text: string): boolean {
@@ -16,13 +37,15 @@ function isProxyRange(text: string): boolean {
 
 /** docs/server.md describes each variable. */
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
-  SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH),
-  // Pages name their assets from the root, so a path prefix would break them.
-  PUBLIC_URL: z.url({protocol: /^https?$/}).regex(/^\w+:\/\/[^/?#]+\/*$/, 'must have no path'),
-  MEDIA_DIRECTORY: z.string(),
-  SMTP_URL: z.url({protocol: /^smtps?$/}),
-  MAIL_FROM: z.string().includes('@'),
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  SERVER_SECRET: z
+    .string()
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  PUBLIC_URL: publicUrlSchema,
+  // `npm run server` and a process manager start in different working directories.
+  MEDIA_DIRECTORY: z.string().refine(path.isAbsolute, 'must be an absolute path'),
+  SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host'),
+  MAIL_FROM: z.string().includes('@', 'must include an email address'),
   OPERATOR_NAME: z.string(),
   OPERATOR_ADDRESS: z.string(),
   OPERATOR_EMAIL: z.email(),
@@ -37,17 +60,26 @@ const environmentSchema = z.object({
   MEDIA_RESERVED_BYTES: z.coerce.number().int().min(0).default(1_000_000_000),
   MAP_TILEJSON_URL: z.url({protocol: /^https?$/}).default('https://tiles.openfreemap.org/planet'),
   MAP_ATTRIBUTION: z.string().default('OpenFreeMap © OpenMapTiles © OpenStreetMap'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['silent', 'error', 'warn', 'info']))
+    .default('info'),
   ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(1200),
   // Carrier-grade NAT puts thousands of phones behind one address.
   ADDRESS_SIGN_INS_PER_HOUR: countSchema.default(600),
 });
 
+const reviewAccountSchema = z.object({
+  STORE_REVIEW_EMAIL: emailSchema,
+  STORE_REVIEW_CODE: signInCodeSchema,
+});
+
 const configSchema = environmentSchema.transform(environment => ({
   databaseUrl: environment.DATABASE_URL,
   secret: environment.SERVER_SECRET,
-  publicUrl: environment.PUBLIC_URL.replace(/\/+$/, ''),
-  mediaDirectory: path.resolve(environment.MEDIA_DIRECTORY),
+  publicUrl: environment.PUBLIC_URL.origin,
+  mediaDirectory: environment.MEDIA_DIRECTORY,
   smtpUrl: environment.SMTP_URL,
   mailFrom: environment.MAIL_FROM,
   operator: {
@@ -70,28 +102,16 @@ const configSchema = environmentSchema.transform(environment => ({
   addressSignInsPerHour: environment.ADDRESS_SIGN_INS_PER_HOUR,
 }));
 
-export type Config = z.output<typeof configSchema>;
-export type Environment = Record<string, string | undefined>;
-
-/**
- * An empty variable counts as unset.
- * @throws Error that names each missing or invalid variable, without its value.
- */
-export function parseEnvironment<Output>(
-  schema: z.ZodType<Output>,
-  environment: Environment,
-): Output {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables, {
-    error: issue => (issue.input === undefined ? 'must be set' : undefined),
-  });
-  if (!result.success) {
-    const lines = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
-    throw new Error(['Invalid configuration:', ...lines].join('\n'));
-  }
-  return result.data;
+export interface Config extends z.output<typeof configSchema> {
+  /** The account with which the stores' reviewers sign in. They cannot receive an emailed code. */
+  reviewAccount: {email: string; code: string} | null;
 }
 
 export function parseConfig(environment: Environment): Config {
-  return parseEnvironment(configSchema, environment);
+  const config = parseEnvironment(configSchema, environment);
+  const review = parseOptionalGroup(reviewAccountSchema, environment);
+  return {
+    ...config,
+    reviewAccount: review && {email: review.STORE_REVIEW_EMAIL, code: review.STORE_REVIEW_CODE},
+  };
 }

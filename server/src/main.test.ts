@@ -1,16 +1,15 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-
-import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
-import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
-import {SMTPServer} from 'smtp-server';
+import {writeFile} from 'node:fs/promises';
+import path from 'node:path';
 
 import {createTestStorage} from '../../dev/server/testing/createTestStorage';
 import {signIn} from '../../dev/server/testing/signIn';
 import {readErrorCode} from '../../dev/server/testing/TestClient';
-import {createLinkRequest} from '../../dev/server/testing/testLinks';
-import {createEventRecord, createTestFile} from '../../dev/server/testing/testRecords';
-import {sendHead, startUpload} from '../../dev/server/testing/testUploads';
+import {createLink, fetchLinkStatus} from '../../dev/server/testing/testLinks';
+import {createEventRecord} from '../../dev/server/testing/testRecords';
+import {SMTP_CERTIFICATE, TestSmtpServer} from '../../dev/server/testing/TestSmtpServer';
+import {prepareClip, sendHead, startUpload} from '../../dev/server/testing/testUploads';
 import {waitUntil} from '../../dev/server/testing/waitUntil';
 
 const ENVIRONMENT = {
@@ -24,9 +23,29 @@ const ENVIRONMENT = {
   OPERATOR_EMAIL: 'privacy@example.com',
 };
 
+const smtpServer = new TestSmtpServer({secure: true});
+let smtpUrl;
+let storage;
+
+beforeAll(async () => {
+  smtpUrl = `smtps://user:password@${await smtpServer.listen()}`;
+  storage = await createTestStorage();
+});
+
+afterAll(async () => {
+  await smtpServer.close();
+  await storage.remove();
+});
+
 /** Runs the production entry point. */
-function spawnServer(environment) {
-  const env = {...ENVIRONMENT, ...environment};
+function spawnServer(environment = {}) {
+  const env = {
+    ...ENVIRONMENT,
+    DATABASE_URL: storage.databaseUrl,
+    MEDIA_DIRECTORY: storage.mediaDirectory,
+    SMTP_URL: smtpUrl,
+    ...environment,
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {env});
   const server = {child, output: '', exit: once(child, 'close')};
   child.stdout.on('data', data => (server.output += data));
@@ -41,43 +60,42 @@ it('refuses to start without a secret, and names it', async () => {
   expect(server.output).toContain('SERVER_SECRET: must be set');
 });
 
+it('logs at start why it cannot use the mail server', async () => {
+  const server = spawnServer();
+
+  await waitUntil(() => server.output.includes('SMTP_URL')).finally(() => server.child.kill());
+
+  await server.exit;
+  expect(server.output).toMatch(/self.signed certificate/);
+});
+
 describe('with a valid configuration', () => {
-  const messages = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, callback) {
-      messages.unshift(Buffer.concat(await stream.toArray()).toString());
-      callback();
-    },
-  });
-  const getSignInCode = async () => /Subject: (\d{6})/.exec(messages[0])[1];
-  let storage;
+  const getSignInCode = async () => /Subject: (\d{6})/.exec(smtpServer.deliveries.at(-1).source)[1];
   let server;
   let url;
 
   beforeAll(async () => {
-    storage = await createTestStorage();
-    const socket = smtpServer.listen(0, '127.0.0.1');
-    await once(socket, 'listening');
-    server = spawnServer({
-      DATABASE_URL: storage.databaseUrl,
-      MEDIA_DIRECTORY: storage.mediaDirectory,
-      SMTP_URL: `smtp://127.0.0.1:${socket.address().port}`,
-    });
+    const certificatePath = path.join(storage.mediaDirectory, 'smtp.pem');
+    await writeFile(certificatePath, SMTP_CERTIFICATE);
+    server = spawnServer({NODE_EXTRA_CA_CERTS: certificatePath});
     await waitUntil(() => server.output.includes('listening at'));
     url = /http:\/\/[\d.:]+/.exec(server.output)[0];
   });
 
-  afterAll(async () => {
+  afterAll(() => {
     server.child.kill('SIGKILL');
-    smtpServer.close();
-    await storage.remove();
   });
 
   it('reports that it is ready', async () => {
     expect(await (await fetch(`${url}/ready`)).json()).toEqual({status: 'ok'});
   });
+
+  it.each(['/health', '/ready', '/privacy', '/terms', '/delete-account'])(
+    'answers HEAD %s, which monitors and link checkers send',
+    async route => {
+      expect((await fetch(url + route, {method: 'HEAD'})).status).toBe(200);
+    },
+  );
 
   it('has no dev routes', async () => {
     expect(await readErrorCode(await fetch(`${url}/dev-api/mailbox`))).toBe('not_found');
@@ -85,12 +103,8 @@ describe('with a valid configuration', () => {
 
   it('logs no email, token, code, signed URL or coordinate', async () => {
     const client = await signIn({url, getSignInCode});
-    const record = createEventRecord({latitude: -23.551234});
-    await client.callEndpoint(eventEndpoints.uploadEvent, {body: record});
-    const {uploadUrl} = await startUpload(
-      client,
-      createTestFile('event_clip', {mediaId: record.id}),
-    );
+    const clip = await prepareClip(client, createEventRecord({latitude: -23.551234}));
+    const {uploadUrl} = await startUpload(client, clip);
     const {pathname, search, searchParams} = new URL(uploadUrl);
     await sendHead(url + pathname + search);
     await waitUntil(() => server.output.includes('/v1/uploads/:uploadId'));
@@ -103,12 +117,12 @@ describe('with a valid configuration', () => {
 
   it('logs no link id', async () => {
     const client = await signIn({url, getSignInCode});
-    const {id} = await client.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest()});
-    await (await fetch(`${url}/s/${id}`)).text();
-    await client.callEndpoint(linkEndpoints.getLinkStatus, {params: {linkId: id}});
+    const link = await createLink(client);
+    await (await fetch(`${url}/s/${link.id}`)).text();
+    await fetchLinkStatus(url, link);
     await waitUntil(() => server.output.includes('/v1/links/:linkId/status'));
 
-    expect(server.output).not.toContain(id);
+    expect(server.output).not.toContain(link.id);
   });
 
   it('exits with code 0 on SIGTERM', async () => {

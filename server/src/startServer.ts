@@ -1,10 +1,11 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyBaseLogger, FastifyInstance} from 'fastify';
 
 import {buildServer} from './buildServer';
 import type {ServerContext, ServerDependencies} from './context';
 import {createDatabase, createPool, createPreparedDatabase} from './database/database';
 import {migrateDatabase} from './database/migrateDatabase';
 import {startJobRunner} from './jobs/jobRunner';
+import {assertVolumeMounted} from './media/assertVolumeMounted';
 import {MediaVolume} from './media/MediaVolume';
 import {WebAssets} from './pages/WebAssets';
 
@@ -14,6 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 export interface RunningServer {
   url: string;
   context: ServerContext;
+  log: FastifyBaseLogger;
   /** Finishes open requests and running jobs, then releases every connection. */
   close(): Promise<void>;
 }
@@ -35,6 +37,7 @@ export async function startServer(
     mediaVolume,
     webAssets,
   };
+  await assertVolumeMounted(context);
 
   const server = await buildServer(context);
   extendServer?.(server, context);
@@ -49,5 +52,5 @@ export async function startServer(
   }
 
   let shutdown: Promise<void> | undefined;
-  return {url, context, close: () => (shutdown ??= shutDown())};
+  return {url, context, log: server.log, close: () => (shutdown ??= shutDown())};
 }

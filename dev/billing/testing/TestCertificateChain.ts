@@ -1,7 +1,4 @@
-import {generateKeyPairSync, type KeyPairKeyObjectResult} from 'node:crypto';
-
-import jsrsasign from 'jsrsasign';
-
+import {createParty, issueCertificate} from '../../server/testing/issueCertificate';
 import {signJwt} from './signJwt';
 
 /** The marker extensions that Apple's verifier requires. */
@@ -9,31 +6,6 @@ const LEAF_OID = '1.2.840.113635.100.6.11.1';
 const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const ASN1_NULL = '0500';
 const CA_EXTENSION = {extname: 'basicConstraints', cA: true};
-
-interface Party {
-  name: string;
-  keys: KeyPairKeyObjectResult;
-}
-
-function createParty(name: string): Party {
-  return {name, keys: generateKeyPairSync('ec', {namedCurve: 'P-256'})};
-}
-
-function issueCertificate(subject: Party, issuer: Party, extensions: {extname: string}[]): Buffer {
-  const certificate = new jsrsasign.KJUR.asn1.x509.Certificate({
-    version: 3,
-    serial: {int: 1},
-    subject: {str: `/CN=${subject.name}`},
-    issuer: {str: `/CN=${issuer.name}`},
-    notbefore: '200101000000Z',
-    notafter: '491231000000Z',
-    sbjpubkey: subject.keys.publicKey.export({type: 'spki', format: 'pem'}).toString(),
-    ext: extensions,
-    sigalg: 'SHA256withECDSA',
-    cakey: issuer.keys.privateKey.export({type: 'pkcs8', format: 'pem'}).toString(),
-  });
-  return Buffer.from(certificate.getEncodedHex(), 'hex');
-}
 
 /** A new root, intermediate and leaf in the shape of the chain that signs App Store data. */
 export class TestCertificateChain {

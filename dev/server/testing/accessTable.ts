@@ -65,12 +65,17 @@ function createLinkIdEntry(route: string): [string, AccessEntry] {
 /** Routes that serve no account's data. */
 export const PUBLIC_ROUTES = [
   'GET /health',
+  'HEAD /health',
   'GET /ready',
+  'HEAD /ready',
   'GET /openapi.json',
   'GET /assets/:fileName',
   'GET /privacy',
+  'HEAD /privacy',
   'GET /terms',
+  'HEAD /terms',
   'GET /delete-account',
+  'HEAD /delete-account',
   'POST /delete-account',
   'POST /v1/sign-in-codes',
   'POST /v1/sessions',
@@ -112,6 +117,7 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
   })),
   createSessionEntry(tripEndpoints.getTripRoute, 404, ({trip}) => ({params: {tripId: trip.id}})),
   createSessionEntry(tripEndpoints.listTrips, 200),
+  createSessionEntry(tripEndpoints.listDeletedTrips, 200),
   createSessionEntry(tripEndpoints.deleteTrip, 204, ({trip}) => ({params: {tripId: trip.id}})),
 
   createSessionEntry(eventEndpoints.uploadEvent, 200, ({event}) => ({
@@ -159,6 +165,7 @@ export const ACCESS_TABLE: Record<string, AccessEntry> = Object.fromEntries([
   createSignedUrlEntry('GET', '/v1/shared-route/:partIndex', ({routeUrl}) => routeUrl),
 
   createSessionEntry(familyEndpoints.createInvite, 200),
+  createSessionEntry(familyEndpoints.cancelInvites, 204),
   createSessionEntry(familyEndpoints.acceptInvite, 400, () => ({body: {code: '000000000'}})),
   createSessionEntry(familyEndpoints.deleteGrant, 204, ({grantId}) => ({params: {grantId}})),
   createSessionEntry(familyEndpoints.listViewers, 200),

@@ -1,6 +1,6 @@
 import {afterAll, afterEach, beforeAll} from '@jest/globals';
 
-import type {Environment} from '../../../server/src/config';
+import type {Environment} from '../../../server/src/parseEnvironment';
 import {startTestServer, type TestServer} from './startTestServer';
 
 /**

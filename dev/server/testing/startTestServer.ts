@@ -1,8 +1,8 @@
 import {readdir} from 'node:fs/promises';
 import path from 'node:path';
 
-import type {Environment} from '../../../server/src/config';
 import type {Schema} from '../../../server/src/database/schema';
+import type {Environment} from '../../../server/src/parseEnvironment';
 import {extractSignInCode} from '../FakeMailer';
 import {type DevServer, startDevServer} from '../startDevServer';
 import {createTestStorage} from './createTestStorage';

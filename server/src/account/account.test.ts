@@ -9,11 +9,12 @@ import {sql} from 'kysely';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
-import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer} from '../../../dev/server/testing/startTestServer';
+import {requestSignInCode, signIn} from '../../../dev/server/testing/signIn';
 import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
+import {fetchAccount} from '../../../dev/server/testing/testRequests';
 import {downloadFile, openStalledPatch, startUpload} from '../../../dev/server/testing/testUploads';
 import {waitUntil} from '../../../dev/server/testing/waitUntil';
+import {ACCOUNTS_DIRECTORY} from '../media/MediaVolume';
 
 const server = setUpTestServer();
 
@@ -42,8 +43,7 @@ describe('updateAccount', () => {
 
     await client.callEndpoint(accountEndpoints.updateAccount, {body: {displayName: ' <b>Zé</b> '}});
 
-    const {account} = await client.callEndpoint(accountEndpoints.getAccount);
-    expect(account).toEqual({...client.account, displayName: '<b>Zé</b>'});
+    expect(await fetchAccount(client)).toEqual({...client.account, displayName: '<b>Zé</b>'});
   });
 
   it('ignores plan and trial fields', async () => {
@@ -70,29 +70,6 @@ describe('deleteAccount', () => {
     const coveredTables = new Set([...rows.map(row => row.name), ...TABLES_WITHOUT_CASCADE]);
 
     expect((await listTables(database)).filter(name => !coveredTables.has(name))).toEqual([]);
-  });
-
-  it('leaves no row but the address counters, and no file', async () => {
-    const emptyServer = await startTestServer();
-    try {
-      const {database, config} = emptyServer.context;
-      const client = await signIn(emptyServer);
-      await populateAccount(client);
-      const {viewer} = await populateFamily(emptyServer, client);
-      const body = {email: client.account.email, language: 'en'};
-      await client.callEndpoint(accountEndpoints.requestSignInCode, {body});
-      const dataTables = (await listTables(database)).filter(name => name !== 'file_deletions');
-      expect(await listNonEmptyTables(database)).toEqual(dataTables);
-
-      await client.callEndpoint(accountEndpoints.deleteAccount);
-      await viewer.callEndpoint(accountEndpoints.deleteAccount);
-
-      await database.deleteFrom('rateLimits').where('name', 'like', 'address_%').execute();
-      expect(await listNonEmptyTables(database)).toEqual([]);
-      await waitUntil(async () => (await readdir(`${config.mediaDirectory}/u`)).length === 0);
-    } finally {
-      await emptyServer.close();
-    }
   });
 
   it('keeps the files of other accounts', async () => {
@@ -140,5 +117,38 @@ describe('deleteAccount', () => {
 
     const directory = server.context.mediaVolume.getPath(`u/${client.account.id}`);
     await expect(waitUntil(() => !existsSync(directory))).resolves.toBeUndefined();
+  });
+});
+
+describe('deleting the only accounts of a server', () => {
+  const emptyServer = setUpTestServer();
+
+  beforeAll(async () => {
+    const {database} = emptyServer.context;
+    const client = await signIn(emptyServer);
+    await populateAccount(client);
+    const {viewer} = await populateFamily(emptyServer, client);
+    await requestSignInCode(client, client.account.email);
+    const dataTables = (await listTables(database)).filter(name => name !== 'file_deletions');
+    expect(await listNonEmptyTables(database)).toEqual(dataTables);
+
+    await client.callEndpoint(accountEndpoints.deleteAccount);
+    await viewer.callEndpoint(accountEndpoints.deleteAccount);
+  });
+
+  it('leaves no row but the address counters', async () => {
+    const {database} = emptyServer.context;
+
+    await database.deleteFrom('rateLimits').where('name', 'like', 'address_%').execute();
+
+    expect(await listNonEmptyTables(database)).toEqual([]);
+  });
+
+  it('leaves no file or directory', async () => {
+    const directory = emptyServer.context.mediaVolume.getPath(ACCOUNTS_DIRECTORY);
+
+    await expect(
+      waitUntil(async () => (await readdir(directory)).length === 0),
+    ).resolves.toBeUndefined();
   });
 });

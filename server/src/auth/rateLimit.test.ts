@@ -2,7 +2,6 @@ import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 
 import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer} from '../../../dev/server/testing/startTestServer';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
 
 const server = setUpTestServer({
@@ -39,17 +38,19 @@ it('counts an IPv6 /64 as one address', async () => {
   expect(await countAccepted(12, index => requestCode(`2001:db8:0:1::${index + 1}`))).toBe(8);
 });
 
-it('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
-  const other = await startTestServer({
+describe('when the peer is not a trusted proxy', () => {
+  const directServer = setUpTestServer({
     ADDRESS_SIGN_INS_PER_HOUR: '8',
     TRUSTED_PROXIES: '10.0.0.1',
   });
 
-  const acceptedCount = await countAccepted(12, index =>
-    requestCode(`203.0.113.${index}`, createTestEmail(), other.url),
-  ).finally(() => other.close());
+  it('ignores X-Forwarded-For', async () => {
+    const acceptedCount = await countAccepted(12, index =>
+      requestCode(`203.0.113.${index}`, createTestEmail(), directServer.url),
+    );
 
-  expect(acceptedCount).toBe(8);
+    expect(acceptedCount).toBe(8);
+  });
 });
 
 it('refuses requests past the account limit with Retry-After', async () => {

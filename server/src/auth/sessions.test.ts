@@ -17,8 +17,7 @@ async function fetchAccountStatus(caller = client) {
 }
 
 function readSessionRows() {
-  const sessions = server.context.database.selectFrom('sessions').selectAll();
-  return sessions.where('userId', '=', client.account.id).execute();
+  return server.listRows('sessions', client.account.id);
 }
 
 it('does not store the token', async () => {

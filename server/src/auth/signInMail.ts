@@ -2,45 +2,61 @@ import {API_LIMITS} from '@dashcam/core/api/limits';
 import {MINUTE_MS} from '@dashcam/core/durations';
 import type {Language} from '@dashcam/core/language';
 
+import {composeMail} from '../mail/composeMail';
 import type {MailMessage} from '../mail/mailer';
 
 const LIFETIME_MINUTES = API_LIMITS.signInCodeLifetimeMs / MINUTE_MS;
 
 export type CodePurpose = 'sign_in' | 'email_change' | 'account_deletion';
 
-/** The mail names the purpose, so that its reader knows what the code allows. */
-const INSTRUCTIONS: Record<Language, Record<CodePurpose, string>> = {
+interface CodeMessages {
+  formatSubject(code: string): string;
+  /** The mail names the purpose, so that its reader knows what the code allows. */
+  purposes: Record<CodePurpose, {heading: string; introduction: string}>;
+  notes: string[];
+}
+
+const MESSAGES: Record<Language, CodeMessages> = {
   en: {
-    sign_in: 'Enter this code in Dashcam GPS',
-    email_change: 'To use this email for your account, enter this code in Dashcam GPS',
-    account_deletion: 'To delete your Dashcam GPS account for good, enter this code on the page',
+    formatSubject: code => `${code} is your Dashcam GPS code`,
+    purposes: {
+      sign_in: {heading: 'Your sign-in code', introduction: 'Enter this code in Dashcam GPS:'},
+      email_change: {
+        heading: 'Confirm your new email',
+        introduction: 'To use this email for your account, enter this code in Dashcam GPS:',
+      },
+      account_deletion: {
+        heading: 'Delete your account',
+        introduction: 'To delete your Dashcam GPS account for good, enter this code on the page:',
+      },
+    },
+    notes: [
+      `It works once, for ${LIFETIME_MINUTES} minutes. Don’t share it with anyone.`,
+      'If you didn’t ask for it, you can ignore this email.',
+    ],
   },
   'pt-BR': {
-    sign_in: 'Digite este código no Dashcam GPS',
-    email_change: 'Para usar este e-mail na sua conta, digite este código no Dashcam GPS',
-    account_deletion: 'Para excluir de vez sua conta do Dashcam GPS, digite este código na página',
+    formatSubject: code => `${code} é o seu código do Dashcam GPS`,
+    purposes: {
+      sign_in: {
+        heading: 'Seu código de acesso',
+        introduction: 'Digite este código no Dashcam GPS:',
+      },
+      email_change: {
+        heading: 'Confirme seu novo e-mail',
+        introduction: 'Para usar este e-mail na sua conta, digite este código no Dashcam GPS:',
+      },
+      account_deletion: {
+        heading: 'Excluir sua conta',
+        introduction: 'Para excluir de vez sua conta do Dashcam GPS, digite este código na página:',
+      },
+    },
+    notes: [
+      `Ele vale por ${LIFETIME_MINUTES} minutos e só pode ser usado uma vez. Não o compartilhe com ninguém.`,
+      'Se você não pediu este código, pode ignorar este e-mail.',
+    ],
   },
 };
-
-const TEMPLATES: Record<Language, (code: string, purpose: CodePurpose) => Omit<MailMessage, 'to'>> =
-  {
-    en: (code, purpose) => ({
-      subject: `${code} is your Dashcam GPS code`,
-      text: [
-        `${INSTRUCTIONS.en[purpose]}: ${code}`,
-        `It works once, for ${LIFETIME_MINUTES} minutes. Don't share it with anyone.`,
-        "If you didn't ask for it, you can ignore this email.",
-      ].join('\n\n'),
-    }),
-    'pt-BR': (code, purpose) => ({
-      subject: `${code} é o seu código do Dashcam GPS`,
-      text: [
-        `${INSTRUCTIONS['pt-BR'][purpose]}: ${code}`,
-        `Ele vale por ${LIFETIME_MINUTES} minutos e só pode ser usado uma vez. Não o compartilhe com ninguém.`,
-        'Se você não pediu este código, pode ignorar este e-mail.',
-      ].join('\n\n'),
-    }),
-  };
 
 export function createSignInMail(
   email: string,
@@ -48,5 +64,11 @@ export function createSignInMail(
   code: string,
   purpose: CodePurpose,
 ): MailMessage {
-  return {to: email, ...TEMPLATES[language](code, purpose)};
+  const {formatSubject, purposes, notes} = MESSAGES[language];
+  return composeMail(email, language, {
+    subject: formatSubject(code),
+    ...purposes[purpose],
+    code,
+    notes,
+  });
 }

@@ -122,6 +122,7 @@ export class AppStoreGateway implements StoreGateway {
         (status === 'grace' ? renewal.gracePeriodExpiresDate : transaction.expiresDate) ?? 0,
       willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
       needsAcknowledgement: false,
+      isTestPurchase: client.environment !== Environment.PRODUCTION,
     };
   }
 

@@ -73,6 +73,14 @@ describe('a purchase', () => {
     expect((await submitPurchase(purchase)).subscription).toBeNull();
   });
 
+  it('counts as a test purchase, which ends with the trial, when a license tester made it', async () => {
+    const lineItems = [createLineItem('pro_yearly', TEST_TIMESTAMP + 365 * DAY_MS)];
+
+    const {account} = await submitPurchase(playStore.addPurchase({testPurchase: {}, lineItems}));
+
+    expect(account).toMatchObject({plan: 'pro', planExpiresAt: account.trialEndsAt});
+  });
+
   it('is refused when Google does not know its token', async () => {
     await expect(submitPurchase({token: 'unknown'})).rejects.toMatchObject({
       code: 'invalid_purchase',

@@ -96,6 +96,7 @@ export class PlayStoreGateway implements StoreGateway {
       willRenew: lineItems.some(({autoRenewingPlan}) => autoRenewingPlan?.autoRenewEnabled),
       needsAcknowledgement:
         status === 'active' && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
+      isTestPurchase: Boolean(purchase.testPurchase),
     };
   }
 

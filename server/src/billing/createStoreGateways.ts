@@ -1,3 +1,4 @@
+import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
 import {AppStoreServerAPIClient} from '@apple/app-store-server-library';
@@ -5,59 +6,84 @@ import {APPLICATION_ID} from '@dashcam/core/plans/products';
 import {androidpublisher, auth} from '@googleapis/androidpublisher';
 import {z} from 'zod';
 
-import {type Environment, parseEnvironment} from '../config';
 import type {Clock} from '../context';
+import {type Environment, parseOptionalGroup} from '../parseEnvironment';
 import {AppStoreGateway} from './AppStoreGateway';
 import {PlayStoreGateway} from './PlayStoreGateway';
 import {STORE_TIMEOUT_MS, type StoreGateways} from './storeGateway';
+
+const serviceAccountKeySchema = z.object({client_email: z.string(), private_key: z.string()});
+
+/** Reads the file at a path. A parser's message can quote a key, so only the error's code is shown. */
+function createFileSchema<Content>(
+  description: string,
+  parseContent: (bytes: Buffer) => Content,
+): z.ZodType<Content, string> {
+  return z.string().transform((filePath, context) => {
+    try {
+      return parseContent(readFileSync(filePath));
+    } catch (error) {
+      const {code = 'invalid content'} = error as NodeJS.ErrnoException;
+      context.addIssue(`must be the path of ${description} (${code})`);
+      return z.NEVER;
+    }
+  });
+}
+
+const signingKeyFileSchema = createFileSchema('a .p8 private key', bytes =>
+  createPrivateKey(bytes).export({type: 'pkcs8', format: 'pem'}).toString(),
+);
+const certificateFileSchema = createFileSchema(
+  'an X.509 certificate',
+  bytes => new X509Certificate(bytes).raw,
+);
+const serviceAccountFileSchema = createFileSchema("a service account's JSON key", bytes =>
+  serviceAccountKeySchema.parse(JSON.parse(bytes.toString())),
+);
 
 /** docs/billing.md describes each variable. */
 const appStoreSchema = z.object({
   APP_STORE_APPLE_ID: z.coerce.number().int().positive(),
   APP_STORE_ISSUER_ID: z.string(),
   APP_STORE_KEY_ID: z.string(),
-  APP_STORE_KEY_FILE: z.string(),
-  APP_STORE_ROOT_CERTIFICATE_FILES: z.string(),
+  APP_STORE_KEY_FILE: signingKeyFileSchema,
+  APP_STORE_ROOT_CERTIFICATE_FILES: z
+    .string()
+    .transform(list => list.split(/\s*,\s*/))
+    .pipe(z.array(certificateFileSchema)),
 });
 
 const playStoreSchema = z.object({
-  PLAY_STORE_KEY_FILE: z.string(),
+  PLAY_STORE_KEY_FILE: serviceAccountFileSchema,
   PLAY_STORE_PUSH_ACCOUNT: z.email(),
 });
 
-const serviceAccountKeySchema = z.object({client_email: z.string(), private_key: z.string()});
-
 /**
  * Leaves out a store none of whose variables is set.
- * @throws Error that names the missing variable or file of a store that is configured in part.
+ * @throws Error that names each missing or invalid variable of a store that has any set.
  */
 export function createStoreGateways(
   environment: Environment,
   publicUrl: string,
   clock: Clock,
 ): StoreGateways {
-  const hasVariables = ({shape}: z.ZodObject): boolean =>
-    Object.keys(shape).some(name => environment[name]);
+  const appStore = parseOptionalGroup(appStoreSchema, environment);
+  const playStore = parseOptionalGroup(playStoreSchema, environment);
   return {
-    ...(hasVariables(appStoreSchema) && {app_store: createAppStoreGateway(environment)}),
-    ...(hasVariables(playStoreSchema) && {
-      play_store: createPlayStoreGateway(environment, publicUrl, clock),
-    }),
+    ...(appStore && {app_store: createAppStoreGateway(appStore)}),
+    ...(playStore && {play_store: createPlayStoreGateway(playStore, publicUrl, clock)}),
   };
 }
 
-function createAppStoreGateway(environment: Environment): AppStoreGateway {
-  const variables = parseEnvironment(appStoreSchema, environment);
-  const signingKey = readFileSync(variables.APP_STORE_KEY_FILE, 'utf8');
-  const certificatePaths = variables.APP_STORE_ROOT_CERTIFICATE_FILES.split(',');
+function createAppStoreGateway(variables: z.output<typeof appStoreSchema>): AppStoreGateway {
   return new AppStoreGateway({
-    rootCertificates: certificatePaths.map(path => readFileSync(path.trim())),
+    rootCertificates: variables.APP_STORE_ROOT_CERTIFICATE_FILES,
     bundleId: APPLICATION_ID,
     appAppleId: variables.APP_STORE_APPLE_ID,
     hasOnlineChecks: true,
     createApiClient: storeEnvironment =>
       new AppStoreServerAPIClient(
-        signingKey,
+        variables.APP_STORE_KEY_FILE,
         variables.APP_STORE_KEY_ID,
         variables.APP_STORE_ISSUER_ID,
         APPLICATION_ID,
@@ -67,14 +93,11 @@ function createAppStoreGateway(environment: Environment): AppStoreGateway {
 }
 
 function createPlayStoreGateway(
-  environment: Environment,
+  variables: z.output<typeof playStoreSchema>,
   publicUrl: string,
   clock: Clock,
 ): PlayStoreGateway {
-  const variables = parseEnvironment(playStoreSchema, environment);
-  const key = serviceAccountKeySchema.parse(
-    JSON.parse(readFileSync(variables.PLAY_STORE_KEY_FILE, 'utf8')),
-  );
+  const key = variables.PLAY_STORE_KEY_FILE;
   const transporterOptions = {timeout: STORE_TIMEOUT_MS};
   const serviceAccount = new auth.JWT({
     email: key.client_email,

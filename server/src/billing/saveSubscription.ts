@@ -3,10 +3,12 @@ import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 import {z} from 'zod';
 
+import {readAccount} from '../account/accountQueries';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/database';
 import {deriveAccountPlan} from './currentSubscription';
 import {isInvalidPurchaseError, type StoreSubscription} from './storeGateway';
+import {limitTestPurchase} from './testPurchases';
 
 export const RETRY_DELAY_MS = 15 * MINUTE_MS;
 
@@ -32,18 +34,23 @@ function runWithSubscriptionLock<Result>(
  * the owner, or to `null` when there is none: then nothing is stored.
  */
 export function saveSubscription(
-  {database, clock}: ServerContext,
-  subscription: StoreSubscription,
+  context: ServerContext,
+  reported: StoreSubscription,
   {fetchNumber, claimantId}: SaveOptions,
 ): Promise<string | null> {
-  return runWithSubscriptionLock(database, async transaction => {
-    const holderIds = await listChainHolders(transaction, subscription);
-    const ownerId = (await findBuyer(transaction, subscription)) ?? holderIds[0] ?? claimantId;
+  return runWithSubscriptionLock(context.database, async transaction => {
+    const holderIds = await listChainHolders(transaction, reported);
+    const ownerId = (await findBuyer(transaction, reported)) ?? holderIds[0] ?? claimantId;
     if (ownerId === null) {
       return null;
     }
 
-    const timestamp = clock.getTimestamp();
+    const timestamp = context.clock.getTimestamp();
+    const subscription = limitTestPurchase(
+      context,
+      reported,
+      await readAccount(transaction, ownerId),
+    );
     const {store, id, previousId, productId, nextProductId, status, expiresAt, willRenew} =
       subscription;
     const state = {productId, nextProductId, status, expiresAt, willRenew};

@@ -14,6 +14,8 @@ export interface StoreSubscription extends Subscription {
   /** The account id that the app attached to the purchase. Any string can arrive here. */
   accountToken: string | null;
   needsAcknowledgement: boolean;
+  /** Made in Apple's sandbox or by one of Google Play's license testers, without a payment. */
+  isTestPurchase: boolean;
 }
 
 export interface NotificationRequest {

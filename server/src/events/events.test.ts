@@ -11,7 +11,13 @@ import {
   createTestFile,
   TEST_TIMESTAMP,
 } from '../../../dev/server/testing/testRecords';
-import {downloadFile, startUpload, uploadFile} from '../../../dev/server/testing/testUploads';
+import {uploadEvent} from '../../../dev/server/testing/testRequests';
+import {
+  downloadFile,
+  prepareClip,
+  startUpload,
+  uploadFile,
+} from '../../../dev/server/testing/testUploads';
 
 const server = setUpTestServer();
 let client;
@@ -19,10 +25,6 @@ let client;
 beforeEach(async () => {
   client = await signIn(server);
 });
-
-function uploadEvent(record) {
-  return client.callEndpoint(eventEndpoints.uploadEvent, {body: record});
-}
 
 async function listEvents() {
   return (await client.callEndpoint(eventEndpoints.listEvents)).items;
@@ -32,7 +34,7 @@ it('stores the event of a free account for 30 days from arrival, without its tri
   server.clock.offsetMs = 60 * DAY_MS;
   const record = createEventRecord();
 
-  await uploadEvent(record);
+  await uploadEvent(client, record);
 
   const receivedAt = TEST_TIMESTAMP + 60 * DAY_MS;
   expect(await listEvents()).toEqual([
@@ -45,7 +47,7 @@ it('keeps the highest revision, whatever the order of arrival', async () => {
   const merged = {...first, revision: 2, kind: 'impact', peakG: 8};
 
   for (const record of [first, merged, first]) {
-    await uploadEvent(record);
+    await uploadEvent(client, record);
   }
 
   expect(await listEvents()).toMatchObject([{record: merged}]);
@@ -53,14 +55,14 @@ it('keeps the highest revision, whatever the order of arrival', async () => {
 
 it('keeps the first receipt when a later revision arrives', async () => {
   const record = createEventRecord();
-  const expected = await uploadEvent(record);
+  const expected = await uploadEvent(client, record);
   server.clock.offsetMs = DAY_MS;
 
-  expect(await uploadEvent({...record, revision: 2})).toEqual(expected);
+  expect(await uploadEvent(client, {...record, revision: 2})).toEqual(expected);
 });
 
 it('hides an expired event before it is purged', async () => {
-  await uploadEvent(createEventRecord());
+  await uploadEvent(client);
 
   server.clock.offsetMs = 30 * DAY_MS;
 
@@ -69,7 +71,7 @@ it('hides an expired event before it is purged', async () => {
 
 it('lists every event once across pages', async () => {
   const records = Array.from({length: API_LIMITS.eventPageSize + 2}, () => createEventRecord());
-  await Promise.all(records.map(uploadEvent));
+  await Promise.all(records.map(record => uploadEvent(client, record)));
 
   const firstPage = await client.callEndpoint(eventEndpoints.listEvents);
   const query = {cursor: firstPage.nextCursor};
@@ -82,10 +84,8 @@ it('lists every event once across pages', async () => {
 
 it('accepts the clip of a free account and reports hasClip', async () => {
   server.clock.offsetMs = 31 * DAY_MS;
-  const record = createEventRecord();
-  await uploadEvent(record);
 
-  await uploadFile(client, createTestFile('event_clip', {mediaId: record.id}));
+  await uploadFile(client, await prepareClip(client));
 
   expect(await listEvents()).toMatchObject([{hasClip: true}]);
 });
@@ -108,7 +108,7 @@ it('refuses a late upload of a deleted event', async () => {
 
   await client.callEndpoint(eventEndpoints.deleteEvent, {params: {eventId: record.id}});
 
-  await expect(uploadEvent(record)).rejects.toThrow('record_deleted');
+  await expect(uploadEvent(client, record)).rejects.toThrow('record_deleted');
 });
 
 describe('when minor events have filled their share of the event count', () => {
@@ -121,23 +121,17 @@ describe('when minor events have filled their share of the event count', () => {
   });
 
   it.each(['minor_shock', 'phone_drop'])('refuses a %s', async kind => {
-    await expect(uploadEvent(createEventRecord({kind}))).rejects.toThrow('quota_exceeded');
+    await expect(uploadEvent(client, createEventRecord({kind}))).rejects.toThrow('quota_exceeded');
   });
 
   it('stores an impact', async () => {
-    await expect(uploadEvent(createEventRecord({kind: 'impact'}))).resolves.toBeDefined();
+    await expect(uploadEvent(client, createEventRecord({kind: 'impact'}))).resolves.toBeDefined();
   });
 });
 
 describe('when minor events have filled their share of the clip quota', () => {
-  async function createClip(kind) {
-    const record = createEventRecord({kind});
-    await uploadEvent(record);
-    return createTestFile('event_clip', {mediaId: record.id});
-  }
-
   beforeEach(async () => {
-    await uploadFile(client, await createClip('minor_shock'));
+    await uploadFile(client, await prepareClip(client, createEventRecord({kind: 'minor_shock'})));
     await server.context.database
       .updateTable('media')
       .set({sizeBytes: API_LIMITS.mediaQuotaBytes.event_clip * API_LIMITS.minorEventQuotaShare})
@@ -146,12 +140,14 @@ describe('when minor events have filled their share of the clip quota', () => {
   });
 
   it('refuses the clip of a minor_shock', async () => {
-    const clip = await createClip('minor_shock');
+    const clip = await prepareClip(client, createEventRecord({kind: 'minor_shock'}));
 
     await expect(startUpload(client, clip)).rejects.toThrow('quota_exceeded');
   });
 
   it('accepts the clip of an impact', async () => {
-    await expect(startUpload(client, await createClip('impact'))).resolves.toBeDefined();
+    await expect(
+      startUpload(client, await prepareClip(client, createEventRecord({kind: 'impact'}))),
+    ).resolves.toBeDefined();
   });
 });

@@ -5,11 +5,18 @@ import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
 
 export function registerHealthRoutes(server: FastifyInstance, context: ServerContext): void {
-  server.get('/health', {schema: {summary: 'The process is running.'}}, () => ({status: 'ok'}));
+  server.get(
+    '/health',
+    {exposeHeadRoute: true, schema: {summary: 'The process is running.'}},
+    () => ({status: 'ok'}),
+  );
 
   server.get(
     '/ready',
-    {schema: {summary: 'The database answers and the media volume is writable.'}},
+    {
+      exposeHeadRoute: true,
+      schema: {summary: 'The database answers and the media volume is writable.'},
+    },
     async () => {
       await sql`select 1`.execute(context.database);
       if (!(await context.mediaVolume.isWritable())) {

@@ -4,6 +4,9 @@ import {access, type FileHandle, mkdir, open, rename, rm, statfs} from 'node:fs/
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
+/** Holds one directory for each account. The deletion trigger of `users` names it too. */
+export const ACCOUNTS_DIRECTORY = 'u';
+
 /** The files under `MEDIA_DIRECTORY`, by storage key. Keys are built from validated ids only. */
 export class MediaVolume {
   private constructor(
@@ -12,8 +15,12 @@ export class MediaVolume {
   ) {}
 
   static async open(rootDirectory: string, reservedBytes: number): Promise<MediaVolume> {
-    await mkdir(rootDirectory, {recursive: true});
-    await access(rootDirectory, constants.W_OK);
+    try {
+      await mkdir(rootDirectory, {recursive: true});
+      await access(rootDirectory, constants.W_OK);
+    } catch (cause) {
+      throw new Error(`MEDIA_DIRECTORY is not writable: ${(cause as Error).message}`, {cause});
+    }
     return new MediaVolume(rootDirectory, reservedBytes);
   }
 

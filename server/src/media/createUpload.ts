@@ -16,6 +16,7 @@ import {ApiError} from '../http/ApiError';
 import {assertNotDeleted} from '../retention/tombstones';
 import {findMedia, type MediaKey} from './mediaQueries';
 import {reserveQuota} from './mediaQuota';
+import {ACCOUNTS_DIRECTORY} from './MediaVolume';
 import {deleteUpload, findUpload, insertUpload} from './uploadQueries';
 import {createUploadUrl} from './uploadRoutes';
 
@@ -27,7 +28,7 @@ const STORAGE_NAMES: Record<MediaKind, {directory: string; extension: string}> =
 
 function getStorageKey({userId, kind, id}: MediaKey): string {
   const {directory, extension} = STORAGE_NAMES[kind];
-  return `u/${userId}/${directory}/${id}.${extension}`;
+  return `${ACCOUNTS_DIRECTORY}/${userId}/${directory}/${id}.${extension}`;
 }
 
 function hasSameContent(first: MediaDeclaration, second: MediaDeclaration): boolean {

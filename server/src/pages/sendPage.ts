@@ -5,7 +5,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import {type Html, html} from './html';
 import type {AssetName, WebAssets} from './WebAssets';
 
-const PRODUCT_NAME = 'Dashcam GPS';
+export const PRODUCT_NAME = 'Dashcam GPS';
 
 interface Page {
   language: Language;

@@ -6,7 +6,7 @@ import {ACCESS_TABLE} from '../../../dev/server/testing/accessTable';
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
-import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
+import {createTestEmail, requestSignInCode, signIn} from '../../../dev/server/testing/signIn';
 import {readErrorCode, TestClient} from '../../../dev/server/testing/TestClient';
 import {createTestFile, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {downloadFile, sendPatch, uploadFile} from '../../../dev/server/testing/testUploads';
@@ -46,7 +46,7 @@ describe('signing in', () => {
   it('records no consent without consentVersion', async () => {
     const client = new TestClient(server.url);
     const email = createTestEmail();
-    await client.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+    await requestSignInCode(client, email);
 
     const {account} = await client.callEndpoint(accountEndpoints.verifySignInCode, {
       body: {email, code: await server.getSignInCode(email), vehicleType: 'car'},
@@ -121,10 +121,7 @@ describe('after a withdrawal', () => {
   });
 
   it('erases the live position', async () => {
-    const {database} = server.context;
-    const positions = database.selectFrom('livePositions').where('userId', '=', client.account.id);
-
-    expect(await positions.selectAll().execute()).toEqual([]);
+    expect(await server.listRows('livePositions', client.account.id)).toEqual([]);
   });
 
   it('still serves stored files', async () => {

@@ -6,22 +6,20 @@ import {consumeSignInCode, deleteEmailRows} from '../auth/signInCodes';
 import type {ServerContext} from '../context';
 import {isUniqueViolationError} from '../database/databaseErrors';
 import {ApiError} from '../http/ApiError';
-import type {MailMessage} from '../mail/mailer';
+import {composeMail, type MailContent} from '../mail/composeMail';
 
-const NOTICE_TEMPLATES: Record<Language, (contactEmail: string) => Omit<MailMessage, 'to'>> = {
+const NOTICE_TEMPLATES: Record<Language, (contactEmail: string) => MailContent> = {
   en: contactEmail => ({
     subject: 'Your Dashcam GPS email was changed',
-    text: [
-      'Your Dashcam GPS account now uses another email address.',
-      `If you didn't change it, write to ${contactEmail} right away.`,
-    ].join('\n\n'),
+    heading: 'Your email was changed',
+    introduction: 'Your Dashcam GPS account now uses another email address.',
+    notes: [`If you didn’t change it, write to ${contactEmail} right away.`],
   }),
   'pt-BR': contactEmail => ({
     subject: 'O e-mail da sua conta do Dashcam GPS foi alterado',
-    text: [
-      'Sua conta do Dashcam GPS agora usa outro endereço de e-mail.',
-      `Se não foi você, escreva agora mesmo para ${contactEmail}.`,
-    ].join('\n\n'),
+    heading: 'Seu e-mail foi alterado',
+    introduction: 'Sua conta do Dashcam GPS agora usa outro endereço de e-mail.',
+    notes: [`Se não foi você, escreva agora mesmo para ${contactEmail}.`],
   }),
 };
 
@@ -58,5 +56,6 @@ export function sendEmailChangeNotice(
   previousEmail: string,
   language: Language,
 ): Promise<void> {
-  return mailer.sendMail({to: previousEmail, ...NOTICE_TEMPLATES[language](config.operator.email)});
+  const content = NOTICE_TEMPLATES[language](config.operator.email);
+  return mailer.sendMail(composeMail(previousEmail, language, content));
 }

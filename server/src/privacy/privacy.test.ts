@@ -1,10 +1,9 @@
-import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../dev/server/testing/populateFamily';
 import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
-import {createTestEmail, signIn} from '../../../dev/server/testing/signIn';
+import {createTestEmail, requestSignInCode, signIn} from '../../../dev/server/testing/signIn';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {computeEmailHash} from '../auth/keyedHash';
 
@@ -73,7 +72,7 @@ describe('changing the email', () => {
   it('refuses a code that was sent for signing in', async () => {
     const client = await signIn(server);
     const email = createTestEmail();
-    await client.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+    await requestSignInCode(client, email);
 
     await expect(submitLatestCode(client, email)).rejects.toThrow('invalid_code');
   });

@@ -1,11 +1,10 @@
-import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
 import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {createRouteChunk} from '../../../dev/server/testing/testRecords';
+import {uploadChunks} from '../../../dev/server/testing/testRequests';
 import {waitUntil} from '../../../dev/server/testing/waitUntil';
 import {purgeExpiredRecords} from './purge';
 
@@ -56,9 +55,7 @@ it('removes route and photos after 15 days and keeps the event with its clip', a
 });
 
 it('removes the expired chunks of a trip that has later ones', async () => {
-  const {trip} = records;
-  const body = {trip, chunks: [createRouteChunk(trip, 59)]};
-  await client.callEndpoint(tripEndpoints.uploadRoute, {body});
+  await uploadChunks(client, records.trip, [59]);
 
   await purgeAfterDays(14.99);
 

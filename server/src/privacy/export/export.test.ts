@@ -1,7 +1,6 @@
 import {rm} from 'node:fs/promises';
 
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
 import {privacyEndpoints} from '@dashcam/core/api/privacyEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
@@ -11,11 +10,8 @@ import {populateAccount} from '../../../../dev/server/testing/populateAccount';
 import {populateFamily} from '../../../../dev/server/testing/populateFamily';
 import {setUpTestServer} from '../../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../../dev/server/testing/signIn';
-import {
-  createEventRecord,
-  createTestFile,
-  TEST_TIMESTAMP,
-} from '../../../../dev/server/testing/testRecords';
+import {createTestFile, TEST_TIMESTAMP} from '../../../../dev/server/testing/testRecords';
+import {uploadEvent} from '../../../../dev/server/testing/testRequests';
 import {UNBUFFERED_SIZE_BYTES, uploadFile} from '../../../../dev/server/testing/testUploads';
 import {TABLE_EXPORTERS} from './tableExporters';
 
@@ -140,7 +136,7 @@ it('holds the events of every page', async () => {
   const client = await signIn(server);
   const eventCount = API_LIMITS.eventPageSize + 1;
   for (let index = 0; index < eventCount; index++) {
-    await client.callEndpoint(eventEndpoints.uploadEvent, {body: createEventRecord()});
+    await uploadEvent(client);
   }
 
   expect(parseJson((await downloadArchive(client))['events.json'])).toHaveLength(eventCount);

@@ -85,7 +85,7 @@ export function registerDeletionRoutes(server: FastifyInstance, context: ServerC
 
   server.get(
     PAGE_PATHS.accountDeletion,
-    {schema: {summary: 'The page that deletes an account without the app.'}},
+    {exposeHeadRoute: true, schema: {summary: 'The page that deletes an account without the app.'}},
     (request, reply) => sendState(request, reply, {step: 'email', email: ''}),
   );
 

@@ -59,7 +59,7 @@ function renderDocument(
 export function registerDocumentRoutes(server: FastifyInstance, context: ServerContext): void {
   for (const name of DOCUMENT_NAMES) {
     const schema = {summary: `The page "${PAGE_MESSAGES.en.titles[name]}".`};
-    server.get(PAGE_PATHS[name], {schema}, (request, reply) => {
+    server.get(PAGE_PATHS[name], {exposeHeadRoute: true, schema}, (request, reply) => {
       const language = getPageLanguage(request);
       const content = renderDocument(name, language, context.config);
       return sendDocumentPage(reply, context.webAssets, {name, language, content});

@@ -1,8 +1,6 @@
-import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
-
 import {populateAccount} from '../../../../dev/server/testing/populateAccount';
 import {setUpTestServer} from '../../../../dev/server/testing/setUpTestServer';
-import {createTestEmail, signIn} from '../../../../dev/server/testing/signIn';
+import {createTestEmail, requestSignInCode, signIn} from '../../../../dev/server/testing/signIn';
 
 const server = setUpTestServer({
   OPERATOR_NAME: 'Silva & <b>Filhos</b>',
@@ -106,7 +104,7 @@ describe('the deletion page', () => {
   it('refuses a code that was sent for signing in', async () => {
     const client = await signIn(server);
     const {email} = client.account;
-    await client.callEndpoint(accountEndpoints.requestSignInCode, {body: {email, language: 'en'}});
+    await requestSignInCode(client, email);
 
     const page = await submitForm({
       email,
