@@ -19,6 +19,8 @@ interface StatProps {
   label?: string;
   size?: keyof typeof SIZE_VARIANTS;
   color?: ColorName;
+  /** For a row that can neither wrap nor scroll: only the label follows the text size. */
+  hasFixedSize?: boolean;
   testID?: string;
 }
 
@@ -29,6 +31,7 @@ export function Stat({
   label,
   size = 'medium',
   color,
+  hasFixedSize = false,
   testID,
 }: StatProps): ReactElement {
   const variants = SIZE_VARIANTS[size];
@@ -45,11 +48,23 @@ export function Stat({
         </Text>
       )}
       <Row align="baseline" gap={size === 'hero' ? 'sm' : 'xs'}>
-        <Text variant={variants.value} color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={variants.value}
+          color={color}
+          allowFontScaling={!hasFixedSize}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </Text>
         {unit !== undefined && (
-          <Text variant={variants.unit} role="none" color="textSecondary" style={styles.unit}>
+          <Text
+            variant={variants.unit}
+            role="none"
+            color="textSecondary"
+            allowFontScaling={!hasFixedSize}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         )}

@@ -155,7 +155,7 @@ export class ActiveTrip {
     this.cancelBannerTimer?.();
     await Promise.all([this.routeLogger.close(), this.video.controller.stop()]);
     await this.locationTracker.stop();
-    this.telemetry.clearSignal();
+    this.telemetry.stop();
 
     const lastPointTimestamp = this.telemetry.latestPoint?.timestamp ?? 0;
     const endedAt = Math.max(this.tripClock.getTimestamp(), lastPointTimestamp);

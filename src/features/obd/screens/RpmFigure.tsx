@@ -7,10 +7,10 @@ import {useReadingFigures} from './useReadingFigures';
 
 /** Its own observer, so that each reading re-renders this figure and not the Dashboard. */
 export const RpmFigure = observer(function RpmFigure({
-  size,
+  hasFixedSize,
 }: {
-  size: 'small' | 'medium';
+  hasFixedSize: boolean;
 }): ReactElement {
   const {rpm} = useReadingFigures(useServices().obd.engine.readings);
-  return <Stat testID="figure-rpm" size={size} {...rpm} />;
+  return <Stat testID="figure-rpm" hasFixedSize={hasFixedSize} {...rpm} />;
 });

@@ -46,7 +46,7 @@ export class Telemetry {
   private cancelSignalTimer: Unsubscribe | null = null;
 
   constructor(private readonly clock: Pick<Clock, 'setTimeout'>) {
-    makeObservable(this, {
+    makeObservable<this, 'clearSignal'>(this, {
       latestPoint: observableRef,
       readings: observableRef,
       liveRoute: observableRef,
@@ -83,8 +83,12 @@ export class Telemetry {
     this.cancelSignalTimer = this.clock.setTimeout(() => this.clearSignal(), SIGNAL_TIMEOUT_MS);
   }
 
-  clearSignal(): void {
+  /** Keeps the last readings, which the Dashboard shows while the trip is saved. */
+  stop(): void {
     this.cancelSignalTimer?.();
+  }
+
+  private clearSignal(): void {
     this.readings = {...this.readings, ...NO_SIGNAL_READINGS};
   }
 

@@ -34,7 +34,7 @@ export const DashboardHeader = observer(function DashboardHeader({
   const navigation = useNavigation();
   return (
     <Row>
-      <VideoStatusChip activeTrip={activeTrip} />
+      {!recorder.isStopping && <VideoStatusChip activeTrip={activeTrip} />}
       <LockChip />
       <IconButton
         icon={Settings}

@@ -65,7 +65,8 @@ export function SplitViewLabels(): ReactElement {
 const useStyles = createStyles(colors => ({
   preview: {position: 'absolute', overflow: 'hidden'},
   cover: {position: 'absolute', inset: 0, backgroundColor: colors.background},
-  tile: {borderRadius: RADII.card},
+  // In front of the scrim.
+  tile: {zIndex: 1, borderRadius: RADII.card},
   tileLabel: {position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm},
   splitLabels: {marginTop: 'auto', marginBottom: SPACING.sm},
 }));

@@ -115,6 +115,16 @@ it('stops the trip by the screen-reader action while locked', async () => {
   expect(services.recorder.isTripActive).toBe(false);
 });
 
+it('does not announce a starting camera while the trip is saved', async () => {
+  const {advanceTime, services} = await renderDashboard();
+  services.recordingNotifier.subscribe('tripEnded', () => new Promise(() => undefined));
+
+  void services.recorder.stopTrip();
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Starting camera')).toBeNull();
+});
+
 it('keeps the preview mounted across a rotation', async () => {
   const frame = observable.box(PORTRAIT_FRAME);
   await renderInFrame(() => frame.get(), {prepare: ({recorder}) => recorder.startTrip()});

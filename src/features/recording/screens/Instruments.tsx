@@ -16,10 +16,13 @@ import {MainFigure} from './MainFigure';
 import {selectFigures} from './selectFigures';
 import {Variometer} from './Variometer';
 
-/** The row of small figures at its largest text size. */
+/** The row of small figures in landscape, and the gap above it. */
 const SMALL_FIGURES_HEIGHT = 60;
 /** The small figures are left out rather than make the main figure lower than this. */
-const MIN_MAIN_FIGURE_HEIGHT = 68;
+const MIN_MAIN_FIGURE_HEIGHT = 64;
+
+/** In less width, three small figures fit on one line only at the default text size. */
+const MIN_SCALABLE_WIDTH = 362;
 
 interface InstrumentsProps {
   activeTrip: ActiveTrip;
@@ -38,7 +41,7 @@ export const Instruments = observer(function Instruments({
   const {readings} = activeTrip.telemetry;
   const {mainFigure, smallFigures} = selectFigures(vehicleType, readings, useFormatters(), t);
   const isEngineConnected = useServices().obd.connection.status === 'connected';
-  const figureSize = layout.isCompact ? 'small' : 'medium';
+  const hasFixedSize = layout.instrumentsWidth < MIN_SCALABLE_WIDTH;
   const isBoat = vehicleType === 'boat';
   const hasVariometer = vehicleType === 'flight';
   // In landscape a compass would lie in the middle of the road.
@@ -48,7 +51,7 @@ export const Instruments = observer(function Instruments({
   const hasSmallFigures = maxHeight >= MIN_MAIN_FIGURE_HEIGHT + SMALL_FIGURES_HEIGHT;
   const mainFigureHeight = maxHeight - (hasSmallFigures ? SMALL_FIGURES_HEIGHT : 0);
   return (
-    <Stack style={styles.instruments}>
+    <Stack gap="xs" style={styles.instruments}>
       <Row justify="space-between">
         <MainFigure
           figure={mainFigure}
@@ -61,13 +64,13 @@ export const Instruments = observer(function Instruments({
         )}
       </Row>
       {hasSmallFigures && (
-        <Row isWrapping align="flex-start">
+        <Row gap="xs" align="flex-start">
           {smallFigures.map(({name, ...figure}) => (
             <Stack key={name} style={styles.smallFigure}>
               {name === 'topSpeed' && isEngineConnected ? (
-                <RpmFigure size={figureSize} />
+                <RpmFigure hasFixedSize={hasFixedSize} />
               ) : (
-                <Stat testID={`figure-${name}`} size={figureSize} {...figure} />
+                <Stat testID={`figure-${name}`} hasFixedSize={hasFixedSize} {...figure} />
               )}
             </Stack>
           ))}
@@ -80,5 +83,5 @@ export const Instruments = observer(function Instruments({
 const styles = StyleSheet.create({
   instruments: {paddingHorizontal: SPACING.sm},
   // The minimum keeps the columns still as values change; a long label may take more.
-  smallFigure: {flexGrow: 1, minWidth: '27%'},
+  smallFigure: {flexGrow: 1, flexShrink: 1, minWidth: '24%'},
 });

@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {useColors} from '../../../ui/theme/theme';
-import {SPACING} from '../../../ui/theme/tokens';
 import type {DashboardLayout} from './dashboardLayout';
 
 type GradientStop = readonly [offset: number, opacity: number];
@@ -18,7 +17,7 @@ const PORTRAIT_STOPS: readonly GradientStop[] = [
 ];
 
 /** The landscape scrim fades out over this width beyond the instruments. */
-const LANDSCAPE_FADE_WIDTH = 130;
+const LANDSCAPE_FADE_WIDTH = 180;
 
 /** Darkens the footage behind the figures, so that they stay readable against a bright sky. */
 export function PreviewScrim({layout}: {layout: DashboardLayout}): ReactElement {
@@ -55,8 +54,9 @@ function getLandscapeStops({
   const instrumentsEnd = padding.left + instrumentsWidth;
   return [
     [0, 0.9],
-    [(instrumentsEnd - SPACING.xl) / previewSize.width, 0.72],
-    [(instrumentsEnd + LANDSCAPE_FADE_WIDTH / 2) / previewSize.width, 0.18],
+    [(instrumentsEnd * 0.8) / previewSize.width, 0.76],
+    [instrumentsEnd / previewSize.width, 0.62],
+    [(instrumentsEnd + LANDSCAPE_FADE_WIDTH * 0.6) / previewSize.width, 0.15],
     [(instrumentsEnd + LANDSCAPE_FADE_WIDTH) / previewSize.width, 0],
   ];
 }

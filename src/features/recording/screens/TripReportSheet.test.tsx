@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {relaunchFakePlatform} from '../../../../dev/fakes/createFakePlatform';
 import {RecordingHarness} from '../../../../dev/testing/RecordingHarness';
@@ -31,4 +31,14 @@ it('offers the battery saver instructions after a kill in the background', async
   await renderAfterKill({isForeground: false});
 
   expect(screen.getByRole('button', {name: 'Keep this from happening'})).toBeOnTheScreen();
+});
+
+it('leads from an unsaved trip to the storage screen', async () => {
+  const {platform, services} = await renderApp({prepare: ({recorder}) => recorder.startTrip()});
+  platform.sqlite.isDiskFull = true;
+  await act(() => services.recorder.stopTrip());
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Free up space'}));
+
+  expect(await screen.findByText('Protected videos')).toBeOnTheScreen();
 });

@@ -13,6 +13,12 @@ import {Sheet} from '../../../ui/Sheet';
 import {Stat, StatRow} from '../../../ui/Stat';
 import {getTripDurationS, type TripProblemReport} from '../TripReportStore';
 
+const FREE_SPACE = {labelKey: 'storage.open', screenName: 'Storage'} as const;
+const PREVENT_GAPS = {
+  labelKey: 'recording.report.preventGaps',
+  screenName: 'BackgroundLogging',
+} as const;
+
 /** Says what was kept of a trip that was interrupted, has a gap or is not saved yet. */
 export const TripReportSheet = observer(function TripReportSheet(): ReactElement | null {
   const {t} = useTranslation();
@@ -30,8 +36,7 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
       .text,
   });
   const dismissReport = (): void => tripReports.dismissReport();
-  const wasStoppedInBackground =
-    report.type === 'background_gap' || (report.type === 'recovered' && report.wasInBackground);
+  const remedy = getRemedy(report);
   return (
     <Sheet
       isVisible
@@ -40,13 +45,13 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
       message={message}
       footer={
         <>
-          {wasStoppedInBackground && (
+          {remedy && (
             <Button
               variant="secondary"
-              label={t('recording.report.preventGaps')}
+              label={t(remedy.labelKey)}
               onPress={() => {
                 dismissReport();
-                navigation.navigate('BackgroundLogging');
+                navigation.navigate(remedy.screenName);
               }}
             />
           )}
@@ -64,6 +69,18 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
     </Sheet>
   );
 });
+
+/** The screen on which the user can remove the cause of `report`. */
+function getRemedy(report: TripProblemReport): typeof FREE_SPACE | typeof PREVENT_GAPS | null {
+  switch (report.type) {
+    case 'unsaved':
+      return FREE_SPACE;
+    case 'background_gap':
+      return PREVENT_GAPS;
+    case 'recovered':
+      return report.wasInBackground ? PREVENT_GAPS : null;
+  }
+}
 
 function TripFigures({report}: {report: TripProblemReport}): ReactElement {
   const {t} = useTranslation();
