@@ -22,9 +22,9 @@ scene('player', async ({phone, capture}) => {
 
   await phone.getButton(/^Impact/).click();
   await pauseAt(phone, 0.36);
-  await capture('player-event');
+  await capture('player-event', {includesLandscape: true});
   await phone.getButton('Full screen').click();
-  await capture('player-full-screen');
+  await capture('player-full-screen', {includesLandscape: true});
   await phone.getButton('Exit full screen').click();
   await phone.getButton('Back').click();
 
@@ -39,6 +39,46 @@ scene('player', async ({phone, capture}) => {
   await phone.getButton(/Damaged/).click();
   await expect(phone.getText('This video is damaged')).toBeVisible();
   await capture('player-damaged');
+});
+
+scene('player without content', async ({phone, capture}) => {
+  await openSampleCalendar(phone);
+  await phone.getButton(/^Yesterday/).click();
+  const openEvent = () => phone.getButton(/^Impact/).click();
+
+  await phone.evaluate(({services: {events}}) => {
+    events.findEventDetails = () => new Promise(() => undefined);
+  });
+  await openEvent();
+  await capture('player-loading');
+  await phone.getButton('Back').click();
+
+  await phone.evaluate(({services: {events}}) => {
+    events.findEventDetails = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await openEvent();
+  await capture('player-error');
+
+  await phone.evaluate(({services: {events}}) => {
+    events.findEventDetails = () => Promise.resolve(null);
+  });
+  await phone.getButton('Try again').click();
+  await capture('player-not-found');
+});
+
+scene('player of an event without video', async ({phone, capture}) => {
+  await phone.completeOnboarding();
+  await phone.evaluate(async ({platform, services}) => {
+    platform.videoProcessor.transcodeVideo = () => new Promise(() => undefined);
+    await services.recorder.startTrip();
+  });
+  await phone.setSpeed(40);
+  await phone.triggerShock(4.1);
+  await phone.setConditions({motion: 'parked'});
+  await phone.evaluate(({services}) => services.recorder.stopTrip());
+  await phone.getButton('View').click();
+  await expect(phone.getText('Saving video')).toBeVisible();
+  await capture('player-saving');
 });
 
 scene('long day and storage', async ({phone, capture}) => {
