@@ -54,12 +54,16 @@ it('removes route and photos after 15 days and keeps the event with its clip', a
   ]);
 });
 
-it('removes the expired chunks of a trip that has later ones', async () => {
-  await uploadChunks(client, records.trip, [59]);
+it('removes the expired chunks of an unexpired trip, except its first', async () => {
+  await uploadChunks(client, records.trip, [1, 59]);
 
   await purgeAfterDays(14.99);
 
-  expect(await countRows('trips', 'routeChunks')).toEqual([1, 1]);
+  const chunks = server.context.database.selectFrom('routeChunks').select('sequenceNumber');
+  expect(await chunks.orderBy('sequenceNumber').execute()).toEqual([
+    {sequenceNumber: 0},
+    {sequenceNumber: 59},
+  ]);
 });
 
 it('runs as the job named purge', async () => {

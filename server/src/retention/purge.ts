@@ -56,9 +56,12 @@ async function purgeRoutes(database: Database, timestamp: number): Promise<void>
     await sql`delete from trips where key = any(${keys}) and expires_at <= ${timestamp}`.execute(
       database,
     );
+    // The first chunk goes with its trip: a share link needs its first point to hide the start.
     await sql`
       delete from route_chunks
-      where trip_key = any(${keys}) and expires_at <= ${timestamp}`.execute(database);
+      where trip_key = any(${keys}) and expires_at <= ${timestamp} and sequence_number > 0`.execute(
+      database,
+    );
     lastKey = keys.at(-1);
   }
 }

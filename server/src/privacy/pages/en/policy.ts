@@ -47,7 +47,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
               ],
             ],
           },
-          'An expired item can’t be opened any more, and is erased within a day.',
+          'An expired item can’t be opened any more, and is erased within a day. A route’s first minute is erased with the last of that trip, because links need it to hide where you started.',
         ],
       },
       {

@@ -47,7 +47,7 @@ export function createPolicy(facts: DocumentFacts): LegalDocument {
               ],
             ],
           },
-          'Um item expirado não pode mais ser aberto e é apagado em até um dia.',
+          'Um item expirado não pode mais ser aberto e é apagado em até um dia. O primeiro minuto de uma rota só é apagado junto com o último daquela viagem, porque os links precisam dele para ocultar de onde você saiu.',
         ],
       },
       {
