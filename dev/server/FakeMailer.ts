@@ -24,7 +24,7 @@ export class FakeMailer implements Mailer {
 }
 
 /** Returns the code in the first of `messages`. */
-export function extractSignInCode(messages: Omit<MailMessage, 'html'>[]): string {
+export function extractSignInCode(messages: MailMessage[]): string {
   const code = messages[0] && findSignInCode(messages[0]);
   if (!code) {
     throw new Error(`No sign-in code in the first of ${messages.length} messages`);

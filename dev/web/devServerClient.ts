@@ -1,8 +1,4 @@
-export interface MailMessage {
-  to: string;
-  subject: string;
-  text: string;
-}
+import type {MailMessage} from '../../server/src/mail/mailer';
 
 /** Calls the development server's own routes. Every method rejects when it is not running. */
 export class DevServerClient {

@@ -11,6 +11,7 @@ interface FormState {
   step: 'email' | 'code';
   email: string;
   code?: string;
+  isConfirmed?: boolean;
   failure?: DeletionFailure;
 }
 
@@ -44,13 +45,15 @@ function renderEmailFields(language: Language, {email, failure}: FormState): Htm
       autocomplete="email"
       aria-describedby="failure"
       required
+      ${failure && 'autofocus'}
     />
     ${renderFailure(language, failure)}
     <p class="secondary">${messages.emailHint}</p>
     <button class="button">${messages.sendCode}</button>`;
 }
 
-function renderCodeFields(language: Language, {email, code, failure}: FormState): Html {
+function renderCodeFields(language: Language, state: FormState): Html {
+  const {email, code, isConfirmed, failure} = state;
   const messages = PAGE_MESSAGES[language].deletion;
   return html`<p>${messages.codeSent} <strong>${email}</strong></p>
     <input name="email" type="hidden" value="${email}" />
@@ -67,7 +70,12 @@ function renderCodeFields(language: Language, {email, code, failure}: FormState)
     />
     ${renderFailure(language, failure)}
     <label class="checkbox">
-      <input name="isConfirmed" type="checkbox" required />${messages.confirmation}
+      <input
+        name="isConfirmed"
+        type="checkbox"
+        required
+        ${isConfirmed && 'checked'}
+      />${messages.confirmation}
     </label>
     <button class="button danger">${messages.confirm}</button>
     <a href="${getPageUrl('accountDeletion', language)}">${messages.restart}</a>`;
@@ -81,10 +89,13 @@ export function renderDeletionPage(
   const warning = renderSubscriptionWarning(language);
   if ('outcome' in state) {
     const {title, message} = messages.outcomes[state.outcome];
+    const retryLink = html`<p class="links">
+      <a href="${getPageUrl('accountDeletion', language)}">${messages.tryAnotherEmail}</a>
+    </p>`;
     return {
       title,
       content: html`<p>${message}</p>
-        ${warning}`,
+        ${state.outcome === 'no_account' && retryLink} ${warning}`,
     };
   }
   const renderFields = state.step === 'email' ? renderEmailFields : renderCodeFields;

@@ -30,6 +30,13 @@ interface Submission {
   address: string;
 }
 
+/** The form again, with what was entered. It goes back a step when a new code is needed. */
+function createFailedState(form: DeletionForm, failure: DeletionFailure): DeletionState {
+  const {email = '', code, isConfirmed} = form;
+  const step = code === undefined || failure === 'code_expired' ? 'email' : 'code';
+  return {step, email, code, isConfirmed: isConfirmed !== undefined, failure};
+}
+
 /** Only the reader of the email learns whether it has an account, and none is ever created. */
 async function submitForm(
   context: ServerContext,
@@ -47,7 +54,7 @@ async function submitForm(
 
   const code = signInCodeSchema.safeParse(form.code).data;
   if (code === undefined || form.isConfirmed === undefined) {
-    return {step: 'code', email, code: form.code, failure: code ? 'unconfirmed' : 'invalid_code'};
+    return createFailedState(form, code ? 'unconfirmed' : 'invalid_code');
   }
   await enforceAddressLimit(context, 'address_attempts', address);
   await consumeSignInCode(context, email, code, 'account_deletion');
@@ -100,8 +107,7 @@ export function registerDeletionRoutes(server: FastifyInstance, context: ServerC
         if (failure === 'service_unavailable') {
           request.log.error({err: error}, failure);
         }
-        const needsNewCode = form.code === undefined || failure === 'code_expired';
-        return {step: needsNewCode ? 'email' : 'code', email: form.email ?? '', failure};
+        return createFailedState(form, failure);
       });
       return sendState(request, reply, state);
     },

@@ -116,6 +116,16 @@ describe('the deletion page', () => {
     expect(await findUser(email)).toBeDefined();
   });
 
+  it('keeps the code and the confirmation after a wrong code', async () => {
+    const email = createTestEmail();
+    const wrongCode = (await requestCode(email)) === '000000' ? '000001' : '000000';
+
+    const page = await submitForm({email, code: wrongCode, isConfirmed: 'on'});
+
+    expect(page).toContain(`value="${wrongCode}"`);
+    expect(page).toMatch(/name="isConfirmed"[^>]+checked/);
+  });
+
   it('shows a malformed email again as text', async () => {
     expect(await submitForm({email: '"><b>ana'})).toContain('value="&quot;&gt;&lt;b&gt;ana"');
   });

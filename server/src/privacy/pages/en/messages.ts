@@ -12,7 +12,7 @@ export const en = {
       'This erases your account for good, with its routes, important moments, photos, videos, engine faults, links and family access. Recordings on your phone stay until you delete them, and we keep only the access log that the law requires, for six months.',
     subscription: 'A subscription keeps renewing',
     subscriptionMessage:
-      'Deleting the account doesn’t cancel it. To stop being charged, cancel it in the store:',
+      'If you have one, deleting the account doesn’t cancel it. To stop being charged, cancel it in the store:',
     emailLabel: 'Your account’s email',
     emailHint: 'We’ll send a code to confirm that it’s you.',
     sendCode: 'Send code',
@@ -21,6 +21,7 @@ export const en = {
     confirmation: 'I understand that my account and its cloud data can’t be recovered.',
     confirm: 'Delete my account',
     restart: 'Send a new code or use another email',
+    tryAnotherEmail: 'Try another email',
     outcomes: {
       deleted: {title: 'Account deleted', message: 'Your cloud data has been erased.'},
       no_account: {

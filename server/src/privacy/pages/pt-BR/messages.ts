@@ -16,7 +16,8 @@ export const ptBR: typeof en = {
     consequences:
       'Sua conta será excluída para sempre, com rotas, momentos importantes, fotos, vídeos, falhas do motor, links e acessos da família. As gravações no celular ficam lá até você excluir, e guardamos apenas o registro de acesso que a lei exige, por seis meses.',
     subscription: 'A assinatura continua sendo renovada',
-    subscriptionMessage: 'Excluir a conta não a cancela. Para parar as cobranças, cancele na loja:',
+    subscriptionMessage:
+      'Se você tem uma, excluir a conta não a cancela. Para parar as cobranças, cancele na loja:',
     emailLabel: 'E-mail da sua conta',
     emailHint: 'Vamos enviar um código para confirmar que é você.',
     sendCode: 'Enviar código',
@@ -25,6 +26,7 @@ export const ptBR: typeof en = {
     confirmation: 'Entendo que minha conta e os dados na nuvem não poderão ser recuperados.',
     confirm: 'Excluir minha conta',
     restart: 'Enviar novo código ou usar outro e-mail',
+    tryAnotherEmail: 'Tentar com outro e-mail',
     outcomes: {
       deleted: {title: 'Conta excluída', message: 'Seus dados na nuvem foram excluídos.'},
       no_account: {
