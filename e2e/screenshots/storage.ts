@@ -27,3 +27,19 @@ scene('storage-error', async ({phone, capture}) => {
   await openStorage(phone);
   await capture('storage-error');
 });
+
+scene('storage-device-full', async ({phone, capture}) => {
+  await phone.setConditions({capacityBytes: 0.5e9});
+  await openStorage(phone);
+  await capture('storage-device-full');
+});
+
+scene('storage-all-protected', async ({phone, capture}) => {
+  await phone.evaluate(({services}) => services.storage.setEventClipBytes(16e9));
+  await openStorage(phone);
+  await capture('storage-all-protected');
+
+  await phone.getButton(/^Storage cap/).click();
+  await phone.page.getByRole('radio', {name: '8 GB', exact: true}).click();
+  await capture('storage-cap-below-usage');
+});

@@ -6,7 +6,7 @@ export const home = {
     title: 'The trip could not start',
     message: 'Free up some storage on this phone and try again.',
   },
-  dualCamera: '2 cameras',
+  dualCamera: 'Two cameras',
   routeOnly: 'Route only',
   gpsSearching: 'Finding GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',
@@ -21,7 +21,7 @@ export const home = {
     freeSpace: 'Free up',
     cameraOff: {title: 'Camera is off', message: 'Trips log the route without video.'},
     all_protected: {
-      title: 'Storage is full of protected video',
+      title: 'Full of protected video',
       message: 'Recording drops to 720p. Raise the cap or delete some.',
     },
     device_full: {

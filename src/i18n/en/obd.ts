@@ -16,6 +16,7 @@ export const obd = {
     adapters: 'Adapters nearby',
     otherDevices: 'Other devices',
     searching: 'Looking for adapters…',
+    inProgress: 'Searching…',
     again: 'Search again',
     emptyTitle: 'No adapter found',
     instructions:

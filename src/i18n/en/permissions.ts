@@ -3,7 +3,7 @@ export const permissions = {
   allow: 'Allow',
   allowNamed: 'Allow: {{name}}',
   allowed: 'Allowed',
-  camera: {name: 'Camera', reason: 'Films the road while a trip is recording.'},
+  camera: {name: 'Camera', reason: 'Films the road while this app is on screen.'},
   microphone: {name: 'Microphone', reason: 'Adds sound to your videos.'},
   location: {name: 'Precise location', reason: 'Logs your route, speed and altitude.'},
   notifications: {name: 'Notifications', reason: 'Shows that a trip is still logging.'},

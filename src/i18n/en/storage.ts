@@ -4,6 +4,10 @@ export const storage = {
   used: 'In use',
   remaining: '{{duration}} of recording before the oldest video is overwritten.',
   full: 'New recordings overwrite the oldest unprotected video.',
+  all_protected:
+    'Protected videos and important moments fill the space, so trips record at 720p and keep only their last minute. Raise the cap or delete some.',
+  device_full:
+    'This phone is almost out of space, so trips have no video. Delete recordings here, or other files and apps in the phone’s settings.',
   free: 'Free up',
   freeLabel: 'Free up: {{category}}',
   categories: {

@@ -9,7 +9,7 @@ export const home: Translation<typeof en> = {
     title: 'Não foi possível iniciar a viagem',
     message: 'Libere espaço neste celular e tente de novo.',
   },
-  dualCamera: '2 câmeras',
+  dualCamera: 'Duas câmeras',
   routeOnly: 'Só rota',
   gpsSearching: 'Buscando GPS',
   gpsAccuracy: 'GPS ±{{accuracy}}',
@@ -24,7 +24,7 @@ export const home: Translation<typeof en> = {
     freeSpace: 'Liberar',
     cameraOff: {title: 'Câmera desativada', message: 'As viagens registram a rota sem vídeo.'},
     all_protected: {
-      title: 'Espaço ocupado por vídeos protegidos',
+      title: 'Cheio de vídeos protegidos',
       message: 'A gravação cai para 720p. Aumente o limite ou exclua alguns.',
     },
     device_full: {

@@ -22,6 +22,7 @@ export const obd: Translation<typeof en> = {
     adapters: 'Adaptadores por perto',
     otherDevices: 'Outros aparelhos',
     searching: 'Procurando adaptadores…',
+    inProgress: 'Procurando…',
     again: 'Procurar de novo',
     emptyTitle: 'Nenhum adaptador encontrado',
     instructions:
@@ -63,7 +64,7 @@ export const obd: Translation<typeof en> = {
     none: 'Nenhum código de falha',
     warningLightOn: 'A luz de injeção está acesa.',
     permanentNote: 'Códigos permanentes somem sozinhos quando o veículo confirma o conserto.',
-    stored: 'Gravado',
+    stored: 'Confirmado',
     pending: 'Pendente',
     permanent: 'Permanente',
     warning: 'Falha no motor: {{code}}',

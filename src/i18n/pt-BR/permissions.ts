@@ -6,7 +6,7 @@ export const permissions: Translation<typeof en> = {
   allow: 'Permitir',
   allowNamed: 'Permitir: {{name}}',
   allowed: 'Permitido',
-  camera: {name: 'Câmera', reason: 'Filma a via durante a viagem.'},
+  camera: {name: 'Câmera', reason: 'Filma a via enquanto este app está na tela.'},
   microphone: {name: 'Microfone', reason: 'Grava o som dos seus vídeos.'},
   location: {name: 'Localização precisa', reason: 'Registra rota, velocidade e altitude.'},
   notifications: {name: 'Notificações', reason: 'Mostra que a viagem continua sendo registrada.'},

@@ -7,6 +7,10 @@ export const storage: Translation<typeof en> = {
   used: 'Em uso',
   remaining: '{{duration}} de gravação até o vídeo mais antigo ser sobrescrito.',
   full: 'As novas gravações sobrescrevem o vídeo desprotegido mais antigo.',
+  all_protected:
+    'Vídeos protegidos e momentos importantes ocupam todo o espaço: as viagens gravam em 720p e guardam só o último minuto. Aumente o limite ou exclua alguns.',
+  device_full:
+    'O celular está quase sem espaço, e as viagens ficam sem vídeo. Exclua gravações aqui, ou outros arquivos e apps nos ajustes do celular.',
   free: 'Liberar',
   freeLabel: 'Liberar espaço: {{category}}',
   categories: {

@@ -44,7 +44,7 @@ export const AdapterList = observer(function AdapterList(): ReactElement {
     <DisconnectedLayout
       footer={
         <Button
-          label={t('obd.scan.again')}
+          label={t(scanner.isScanning ? 'obd.scan.inProgress' : 'obd.scan.again')}
           variant={adapters.length > 0 ? 'secondary' : 'primary'}
           isLoading={scanner.isScanning}
           onPress={() => scanner.startScan()}

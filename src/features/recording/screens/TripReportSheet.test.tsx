@@ -34,6 +34,7 @@ it('offers the battery saver instructions after a kill in the background', async
 });
 
 it('leads from an unsaved trip to the storage screen', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const {platform, services} = await renderApp({prepare: ({recorder}) => recorder.startTrip()});
   platform.sqlite.isDiskFull = true;
   await act(() => services.recorder.stopTrip());

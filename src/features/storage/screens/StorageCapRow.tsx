@@ -12,7 +12,6 @@ import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
 import {ListRow} from '../../../ui/ListRow';
 import {SegmentedControl} from '../../../ui/SegmentedControl';
 import {Stack} from '../../../ui/Stack';
-import {Stat} from '../../../ui/Stat';
 import {Text} from '../../../ui/Text';
 import {useSaveSettings} from '../../settings/screens/useSaveSettings';
 
@@ -69,12 +68,6 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
         isDestructive={excessBytes > 0}
         onConfirm={saveCap}
       >
-        <Stack align="center">
-          <Stat size="large" value={String(selectedCapGb)} unit="GB" />
-          <Text variant="caption" color="textSecondary">
-            {t('settings.storage.duration', {duration: duration.text})}
-          </Text>
-        </Stack>
         <Stack gap="sm">
           {CAP_OPTION_ROWS_GB.map((capsGb, index) => (
             <SegmentedControl
@@ -85,6 +78,9 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
               onChange={setSelectedCapGb}
             />
           ))}
+          <Text variant="bodyMedium" align="center">
+            {t('settings.storage.duration', {duration: duration.text})}
+          </Text>
         </Stack>
         {excessBytes > 0 && (
           <Banner

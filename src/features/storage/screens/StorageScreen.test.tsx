@@ -34,3 +34,11 @@ it('raises the cap', async () => {
 
   expect(services.settings.values.storageCapGb).toBe(32);
 });
+
+it('says how to make room on a full phone', async () => {
+  await renderScreen(<StorageScreen />, {
+    prepare: (_services, {fileSystem}) => fileSystem.setFreeBytes(1e6),
+  });
+
+  expect(screen.getByText(/other files and apps/)).toBeOnTheScreen();
+});

@@ -72,7 +72,7 @@ const UsageCard = observer(function UsageCard(): ReactElement {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {storage} = useServices();
-  const {usage, usedBytes, capBytes, remainingBytes, remainingRecordingS} = storage;
+  const {usage, usedBytes, capBytes, remainingBytes, remainingRecordingS, status} = storage;
   const fullBytes = Math.max(capBytes, usedBytes);
   const label = t('storage.used');
   return (
@@ -86,13 +86,19 @@ const UsageCard = observer(function UsageCard(): ReactElement {
           color: APPEARANCES[category].color,
         }))}
       />
-      <Text variant="caption" color="textSecondary">
-        {remainingBytes > 0
-          ? t('storage.remaining', {
-              duration: formatters.formatDuration(remainingRecordingS).text,
-            })
-          : t('storage.full')}
-      </Text>
+      {status === 'ok' ? (
+        <Text variant="caption" color="textSecondary">
+          {remainingBytes > 0
+            ? t('storage.remaining', {
+                duration: formatters.formatDuration(remainingRecordingS).text,
+              })
+            : t('storage.full')}
+        </Text>
+      ) : (
+        <Text variant="caption" color="warningText">
+          {t(`storage.${status}`)}
+        </Text>
+      )}
     </Card>
   );
 });
