@@ -45,6 +45,7 @@ test(
     }
 
     await phone.getButton('Delete account').click();
+    await phone.getButton('Continue').click();
     await phone.page.getByLabel('Type DELETE to confirm').fill(' delete ');
     await phone.getButton('Delete my account').click();
     await phone.getButton(/^Sign in/).click();

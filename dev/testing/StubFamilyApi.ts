@@ -62,7 +62,10 @@ export class StubFamilyApi extends StubApi {
     this.stubOutput(familyEndpoints.endLiveTrip, () => undefined);
     this.stubOutput(familyEndpoints.acceptInvite, () => undefined);
     this.stubOutput(familyEndpoints.deleteGrant, () => undefined);
-    this.stubOutput(familyEndpoints.cancelInvites, () => void (this.hasOpenInvite = false));
+    this.stubResponse(familyEndpoints.cancelInvites, () => {
+      this.hasOpenInvite = false;
+      return new Response(null, {status: 204});
+    });
     this.stubOutput(familyEndpoints.createInvite, () => {
       this.hasOpenInvite = true;
       return {code: 'ABCDEF234', expiresAt: getTimestamp()};

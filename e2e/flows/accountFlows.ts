@@ -1,3 +1,4 @@
+import type {RequestFault} from '../../dev/fakes/FakeHttpClient';
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 
@@ -11,4 +12,18 @@ export async function signInThroughScreen(phone: Phone, email: string): Promise<
 
 export async function getAccountId(phone: Phone): Promise<string> {
   return (await phone.evaluate(({services}) => services.account.accountId))!;
+}
+
+/** Applies `fault` to the requests whose URL contains `path`, and to no other. */
+export function setRequestFault(
+  phone: Phone,
+  path: string,
+  fault: RequestFault | null,
+): Promise<void> {
+  return phone.evaluate(
+    ({platform}, input) => {
+      platform.httpClient.selectFault = ({url}) => (url.includes(input.path) ? input.fault : null);
+    },
+    {path, fault},
+  );
 }

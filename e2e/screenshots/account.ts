@@ -1,4 +1,4 @@
-import {signInThroughScreen} from '../flows/accountFlows';
+import {setRequestFault, signInThroughScreen} from '../flows/accountFlows';
 import {recordShortTrip} from '../flows/tripFlows';
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
@@ -33,6 +33,13 @@ scene('sign-in', async ({phone, capture}) => {
   await capture('sign-in-offline');
 
   await phone.setConditions({network: 'wifi'});
+  await setRequestFault(phone, '/sign-in-codes', 'stalled');
+  await phone.getButton('Try again').click();
+  await capture('sign-in-sending');
+  await phone.advanceTime(20_000);
+  await capture('sign-in-timeout');
+
+  await setRequestFault(phone, '/sign-in-codes', null);
   await phone.getButton('Try again').click();
   await expect(phone.getText('Check your email')).toBeVisible();
   await capture('sign-in-code');
@@ -42,6 +49,12 @@ scene('sign-in', async ({phone, capture}) => {
   await expect(phone.getText('That code isn’t right')).toBeVisible();
   await capture('sign-in-code-wrong');
 
+  await phone.advanceTime(30_000);
+  await setRequestFault(phone, '/sessions', 'lost_request');
+  await phone.page.getByLabel('Code', {exact: true}).fill(code);
+  await capture('sign-in-code-failed');
+
+  await setRequestFault(phone, '/sessions', null);
   await phone.getButton('Use another email').click();
   await signInThroughScreen(phone, email);
   await expect(phone.getButton('Back up')).toBeVisible();
@@ -51,7 +64,7 @@ scene('sign-in', async ({phone, capture}) => {
 scene('account', async ({phone, capture}) => {
   const prepare = () => scrollToEnd(phone);
   await phone.completeOnboarding();
-  await recordShortTrip(phone);
+  await recordShortTrip(phone, {shockG: 4});
   await phone.getButton('Settings').click();
   await capture('account-guest', {prepare});
 
@@ -62,14 +75,14 @@ scene('account', async ({phone, capture}) => {
   await phone.signIn('joao.pedro.nascimento@example.com');
   await capture('account-signed-in', {prepare});
 
+  await setRequestFault(phone, '/v1/', 'lost_request');
+  await phone.getButton(/^Trips without an account/).click();
+  await phone.getButton('Back up').click();
+  await capture('account-uploading', {prepare});
+  await phone.advanceTime(120_000);
+  await capture('account-upload-failed', {prepare});
+
   await phone.setConditions({network: 'offline'});
-  await phone.evaluate(({services: {account, database, uploadQueue}}) =>
-    uploadQueue.enqueueJob(database, {
-      accountId: account.accountId!,
-      kind: 'event_clip',
-      entityId: crypto.randomUUID(),
-    }),
-  );
   await capture('account-offline', {prepare});
 
   await phone.getButton('Sign out').click();
@@ -78,6 +91,8 @@ scene('account', async ({phone, capture}) => {
 
   await phone.getButton('Delete account').click();
   await capture('account-delete');
+  await phone.getButton('Continue').click();
+  await capture('account-delete-confirmation');
   await phone.page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await phone.getButton('Delete my account').click();
   await capture('account-delete-offline');

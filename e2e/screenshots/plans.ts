@@ -1,5 +1,6 @@
 import {DAY_MS} from '@dashcam/core/durations';
 
+import {setRequestFault} from '../flows/accountFlows';
 import {triggerStoreEvent} from '../flows/planFlows';
 import {expect} from '../support/fixtures';
 import {scene} from '../support/scene';
@@ -38,6 +39,15 @@ scene('plans', async ({phone, capture}) => {
   await capture('plans-terms', {
     prepare: () => phone.getButton(/./).last().scrollIntoViewIfNeeded(),
   });
+  await setRequestFault(phone, '/v1/', 'stalled');
+  await phone.getButton('Choose Essential').click();
+  await capture('plans-purchasing', {
+    prepare: () => phone.getButton(/Essen[ct]ial/).scrollIntoViewIfNeeded(),
+  });
+  await phone.advanceTime(20_000);
+  await captureOutcome('plans-unreachable');
+
+  await setRequestFault(phone, '/v1/', null);
   await phone.getButton('Choose Essential').click();
   await captureOutcome('plans-scheduled');
 
@@ -50,4 +60,18 @@ scene('plans', async ({phone, capture}) => {
   await triggerStoreEvent(phone, 'refund');
   await expect(phone.getText('Your Pro plan has ended')).toBeVisible();
   await capture('plans-ended');
+  await phone.getButton('See plans').click();
+  await capture('plans-free');
+  await phone.getButton('Choose Pro').click();
+  await captureOutcome('plans-purchased');
+});
+
+scene('plans-loading', async ({phone, capture}) => {
+  await phone.completeOnboarding();
+  await phone.evaluate(({platform}) => {
+    platform.billing.fetchPrices = () => new Promise(() => undefined);
+  });
+  await phone.getButton('Settings').click();
+  await phone.getButton('Plans').click();
+  await capture('plans-loading');
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type {Page} from '@playwright/test';
 
 import {createPermissionStatuses} from '../../dev/fakes/FakePermissionProvider';
+import {setRequestFault} from '../flows/accountFlows';
 import {openPrivacy} from '../flows/privacyFlows';
 import {expect} from '../support/fixtures';
 import {scene} from '../support/scene';
@@ -26,20 +27,37 @@ scene('privacy', async ({phone, capture}) => {
   await phone.completeOnboarding();
   await openPrivacy(phone);
   await capture('privacy-guest');
-  await phone.getButton(/^Sign in/).click();
-  await capture('privacy-sign-in');
-  await phone.getButton('Back').click();
 
   // The second sign-in leaves the first session as that of another phone.
-  await phone.signIn(await phone.signIn('marina.privacy@example.com'));
+  await phone.signIn(await phone.signIn('marina.privacy.nascimento@example.com.br'));
   await phone.getButton('Back').click();
+  await setRequestFault(phone, '/account/privacy', 'stalled');
   await phone.getButton('Privacy').click();
+  await capture('privacy-loading');
+  await phone.advanceTime(20_000);
+  await capture('privacy-error');
+
+  await setRequestFault(phone, '/account/privacy', null);
+  await phone.getButton('Try again').click();
   await expect(phone.getText('1 other phone is signed in')).toBeVisible();
   await capture('privacy');
+  await capture('privacy-your-data', {
+    prepare: () => phone.getButton(/@example/).scrollIntoViewIfNeeded(),
+  });
   await capture('privacy-end', {prepare: scrollToEnd});
+
+  await phone.getButton(/^Other phones/).click();
+  await capture('privacy-other-phones');
+  await closeSheet();
 
   await phone.getButton(/^Download my data/).click();
   await capture('privacy-export');
+  await setRequestFault(phone, '/exports', 'stalled');
+  await phone.getButton('Download').click();
+  await capture('privacy-export-downloading');
+  await phone.advanceTime(20_000);
+  await capture('privacy-export-failed');
+  await setRequestFault(phone, '/exports', null);
   await phone.getButton('Download').click();
   await expect(phone.getButton('Save or share')).toBeVisible();
   await capture('privacy-export-ready');
@@ -51,6 +69,9 @@ scene('privacy', async ({phone, capture}) => {
 
   await phone.getButton('Credits and licenses').click();
   await capture('privacy-credits');
+  await phone.getButton(/^mobx\s*MIT/).click();
+  await capture('privacy-license');
+  await closeSheet();
   await phone.getButton('Back').click();
 
   await page.getByRole('switch', {name: /Cloud backup/}).click();
@@ -64,6 +85,9 @@ scene('privacy', async ({phone, capture}) => {
   await phone.getButton('Turn on').click();
   await phone.setConditions({network: 'offline'});
   await capture('privacy-off-offline');
+  await page.getByRole('switch', {name: /Cloud backup/}).click();
+  await phone.getButton('Agree and turn on').click();
+  await capture('privacy-grant-offline');
 });
 
 scene('privacy pages', async ({page}) => {

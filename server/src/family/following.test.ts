@@ -14,8 +14,8 @@ import {
   populateFamily,
   signInWithName,
 } from '../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {
   createCloudTrip,
   createTestFile,
@@ -25,16 +25,11 @@ import {uploadFile} from '../../../dev/server/testing/testUploads';
 import {updateAccount} from '../account/accountQueries';
 import {purgeExpiredRecords} from '../retention/purge';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 let viewer, grantId, liveUpdate, sharedPhoto, sharedPhotoUrl;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   owner = await signIn(server);
   ({viewer, grantId, liveUpdate, sharedPhoto, sharedPhotoUrl} = await populateFamily(
     server,
@@ -42,8 +37,6 @@ beforeEach(async () => {
   ));
   server.clock.offsetMs = 60_000;
 });
-
-afterAll(() => server.close());
 
 /** The latitude equals `offsetS`, which identifies the update. */
 function sendPosition(offsetS, tripId = liveUpdate.tripId) {
@@ -69,11 +62,6 @@ async function fetchPhotoStatus() {
   const response = await fetch(sharedPhotoUrl);
   await response.arrayBuffer();
   return response.status;
-}
-
-function readOwnerRows(tableName) {
-  const table = server.context.database.selectFrom(tableName).selectAll();
-  return table.where('userId', '=', owner.account.id).execute();
 }
 
 describe('live position', () => {
@@ -142,19 +130,19 @@ describe('live position', () => {
 
     await sendPosition(15);
 
-    expect(await readOwnerRows('livePositions')).toEqual([]);
+    expect(await server.listRows('livePositions', owner.account.id)).toEqual([]);
   });
 
   it('is erased with the last grant', async () => {
     await owner.callEndpoint(familyEndpoints.deleteGrant, {params: {grantId}});
 
-    expect(await readOwnerRows('livePositions')).toEqual([]);
+    expect(await server.listRows('livePositions', owner.account.id)).toEqual([]);
   });
 
   it("is erased with the last viewer's account", async () => {
     await viewer.callEndpoint(accountEndpoints.deleteAccount);
 
-    expect(await readOwnerRows('livePositions')).toEqual([]);
+    expect(await server.listRows('livePositions', owner.account.id)).toEqual([]);
   });
 
   it('is purged after a day', async () => {
@@ -162,7 +150,7 @@ describe('live position', () => {
 
     await purgeExpiredRecords(server.context);
 
-    expect(await readOwnerRows('livePositions')).toEqual([]);
+    expect(await server.listRows('livePositions', owner.account.id)).toEqual([]);
   });
 });
 
@@ -232,7 +220,7 @@ describe('grants', () => {
   it.each(['owner', 'viewer'])("is deleted with the %s's account", async role => {
     await {owner, viewer}[role].callEndpoint(accountEndpoints.deleteAccount);
 
-    expect(await readOwnerRows('familyGrants')).toEqual([]);
+    expect(await server.listRows('familyGrants', owner.account.id)).toEqual([]);
   });
 
   it("shares nothing once the owner's Pro has lapsed", async () => {

@@ -7,28 +7,21 @@ import {
   grantAccess,
   signInWithName,
 } from '../../../dev/server/testing/populateFamily';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {purgeExpiredRecords} from '../retention/purge';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 let viewer;
 let code;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   owner = await signInWithName(server, 'Marina');
   viewer = await signInWithName(server, 'João');
   ({code} = await createInvite(owner));
 });
-
-afterAll(() => server.close());
 
 function createInvite(client) {
   return client.callEndpoint(familyEndpoints.createInvite);
@@ -47,8 +40,7 @@ async function fetchViewers() {
 }
 
 function readInviteRows() {
-  const invites = server.context.database.selectFrom('familyInvites').selectAll();
-  return invites.where('userId', '=', owner.account.id).execute();
+  return server.listRows('familyInvites', owner.account.id);
 }
 
 it('shows each end of a grant the name of the other', async () => {

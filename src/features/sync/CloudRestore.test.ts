@@ -1,4 +1,5 @@
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
+import {DAY_MS} from '@dashcam/core/durations';
 
 import {relaunchFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
@@ -13,6 +14,8 @@ let server: ServerProcess;
 beforeAll(async () => {
   server = await startFixedTimeServer();
 });
+
+afterEach(() => server.setClockOffset(0));
 
 afterAll(() => server.close());
 
@@ -86,6 +89,52 @@ it('does not bring back a trip whose deletion is still queued', async () => {
   await cloudRestore.restoreAll();
 
   expect(await newPhone.listVisibleTrips()).toEqual([]);
+});
+
+describe('a trip that another phone has deleted', () => {
+  function deleteCloudTrip(phone: SyncTestPhone, tripId: string) {
+    return phone.services.api.callEndpoint(tripEndpoints.deleteTrip, {params: {tripId}});
+  }
+
+  it('goes from the phone that restored it', async () => {
+    const {oldPhone, newPhone, trip, cloudRestore} = await launchTwoPhones();
+    await deleteCloudTrip(oldPhone, trip.id);
+
+    await cloudRestore.restoreAll();
+
+    expect(await newPhone.listVisibleTrips()).toEqual([]);
+  });
+
+  it('stays on the phone that recorded it', async () => {
+    const {oldPhone, newPhone, trip} = await launchTwoPhones();
+    await newPhone.recordTrip(1, 10);
+    await oldPhone.services.cloudRestore.restoreAll();
+    await deleteCloudTrip(newPhone, trip.id);
+
+    await oldPhone.services.cloudRestore.restoreAll();
+
+    expect(await oldPhone.listVisibleTrips()).toContainEqual(trip);
+  });
+
+  it('is reported to listeners', async () => {
+    const {oldPhone, newPhone, trip, cloudRestore} = await launchTwoPhones();
+    const listener = jest.fn(async () => undefined);
+    newPhone.services.syncNotifier.subscribe('restoredTripsDeleted', listener);
+    await deleteCloudTrip(oldPhone, trip.id);
+
+    await cloudRestore.restoreAll();
+
+    expect(listener.mock.calls).toEqual([[{tripIds: [trip.id]}]]);
+  });
+});
+
+it('keeps a restored trip that has expired in the cloud', async () => {
+  const {newPhone, cloudRestore} = await launchTwoPhones();
+  await server.setClockOffset(16 * DAY_MS);
+
+  await cloudRestore.restoreAll();
+
+  expect(await newPhone.listVisibleTrips()).toHaveLength(1);
 });
 
 it('notifies listeners of the restored trips only', async () => {

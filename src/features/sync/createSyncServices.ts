@@ -12,6 +12,7 @@ import {MediaUploader} from './MediaUploader';
 import {NetworkStore} from './NetworkStore';
 import {RouteBackup} from './RouteBackup';
 import {SyncNotifier} from './SyncNotifier';
+import {TripRestorer} from './TripRestorer';
 import {UploadQueue} from './UploadQueue';
 
 export interface SyncServices {
@@ -53,12 +54,16 @@ export async function createSyncServices(dependencies: SyncDependencies): Promis
   const account = await AccountStore.load({database, api, session, clock, timers});
   const syncNotifier = new SyncNotifier();
   const uploadQueue = new UploadQueue({database, timers, network, settings, account});
+  const cloudRestore = new CloudRestore({account, clock});
+  const tripRestorer = new TripRestorer({database, api, syncNotifier});
+  cloudRestore.registerRestorer(context => tripRestorer.restoreTrips(context));
+  cloudRestore.registerRestorer(context => tripRestorer.removeDeletedTrips(context));
   const services = {timers, network, api, account, syncNotifier, uploadQueue};
   return {
     ...services,
     accountManager: new AccountManager({...dependencies, ...services, session}),
     mediaUploader: new MediaUploader({api, httpClient, fileSystem, timers}),
     routeBackup: new RouteBackup({...dependencies, ...services}),
-    cloudRestore: new CloudRestore({database, api, account, syncNotifier, clock}),
+    cloudRestore,
   };
 }

@@ -55,7 +55,7 @@ export async function selectIncompleteTripIds(database: QueryExecutor): Promise<
   return rows.map(row => row.id);
 }
 
-/** A trip needs restoring when it is absent and not being deleted, or was restored at another `cloudVersion`. */
+/** True when the trip is absent and not being deleted, or was restored at another `cloudVersion`. */
 export async function isRestoreNeeded(
   database: QueryExecutor,
   tripId: string,
@@ -69,6 +69,23 @@ export async function isRestoreNeeded(
     [tripId, tripId, cloudVersion],
   );
   return rows.length === 0;
+}
+
+export async function selectRestoredTripIds(
+  database: QueryExecutor,
+  accountId: string,
+): Promise<string[]> {
+  const rows = await database.executeQuery<{id: string}>(
+    `SELECT id FROM trips JOIN route_backups ON trip_id = id
+     WHERE account_id = ? AND cloud_version IS NOT NULL`,
+    [accountId],
+  );
+  return rows.map(row => row.id);
+}
+
+/** A restored trip has no files, so the rows that cascade from it are all that it has. */
+export async function deleteRestoredTrip(database: QueryExecutor, tripId: string): Promise<void> {
+  await database.executeQuery('DELETE FROM trips WHERE id = ?', [tripId]);
 }
 
 export async function deleteAccountRouteBackups(

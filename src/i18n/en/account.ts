@@ -109,6 +109,7 @@ export const account = {
       'Your routes, important moments, photos, videos, links and family access are erased from the cloud for good. Recordings on this phone stay until you delete them.',
     subscription: 'Your subscription keeps renewing',
     subscriptionMessage: 'Cancel it in the app store to stop being charged.',
+    finalTitle: 'This can’t be undone',
     word: 'DELETE',
     label: 'Type {{word}} to confirm',
     confirm: 'Delete my account',

@@ -8,7 +8,8 @@ export const family = {
   },
   guest: {
     title: 'Know they got there',
-    message: 'Sign in to follow your family’s trips live, and to let them follow yours.',
+    message:
+      'Sign in to enter an invite code and follow someone’s trips live, or to share your own.',
     sessionEnded: 'Your session has ended. Sign in again to see your family and share your trips.',
   },
   following: {
@@ -61,6 +62,16 @@ export const family = {
     shareText:
       'Follow my trips live on Dashcam GPS. Open the Family tab, tap “Enter a code” and type {{code}} (valid for 24 hours).',
     done: 'Done',
+  },
+  openInvite: {
+    title: 'Invite pending',
+    subtitle: 'Code not used yet',
+    label: 'Cancel the pending invite',
+    question: 'Cancel the invite?',
+    message: 'Every code you’ve created that hasn’t been used stops working.',
+    confirm: 'Cancel invite',
+    decline: 'Keep invite',
+    failure: 'The code still works',
   },
   enterCode: {
     title: 'Enter a code',

@@ -112,6 +112,7 @@ export const account: Translation<typeof en> = {
       'Suas rotas, momentos importantes, fotos, vídeos, links e acessos da família serão excluídos da nuvem para sempre. As gravações deste celular ficam até você excluir.',
     subscription: 'Sua assinatura continua sendo renovada',
     subscriptionMessage: 'Cancele na loja de aplicativos para parar a cobrança.',
+    finalTitle: 'Não dá para desfazer',
     word: 'EXCLUIR',
     label: 'Digite {{word}} para confirmar',
     confirm: 'Excluir minha conta',

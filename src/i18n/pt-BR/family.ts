@@ -11,7 +11,8 @@ export const family: Translation<typeof en> = {
   },
   guest: {
     title: 'Saiba que chegaram bem',
-    message: 'Entre para acompanhar ao vivo as viagens da família e compartilhar as suas.',
+    message:
+      'Entre para usar um código de convite e acompanhar alguém ao vivo, ou para compartilhar suas viagens.',
     sessionEnded:
       'Sua sessão terminou. Entre de novo para ver sua família e compartilhar suas viagens.',
   },
@@ -67,6 +68,16 @@ export const family: Translation<typeof en> = {
     shareText:
       'Acompanhe minhas viagens ao vivo no Dashcam GPS. Abra a aba Família, toque em “Digitar um código” e use {{code}} (vale por 24 horas).',
     done: 'Pronto',
+  },
+  openInvite: {
+    title: 'Convite pendente',
+    subtitle: 'Código não usado',
+    label: 'Cancelar o convite pendente',
+    question: 'Cancelar o convite?',
+    message: 'Todos os códigos que você criou e ainda não foram usados deixam de valer.',
+    confirm: 'Cancelar convite',
+    decline: 'Manter convite',
+    failure: 'O código continua valendo',
   },
   enterCode: {
     title: 'Digitar um código',

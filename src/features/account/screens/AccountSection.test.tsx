@@ -18,6 +18,7 @@ async function renderSignedInSection() {
 async function typeConfirmation(text: string, advanceTime) {
   fireEvent.press(screen.getByRole('button', {name: 'Delete account'}));
   await advanceTime(0);
+  fireEvent.press(screen.getByRole('button', {name: 'Continue'}));
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
   return screen.getByRole('button', {name: 'Delete my account'});
 }
@@ -35,6 +36,7 @@ it.each(['', 'DELET', 'yes'])('keeps the deletion disabled for %j', async text =
 });
 
 it('says that an offline deletion did not happen', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const {platform, advanceTime} = await renderSignedInSection();
   act(() => platform.network.setConnectionType('offline'));
 

@@ -14,6 +14,7 @@ import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
 import {BackupStatusStore} from '../BackupStatusStore';
+import {formatEmail} from '../formatEmail';
 import {BackupStatusRow} from './BackupStatusRow';
 import {DeleteAccountRow} from './DeleteAccountRow';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
@@ -61,7 +62,7 @@ export const AccountSection = observer(function AccountSection(): ReactElement {
             <ListRow
               leading={<Avatar name={email} size={36} />}
               title={planLabel}
-              subtitle={email}
+              subtitle={formatEmail(email)}
               onPress={() => navigation.navigate('Plans')}
             />
             <BackupStatusRow store={backupStatus} />

@@ -10,6 +10,7 @@ import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {TextField} from '../../../ui/TextField';
 import type {EmailCodeStore} from '../EmailCodeStore';
+import {formatEmail} from '../formatEmail';
 import {FailureBanner} from './FailureBanner';
 
 export interface CodeStepProps {
@@ -47,7 +48,7 @@ export const CodeStep = observer(function CodeStep({
         <Text variant="title">{t('account.codeStep.title')}</Text>
         <Stack>
           <Text color="textSecondary">{t('account.codeStep.message')}</Text>
-          <Text variant="bodyStrong">{store.email}</Text>
+          <Text variant="bodyStrong">{formatEmail(store.email)}</Text>
         </Stack>
       </Stack>
       {/* No maxLength: it would cut a pasted "123 456" before the store removes the space. */}

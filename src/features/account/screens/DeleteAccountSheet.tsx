@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../app/servicesContext';
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
+import {Text} from '../../../ui/Text';
 import {TextField} from '../../../ui/TextField';
 import {RenewalWarning} from '../../plans/screens/RenewalWarning';
 import {matchesConfirmationWord} from '../matchesConfirmationWord';
@@ -15,12 +16,14 @@ interface DeleteAccountSheetProps {
   onClose: () => void;
 }
 
+/** The consequences come first and the field second, so that it fits above a keyboard. */
 export const DeleteAccountSheet = observer(function DeleteAccountSheet({
   isVisible,
   onClose,
 }: DeleteAccountSheetProps): ReactElement {
   const {t} = useTranslation();
   const {accountManager, notices} = useServices();
+  const [hasContinued, setHasContinued] = useState(false);
   const [typedText, setTypedText] = useState('');
   const word = t('account.deletion.word');
   const action = useAccountAction(
@@ -33,24 +36,40 @@ export const DeleteAccountSheet = observer(function DeleteAccountSheet({
       });
     },
     () => {
+      setHasContinued(false);
       setTypedText('');
       onClose();
     },
   );
+  const sheetProps = {
+    isVisible,
+    isDestructive: true,
+    cancelLabel: t('account.deletion.decline'),
+    onClose: action.closeSheet,
+  };
+
+  if (!hasContinued) {
+    return (
+      <ConfirmationSheet
+        {...sheetProps}
+        title={t('account.deletion.question')}
+        confirmLabel={t('common.continue')}
+        onConfirm={() => setHasContinued(true)}
+      >
+        <RenewalWarning />
+        <Text color="textSecondary">{t('account.deletion.message')}</Text>
+      </ConfirmationSheet>
+    );
+  }
   return (
     <ConfirmationSheet
-      isVisible={isVisible}
-      title={t('account.deletion.question')}
-      message={t('account.deletion.message')}
+      {...sheetProps}
+      title={t('account.deletion.finalTitle')}
       confirmLabel={t('account.deletion.confirm')}
-      cancelLabel={t('account.deletion.decline')}
-      isDestructive
       isConfirmDisabled={!matchesConfirmationWord(typedText, word)}
       isLoading={action.isRunning}
       onConfirm={action.runAction}
-      onClose={action.closeSheet}
     >
-      <RenewalWarning />
       <TextField
         label={t('account.deletion.label', {word})}
         value={typedText}
@@ -58,6 +77,7 @@ export const DeleteAccountSheet = observer(function DeleteAccountSheet({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus
       />
       <FailureBanner title={t('account.deletion.failure')} failure={action.failure} />
     </ConfirmationSheet>

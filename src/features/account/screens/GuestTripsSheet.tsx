@@ -6,6 +6,7 @@ import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
 import {ListRow} from '../../../ui/ListRow';
+import {formatEmail} from '../formatEmail';
 import {FailureBanner} from './FailureBanner';
 import {useAccountAction} from './useAccountAction';
 
@@ -38,7 +39,7 @@ export function GuestTripsSheet({
         <ListRow
           icon={CloudUpload}
           iconTone="accent"
-          title={account.email ?? ''}
+          title={formatEmail(account.email ?? '')}
           subtitle={t('account.guestTrips.privacy')}
         />
       </ListCard>

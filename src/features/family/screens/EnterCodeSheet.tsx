@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
 import {TextField} from '../../../ui/TextField';
-import {FormFailure, NameField, useFamilyForm} from './formParts';
+import {FormFailure} from './FormFailure';
+import {NameField} from './NameField';
+import {useFamilyForm} from './useFamilyForm';
 
 export const EnterCodeSheet = observer(function EnterCodeSheet({
   onClose,

@@ -198,6 +198,27 @@ describe('viewers', () => {
     expect(JSON.stringify(platform.shareSheet.sharedItems)).toContain('ABC-DEF-234');
   });
 
+  it('lists a new invite as pending', async () => {
+    await openFamily();
+    await pressText('Invite by code');
+    await pressText('Create code');
+
+    await pressText('Done');
+
+    expect(screen.getByText('Invite pending')).toBeVisible();
+  });
+
+  it('cancels a pending invite after a confirmation', async () => {
+    stubApi.hasOpenInvite = true;
+    await openFamily();
+    await pressText('Cancel');
+
+    await pressText('Cancel invite');
+
+    expect(stubApi.hasOpenInvite).toBe(false);
+    expect(screen.queryByText('Invite pending')).toBeNull();
+  });
+
   it('changes the display name', async () => {
     await openFamily();
     await pressText('Your name');

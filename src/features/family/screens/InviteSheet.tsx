@@ -13,7 +13,9 @@ import {Sheet} from '../../../ui/Sheet';
 import {Text} from '../../../ui/Text';
 import {FailureBanner} from '../../account/screens/FailureBanner';
 import {formatInviteCode} from '../inviteCode';
-import {FormFailure, NameField, useFamilyForm} from './formParts';
+import {FormFailure} from './FormFailure';
+import {NameField} from './NameField';
+import {useFamilyForm} from './useFamilyForm';
 
 /** Explains what a viewer sees, then issues a code. */
 export const InviteSheet = observer(function InviteSheet({

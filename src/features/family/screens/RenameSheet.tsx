@@ -3,7 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '../../../ui/ConfirmationSheet';
-import {FormFailure, NameField, useFamilyForm} from './formParts';
+import {FormFailure} from './FormFailure';
+import {NameField} from './NameField';
+import {useFamilyForm} from './useFamilyForm';
 
 export const RenameSheet = observer(function RenameSheet({
   onClose,

@@ -15,6 +15,7 @@ import {Section} from '../../../ui/Section';
 import {SkeletonList} from '../../../ui/Skeleton';
 import {UpgradePrompt} from '../../../ui/UpgradePrompt';
 import {InviteSheet} from './InviteSheet';
+import {OpenInviteRow} from './OpenInviteRow';
 import {RenameSheet} from './RenameSheet';
 import {ViewerRow} from './ViewerRow';
 
@@ -22,7 +23,7 @@ export const ViewerSection = observer(function ViewerSection(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {account, family} = useServices();
-  const {viewers, hasPlan, isSharing, hasRefreshFailed} = family.viewers;
+  const {viewers, hasOpenInvite, hasPlan, isSharing, hasRefreshFailed} = family.viewers;
   const [openSheet, setOpenSheet] = useState<'invite' | 'rename' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const hasViewers = viewers !== null && viewers.length > 0;
@@ -48,11 +49,12 @@ export const ViewerSection = observer(function ViewerSection(): ReactElement {
             action={hasPlan ? backupAction : undefined}
           />
         )}
-        {(hasViewers || hasPlan) && (
+        {(hasViewers || hasOpenInvite || hasPlan) && (
           <ListCard>
             {viewers?.map(viewer => (
               <ViewerRow key={viewer.grantId} viewer={viewer} />
             ))}
+            {hasOpenInvite && <OpenInviteRow />}
             {hasPlan && (
               <ListRow
                 icon={UserPlus}

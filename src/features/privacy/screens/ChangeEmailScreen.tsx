@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../app/servicesContext';
 import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
+import {formatEmail} from '../../account/formatEmail';
 import {CodeStep} from '../../account/screens/CodeStep';
 import {EmailStep} from '../../account/screens/EmailStep';
 import {useEmailCodeStore} from '../../account/screens/useEmailCodeStore';
@@ -46,7 +47,7 @@ export const ChangeEmailScreen = observer(function ChangeEmailScreen(): ReactEle
       heading={
         <Stack>
           <Text color="textSecondary">{t('privacy.email.current')}</Text>
-          <Text variant="bodyStrong">{account.email}</Text>
+          <Text variant="bodyStrong">{formatEmail(account.email ?? '')}</Text>
         </Stack>
       }
     />

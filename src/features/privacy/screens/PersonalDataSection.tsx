@@ -10,6 +10,7 @@ import {useServices} from '../../../app/servicesContext';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
+import {formatEmail} from '../../account/formatEmail';
 import {DeleteAccountRow} from '../../account/screens/DeleteAccountRow';
 import {DeleteAccountSheet} from '../../account/screens/DeleteAccountSheet';
 import {RenameSheet} from '../../family/screens/RenameSheet';
@@ -42,7 +43,7 @@ export const PersonalDataSection = observer(function PersonalDataSection({
         <ListRow
           icon={Mail}
           title={t('account.emailStep.label')}
-          subtitle={account.email ?? undefined}
+          subtitle={formatEmail(account.email ?? '')}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <ListRow
