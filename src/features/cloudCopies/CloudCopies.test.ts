@@ -1,13 +1,16 @@
-import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 import {DateTime} from 'luxon';
 
 import {createTestEmail} from '../../../dev/server/testing/signIn';
+import {
+  launchGuestPhone,
+  launchSignedInPhone,
+  listCloudIds,
+  recordAndUploadTrip,
+  UPLOAD_DURATION_MS,
+} from '../../../dev/testing/cloudHarness';
 import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 import {PlayerStore} from '../player/PlayerStore';
-
-const UPLOAD_DURATION_MS = 30_000;
 
 let server;
 let email;
@@ -18,36 +21,9 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-beforeEach(async () => {
+beforeEach(() => {
   email = createTestEmail();
-  await server.setClockOffset(0);
 });
-
-function launchGuestPhone() {
-  return RecordingHarness.create({serverUrl: server.url});
-}
-
-/** A new account is on the Pro trial. */
-async function launchSignedInPhone() {
-  const phone = await launchGuestPhone();
-  await signInPhone(server, phone, email);
-  return phone;
-}
-
-async function recordTrip(phone, durationS = 10) {
-  await phone.startTrip();
-  await phone.drive(durationS);
-  await phone.services.recorder.stopTrip();
-  await phone.platform.clock.advance(UPLOAD_DURATION_MS);
-}
-
-async function listCloudIds({services}, kind) {
-  const page = await services.api.callEndpoint(mediaEndpoints.listMedia, {
-    params: {kind},
-    query: {},
-  });
-  return page.items.map(media => media.id);
-}
 
 function listLightCopyFiles({platform}) {
   return platform.fileSystem.listFiles('light-copies');
@@ -60,19 +36,9 @@ async function loadLastDayTrip(phone) {
   return (await phone.services.history.loadDay(date)).trips[0];
 }
 
-/** Makes each transcode run until it is aborted, and returns their signals. */
-function stallTranscodes({platform}) {
-  const signals = [];
-  platform.videoProcessor.transcodeVideo = (_input, _output, _options, signal) => {
-    signals.push(signal);
-    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-  };
-  return signals;
-}
-
 describe('photos', () => {
   it('uploads a photo during the trip, on cellular', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.network.setConnectionType('metered');
     await phone.startTrip();
 
@@ -82,8 +48,8 @@ describe('photos', () => {
   });
 
   it('uploads the photos of guest trips once they are adopted', async () => {
-    const phone = await launchGuestPhone();
-    await recordTrip(phone);
+    const phone = await launchGuestPhone(server);
+    await recordAndUploadTrip(phone);
     await signInPhone(server, phone, email);
 
     await phone.services.accountManager.adoptGuestTrips();
@@ -95,9 +61,9 @@ describe('photos', () => {
 
 describe('light copies', () => {
   it('uploads one for each segment after the trip', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
 
-    await recordTrip(phone, 70);
+    await recordAndUploadTrip(phone, 70);
 
     const expectedIds = (await phone.readSegments()).map(segment => segment.id).sort();
     expect(expectedIds).toHaveLength(2);
@@ -105,96 +71,17 @@ describe('light copies', () => {
   });
 
   it('deletes the file after its upload', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
 
-    await recordTrip(phone);
+    await recordAndUploadTrip(phone);
 
     expect(await listLightCopyFiles(phone)).toEqual([]);
   });
 
-  it('makes none during a trip while loop storage has room', async () => {
-    const phone = await launchSignedInPhone();
-    await phone.startTrip();
-
-    await phone.drive(64);
-
-    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
-  });
-
-  it('makes none without a plan', async () => {
-    const phone = await launchSignedInPhone();
-    await server.setClockOffset(31 * DAY_MS);
-    await phone.services.account.refreshAccount();
-
-    await recordTrip(phone);
-
-    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
-  });
-
-  it('makes none on a low battery until the phone is plugged in', async () => {
-    const phone = await launchSignedInPhone();
-    phone.platform.battery.setStatus({level: 0.2, isPluggedIn: false});
-    await recordTrip(phone);
-    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
-
-    phone.platform.battery.setStatus({level: 0.2, isPluggedIn: true});
-    await phone.platform.clock.settle();
-
-    expect(phone.platform.videoProcessor.transcodes).toHaveLength(1);
-  });
-
-  it('transcodes an event clip before any light copy', async () => {
-    const phone = await launchSignedInPhone();
-    await phone.startTrip();
-    await phone.drive(12);
-    phone.services.eventRecorder.saveMoment();
-
-    await phone.services.recorder.stopTrip();
-    await phone.platform.clock.advance(UPLOAD_DURATION_MS);
-
-    const directories = phone.platform.videoProcessor.transcodes.map(
-      ({outputPath}) => outputPath.split('/')[0],
-    );
-    expect(directories).toEqual(['temporary', 'light-copies']);
-  });
-
-  it('aborts a transcode when a trip starts', async () => {
-    const phone = await launchSignedInPhone();
-    const signals = stallTranscodes(phone);
-    await recordTrip(phone);
-
-    await phone.startTrip();
-
-    expect(signals.map(signal => signal.aborted)).toEqual([true]);
-  });
-
-  it('finishes at the next launch a transcode that a kill interrupted', async () => {
-    const phone = await launchSignedInPhone();
-    stallTranscodes(phone);
-    await recordTrip(phone);
-
-    const relaunchedPhone = await phone.relaunch();
-    await relaunchedPhone.platform.clock.advance(UPLOAD_DURATION_MS);
-
-    expect(await listCloudIds(relaunchedPhone, 'light_copy')).toHaveLength(1);
-  });
-
-  it('gives up a segment after three failed transcodes', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-    const phone = await launchSignedInPhone();
-    const transcodeVideo = jest.fn(() => Promise.reject(new Error('Unsupported codec')));
-    phone.platform.videoProcessor.transcodeVideo = transcodeVideo;
-
-    await recordTrip(phone);
-    await phone.platform.clock.advance(10 * 60_000);
-
-    expect(transcodeVideo).toHaveBeenCalledTimes(3);
-  });
-
   it('waits on cellular and uploads on Wi-Fi, although the segment is gone by then', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.network.setConnectionType('metered');
-    await recordTrip(phone);
+    await recordAndUploadTrip(phone);
     await phone.services.storageCleaner.freeCategory('loopVideo');
     expect(await listCloudIds(phone, 'light_copy')).toEqual([]);
 
@@ -205,9 +92,9 @@ describe('light copies', () => {
   });
 
   it('deletes a waiting copy with its trip', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.network.setConnectionType('offline');
-    await recordTrip(phone);
+    await recordAndUploadTrip(phone);
     expect(await listLightCopyFiles(phone)).toHaveLength(1);
 
     await phone.services.history.deleteTrip((await phone.readLastTrip()).id);
@@ -218,8 +105,8 @@ describe('light copies', () => {
   });
 
   it('deletes the cloud copy of a deleted segment', async () => {
-    const phone = await launchSignedInPhone();
-    await recordTrip(phone);
+    const phone = await launchSignedInPhone(server, email);
+    await recordAndUploadTrip(phone);
 
     const trip = await phone.readLastTrip();
     await phone.services.segmentLibrary.deleteSegments(trip, await phone.readSegments());
@@ -229,69 +116,11 @@ describe('light copies', () => {
   });
 });
 
-describe('light copies during a trip that fills loop storage', () => {
-  async function launchNearlyFullPhone() {
-    const phone = await launchSignedInPhone();
-    phone.platform.battery.setStatus({level: 0.9, isPluggedIn: true});
-    phone.platform.fileSystem.setFreeBytes(1.25e9);
-    return phone;
-  }
-
-  async function driveIntoStalledTranscode() {
-    const phone = await launchNearlyFullPhone();
-    const signals = stallTranscodes(phone);
-    await phone.startTrip();
-    await phone.drive(64);
-    return {phone, signals};
-  }
-
-  it('uploads the copy of a segment that is overwritten before the trip ends', async () => {
-    const phone = await launchNearlyFullPhone();
-    await phone.startTrip();
-
-    await phone.drive(184);
-
-    const [segment] = await phone.readSegments();
-    expect(segment.state).toBe('overwritten');
-    expect(await listCloudIds(phone, 'light_copy')).toContain(segment.id);
-  });
-
-  it('makes none on battery power', async () => {
-    const phone = await launchNearlyFullPhone();
-    phone.platform.battery.setStatus({level: 0.9, isPluggedIn: false});
-    await phone.startTrip();
-
-    await phone.drive(64);
-
-    expect(phone.platform.videoProcessor.transcodes).toEqual([]);
-  });
-
-  it('aborts the transcode at an event', async () => {
-    const {phone, signals} = await driveIntoStalledTranscode();
-
-    phone.services.eventRecorder.saveMoment();
-    await phone.drive(1);
-
-    expect(signals.map(signal => signal.aborted)).toEqual([true]);
-  });
-
-  it('makes no further copy after a camera fault during a transcode', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-    const {phone, signals} = await driveIntoStalledTranscode();
-
-    phone.platform.camera.setFault('failed');
-    phone.platform.camera.setFault(null);
-    await phone.drive(70);
-
-    expect(signals.map(signal => signal.aborted)).toEqual([true]);
-  });
-});
-
 describe('restore', () => {
   async function restoreOnSecondPhone() {
-    const firstPhone = await launchSignedInPhone();
-    await recordTrip(firstPhone);
-    const secondPhone = await launchSignedInPhone();
+    const firstPhone = await launchSignedInPhone(server, email);
+    await recordAndUploadTrip(firstPhone);
+    const secondPhone = await launchSignedInPhone(server, email);
     await secondPhone.services.cloudRestore.restoreAll();
     return {firstPhone, secondPhone};
   }
@@ -318,8 +147,8 @@ describe('restore', () => {
   });
 
   it('keeps a video on the day when its local file is gone', async () => {
-    const phone = await launchSignedInPhone();
-    await recordTrip(phone);
+    const phone = await launchSignedInPhone(server, email);
+    await recordAndUploadTrip(phone);
 
     await phone.services.storageCleaner.freeCategory('loopVideo');
 

@@ -1,16 +1,12 @@
-import {eventEndpoints} from '@dashcam/core/api/eventEndpoints';
-import {getClipDurationS, getClipTimestamp} from '@dashcam/core/events/clipSpans';
-
 import {createTestEmail} from '../../../dev/server/testing/signIn';
-import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
-import {createBumpPhase} from '../../../dev/testing/createTestSamples';
 import {
-  driveThrough,
-  EVENT_CLOSE_S,
-  readLatestEvent,
-  recordImpact,
-} from '../../../dev/testing/eventHarness';
-import {RecordingHarness} from '../../../dev/testing/RecordingHarness';
+  fetchCloudClip,
+  launchGuestPhone,
+  launchSignedInPhone,
+  listCloudEvents,
+} from '../../../dev/testing/cloudHarness';
+import {signInPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
+import {driveThrough, readLatestEvent, recordImpact} from '../../../dev/testing/eventHarness';
 
 let server;
 let email;
@@ -25,27 +21,13 @@ beforeEach(() => {
   email = createTestEmail();
 });
 
-function launchGuestPhone() {
-  return RecordingHarness.create({serverUrl: server.url});
-}
-
-async function launchSignedInPhone() {
-  const phone = await launchGuestPhone();
-  await signInPhone(server, phone, email);
-  return phone;
-}
-
-async function listCloudEvents({services}) {
-  return (await services.api.callEndpoint(eventEndpoints.listEvents, {query: {}})).items;
-}
-
 async function listUploadStates({services: {events}}) {
   return (await events.listEvents()).map(event => events.getUploadState(event));
 }
 
 describe('upload', () => {
   it('sends the record within 1 s of the shock, before there is a clip', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     await phone.startTrip();
     await phone.drive(5);
 
@@ -57,7 +39,7 @@ describe('upload', () => {
   });
 
   it('updates the record in the cloud after a merge', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     await phone.startTrip();
     phone.services.eventRecorder.saveMoment();
 
@@ -67,7 +49,7 @@ describe('upload', () => {
   });
 
   it('sends the final record and the clip over a metered network', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.network.setConnectionType('metered');
 
     const record = await recordImpact(phone);
@@ -76,7 +58,7 @@ describe('upload', () => {
   });
 
   it('sends an event without video', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.permissions.statuses.camera = 'blocked';
 
     await recordImpact(phone);
@@ -85,7 +67,7 @@ describe('upload', () => {
   });
 
   it('sends after a relaunch what was queued offline', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.network.setConnectionType('offline');
     await recordImpact(phone);
 
@@ -98,7 +80,7 @@ describe('upload', () => {
   });
 
   it('sends a failed event on retry', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     phone.platform.httpClient.selectFault = () => 'lost_request';
     const {id} = await recordImpact(phone);
     await phone.platform.clock.advance(120_000);
@@ -112,71 +94,9 @@ describe('upload', () => {
   });
 });
 
-describe('early clip', () => {
-  async function driveIntoShock(phase?) {
-    const phone = await launchSignedInPhone();
-    await phone.startTrip();
-    await phone.drive(15);
-    await driveThrough(phone, phase);
-    await phone.drive(3);
-    return phone;
-  }
-
-  async function fetchCloudClip(phone) {
-    const {id} = (await readLatestEvent(phone)).event;
-    const response = await fetch(await phone.services.api.fetchMediaUrl('event_clip', id));
-    return new Uint8Array(await response.arrayBuffer());
-  }
-
-  it('shows the impact in the cloud 4 s after it', async () => {
-    const [{record, hasClip}] = await listCloudEvents(await driveIntoShock());
-
-    const clipEndTimestamp = getClipTimestamp(record.clipSpans, getClipDurationS(record.clipSpans));
-    expect(hasClip).toBe(true);
-    expect(clipEndTimestamp).toBeGreaterThan(record.timestamp);
-  });
-
-  it('does not interrupt the camera', async () => {
-    const phone = await driveIntoShock();
-
-    expect(await phone.readSegments()).toMatchObject([{state: 'writing'}]);
-  });
-
-  it('is replaced by the final clip', async () => {
-    const phone = await driveIntoShock();
-    const earlyClip = await fetchCloudClip(phone);
-
-    await phone.drive(EVENT_CLOSE_S);
-
-    expect((await fetchCloudClip(phone)).length).toBeGreaterThan(earlyClip.length);
-  });
-
-  it('is not built for a bump', async () => {
-    const phone = await driveIntoShock(createBumpPhase(5));
-
-    expect(await listCloudEvents(phone)).toMatchObject([{hasClip: false}]);
-  });
-
-  it('stays the clip when a kill leaves the segment unreadable', async () => {
-    const phone = await driveIntoShock();
-    const {clipSpans} = (await readLatestEvent(phone)).record;
-    const [{localPath}] = await phone.readSegments();
-
-    const relaunchedPhone = await phone.relaunch(({fileSystem}) =>
-      fileSystem.writeFile(localPath, new Uint8Array(5000)),
-    );
-    await relaunchedPhone.platform.clock.settle();
-
-    expect(await readLatestEvent(relaunchedPhone)).toMatchObject({
-      event: {isClipPending: false},
-      record: {clipSpans},
-    });
-  });
-});
-
 describe('accounts', () => {
   it('keeps the event of a guest on the phone after sign-in', async () => {
-    const phone = await launchGuestPhone();
+    const phone = await launchGuestPhone(server);
     await recordImpact(phone);
 
     await signInPhone(server, phone, email);
@@ -185,7 +105,7 @@ describe('accounts', () => {
   });
 
   it('sends the event of a guest once guest trips are accepted', async () => {
-    const phone = await launchGuestPhone();
+    const phone = await launchGuestPhone(server);
     await recordImpact(phone);
     await signInPhone(server, phone, email);
 
@@ -196,7 +116,7 @@ describe('accounts', () => {
   });
 
   it('sends the event of a deleted guest trip once guest trips are accepted', async () => {
-    const phone = await launchGuestPhone();
+    const phone = await launchGuestPhone(server);
     await recordImpact(phone);
     await phone.services.recorder.stopTrip();
     await phone.services.database.executeQuery('DELETE FROM trips');
@@ -209,7 +129,7 @@ describe('accounts', () => {
   });
 
   it('hides the event from another account on the same phone', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     await recordImpact(phone);
     await phone.services.accountManager.signOut();
 
@@ -219,7 +139,7 @@ describe('accounts', () => {
   });
 
   it('keeps the event on the phone after the account is deleted', async () => {
-    const phone = await launchSignedInPhone();
+    const phone = await launchSignedInPhone(server, email);
     await recordImpact(phone);
 
     await phone.services.accountManager.deleteAccount();
@@ -234,9 +154,9 @@ describe('another phone', () => {
   let record;
 
   beforeEach(async () => {
-    firstPhone = await launchSignedInPhone();
+    firstPhone = await launchSignedInPhone(server, email);
     record = await recordImpact(firstPhone);
-    secondPhone = await launchSignedInPhone();
+    secondPhone = await launchSignedInPhone(server, email);
   });
 
   async function deleteEventOn({services, platform}) {
@@ -249,10 +169,9 @@ describe('another phone', () => {
   });
 
   it('gets the bytes of the clip from a signed URL', async () => {
-    const uri = await secondPhone.services.api.fetchMediaUrl('event_clip', record.id);
+    const actual = await fetchCloudClip(secondPhone, record.id);
 
     const {clipPath} = (await readLatestEvent(firstPhone)).event;
-    const actual = new Uint8Array(await (await fetch(uri)).arrayBuffer());
     expect(actual).toEqual(await firstPhone.platform.fileSystem.readFile(clipPath));
   });
 

@@ -1,4 +1,4 @@
-import {isCrashKind} from '@dashcam/core/events/eventKind';
+import {canDamagePhone, EVENT_KINDS} from '@dashcam/core/events/eventKind';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {action, makeObservable, observable} from 'mobx';
 
@@ -67,8 +67,8 @@ export class EventStore {
       }));
   }
 
-  /** The current user's newest impact or fall since `fromTimestamp`. Observable. */
-  async findLatestCrash(fromTimestamp: number): Promise<TripEvent | null> {
+  /** The current user's most severe possible crash since `fromTimestamp`. Observable. */
+  async findRecentCrash(fromTimestamp: number): Promise<TripEvent | null> {
     const {account, database} = this.dependencies;
     void this.revision;
     const events = await selectEvents(
@@ -76,7 +76,10 @@ export class EventStore {
       `WHERE ${VISIBLE_EVENT_CONDITION} AND timestamp >= ? ORDER BY timestamp DESC`,
       [account.accountId, fromTimestamp],
     );
-    return events.find(event => isCrashKind(event.kind)) ?? null;
+    const [crash] = EVENT_KINDS.filter(canDamagePhone).flatMap(kind =>
+      events.filter(event => event.kind === kind),
+    );
+    return crash ?? null;
   }
 
   /** Observable. */

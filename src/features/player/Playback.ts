@@ -8,7 +8,7 @@ export class Playback {
   durationS = 0;
   isPaused = false;
   isScrubbing = false;
-  /** The view has opened its address. Until then it can neither seek nor report a position. */
+  /** The view has opened its URI. Until then it can neither seek nor report a position. */
   isLoaded = false;
 
   private view: VideoViewHandle | null = null;

@@ -18,10 +18,10 @@ export interface VideoSourceDependencies {
   network: {readonly isOnline: boolean};
 }
 
-/** Finds an address from which one video plays: its local file, else its cloud copy. */
+/** Finds the URI from which one video plays: its local file, else its cloud copy. */
 export class VideoSource {
   state: SourceState = {status: 'loading'};
-  /** Increases with each address, so that a view reloads even an address that is the same. */
+  /** Increases with each load, so that a view reloads even a URI that is the same. */
   loadCount = 0;
 
   private hasLocalFileFailed = false;
@@ -44,7 +44,7 @@ export class VideoSource {
     void this.load();
   }
 
-  /** The address works, so a later failure may be its expiry. */
+  /** The URI works, so a later failure may be its expiry. */
   confirmPlayback(): void {
     this.canRefreshUrl = true;
   }
@@ -67,7 +67,7 @@ export class VideoSource {
 
   private async load(): Promise<void> {
     this.state = {status: 'loading'};
-    const state = await this.findAddress().catch((error: unknown): SourceState =>
+    const state = await this.findUri().catch((error: unknown): SourceState =>
       hasErrorCode(error, 'not_found')
         ? this.createAbsenceProblem()
         : this.createConnectionProblem(),
@@ -78,7 +78,7 @@ export class VideoSource {
     });
   }
 
-  private async findAddress(): Promise<SourceState> {
+  private async findUri(): Promise<SourceState> {
     const {api, platform} = this.dependencies;
     const {mediaId, localPath, cloudKind} = this.location;
     if (localPath && !this.hasLocalFileFailed) {

@@ -33,7 +33,7 @@ export const events: Translation<typeof en> = {
     uploading: 'Enviando {{percent}}%',
     failed: 'Falha no envio',
     done: 'Na nuvem',
-    done_without_clip: 'Na nuvem, sem vídeo',
+    done_without_clip: 'Salvo sem vídeo',
   },
   cloudExpiry: 'até {{date}}',
   retry: 'Tentar de novo',
@@ -56,7 +56,7 @@ export const events: Translation<typeof en> = {
     title: 'Nenhum momento importante',
     message:
       'Uma batida, queda ou parada brusca durante a viagem fica salva aqui, com vídeo de 10 segundos antes a 10 segundos depois.',
-    restore: 'Celular novo? Entre na conta',
+    restore: 'Celular novo? Entrar',
   },
   cloudUnreachable: 'Não há momentos neste celular, e não foi possível carregar os da nuvem.',
   deletion: {

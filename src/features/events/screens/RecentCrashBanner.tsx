@@ -18,7 +18,7 @@ export function RecentCrashBanner(): ReactElement | null {
   const {events, platform} = useServices();
   const query = useQuery(
     useCallback(
-      () => events.findLatestCrash(platform.clock.getTimestamp() - MAX_CRASH_AGE_MS),
+      () => events.findRecentCrash(platform.clock.getTimestamp() - MAX_CRASH_AGE_MS),
       [events, platform],
     ),
   );

@@ -8,7 +8,7 @@ import {type ColorName, createStyles, useColors} from '../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../ui/theme/tokens';
 import {Touchable} from '../../../ui/Touchable';
 
-/** Below this window width, at the normal text size, three labels do not fit beside their icons. */
+/** Below this width of their row, at the normal text size, three labels do not fit beside icons. */
 const MIN_INLINE_WIDTH = 370;
 
 interface ActionButtonProps {
@@ -31,14 +31,16 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const {width, fontScale} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
+  // In landscape the video takes half of the window.
+  const rowWidth = width > height ? width / 2 : width;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, width / fontScale >= MIN_INLINE_WIDTH && styles.inline]}
+      style={[styles.button, rowWidth / fontScale >= MIN_INLINE_WIDTH && styles.inline]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[color]} />

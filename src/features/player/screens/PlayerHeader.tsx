@@ -20,10 +20,10 @@ export function PlayerHeader({item, title}: {item: PlayerItem; title: string}): 
     <Row gap="md" style={styles.header}>
       <BackButton />
       <Stack isFlexible>
-        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <Text variant="heading" maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {joinFacts([
             timestamp !== undefined &&
               formatters.formatTimestamp(timestamp, 'dateTime', item.timeZone),
