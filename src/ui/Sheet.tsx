@@ -3,12 +3,14 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useRef,
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {SheetScrollContext} from './sheetScrolling';
 import {Stack} from './Stack';
 import {Text} from './Text';
 import {createStyles} from './theme/theme';
@@ -86,6 +88,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const entryOffset = useAnimatedTarget(0, 160);
   const drag = useDragToDismiss(onClose);
+  const scrollViewRef = useRef<ScrollView>(null);
   const isFooterPinned = footer !== undefined && availableHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const bottomMargin = {paddingBottom: Math.max(insets.bottom, 20)};
   return (
@@ -96,6 +99,7 @@ function SheetPanel({
         <View style={styles.handle} />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !isFooterPinned && bottomMargin]}
@@ -104,7 +108,7 @@ function SheetPanel({
           <Text variant="heading">{title}</Text>
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
         </Stack>
-        {children}
+        <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
         {footer !== undefined && !isFooterPinned && <Stack gap="sm">{footer}</Stack>}
       </ScrollView>
       {isFooterPinned && (

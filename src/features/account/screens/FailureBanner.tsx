@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../../ui/Banner';
+import {useScrollSheetToError} from '../../../ui/sheetScrolling';
 import type {AccountFailure} from '../accountFailure';
 
 interface FailureBannerProps {
@@ -15,6 +16,7 @@ interface FailureBannerProps {
 
 export function FailureBanner({title, failure, onRetry}: FailureBannerProps): ReactElement | null {
   const {t} = useTranslation();
+  useScrollSheetToError(failure !== null);
   return (
     failure && (
       <Banner

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../../ui/Banner';
+import {useScrollSheetToError} from '../../../ui/sheetScrolling';
 import {FailureBanner} from '../../account/screens/FailureBanner';
 import type {FamilyForm} from '../FamilyForm';
 
@@ -16,6 +17,7 @@ export const FormFailure = observer(function FormFailure({
   title: string;
 }): ReactElement {
   const {t} = useTranslation();
+  useScrollSheetToError(form.inviteFailure !== null);
   return form.inviteFailure ? (
     <Banner
       icon={TriangleAlert}

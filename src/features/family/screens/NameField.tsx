@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useScrollSheetToError} from '../../../ui/sheetScrolling';
 import {TextField} from '../../../ui/TextField';
 import type {FamilyForm} from '../FamilyForm';
 
@@ -14,6 +15,7 @@ export const NameField = observer(function NameField({
   onSubmit: () => void;
 }): ReactElement {
   const {t} = useTranslation();
+  useScrollSheetToError(form.isNameInvalid);
   return (
     <TextField
       label={t('family.name.label')}
