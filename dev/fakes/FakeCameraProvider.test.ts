@@ -57,3 +57,11 @@ it('reports an interruption and its end', async () => {
     [{type: 'resumed'}],
   ]);
 });
+
+it('is interrupted when an iPhone leaves the foreground', async () => {
+  const {platform, onEvent} = await startRecording();
+
+  platform.appLifecycle.setForeground(false);
+
+  expect(onEvent.mock.calls).toEqual([[{type: 'interrupted', reason: 'unavailable'}]]);
+});

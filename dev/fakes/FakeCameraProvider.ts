@@ -7,10 +7,13 @@ import type {
   CameraSessionEvent,
   VideoOrientation,
 } from '../../src/platform/camera';
+import type {FakeAppLifecycle} from './FakeAppLifecycle';
 import type {FakeClock} from './FakeClock';
+import type {FakeDevice} from './FakeDevice';
 import type {FakeFileSystem} from './FakeFileSystem';
 import type {FakePermissionProvider} from './FakePermissionProvider';
 import {FakeVideoRecorder} from './FakeVideoRecorder';
+import type {Latencies} from './latencies';
 import type {VideoSource} from './videoSource';
 
 /**
@@ -28,6 +31,15 @@ interface OpenSession {
   isInterrupted: boolean;
 }
 
+interface FakeCameraDependencies {
+  appLifecycle: FakeAppLifecycle;
+  clock: FakeClock;
+  device: FakeDevice;
+  fileSystem: FakeFileSystem;
+  latencies: Latencies;
+  permissions: FakePermissionProvider;
+}
+
 export class FakeCameraProvider implements CameraProvider {
   readonly videoFileExtension = 'mp4';
   isDualCameraSupported = true;
@@ -39,11 +51,11 @@ export class FakeCameraProvider implements CameraProvider {
   private session: OpenSession | null = null;
 
   constructor(
-    private readonly clock: FakeClock,
-    private readonly fileSystem: FakeFileSystem,
-    private readonly permissions: FakePermissionProvider,
+    private readonly dependencies: FakeCameraDependencies,
     public videoSource: VideoSource,
-  ) {}
+  ) {
+    dependencies.appLifecycle.subscribe(() => this.applyFault());
+  }
 
   /** `null` while no session is open. */
   get configuration(): CameraConfiguration | null {
@@ -73,6 +85,8 @@ export class FakeCameraProvider implements CameraProvider {
     configuration: CameraConfiguration,
     onEvent: (event: CameraSessionEvent) => void,
   ): Promise<CameraSession> {
+    const {clock, latencies} = this.dependencies;
+    await clock.waitForSystem(latencies.openCameraMs);
     this.validateConfiguration(configuration);
     const session: OpenSession = {
       configuration,
@@ -82,7 +96,7 @@ export class FakeCameraProvider implements CameraProvider {
     };
     this.session = session;
     this.openedConfigurations.push(configuration);
-    this.clock.setTimeout(() => this.applyFault(), 0);
+    clock.setSystemTimeout(() => this.applyFault(), 0);
     return {
       createRecorder: async (camera, path, maxDurationS) =>
         this.createRecorder(session, camera, path, maxDurationS),
@@ -126,6 +140,11 @@ export class FakeCameraProvider implements CameraProvider {
   private getInterruptionReason({
     configuration,
   }: OpenSession): Exclude<CameraFault, 'failed' | 'stalled'> | null {
+    const {appLifecycle, device} = this.dependencies;
+    // iOS takes the camera at once, even before the app learns that it is in the background.
+    if (device.operatingSystem === 'ios' && !appLifecycle.isForeground()) {
+      return 'unavailable';
+    }
     const {fault} = this;
     if (fault === 'audio_in_use') {
       return configuration.hasAudio ? fault : null;
@@ -134,16 +153,17 @@ export class FakeCameraProvider implements CameraProvider {
   }
 
   private validateConfiguration({hasAudio, hasCabinCamera}: CameraConfiguration): void {
+    const {permissions} = this.dependencies;
     if (this.session) {
       throw new Error('A camera session is already open');
     }
     if (this.fault === 'failed') {
       throw new Error('The camera device could not be opened');
     }
-    if (!this.permissions.isGranted('camera')) {
+    if (!permissions.isGranted('camera')) {
       throw new Error('openSession requires the camera permission');
     }
-    if (hasAudio && !this.permissions.isGranted('microphone')) {
+    if (hasAudio && !permissions.isGranted('microphone')) {
       throw new Error('hasAudio (true) requires the microphone permission');
     }
     if (hasCabinCamera && !this.isDualCameraSupported) {
@@ -161,8 +181,7 @@ export class FakeCameraProvider implements CameraProvider {
       throw new Error('camera (cabin) is not part of the session');
     }
     const recorder: FakeVideoRecorder = new FakeVideoRecorder({
-      clock: this.clock,
-      fileSystem: this.fileSystem,
+      ...this.dependencies,
       videoSource: this.videoSource,
       configuration: session.configuration,
       camera,

@@ -28,3 +28,32 @@ it('leaves monotonic time alone when the wall clock jumps', () => {
 
   expect([clock.getTimestamp(), clock.getMonotonicMs()]).toEqual([2000, 0]);
 });
+
+describe('while app timers are suspended', () => {
+  function createSuspendedClock() {
+    const clock = new FakeClock();
+    const callback = jest.fn();
+    clock.areAppTimersSuspended = () => true;
+    return {clock, callback};
+  }
+
+  it('runs system timers', async () => {
+    const {clock, callback} = createSuspendedClock();
+    clock.setSystemTimeout(callback, 10);
+
+    await clock.advance(10);
+
+    expect(callback).toHaveBeenCalledTimes(1);
+  });
+
+  it('runs an overdue app timer only after the suspension', async () => {
+    const {clock, callback} = createSuspendedClock();
+    clock.setTimeout(() => callback(clock.getMonotonicMs()), 10);
+    await clock.advance(500);
+
+    clock.areAppTimersSuspended = () => false;
+    await clock.advance(0);
+
+    expect(callback.mock.calls).toEqual([[500]]);
+  });
+});

@@ -15,6 +15,7 @@ export interface FakeClockOptions {
 interface Timer {
   dueMs: number;
   callback: () => void;
+  owner: 'app' | 'system';
 }
 
 /** A clock that moves only when `advance` is called. */
@@ -22,6 +23,8 @@ export class FakeClock implements Clock {
   timeZone: string;
   /** False lets time pass during tracked operations, as it does in real life. */
   waitsForOperations = true;
+  /** While this returns true, the timers of `setTimeout` wait and those of the system still run. */
+  areAppTimersSuspended: () => boolean = () => false;
 
   private monotonicMs = 0;
   private originTimestamp: number;
@@ -53,29 +56,48 @@ export class FakeClock implements Clock {
   }
 
   setTimeout(callback: () => void, delayMs: number): Unsubscribe {
-    const timer = {dueMs: this.monotonicMs + Math.max(0, delayMs), callback};
-    const laterIndex = this.timers.findIndex(({dueMs}) => dueMs > timer.dueMs);
-    this.timers.splice(laterIndex === -1 ? this.timers.length : laterIndex, 0, timer);
-    return () => {
-      this.timers = this.timers.filter(other => other !== timer);
-    };
+    return this.addTimer('app', callback, delayMs);
   }
 
+  /** For simulated hardware, which goes on while the app's timers are suspended. */
+  setSystemTimeout(callback: () => void, delayMs: number): Unsubscribe {
+    return this.addTimer('system', callback, delayMs);
+  }
+
+  /** Repeats a `setSystemTimeout`. */
   setInterval(callback: () => void, intervalMs: number): Unsubscribe {
     const runCallback = (): void => {
-      cancelTimer = this.setTimeout(runCallback, intervalMs);
+      cancelTimer = this.setSystemTimeout(runCallback, intervalMs);
       callback();
     };
-    let cancelTimer = this.setTimeout(runCallback, intervalMs);
+    let cancelTimer = this.setSystemTimeout(runCallback, intervalMs);
     return () => cancelTimer();
+  }
+
+  /** Waits as simulated hardware does. A `delayMs` of 0 needs no `advance`. */
+  async waitForSystem(delayMs: number, signal?: AbortSignal): Promise<void> {
+    signal?.throwIfAborted();
+    if (delayMs === 0) {
+      return;
+    }
+    await new Promise<void>((resolve, reject) => {
+      const abortWait = (): void => {
+        cancelTimer();
+        reject(signal?.reason);
+      };
+      const cancelTimer = this.setSystemTimeout(() => {
+        signal?.removeEventListener('abort', abortWait);
+        resolve();
+      }, delayMs);
+      signal?.addEventListener('abort', abortWait);
+    });
   }
 
   /** Runs the timers that fall due in order, and settles the work of each before the next. */
   async advance(durationMs: number): Promise<void> {
     const endMs = this.monotonicMs + durationMs;
     await this.settle();
-    for (let timer = this.timers[0]; timer && timer.dueMs <= endMs; timer = this.timers[0]) {
-      this.timers.shift();
+    for (let timer = this.takeDueTimer(endMs); timer; timer = this.takeDueTimer(endMs)) {
       this.monotonicMs = Math.max(this.monotonicMs, timer.dueMs);
       timer.callback();
       await this.settle();
@@ -109,5 +131,21 @@ export class FakeClock implements Clock {
 
   cancelAllTimers(): void {
     this.timers = [];
+  }
+
+  private addTimer(owner: Timer['owner'], callback: () => void, delayMs: number): Unsubscribe {
+    const timer = {dueMs: this.monotonicMs + Math.max(0, delayMs), callback, owner};
+    const laterIndex = this.timers.findIndex(({dueMs}) => dueMs > timer.dueMs);
+    this.timers.splice(laterIndex === -1 ? this.timers.length : laterIndex, 0, timer);
+    return () => {
+      this.timers = this.timers.filter(other => other !== timer);
+    };
+  }
+
+  private takeDueTimer(endMs: number): Timer | undefined {
+    const isSuspended = this.areAppTimersSuspended();
+    const index = this.timers.findIndex(({owner}) => owner === 'system' || !isSuspended);
+    const isDue = (this.timers[index]?.dueMs ?? Infinity) <= endMs;
+    return isDue ? this.timers.splice(index, 1)[0] : undefined;
   }
 }

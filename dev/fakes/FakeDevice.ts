@@ -1,6 +1,9 @@
 import type {Device, HapticPattern} from '../../src/platform/device';
 
+export type OperatingSystem = 'ios' | 'android';
+
 export class FakeDevice implements Device {
+  operatingSystem: OperatingSystem = 'ios';
   manufacturer = 'apple';
   hasBackgroundAccelerometer = true;
   locales = ['en-US'];
@@ -8,6 +11,12 @@ export class FakeDevice implements Device {
   firstWeekday = 7;
   isKeptAwake = false;
   readonly playedHaptics: HapticPattern[] = [];
+
+  setOperatingSystem(operatingSystem: OperatingSystem): void {
+    this.operatingSystem = operatingSystem;
+    this.manufacturer = operatingSystem === 'ios' ? 'apple' : 'xiaomi';
+    this.hasBackgroundAccelerometer = operatingSystem === 'ios';
+  }
 
   getLocales(): string[] {
     return this.locales;

@@ -62,7 +62,7 @@ export class FakeHttpClient implements HttpClient {
       throw createNetworkError();
     }
     if (fault === 'stalled') {
-      await this.waitForDelay(Infinity, signal);
+      await this.clock.waitForSystem(Infinity, signal);
     }
     const response = await this.clock.trackOperation(this.exchangeMessages(request, signal));
     signal.throwIfAborted();
@@ -79,7 +79,7 @@ export class FakeHttpClient implements HttpClient {
     const body = await reader.read(startByte, endByte - startByte);
     const stepBytes = ((this.uploadBytesPerSecond ?? Infinity) * PROGRESS_INTERVAL_MS) / 1000;
     for (let sentBytes = stepBytes; sentBytes < body.length; sentBytes += stepBytes) {
-      await this.waitForDelay(PROGRESS_INTERVAL_MS, signal);
+      await this.clock.waitForSystem(PROGRESS_INTERVAL_MS, signal);
       onProgress(Math.round(sentBytes));
     }
     const {status, headers} = await this.sendRequest({...request, body, signal});
@@ -121,21 +121,6 @@ export class FakeHttpClient implements HttpClient {
       headers: Object.fromEntries(response.headers),
       body: new Uint8Array(await response.arrayBuffer()),
     };
-  }
-
-  private waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-    return new Promise((resolve, reject) => {
-      signal.throwIfAborted();
-      const abortDelay = (): void => {
-        cancelTimer();
-        reject(signal.reason);
-      };
-      const cancelTimer = this.clock.setTimeout(() => {
-        signal.removeEventListener('abort', abortDelay);
-        resolve();
-      }, delayMs);
-      signal.addEventListener('abort', abortDelay);
-    });
   }
 }
 

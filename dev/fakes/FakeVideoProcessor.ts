@@ -1,8 +1,20 @@
 import type {TranscodeOptions, VideoProcessor} from '../../src/platform/videoProcessor';
+import type {FakeAppLifecycle} from './FakeAppLifecycle';
+import type {FakeClock} from './FakeClock';
+import type {FakeDevice} from './FakeDevice';
 import type {FakeFileSystem} from './FakeFileSystem';
+import type {Latencies} from './latencies';
 
 /** The start-of-image and end-of-image markers. */
 const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+
+interface FakeVideoProcessorDependencies {
+  appLifecycle: FakeAppLifecycle;
+  clock: FakeClock;
+  device: FakeDevice;
+  fileSystem: FakeFileSystem;
+  latencies: Latencies;
+}
 
 /** Has no codec: a frame is an empty JPEG, and a transcode copies the input without its padding. */
 export class FakeVideoProcessor implements VideoProcessor {
@@ -11,11 +23,13 @@ export class FakeVideoProcessor implements VideoProcessor {
   readonly extractedFrames: {videoPath: string; offsetS: number; outputPath: string}[] = [];
   readonly transcodes: {inputPath: string; outputPath: string; options: TranscodeOptions}[] = [];
 
-  constructor(private readonly fileSystem: FakeFileSystem) {}
+  constructor(private readonly dependencies: FakeVideoProcessorDependencies) {}
 
   async extractFrame(videoPath: string, offsetS: number, outputPath: string): Promise<void> {
+    const {clock, fileSystem, latencies} = this.dependencies;
     await this.requireDecodableFile(videoPath);
-    this.fileSystem.writeFile(outputPath, EMPTY_JPEG);
+    await clock.waitForSystem(latencies.extractFrameMs);
+    fileSystem.writeFile(outputPath, EMPTY_JPEG);
     this.extractedFrames.push({videoPath, offsetS, outputPath});
   }
 
@@ -25,17 +39,21 @@ export class FakeVideoProcessor implements VideoProcessor {
     options: TranscodeOptions,
     signal?: AbortSignal,
   ): Promise<void> {
+    const {appLifecycle, clock, device, fileSystem, latencies} = this.dependencies;
     await this.requireDecodableFile(inputPath);
-    const {content} = this.fileSystem.getFile(inputPath);
+    const {content} = fileSystem.getFile(inputPath);
     const bytes = await content.read(0, content.sizeBytes);
-    signal?.throwIfAborted();
-    this.fileSystem.writeFile(outputPath, bytes);
-    this.fileSystem.padFile(outputPath, 1);
+    await clock.waitForSystem(latencies.transcodeMs, signal);
+    if (device.operatingSystem === 'ios' && !appLifecycle.isForeground()) {
+      throw new Error('iOS interrupts a transcode in the background');
+    }
+    fileSystem.writeFile(outputPath, bytes);
+    fileSystem.padFile(outputPath, 1);
     this.transcodes.push({inputPath, outputPath, options});
   }
 
   private async requireDecodableFile(path: string): Promise<void> {
-    if (this.isFailing || !(await this.fileSystem.getSizeBytes(path))) {
+    if (this.isFailing || !(await this.dependencies.fileSystem.getSizeBytes(path))) {
       throw new Error(`The video at path (${path}) cannot be decoded`);
     }
   }

@@ -4,6 +4,7 @@ import type {CameraConfiguration, VideoRecorder} from '../../src/platform/camera
 import type {Unsubscribe} from '../../src/platform/subscription';
 import type {FakeClock} from './FakeClock';
 import type {FakeFileSystem} from './FakeFileSystem';
+import type {Latencies} from './latencies';
 import type {VideoFileEncoder, VideoSource} from './videoSource';
 
 const WRITE_INTERVAL_MS = 1000;
@@ -11,6 +12,7 @@ const WRITE_INTERVAL_MS = 1000;
 export interface FakeRecorderOptions {
   clock: FakeClock;
   fileSystem: FakeFileSystem;
+  latencies: Latencies;
   videoSource: VideoSource;
   configuration: CameraConfiguration;
   camera: CameraRole;
@@ -38,6 +40,7 @@ export class FakeVideoRecorder implements VideoRecorder {
     if (this.encoder) {
       throw new Error(`The recorder for path (${path}) has already been started`);
     }
+    await clock.waitForSystem(this.options.latencies.startRecorderMs);
     this.options.requireAvailableCamera();
     if (this.options.isStalled()) {
       return new Promise(() => undefined);
@@ -52,7 +55,7 @@ export class FakeVideoRecorder implements VideoRecorder {
     this.startMs = clock.getMonotonicMs();
     this.cancelTimers = [
       clock.setInterval(() => this.writeFrames(), WRITE_INTERVAL_MS),
-      clock.setTimeout(() => void this.stop(), this.options.maxDurationS * 1000),
+      clock.setSystemTimeout(() => void this.stop(), this.options.maxDurationS * 1000),
     ];
   }
 
@@ -71,10 +74,17 @@ export class FakeVideoRecorder implements VideoRecorder {
     this.isRecording = false;
     this.cancelTimers.forEach(cancelTimer => cancelTimer());
     const finalization = this.lastWrite.then(() => this.encoder?.finalize());
-    this.options.clock.trackOperation(finalization).then(
-      () => this.onFinished(error),
-      (writeError: Error) => this.onFinished(writeError),
+    void this.reportEnd(finalization, error);
+  }
+
+  private async reportEnd(finalization: Promise<void>, error: Error | null): Promise<void> {
+    const {clock, latencies} = this.options;
+    const firstError = await clock.trackOperation(finalization).then(
+      () => error,
+      (writeError: Error) => writeError,
     );
+    await clock.waitForSystem(latencies.closeFileMs);
+    this.onFinished(firstError);
   }
 
   private writeFrames(): void {

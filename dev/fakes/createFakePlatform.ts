@@ -6,7 +6,7 @@ import {FakeAppLifecycle} from './FakeAppLifecycle';
 import {FakeBatteryMonitor} from './FakeBatteryMonitor';
 import {FakeCameraProvider} from './FakeCameraProvider';
 import {FakeClock} from './FakeClock';
-import {FakeDevice} from './FakeDevice';
+import {FakeDevice, type OperatingSystem} from './FakeDevice';
 import {FakeFileSystem} from './FakeFileSystem';
 import {FakeHttpClient} from './FakeHttpClient';
 import {FakeLocationProvider} from './FakeLocationProvider';
@@ -15,6 +15,7 @@ import {FakePermissionProvider} from './FakePermissionProvider';
 import {FakeSecureStore} from './FakeSecureStore';
 import {FakeShareSheet} from './FakeShareSheet';
 import {FakeVideoProcessor} from './FakeVideoProcessor';
+import {type Latencies, NO_LATENCIES} from './latencies';
 import {SqlJsConnection} from './SqlJsConnection';
 import {createBlankVideoSource, type VideoSource} from './videoSource';
 
@@ -29,6 +30,7 @@ export interface FakePlatform extends Platform {
   device: FakeDevice;
   fileSystem: FakeFileSystem;
   httpClient: FakeHttpClient;
+  latencies: Latencies;
   location: FakeLocationProvider;
   network: FakeNetworkMonitor;
   permissions: FakePermissionProvider;
@@ -40,6 +42,8 @@ export interface FakePlatform extends Platform {
 
 export interface FakePlatformOptions {
   serverUrl?: string;
+  operatingSystem?: OperatingSystem;
+  latencies?: Latencies;
   clock?: FakeClock;
   fileSystem?: FakeFileSystem;
   secureStore?: FakeSecureStore;
@@ -51,6 +55,8 @@ export interface FakePlatformOptions {
 export async function createFakePlatform(options: FakePlatformOptions = {}): Promise<FakePlatform> {
   const {
     serverUrl = 'http://server.invalid',
+    operatingSystem = 'ios',
+    latencies = NO_LATENCIES,
     clock = new FakeClock(),
     fileSystem = new FakeFileSystem(),
     secureStore = new FakeSecureStore(),
@@ -61,6 +67,10 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
   const device = new FakeDevice();
   const network = new FakeNetworkMonitor();
   const permissions = new FakePermissionProvider();
+  const hardware = {appLifecycle, clock, device, fileSystem, latencies, permissions};
+  device.setOperatingSystem(operatingSystem);
+  clock.areAppTimersSuspended = () =>
+    device.operatingSystem === 'android' && !appLifecycle.isForeground();
   return {
     serverUrl,
     mapTileSource: {
@@ -75,18 +85,19 @@ export async function createFakePlatform(options: FakePlatformOptions = {}): Pro
     battery: new FakeBatteryMonitor(),
     billing: new FakeBillingProvider(clock),
     bluetooth: new FakeBluetoothProvider(clock),
-    camera: new FakeCameraProvider(clock, fileSystem, permissions, videoSource),
+    camera: new FakeCameraProvider(hardware, videoSource),
     clock,
     device,
     fileSystem,
     httpClient: new FakeHttpClient(clock, network, fileSystem),
+    latencies,
     location: new FakeLocationProvider(permissions, appLifecycle),
     network,
     permissions,
     secureStore,
     shareSheet: new FakeShareSheet(fileSystem),
     sqlite,
-    videoProcessor: new FakeVideoProcessor(fileSystem),
+    videoProcessor: new FakeVideoProcessor(hardware),
 
     CameraPreview: () => null,
     DateTimePicker: () => null,
@@ -105,6 +116,8 @@ export async function relaunchFakePlatform(platform: FakePlatform): Promise<Fake
   const databaseFile = platform.sqlite.kill();
   const nextPlatform = await createFakePlatform({
     serverUrl: platform.serverUrl,
+    operatingSystem: platform.device.operatingSystem,
+    latencies: platform.latencies,
     clock: new FakeClock({timestamp: clock.getTimestamp(), timeZone: clock.timeZone}),
     fileSystem: new FakeFileSystem(new Map(fileSystem.files)),
     secureStore: new FakeSecureStore(new Map(platform.secureStore.items)),
