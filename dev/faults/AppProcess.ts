@@ -14,6 +14,7 @@ const GUARDED_CAPABILITIES = [
 const FACTORY_METHOD = /^(openReader|openWriter|openSession|createRecorder)$/;
 const READ_METHOD = /^(get|list|read|compute|supports|openReader|close)/;
 const SYNCHRONOUS_METHOD = 'getUri';
+const MAX_OPEN_SEGMENT_COUNT = 10;
 
 type Method = (...parameters: unknown[]) => Promise<unknown>;
 
@@ -40,7 +41,16 @@ export class AppProcess {
     const launch = createServices({...this.platform, ...guardedCapabilities}).then(services => {
       this.services = services;
     });
-    await Promise.race([launch, this.platform.clock.settle()]);
+    const {clock, latencies} = this.platform;
+    await Promise.race([launch, clock.settle()]);
+    // Recovery takes a photo from each segment that was open.
+    for (
+      let count = 0;
+      count < MAX_OPEN_SEGMENT_COUNT && !this.services && !this.isKilled;
+      count++
+    ) {
+      await clock.advance(latencies.extractFrameMs);
+    }
   }
 
   /** From now on no operation starts, and the camera writes no more. */

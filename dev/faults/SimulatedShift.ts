@@ -7,6 +7,8 @@ import {
   relaunchFakePlatform,
 } from '../fakes/createFakePlatform';
 import {FakeClock} from '../fakes/FakeClock';
+import type {OperatingSystem} from '../fakes/FakeDevice';
+import {PHONE_LATENCIES} from '../fakes/latencies';
 import {createSyntheticVideoSource} from '../fakes/syntheticVideoSource';
 import type {ServerProcess} from '../server/testing/startServerProcess';
 import {offsetCoordinates} from '../simulator/displacement';
@@ -44,7 +46,10 @@ export class SimulatedShift {
   private isDriving = true;
   private nextMotion: MotionPhase | null = null;
 
-  constructor(private readonly server: ServerProcess) {
+  constructor(
+    private readonly server: ServerProcess,
+    private readonly operatingSystem: OperatingSystem,
+  ) {
     this.network = new FaultyNetwork(server, fault => this.countFault(fault));
   }
 
@@ -85,6 +90,8 @@ export class SimulatedShift {
     await server.setClockOffset(0);
     const platform = await createFakePlatform({
       serverUrl: server.url,
+      operatingSystem: this.operatingSystem,
+      latencies: PHONE_LATENCIES,
       clock: new FakeClock({timestamp: SHIFT_TIMESTAMP}),
       videoSource: createSyntheticVideoSource(),
     });

@@ -16,7 +16,7 @@ export function startShiftServer(): Promise<ServerProcess> {
 }
 
 export async function runShift(server: ServerProcess, seed: number): Promise<ShiftResult> {
-  const shift = new SimulatedShift(server);
+  const shift = new SimulatedShift(server, seed % 2 === 0 ? 'android' : 'ios');
   const {services, platform} = await shift.runPlan(createShiftPlan(seed));
   const {ledger} = shift;
   const outcome = {services, fileSystem: platform.fileSystem, ledger};

@@ -34,10 +34,7 @@ export function applyConditions(conditions: ConditionsStore, platform: FakePlatf
   followCondition('permissions', statuses => (platform.permissions.statuses = {...statuses}));
   followCondition('isLocationEnabled', isEnabled => (location.isEnabled = isEnabled));
   followCondition('appState', appState => appLifecycle.setForeground(appState === 'foreground'));
-  followCondition('system', system => {
-    device.manufacturer = system === 'ios' ? 'apple' : 'xiaomi';
-    device.hasBackgroundAccelerometer = system === 'ios';
-  });
+  followCondition('system', system => device.setOperatingSystem(system));
   followCondition('locale', locale => (device.locales = [locale]));
   followCondition('theme', theme => Appearance.setColorScheme(theme));
   followCondition('textScale', applyTextScale);
