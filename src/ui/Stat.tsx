@@ -19,7 +19,7 @@ interface StatProps {
   label?: string;
   size?: keyof typeof SIZE_VARIANTS;
   color?: ColorName;
-  /** For a row that can neither wrap nor scroll: only the label follows the text size. */
+  /** For a row that can neither wrap nor scroll: only the label grows with the text size, by 10%. */
   hasFixedSize?: boolean;
   testID?: string;
 }
@@ -43,7 +43,12 @@ export function Stat({
       style={styles.stat}
     >
       {label !== undefined && (
-        <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={hasFixedSize ? 1.1 : 1.3}
+        >
           {label}
         </Text>
       )}
