@@ -3,6 +3,14 @@ import {DAY_MS, HOUR_MS} from '../durations';
 export const LINK_ID_LENGTH = 22;
 export const MAX_ACTIVE_LINK_COUNT = 50;
 export const MAX_LINK_LIFETIME_MS = 7 * DAY_MS;
+export const HIDDEN_END_RADIUS_M = 200;
+
+/** The part of the route that a link shows. Both ends of the period are inclusive. */
+export interface LinkScope {
+  fromTimestamp: number;
+  toTimestamp: number;
+  hidesEnds: boolean;
+}
 
 export const LINK_EXPIRIES = ['hour', 'day', 'week', 'period_end'] as const;
 

@@ -2,45 +2,24 @@ import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {DAY_MS, HOUR_MS} from '@dashcam/core/durations';
 import {MAX_ACTIVE_LINK_COUNT} from '@dashcam/core/links/linkRules';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
-import {TestClient} from '../../../dev/server/testing/TestClient';
-import {createLinkRequest} from '../../../dev/server/testing/testLinks';
+import {cancelLink, createLink, fetchLinkStatus} from '../../../dev/server/testing/testLinks';
 import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {purgeExpiredRecords} from '../retention/purge';
 import {STATUS_LIMIT} from './linkLimits';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   await server.context.database.deleteFrom('rateLimits').execute();
   owner = await signIn(server);
 });
 
-afterAll(() => server.close());
-
-function createLink(overrides = {}) {
-  return owner.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest(overrides)});
-}
-
-function cancelLink(link) {
-  return owner.callEndpoint(linkEndpoints.cancelLink, {params: {linkId: link.id}});
-}
-
-function getStatus(link) {
-  const holder = new TestClient(server.url);
-  return holder.callEndpoint(linkEndpoints.getLinkStatus, {params: {linkId: link.id}});
-}
-
 describe('createLink', () => {
   it('returns a URL that ends in 22 random characters', async () => {
-    const urls = [(await createLink()).url, (await createLink()).url];
+    const urls = [(await createLink(owner)).url, (await createLink(owner)).url];
 
     expect(urls[0]).toMatch(/\/s\/[A-Za-z0-9]{22}$/);
     expect(urls[1]).not.toBe(urls[0]);
@@ -52,7 +31,7 @@ describe('createLink', () => {
     ['week', 7 * DAY_MS],
     ['period_end', 3 * HOUR_MS],
   ])('gives expiry %s a lifetime of %d ms', async (expiry, lifetimeMs) => {
-    const link = await createLink({expiry, toTimestamp: TEST_TIMESTAMP + 3 * HOUR_MS});
+    const link = await createLink(owner, {expiry, toTimestamp: TEST_TIMESTAMP + 3 * HOUR_MS});
 
     expect(link.expiresAt).toBe(TEST_TIMESTAMP + lifetimeMs);
   });
@@ -68,17 +47,19 @@ describe('createLink', () => {
     ['an unknown timeZone', {timeZone: 'Mars/Olympus'}],
     ["the reader's own timeZone", {timeZone: 'local'}],
   ])('refuses %s', async (_name, overrides) => {
-    await expect(createLink(overrides)).rejects.toMatchObject({code: 'invalid_request'});
+    await expect(createLink(owner, overrides)).rejects.toMatchObject({code: 'invalid_request'});
   });
 
   it('refuses a free account', async () => {
     server.clock.offsetMs = 30 * DAY_MS;
 
-    await expect(createLink()).rejects.toMatchObject({code: 'plan_required'});
+    await expect(createLink(owner)).rejects.toMatchObject({code: 'plan_required'});
   });
 
   it('stops at MAX_ACTIVE_LINK_COUNT, also for concurrent requests', async () => {
-    await Promise.allSettled(Array.from({length: MAX_ACTIVE_LINK_COUNT + 3}, () => createLink()));
+    await Promise.allSettled(
+      Array.from({length: MAX_ACTIVE_LINK_COUNT + 3}, () => createLink(owner)),
+    );
 
     expect(await owner.callEndpoint(linkEndpoints.listLinks)).toHaveLength(MAX_ACTIVE_LINK_COUNT);
   });
@@ -86,9 +67,9 @@ describe('createLink', () => {
 
 describe('active links', () => {
   it('leave out expired and cancelled ones', async () => {
-    const expected = await createLink();
-    await createLink({expiry: 'hour'});
-    await cancelLink(await createLink());
+    const expected = await createLink(owner);
+    await createLink(owner, {expiry: 'hour'});
+    await cancelLink(owner, await createLink(owner));
     server.clock.offsetMs = HOUR_MS;
 
     expect(await owner.callEndpoint(linkEndpoints.listLinks)).toEqual([expected]);
@@ -96,18 +77,18 @@ describe('active links', () => {
 
   it('can be cancelled after the plan has lapsed', async () => {
     server.clock.offsetMs = 29 * DAY_MS;
-    const link = await createLink({expiry: 'week'});
+    const link = await createLink(owner, {expiry: 'week'});
     server.clock.offsetMs = 31 * DAY_MS;
-    await getStatus(link);
+    await fetchLinkStatus(server.url, link);
 
-    await cancelLink(link);
+    await cancelLink(owner, link);
 
-    await expect(getStatus(link)).rejects.toMatchObject({code: 'not_found'});
+    await expect(fetchLinkStatus(server.url, link)).rejects.toMatchObject({code: 'not_found'});
   });
 
   it('are the only ones that the purge keeps', async () => {
-    const {id} = await createLink();
-    await createLink({expiry: 'hour'});
+    const {id} = await createLink(owner);
+    await createLink(owner, {expiry: 'hour'});
     server.clock.offsetMs = HOUR_MS;
 
     await purgeExpiredRecords(server.context);
@@ -118,7 +99,7 @@ describe('active links', () => {
 });
 
 it.each(['/s/:linkId', '/v1/links/:linkId/status'])('limits %s for each address', async route => {
-  const url = server.url + route.replace(':linkId', (await createLink()).id);
+  const url = server.url + route.replace(':linkId', (await createLink(owner)).id);
   await (await fetch(url)).text();
   await server.context.database
     .updateTable('rateLimits')

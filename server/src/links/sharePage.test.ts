@@ -1,24 +1,15 @@
-import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
-
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
-import {createLinkRequest} from '../../../dev/server/testing/testLinks';
+import {cancelLink, createLink} from '../../../dev/server/testing/testLinks';
 
-let server: TestServer;
+const server = setUpTestServer({MAP_TILEJSON_URL: 'https://tiles.example.com/planet'});
 let owner;
 let link;
 
-function createLink(overrides = {}) {
-  return owner.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest(overrides)});
-}
-
 beforeAll(async () => {
-  server = await startTestServer({MAP_TILEJSON_URL: 'https://tiles.example.com/planet'});
   owner = await signIn(server);
-  link = await createLink();
+  link = await createLink(owner);
 });
-
-afterAll(() => server.close());
 
 it('is not cached, indexed or named as a referrer, and sets no cookie', async () => {
   const {headers} = await fetch(link.url);
@@ -66,9 +57,9 @@ it.each([
 });
 
 it('is the same for unknown, malformed, expired and cancelled links', async () => {
-  const expiredLink = await createLink({expiry: 'hour'});
-  const cancelledLink = await createLink();
-  await owner.callEndpoint(linkEndpoints.cancelLink, {params: {linkId: cancelledLink.id}});
+  const expiredLink = await createLink(owner, {expiry: 'hour'});
+  const cancelledLink = await createLink(owner);
+  await cancelLink(owner, cancelledLink);
   server.clock.offsetMs = 3_600_000;
 
   const pages = await Promise.all(

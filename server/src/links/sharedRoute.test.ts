@@ -1,53 +1,32 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {API_LIMITS} from '@dashcam/core/api/limits';
-import {linkEndpoints} from '@dashcam/core/api/linkEndpoints';
 import {tripEndpoints} from '@dashcam/core/api/tripEndpoints';
 import {DAY_MS} from '@dashcam/core/durations';
 import {getDistanceM} from '@dashcam/core/tracks/geodesy';
 
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
-import {TestClient} from '../../../dev/server/testing/TestClient';
-import {createLinkRequest} from '../../../dev/server/testing/testLinks';
+import {cancelLink, createLink, fetchLinkStatus} from '../../../dev/server/testing/testLinks';
 import {createCloudTrip, TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {createTestChunks} from '../../../dev/testing/createTestChunks';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
+import {purgeExpiredRecords} from '../retention/purge';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   owner = await signIn(server);
 });
 
-afterAll(() => server.close());
-
-function createLink(overrides = {}) {
-  return owner.callEndpoint(linkEndpoints.createLink, {body: createLinkRequest(overrides)});
-}
-
-function cancelLink(link) {
-  return owner.callEndpoint(linkEndpoints.cancelLink, {params: {linkId: link.id}});
-}
-
-function getStatus(link) {
-  const holder = new TestClient(server.url);
-  return holder.callEndpoint(linkEndpoints.getLinkStatus, {params: {linkId: link.id}});
-}
-
 async function getSharedTrips(link) {
-  const {routeParts} = await getStatus(link);
+  const {routeParts} = await fetchLinkStatus(server.url, link);
   const parts = await Promise.all(routeParts.map(async ({url}) => (await fetch(url)).json()));
   return parts.flat();
 }
 
 async function getRevisions(link) {
-  return (await getStatus(link)).routeParts.map(part => part.revision);
+  return (await fetchLinkStatus(server.url, link)).routeParts.map(part => part.revision);
 }
 
 async function getVertices(link) {
@@ -81,7 +60,7 @@ describe('the shared route', () => {
     const expected = [points[130].timestamp, points[250].timestamp];
 
     const vertices = await getVertices(
-      await createLink({fromTimestamp: expected[0], toTimestamp: expected[1]}),
+      await createLink(owner, {fromTimestamp: expected[0], toTimestamp: expected[1]}),
     );
 
     expect([vertices[0].timestamp, vertices.at(-1).timestamp]).toEqual(expected);
@@ -95,7 +74,10 @@ describe('the shared route', () => {
     await upload(owner);
 
     const vertices = await getVertices(
-      await createLink({fromTimestamp: points[200].timestamp, toTimestamp: points[400].timestamp}),
+      await createLink(owner, {
+        fromTimestamp: points[200].timestamp,
+        toTimestamp: points[400].timestamp,
+      }),
     );
 
     expect(getMinDistanceM(vertices, points[index])).toBeCloseTo(205, -1.3);
@@ -105,35 +87,62 @@ describe('the shared route', () => {
     const {points, upload} = createDrive();
     await upload(owner, 0, 3);
 
-    const vertices = await getVertices(await createLink());
+    const vertices = await getVertices(await createLink(owner));
 
     expect(getMinDistanceM(vertices, points[179])).toBeCloseTo(205, -1.3);
   });
 
-  it('withholds a trip whose first chunk has expired', async () => {
-    const {trip, upload} = createDrive();
-    await upload(owner);
-    server.clock.offsetMs = trip.startedAt + 15 * DAY_MS + 90_000 - TEST_TIMESTAMP;
+  it.each([
+    [true, 0],
+    [false, 1],
+  ])(
+    'with hidesEnds %s shows %d trips whose first chunk has not arrived',
+    async (hidesEnds, expectedCount) => {
+      await createDrive().upload(owner, 1);
 
-    expect(await getSharedTrips(await createLink())).toEqual([]);
-    expect(await getSharedTrips(await createLink({hidesEnds: false}))).toHaveLength(1);
-  });
+      expect(await getSharedTrips(await createLink(owner, {hidesEnds}))).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it("leaves out another account's trips", async () => {
     await createDrive().upload(await signIn(server));
 
-    expect(await getSharedTrips(await createLink())).toEqual([]);
+    expect(await getSharedTrips(await createLink(owner))).toEqual([]);
   });
 
   it('names neither the account nor the trip', async () => {
     const {trip, upload} = createDrive();
     await upload(owner);
-    const link = await createLink();
+    const link = await createLink(owner);
 
     const text = JSON.stringify([await getSharedTrips(link), await (await fetch(link.url)).text()]);
 
     const secrets = [owner.account.id, owner.account.email, trip.id, String(trip.startedAt)];
     expect(secrets.filter(secret => text.includes(secret))).toEqual([]);
+  });
+});
+
+describe('a trip whose first two chunks are past retention and purged', () => {
+  let points;
+  let vertices;
+
+  beforeEach(async () => {
+    const drive = createDrive({getHeadingDeg: index => (index < 150 ? 90 : 270)});
+    points = drive.points;
+    await drive.upload(owner);
+    server.clock.offsetMs = points[150].timestamp + 15 * DAY_MS - TEST_TIMESTAMP;
+    await purgeExpiredRecords(server.context);
+    vertices = await getVertices(await createLink(owner));
+  });
+
+  it('is shown from its first unexpired point', () => {
+    expect(vertices[0].timestamp).toBe(points[120].timestamp);
+  });
+
+  it('is still hidden where it passes its start', () => {
+    expect(getMinDistanceM(vertices, points[0])).toBeCloseTo(205, -1.3);
   });
 });
 
@@ -147,7 +156,7 @@ describe('the route parts of several days', () => {
     runningDrive = createDrive();
     await runningDrive.upload(owner, 0, 3);
     await earlierDrive.upload(owner);
-    link = await createLink({fromTimestamp: TEST_TIMESTAMP - 3 * DAY_MS, hidesEnds: false});
+    link = await createLink(owner, {fromTimestamp: TEST_TIMESTAMP - 3 * DAY_MS, hidesEnds: false});
   });
 
   it('hold each trip once, in order of start', async () => {
@@ -181,13 +190,13 @@ describe('the signed URL of a route part', () => {
     [
       ['its lifetime', () => (server.clock.offsetMs += API_LIMITS.signedUrlLifetimeMs)],
       ["the link's expiry", () => (server.clock.offsetMs += 60_000), 'period_end'],
-      ['a cancellation', cancelLink],
+      ['a cancellation', link => cancelLink(owner, link)],
       ['account deletion', () => owner.callEndpoint(accountEndpoints.deleteAccount)],
     ].map(([name, endAccess, expiry = 'day']) => ({name, endAccess, expiry})),
   )('is refused after $name', async ({endAccess, expiry}) => {
     await createDrive().upload(owner);
-    const link = await createLink({expiry, toTimestamp: TEST_TIMESTAMP + 60_000});
-    const [{url}] = (await getStatus(link)).routeParts;
+    const link = await createLink(owner, {expiry, toTimestamp: TEST_TIMESTAMP + 60_000});
+    const [{url}] = (await fetchLinkStatus(server.url, link)).routeParts;
     expect((await fetch(url)).status).toBe(200);
 
     await endAccess(link);

@@ -6,8 +6,8 @@ import {computeKeyedHash} from '../auth/keyedHash';
 import {createSignedUrl} from '../auth/signedUrl';
 import type {ServerContext} from '../context';
 import type {LinkRow} from './linkQueries';
-import {findPeriodAndEndChunks, type LinkTripRow, listLinkTrips} from './sharedRouteQueries';
-import {trimTripAsync} from './trimTripAsync';
+import {type LinkTripRow, listLinkChunks, listLinkTrips} from './sharedRouteQueries';
+import {trimTrip} from './trimTrip';
 
 export const SHARED_ROUTE_PATH = '/v1/shared-route';
 
@@ -33,8 +33,8 @@ export async function loadRoutePart(
   const trips = await listLinkTrips(database, link, timestamp);
   const sharedTrips: (SharedTrip | null)[] = [];
   for (const {key, vehicleType} of selectPartTrips(link, trips, partIndex)) {
-    const chunks = await findPeriodAndEndChunks(database, key, link, timestamp);
-    sharedTrips.push(await trimTripAsync({vehicleType, chunks}, link));
+    const chunks = await listLinkChunks(database, key, link, timestamp);
+    sharedTrips.push(await trimTrip(vehicleType, chunks, link));
   }
   return sharedTrips.filter(trip => trip !== null);
 }

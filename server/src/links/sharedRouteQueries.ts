@@ -12,6 +12,11 @@ export interface LinkTripRow {
   sizeBytes: number;
 }
 
+export interface LinkChunk extends RouteChunk {
+  /** An expired chunk only locates a hidden end, and is not shown. */
+  isExpired: boolean;
+}
+
 /** The trips that overlap the link's period, in order of start. */
 export function listLinkTrips(
   database: Database,
@@ -25,25 +30,27 @@ export function listLinkTrips(
     .execute();
 }
 
-/** One statement, so that the last chunk is never older than the period's chunks. */
-export function findPeriodAndEndChunks(
+/**
+ * In order: the trip's first and last chunk, and those that overlap the period. It is one statement,
+ * so that the last chunk is never older than the period's.
+ */
+export function listLinkChunks(
   database: Database,
   tripKey: number,
   link: LinkRow,
   timestamp: number,
-): Promise<RouteChunk[]> {
-  const chunks = database
-    .selectFrom('routeChunks')
-    .where('tripKey', '=', tripKey)
-    .where('expiresAt', '>', timestamp);
+): Promise<LinkChunk[]> {
+  const chunks = database.selectFrom('routeChunks').where('tripKey', '=', tripKey);
   const lastNumber = chunks.select('sequenceNumber').orderBy('sequenceNumber', 'desc').limit(1);
   return chunks
     .select(['sequenceNumber', 'data'])
+    .select(builder => builder('expiresAt', '<=', timestamp).$castTo<boolean>().as('isExpired'))
     .where(builder =>
       builder.or([
         builder('sequenceNumber', '=', 0),
         builder('sequenceNumber', '=', lastNumber),
         builder.and([
+          builder('expiresAt', '>', timestamp),
           builder('lastTimestamp', '>=', link.fromTimestamp),
           builder('firstTimestamp', '<=', link.toTimestamp),
         ]),

@@ -5,33 +5,22 @@ import {encodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
 import {sql} from 'kysely';
 
 import {populateAccount} from '../../../dev/server/testing/populateAccount';
+import {setUpTestServer} from '../../../dev/server/testing/setUpTestServer';
 import {signIn} from '../../../dev/server/testing/signIn';
-import {startTestServer, type TestServer} from '../../../dev/server/testing/startTestServer';
 import {
   createCloudTrip,
   createRouteChunk,
   TEST_TIMESTAMP,
 } from '../../../dev/server/testing/testRecords';
+import {uploadChunks} from '../../../dev/server/testing/testRequests';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
 
-let server: TestServer;
+const server = setUpTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
 beforeEach(async () => {
-  server.clock.offsetMs = 0;
   client = await signIn(server);
 });
-
-afterAll(() => server.close());
-
-function uploadChunks(trip, sequenceNumbers) {
-  const chunks = sequenceNumbers.map(sequenceNumber => createRouteChunk(trip, sequenceNumber));
-  return client.callEndpoint(tripEndpoints.uploadRoute, {body: {trip, chunks}});
-}
 
 function getRoute(trip) {
   return client.callEndpoint(tripEndpoints.getTripRoute, {params: {tripId: trip.id}});
@@ -55,11 +44,11 @@ describe('uploadRoute', () => {
     const endedTrip = {...trip, endedAt: trip.startedAt + 240_000};
 
     await Promise.all([
-      uploadChunks(endedTrip, [3]),
-      uploadChunks(trip, [2, 1, 1]),
-      uploadChunks(trip, [1, 2]),
+      uploadChunks(client, endedTrip, [3]),
+      uploadChunks(client, trip, [2, 1, 1]),
+      uploadChunks(client, trip, [1, 2]),
     ]);
-    await uploadChunks(trip, [0, 3]);
+    await uploadChunks(client, trip, [0, 3]);
 
     const chunks = [0, 1, 2, 3].map(sequenceNumber => createRouteChunk(trip, sequenceNumber));
     expect(await getRoute(trip)).toEqual({trip: endedTrip, chunks});
@@ -67,9 +56,9 @@ describe('uploadRoute', () => {
 
   it('accepts the end of a trip without chunks', async () => {
     const trip = createCloudTrip();
-    await uploadChunks(trip, [0]);
+    await uploadChunks(client, trip, [0]);
 
-    await uploadChunks({...trip, endedAt: TEST_TIMESTAMP}, []);
+    await uploadChunks(client, {...trip, endedAt: TEST_TIMESTAMP}, []);
 
     expect(await listTrips()).toMatchObject([{endedAt: TEST_TIMESTAMP, chunkCount: 1}]);
   });
@@ -87,7 +76,7 @@ describe('uploadRoute', () => {
   it('refuses more than maxChunksPerRequest', async () => {
     const sequenceNumbers = [...Array(API_LIMITS.maxChunksPerRequest + 1).keys()];
 
-    await expect(uploadChunks(createCloudTrip(), sequenceNumbers)).rejects.toThrow(
+    await expect(uploadChunks(client, createCloudTrip(), sequenceNumbers)).rejects.toThrow(
       'payload_too_large',
     );
   });
@@ -105,21 +94,21 @@ describe('uploadRoute', () => {
 
   it('refuses route once the account has reached routeQuotaBytes', async () => {
     const trip = createCloudTrip();
-    await uploadChunks(trip, [0]);
+    await uploadChunks(client, trip, [0]);
     await server.context.database
       .updateTable('trips')
       .set({sizeBytes: API_LIMITS.routeQuotaBytes})
       .where('id', '=', trip.id)
       .execute();
 
-    await expect(uploadChunks(trip, [1])).rejects.toThrow('quota_exceeded');
+    await expect(uploadChunks(client, trip, [1])).rejects.toThrow('quota_exceeded');
   });
 });
 
 describe('retention', () => {
   it('hides each chunk 15 days after its last point during the trial', async () => {
     const trip = createCloudTrip({startedAt: TEST_TIMESTAMP - 120_000});
-    await uploadChunks(trip, [0, 1]);
+    await uploadChunks(client, trip, [0, 1]);
 
     server.clock.offsetMs = 15 * DAY_MS - 30_000;
 
@@ -127,7 +116,7 @@ describe('retention', () => {
   });
 
   it('hides a trip whose last chunk has expired', async () => {
-    await uploadChunks(createCloudTrip(), [0]);
+    await uploadChunks(client, createCloudTrip(), [0]);
 
     server.clock.offsetMs = 15 * DAY_MS;
 
@@ -138,7 +127,7 @@ describe('retention', () => {
     server.clock.offsetMs = 31 * DAY_MS;
     const trip = createCloudTrip({startedAt: TEST_TIMESTAMP + 30 * DAY_MS});
 
-    await uploadChunks(trip, [0]);
+    await uploadChunks(client, trip, [0]);
 
     expect(await listTrips()).toMatchObject([{expiresAt: trip.startedAt + 59_000 + 5 * DAY_MS}]);
   });
@@ -146,7 +135,7 @@ describe('retention', () => {
   it('keeps the expiry that a chunk was given when the trial ends', async () => {
     server.clock.offsetMs = 29 * DAY_MS;
     const trip = createCloudTrip({startedAt: TEST_TIMESTAMP + 28 * DAY_MS});
-    await uploadChunks(trip, [0]);
+    await uploadChunks(client, trip, [0]);
 
     server.clock.offsetMs = 40 * DAY_MS;
 
@@ -154,7 +143,7 @@ describe('retention', () => {
   });
 
   it('accepts and drops a trip that is already past retention', async () => {
-    await uploadChunks(createCloudTrip({startedAt: TEST_TIMESTAMP - 16 * DAY_MS}), [0]);
+    await uploadChunks(client, createCloudTrip({startedAt: TEST_TIMESTAMP - 16 * DAY_MS}), [0]);
 
     expect(await listTrips()).toEqual([]);
   });
@@ -163,8 +152,8 @@ describe('retention', () => {
 describe('getPeriodRoutes', () => {
   it('returns only the chunks that overlap the period', async () => {
     const trip = createCloudTrip();
-    await uploadChunks(trip, [0, 1, 2, 3]);
-    await uploadChunks(createCloudTrip({startedAt: trip.startedAt - DAY_MS}), [0]);
+    await uploadChunks(client, trip, [0, 1, 2, 3]);
+    await uploadChunks(client, createCloudTrip({startedAt: trip.startedAt - DAY_MS}), [0]);
     const query = {fromTimestamp: trip.startedAt + 90_000, toTimestamp: trip.startedAt + 150_000};
 
     const routes = await client.callEndpoint(tripEndpoints.getPeriodRoutes, {query});
@@ -184,11 +173,11 @@ describe('getPeriodRoutes', () => {
 describe('deleteTrip', () => {
   it('refuses a late upload of the trip', async () => {
     const trip = createCloudTrip();
-    await uploadChunks(trip, [0]);
+    await uploadChunks(client, trip, [0]);
 
     await deleteTrip(trip);
 
-    await expect(uploadChunks(trip, [1])).rejects.toThrow('record_deleted');
+    await expect(uploadChunks(client, trip, [1])).rejects.toThrow('record_deleted');
   });
 
   it('drops the oldest tombstone past maxTombstonesPerAccount', async () => {
@@ -211,7 +200,9 @@ describe('deleteTrip', () => {
   it('leaves no trip when it runs concurrently with the first upload', async () => {
     const trips = Array.from({length: 20}, () => createCloudTrip());
 
-    await Promise.allSettled(trips.flatMap(trip => [uploadChunks(trip, [0]), deleteTrip(trip)]));
+    await Promise.allSettled(
+      trips.flatMap(trip => [uploadChunks(client, trip, [0]), deleteTrip(trip)]),
+    );
 
     expect(await listTrips()).toEqual([]);
   });

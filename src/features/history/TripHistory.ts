@@ -49,6 +49,7 @@ export class TripHistory {
     const startRefresh = async (): Promise<void> => void this.summarizer.refreshSummaries();
     recordingNotifier.subscribe('tripEnded', startRefresh);
     syncNotifier.subscribe('tripsRestored', startRefresh);
+    syncNotifier.subscribe('restoredTripsDeleted', async () => this.markChanged());
   }
 
   /** Increases when a loaded month or day may be out of date. */

@@ -33,7 +33,7 @@ export async function exportTripGpx(
   const file = await fileSystem.openWriter(path);
   try {
     await file.append(encoder.encode(gpx.formatHeader(trackName)));
-    await forEachTrackPage(database, {tripId: trip.id, sequenceNumber: 0}, points =>
+    await forEachTrackPage(database, {tripId: trip.id}, points =>
       file.append(encoder.encode(gpx.formatPoints(points))),
     );
     await file.append(encoder.encode(gpx.formatFooter()));

@@ -9,28 +9,36 @@ const PAGE_CHUNK_COUNT = 5;
 
 type ChunkRow = Pick<TrackChunk, 'sequenceNumber' | 'data'>;
 
+/** Without a first or a last number, the range reaches that end of the trip. */
+export interface ChunkRange {
+  tripId: string;
+  firstSequenceNumber?: number;
+  lastSequenceNumber?: number;
+}
+
 /**
- * Passes a trip's stored points to `onPoints`, a few minutes at a time. Returns the sequence
- * number at which a later call resumes.
+ * Passes the points of a trip's chunks to `onPoints`, and stops after the current page once `signal`
+ * is aborted. Returns the sequence number at which a later call resumes.
  */
 export async function forEachTrackPage(
   database: QueryExecutor,
-  start: Pick<TrackChunk, 'tripId' | 'sequenceNumber'>,
+  {tripId, firstSequenceNumber = 0, lastSequenceNumber = Number.MAX_SAFE_INTEGER}: ChunkRange,
   onPoints: (points: TrackPoint[]) => void | Promise<void>,
+  signal?: AbortSignal,
 ): Promise<number> {
-  let {sequenceNumber} = start;
+  let sequenceNumber = firstSequenceNumber;
   let chunks: ChunkRow[];
   do {
     chunks = await database.executeQuery<ChunkRow>(
       `SELECT sequence_number AS sequenceNumber, data FROM track_chunks
-      WHERE trip_id = ? AND sequence_number >= ? ORDER BY sequence_number LIMIT ?`,
-      [start.tripId, sequenceNumber, PAGE_CHUNK_COUNT],
+      WHERE trip_id = ? AND sequence_number BETWEEN ? AND ? ORDER BY sequence_number LIMIT ?`,
+      [tripId, sequenceNumber, lastSequenceNumber, PAGE_CHUNK_COUNT],
     );
     for (const chunk of chunks) {
-      await onPoints(decodeOrSkipChunk(start.tripId, chunk));
+      await onPoints(decodeOrSkipChunk(tripId, chunk));
       sequenceNumber = chunk.sequenceNumber + 1;
     }
-  } while (chunks.length === PAGE_CHUNK_COUNT);
+  } while (chunks.length === PAGE_CHUNK_COUNT && !signal?.aborted);
   return sequenceNumber;
 }
 

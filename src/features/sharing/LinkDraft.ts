@@ -1,6 +1,10 @@
 import {DAY_MS, MINUTE_MS} from '@dashcam/core/durations';
-import {getLinkExpiry, type LinkExpiry, MAX_LINK_LIFETIME_MS} from '@dashcam/core/links/linkRules';
-import type {LinkScope} from '@dashcam/core/links/trimTrip';
+import {
+  getLinkExpiry,
+  type LinkExpiry,
+  type LinkScope,
+  MAX_LINK_LIFETIME_MS,
+} from '@dashcam/core/links/linkRules';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 import {DateTime} from 'luxon';
 import {makeAutoObservable} from 'mobx';

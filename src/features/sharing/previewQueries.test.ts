@@ -1,46 +1,57 @@
-import {trimTrip} from '@dashcam/core/links/trimTrip';
-
 import {SqlJsConnection} from '../../../dev/fakes/SqlJsConnection';
-import {createTestChunks} from '../../../dev/testing/createTestChunks';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
 import {saveTestTrip} from '../../../dev/testing/saveTestTrip';
 import {openDatabase} from '../../database/openDatabase';
 import {loadLinkPreview} from './previewQueries';
 
-/** Turns back after 150 s, so it passes its start in the middle of `SCOPE`. */
+/** Turns back after 150 s, so it passes its start at 300 s. */
 const POINTS = createTestTrack({
-  pointCount: 600,
+  pointCount: 1200,
   getOverrides: index => ({headingDeg: index < 150 ? 90 : 270}),
 });
-const SCOPE = {
-  fromTimestamp: POINTS[200].timestamp,
-  toTimestamp: POINTS[400].timestamp,
-  hidesEnds: true,
-};
 
-async function loadPreview(tripAccountId, minTimestamp = 0) {
-  const database = await openDatabase(await SqlJsConnection.open());
-  await saveTestTrip(database, POINTS, {accountId: tripAccountId});
-  return loadLinkPreview(database, {accountId: 'owner', scope: SCOPE, minTimestamp});
+function createRequest(fromIndex, toIndex) {
+  const period = {
+    fromTimestamp: POINTS[fromIndex].timestamp,
+    toTimestamp: POINTS[toIndex].timestamp,
+  };
+  return {accountId: 'owner', scope: {...period, hidesEnds: true}};
 }
 
-it('trims as the server does', async () => {
-  const expected = trimTrip({vehicleType: 'car', chunks: createTestChunks(POINTS)}, SCOPE).routes;
+async function openDatabaseWithTrip(accountId) {
+  const database = await openDatabase(await SqlJsConnection.open());
+  await saveTestTrip(database, POINTS, {accountId});
+  return database;
+}
 
-  const {routes} = await loadPreview('owner');
+it("hides a pass by the trip's start, which is outside the period", async () => {
+  const database = await openDatabaseWithTrip('owner');
 
-  expect(routes).toHaveLength(2);
-  expect(routes).toEqual(expected);
+  const actual = await loadLinkPreview(database, createRequest(200, 400));
+
+  expect(actual).toMatchObject({routes: {length: 2}, distanceM: expect.closeTo(1600, -2)});
 });
 
 it('leaves out and counts a guest trip', async () => {
-  expect(await loadPreview(null)).toMatchObject({routes: [], guestTripCount: 1});
+  const actual = await loadLinkPreview(await openDatabaseWithTrip(null), createRequest(200, 400));
+
+  expect(actual).toMatchObject({routes: [], guestTripCount: 1});
 });
 
 it("ignores another account's trip", async () => {
-  expect(await loadPreview('other')).toMatchObject({routes: [], guestTripCount: 0});
+  const actual = await loadLinkPreview(
+    await openDatabaseWithTrip('other'),
+    createRequest(200, 400),
+  );
+
+  expect(actual).toMatchObject({routes: [], guestTripCount: 0});
 });
 
-it('withholds a trip whose start is past retention', async () => {
-  expect((await loadPreview('owner', POINTS[100].timestamp)).routes).toEqual([]);
+it('stops after the current page of chunks when signal is aborted', async () => {
+  const database = await openDatabaseWithTrip('owner');
+  const request = {...createRequest(360, 1100), signal: AbortSignal.abort()};
+
+  const {distanceM} = await loadLinkPreview(database, request);
+
+  expect(distanceM).toBeCloseTo(3000, -2);
 });

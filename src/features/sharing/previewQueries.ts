@@ -1,10 +1,11 @@
-import type {RouteChunk} from '@dashcam/core/api/tripRoute';
+import type {LinkScope} from '@dashcam/core/links/linkRules';
 import {type SharedTotals, type SharedTrip, sumSharedTrips} from '@dashcam/core/links/sharedTrip';
-import {type LinkScope, trimTrip} from '@dashcam/core/links/trimTrip';
+import {TripTrimmer} from '@dashcam/core/links/TripTrimmer';
 import type {VehicleType} from '@dashcam/core/vehicleType';
 
 import type {QueryExecutor} from '../../database/Database';
 import {VISIBLE_TRIP_CONDITION} from '../account/tripVisibility';
+import {type ChunkRange, forEachTrackPage} from '../history/forEachTrackPage';
 
 export interface LinkPreview extends SharedTotals {
   /** Trips of the period that were recorded as a guest, and so are not in the cloud. */
@@ -14,14 +15,12 @@ export interface LinkPreview extends SharedTotals {
 interface PreviewRequest {
   accountId: string | null;
   scope: LinkScope;
-  /** The start of cloud retention. */
-  minTimestamp: number;
-  /** Once it is aborted, the remaining trips are skipped. */
+  /** Once it is aborted, the rest of the route is skipped. */
   signal?: AbortSignal;
 }
 
-interface PeriodTrip {
-  id: string;
+/** A trip, with the range of its chunks that overlap the period. */
+interface PeriodTrip extends Required<ChunkRange> {
   accountId: string | null;
   vehicleType: VehicleType;
 }
@@ -30,27 +29,43 @@ function listPeriodTrips(
   database: QueryExecutor,
   {accountId, scope}: PreviewRequest,
 ): Promise<PeriodTrip[]> {
+  const period = [scope.toTimestamp, scope.fromTimestamp];
   return database.executeQuery<PeriodTrip>(
-    `SELECT id, account_id AS accountId, vehicle_type AS vehicleType FROM trips
+    `SELECT id AS tripId, account_id AS accountId, vehicle_type AS vehicleType,
+      MIN(sequence_number) AS firstSequenceNumber, MAX(sequence_number) AS lastSequenceNumber
+    FROM trips CROSS JOIN track_chunks ON trip_id = id
     WHERE ${VISIBLE_TRIP_CONDITION} AND started_at <= ? AND (ended_at IS NULL OR ended_at >= ?)
-    ORDER BY started_at`,
-    [accountId, scope.toTimestamp, scope.fromTimestamp],
+      AND from_timestamp <= ? AND to_timestamp >= ?
+    GROUP BY id ORDER BY started_at`,
+    [accountId, ...period, ...period],
   );
 }
 
-function listPeriodAndEndChunks(
+async function findEndChunk(
   database: QueryExecutor,
   tripId: string,
-  {scope, minTimestamp}: PreviewRequest,
-): Promise<RouteChunk[]> {
-  return database.executeQuery<RouteChunk>(
-    `SELECT sequence_number AS sequenceNumber, data FROM track_chunks
-    WHERE trip_id = ? AND to_timestamp >= ? AND (
-      (to_timestamp >= ? AND from_timestamp <= ?)
-      OR sequence_number IN (0, (SELECT MAX(sequence_number) FROM track_chunks WHERE trip_id = ?))
-    ) ORDER BY sequence_number`,
-    [tripId, minTimestamp, scope.fromTimestamp, scope.toTimestamp, tripId],
+  order: 'ASC' | 'DESC',
+): Promise<Uint8Array | undefined> {
+  const [chunk] = await database.executeQuery<{data: Uint8Array}>(
+    `SELECT data FROM track_chunks WHERE trip_id = ? ORDER BY sequence_number ${order} LIMIT 1`,
+    [tripId],
   );
+  return chunk?.data;
+}
+
+async function trimTrip(
+  database: QueryExecutor,
+  trip: PeriodTrip,
+  {scope, signal}: PreviewRequest,
+): Promise<SharedTrip | null> {
+  const first = await findEndChunk(database, trip.tripId, 'ASC');
+  const last = await findEndChunk(database, trip.tripId, 'DESC');
+  if (!first || !last) {
+    return null;
+  }
+  const trimmer = new TripTrimmer(trip.vehicleType, {first, last}, scope);
+  await forEachTrackPage(database, trip, points => trimmer.addPoints(points), signal);
+  return trimmer.getSharedTrip();
 }
 
 /** What a link with `scope` shows once this phone's route has been uploaded. */
@@ -61,12 +76,8 @@ export async function loadLinkPreview(
   const trips = await listPeriodTrips(database, request);
   const accountTrips = trips.filter(trip => trip.accountId !== null);
   const sharedTrips: (SharedTrip | null)[] = [];
-  for (const {id, vehicleType} of accountTrips) {
-    if (request.signal?.aborted) {
-      break;
-    }
-    const chunks = await listPeriodAndEndChunks(database, id, request);
-    sharedTrips.push(trimTrip({vehicleType, chunks}, request.scope));
+  for (const trip of accountTrips) {
+    sharedTrips.push(await trimTrip(database, trip, request));
   }
   return {
     ...sumSharedTrips(sharedTrips.filter(trip => trip !== null)),

@@ -50,7 +50,7 @@ export class TripSummarizer {
     const tailPoints = await listTailPoints(database, trip.id);
     builder.nextSequenceNumber = await forEachTrackPage(
       database,
-      {tripId: trip.id, sequenceNumber: builder.nextSequenceNumber},
+      {tripId: trip.id, firstSequenceNumber: builder.nextSequenceNumber},
       points => builder.addPoints(points, days),
     );
     builder.addPoints(tailPoints, days);

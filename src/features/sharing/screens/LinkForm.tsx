@@ -1,5 +1,4 @@
-import {LINK_EXPIRIES} from '@dashcam/core/links/linkRules';
-import {HIDDEN_END_RADIUS_M} from '@dashcam/core/links/trimTrip';
+import {HIDDEN_END_RADIUS_M, LINK_EXPIRIES} from '@dashcam/core/links/linkRules';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useRef} from 'react';
+import {type ReactElement, useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -29,11 +29,11 @@ export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
       return loadLinkPreview(database, {
         accountId: account.accountId,
         scope: draft.scope,
-        minTimestamp: draft.minTimestamp,
         signal: runningLoad.current.signal,
       });
     }, [database, account, draft]),
   );
+  useEffect(() => () => runningLoad.current?.abort(), []);
 
   if (query.status === 'loading') {
     return <Skeleton height={MAP_HEIGHT} borderRadius={0} />;

@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 
 import {createTestChunks} from '../../../dev/testing/createTestChunks';
 import {createTestTrack} from '../../../dev/testing/createTestTrack';
-import {trimTripAsync} from './trimTripAsync';
+import {trimTrip} from './trimTrip';
 
 it('takes one turn of the event loop for each chunk', async () => {
   const chunks = createTestChunks(createTestTrack({pointCount: 600}));
@@ -10,7 +10,7 @@ it('takes one turn of the event loop for each chunk', async () => {
   let isFinished = false;
   let turnCount = 0;
 
-  void trimTripAsync({vehicleType: 'car', chunks}, scope).then(() => (isFinished = true));
+  void trimTrip('car', chunks, scope).then(() => (isFinished = true));
   while (!isFinished) {
     await setImmediate();
     turnCount++;
