@@ -57,23 +57,6 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * MEAN_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Direction between nearby positions, clockwise from true north, in [0, 360). */
-export function getBearingDeg(from: Coordinates, to: Coordinates): number {
-  const scale = getMetersPerDegree((from.latitude + to.latitude) / 2);
-  const eastM = wrapLongitude(to.longitude - from.longitude) * scale.eastM;
-  const northM = (to.latitude - from.latitude) * scale.northM;
-  return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
-}
-
-/** The position at a short `offset` from `origin`. */
-export function offsetCoordinates(origin: Coordinates, offset: Offset): Coordinates {
-  const scale = getMetersPerDegree(origin.latitude);
-  return {
-    latitude: origin.latitude + offset.northM / scale.northM,
-    longitude: wrapLongitude(origin.longitude + offset.eastM / scale.eastM),
-  };
-}
-
 /** The position at `fraction` (0 to 1) of the short way between nearby positions. */
 export function interpolateCoordinates(
   from: Coordinates,

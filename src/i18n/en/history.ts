@@ -34,6 +34,8 @@ export const history = {
     speedMps: 'Speed',
     hint: 'Tap or drag',
     label: '{{metric}} along the route',
+    watchVideo: 'Watch video · {{time}}',
+    noVideo: 'No video · {{time}}',
   },
   trip: {
     period: '{{start}} – {{end}}',
@@ -73,6 +75,7 @@ export const history = {
   dayPlay: {
     title: 'Day Play',
     position: 'Photo {{position}} of {{total}}',
+    slider: 'Position in the day',
     play: 'Play',
     pause: 'Pause',
     replay: 'Play again',

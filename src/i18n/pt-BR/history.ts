@@ -36,6 +36,8 @@ export const history: Translation<typeof en> = {
     speedMps: 'Velocidade',
     hint: 'Toque ou arraste',
     label: '{{metric}} ao longo da rota',
+    watchVideo: 'Ver vídeo · {{time}}',
+    noVideo: 'Sem vídeo · {{time}}',
   },
   trip: {
     period: '{{start}} – {{end}}',
@@ -76,6 +78,7 @@ export const history: Translation<typeof en> = {
   dayPlay: {
     title: 'Rever o dia',
     position: 'Foto {{position}} de {{total}}',
+    slider: 'Posição no dia',
     play: 'Reproduzir',
     pause: 'Pausar',
     replay: 'Ver de novo',

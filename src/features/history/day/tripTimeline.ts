@@ -71,3 +71,9 @@ export function buildTripTimeline(
   addGapUntil(period.endedAt);
   return items;
 }
+
+/** The item that holds `timestamp`, or else the next one, or else the last; -1 without any item. */
+export function findItemIndex(timeline: readonly TimelineItem[], timestamp: number): number {
+  const index = timeline.findIndex(item => timestamp < item.endedAt);
+  return index === -1 ? timeline.length - 1 : index;
+}

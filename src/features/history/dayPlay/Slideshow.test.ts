@@ -18,17 +18,17 @@ it('stops on the last slide', async () => {
 
 it('starts over when played from the last slide', () => {
   const {slideshow} = startSlideshow(3);
-  slideshow.stepBy(5);
+  slideshow.seekTo(5);
 
   slideshow.play();
 
   expect(slideshow).toMatchObject({index: 0, isPlaying: true});
 });
 
-it('stays on the slide that the user stepped to', async () => {
+it('stays on the slide that the user chose', async () => {
   const {clock, slideshow} = startSlideshow(5);
 
-  slideshow.stepBy(1);
+  slideshow.seekTo(1);
   await clock.advance(60_000);
 
   expect(slideshow.index).toBe(1);

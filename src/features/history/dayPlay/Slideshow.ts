@@ -36,9 +36,9 @@ export class Slideshow {
   }
 
   /** Pauses, so that the chosen slide stays. */
-  stepBy(slideCount: number): void {
+  seekTo(index: number): void {
     this.pause();
-    this.index = Math.max(0, Math.min(this.slideCount - 1, this.index + slideCount));
+    this.index = Math.max(0, Math.min(this.slideCount - 1, index));
   }
 
   private showSlide(index: number): void {

@@ -51,6 +51,19 @@ async function openDay(prepare: (services: Services) => Promise<void> = saveMorn
   return app;
 }
 
+function layOutSlider() {
+  const slider = screen.getByRole('adjustable');
+  fireEvent(slider, 'layout', {nativeEvent: {layout: {width: 344, height: 132}}});
+  return slider;
+}
+
+async function tapSlider({advanceTime}, locationX) {
+  const slider = layOutSlider();
+  fireEvent(slider, 'responderGrant', {nativeEvent: {locationX, pageX: locationX}});
+  fireEvent(slider, 'responderRelease');
+  await advanceTime(0);
+}
+
 describe('Calendar', () => {
   it('tells a new user how to record a trip', async () => {
     await openCalendar();
@@ -85,28 +98,32 @@ describe('Calendar', () => {
 });
 
 describe('Day Detail', () => {
-  function layOutProfile() {
-    const profile = screen.getByRole('adjustable');
-    fireEvent(profile, 'layout', {nativeEvent: {layout: {width: 344, height: 132}}});
-    return profile;
-  }
-
   it('shows altitude, speed and time at a tap on the profile', async () => {
-    const {advanceTime} = await openDay();
-    const profile = layOutProfile();
-
-    fireEvent(profile, 'responderGrant', {nativeEvent: {locationX: 188, pageX: 220}});
-    fireEvent(profile, 'responderRelease');
-    await advanceTime(0);
+    await tapSlider(await openDay(), 188);
 
     expect(screen.getByTestId('profile-readout')).toHaveTextContent(
       /^250 m · 36 km\/h · 9:02\sAM$/,
     );
   });
 
+  it('opens the video of the moment picked on the profile', async () => {
+    const app = await openDay();
+    await tapSlider(app, 300);
+
+    await app.pressControl(/^Watch video · 9:04/);
+
+    expect(screen.getByRole('button', {name: /^Protect/})).toBeOnTheScreen();
+  });
+
+  it('says that the moment picked on the profile has no video', async () => {
+    await tapSlider(await openDay(), 188);
+
+    expect(screen.getByRole('button', {name: /^No video · 9:02/})).toBeDisabled();
+  });
+
   it('lets a screen reader step along the profile', async () => {
     const {advanceTime} = await openDay();
-    const profile = layOutProfile();
+    const profile = layOutSlider();
 
     fireEvent(profile, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
     fireEvent(profile, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
@@ -139,7 +156,7 @@ describe('Day Detail', () => {
     expect(screen.getByText('No trips on this day')).toBeOnTheScreen();
   });
 
-  it('says so when the export fails', async () => {
+  it('reports a failed export', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const {pressControl, platform} = await openDay();
     platform.fileSystem.setFreeBytes(0);
@@ -165,6 +182,15 @@ describe('Day Play', () => {
 
     expect(screen.getByText('Photo 2 of 3')).toBeOnTheScreen();
     expect(screen.getByText(/^9:03\sAM$/)).toBeOnTheScreen();
+  });
+
+  it('jumps to the photo at a tap on the slider', async () => {
+    const app = await openDay();
+    await app.pressControl('Day Play');
+
+    await tapSlider(app, 340);
+
+    expect(screen.getByText('Photo 3 of 3')).toBeOnTheScreen();
   });
 
   it('holds the photo while paused', async () => {

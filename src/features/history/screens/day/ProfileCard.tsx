@@ -1,23 +1,23 @@
 import {ProfileChartLayout, type ProfileMetric} from '@dashcam/core/tracks/ProfileChartLayout';
 import {observer} from 'mobx-react-lite';
-import {type ReactElement, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type GestureResponderEvent, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useFormatters} from '../../../../i18n/useFormatters';
 import {Card} from '../../../../ui/Card';
+import {SliderArea} from '../../../../ui/SliderArea';
 import {Row} from '../../../../ui/Stack';
 import {Text} from '../../../../ui/Text';
 import {createStyles} from '../../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../../ui/theme/tokens';
-import {useIsTouchLocked} from '../../../../ui/touchLock';
 import {joinFacts} from '../../joinFacts';
 import type {DayCursor} from '../../day/DayCursor';
 import type {Day} from '../../day/dayQueries';
+import {CursorVideoButton} from './CursorVideoButton';
 import {CHART_HEIGHT, PLOT_MARGINS, ProfilePlot} from './ProfilePlot';
 
 const ADJUSTMENT_STEP_COUNT = 20;
-const ADJUSTMENT_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const DOT_SIZE = 14;
 
 interface ProfileCardProps {
@@ -35,9 +35,7 @@ export const ProfileCard = observer(function ProfileCard({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const isTouchLocked = useIsTouchLocked();
   const [width, setWidth] = useState(0);
-  const chartPageX = useRef(0);
 
   const {left, top} = PLOT_MARGINS;
   const right = Math.max(left, width - PLOT_MARGINS.right);
@@ -56,6 +54,7 @@ export const ProfileCard = observer(function ProfileCard({
   const trip = day.trips[routeIndex];
   const vertex = trip && cursor.position?.vertex;
   const position = vertex && layout.getPosition({routeIndex, vertex});
+  const hasVideo = day.trips.some(({timeline}) => timeline.some(item => item.kind === 'video'));
   const [mainFact, ...otherFacts] = vertex
     ? [
         metric === 'altitudeM' && formatters.formatAltitude(vertex.altitudeM).text,
@@ -70,11 +69,6 @@ export const ProfileCard = observer(function ProfileCard({
     if (tripId) {
       cursor.moveTo({tripId, vertex: found.vertex});
     }
-  };
-  // Android's `locationX` is unreliable once the finger leaves the view, so a drag uses `pageX`.
-  const startDrag = ({nativeEvent}: GestureResponderEvent): void => {
-    chartPageX.current = nativeEvent.pageX - nativeEvent.locationX;
-    moveCursor(nativeEvent.locationX);
   };
   /** Steps on until the cursor has moved, which takes several steps across a signal gap. */
   const adjustCursor = (direction: number): void => {
@@ -102,38 +96,28 @@ export const ProfileCard = observer(function ProfileCard({
           {mainFact ? ` · ${joinFacts(otherFacts)}` : t('history.profile.hint')}
         </Text>
       </Row>
-      <View
-        accessible
-        // iOS maps no trait to `role="slider"`, which VoiceOver therefore cannot adjust.
-        accessibilityRole="adjustable"
-        aria-label={t('history.profile.label', {metric: t(`history.profile.${metric}`)})}
-        aria-valuetext={joinFacts([mainFact, ...otherFacts])}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) =>
-          adjustCursor(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => !isTouchLocked}
-        onResponderGrant={startDrag}
-        onResponderMove={({nativeEvent}) => moveCursor(nativeEvent.pageX - chartPageX.current)}
-        onResponderRelease={() => void cursor.settle()}
-        onResponderTerminate={() => void cursor.settle()}
-        style={styles.chart}
+      <SliderArea
+        accessibilityLabel={t('history.profile.label', {metric: t(`history.profile.${metric}`)})}
+        valueText={joinFacts([mainFact, ...otherFacts])}
+        height={CHART_HEIGHT}
+        onWidthChange={setWidth}
+        onDrag={moveCursor}
+        onDragEnd={() => void cursor.settle()}
+        onAdjust={adjustCursor}
       >
-        <View style={styles.drawing}>
-          {width > 0 && (
-            <ProfilePlot
-              layout={layout}
-              width={width}
-              distanceSymbol={formatters.getUnits(day.vehicleType).distance.symbol}
-            />
-          )}
-          {position && <View style={[styles.cursorLine, {left: position.x}]} />}
-          {position && position.y !== null && (
-            <View style={[styles.cursorDot, {left: position.x, top: position.y}]} />
-          )}
-        </View>
-      </View>
+        {width > 0 && (
+          <ProfilePlot
+            layout={layout}
+            width={width}
+            distanceSymbol={formatters.getUnits(day.vehicleType).distance.symbol}
+          />
+        )}
+        {position && <View style={[styles.cursorLine, {left: position.x}]} />}
+        {position && position.y !== null && (
+          <View style={[styles.cursorDot, {left: position.x, top: position.y}]} />
+        )}
+      </SliderArea>
+      {vertex && hasVideo && <CursorVideoButton trip={trip} timestamp={vertex.timestamp} />}
     </Card>
   );
 });
@@ -141,8 +125,6 @@ export const ProfileCard = observer(function ProfileCard({
 const useStyles = createStyles(colors => ({
   card: {gap: SPACING.sm, paddingVertical: SPACING.md},
   readout: {fontVariant: ['tabular-nums']},
-  chart: {height: CHART_HEIGHT},
-  drawing: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   cursorLine: {
     position: 'absolute',
     top: PLOT_MARGINS.top,

@@ -8,7 +8,7 @@ import {useReduceMotion} from '../../../../ui/useReduceMotion';
 import type {DayCursor} from '../../day/DayCursor';
 import type {DayTrip} from '../../day/dayQueries';
 import {MissingVideoTile, TILE_WIDTH, VideoTile} from './TimelineTile';
-import type {TimelineItem, VideoItem} from '../../day/tripTimeline';
+import {findItemIndex, type TimelineItem, type VideoItem} from '../../day/tripTimeline';
 
 const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
 
@@ -28,14 +28,14 @@ export const TimelineStrip = observer(function TimelineStrip({
   const isMotionReduced = useReduceMotion();
   // Computed, so that a drag renders the strip only when it enters another video.
   const currentIndex = useMemo(
-    () => computed(() => findItemIndex(trip, cursor.position)),
+    () => computed(() => findCursorIndex(trip, cursor.position)),
     [trip, cursor],
   ).get();
 
   useEffect(
     () =>
       reaction(
-        () => findItemIndex(trip, cursor.settledPosition),
+        () => findCursorIndex(trip, cursor.settledPosition),
         index => {
           if (index >= 0) {
             const offset = Math.max(0, index - 1) * ITEM_WIDTH;
@@ -81,10 +81,8 @@ export const TimelineStrip = observer(function TimelineStrip({
 });
 
 /** -1 when `position` is on another trip. */
-function findItemIndex({tripId, timeline}: DayTrip, position: DayCursor['position']): number {
-  return position?.tripId === tripId
-    ? timeline.findIndex(item => position.vertex.timestamp < item.endedAt)
-    : -1;
+function findCursorIndex({tripId, timeline}: DayTrip, position: DayCursor['position']): number {
+  return position?.tripId === tripId ? findItemIndex(timeline, position.vertex.timestamp) : -1;
 }
 
 const styles = StyleSheet.create({

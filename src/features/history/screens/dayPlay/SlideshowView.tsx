@@ -1,9 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useMemo} from 'react';
@@ -15,7 +10,6 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useServices} from '../../../../app/servicesContext';
 import {useFormatters} from '../../../../i18n/useFormatters';
 import {IconButton} from '../../../../ui/IconButton';
-import {ProgressBar} from '../../../../ui/ProgressBar';
 import {Row, Stack} from '../../../../ui/Stack';
 import {Text} from '../../../../ui/Text';
 import {createStyles, useColors} from '../../../../ui/theme/theme';
@@ -25,6 +19,7 @@ import type {Day} from '../../day/dayQueries';
 import {formatDate} from '../../formatDate';
 import {SlideCaption} from './SlideCaption';
 import {SlidePhoto} from './SlidePhoto';
+import {SlideshowControls} from './SlideshowControls';
 import type {Slide} from '../../dayPlay/slides';
 import {Slideshow} from '../../dayPlay/Slideshow';
 
@@ -76,69 +71,23 @@ export const SlideshowView = observer(function SlideshowView({
       ))}
       <Scrim />
       <Stack isFlexible justify="space-between" style={margins}>
-        <Stack gap="sm">
-          <ProgressBar
-            accessibilityLabel={positionText}
-            parts={[{fraction: (index + 1) / slides.length, color: 'textPrimary'}]}
-            height={3}
+        <Row justify="space-between">
+          <Text variant="bodyStrong" role="heading" maxFontSizeMultiplier={1.3}>
+            {formatDate(formatters, day.date, 'shortWeekdayDayMonth')}
+          </Text>
+          <IconButton
+            icon={X}
+            variant="overlay"
+            accessibilityLabel={t('common.close')}
+            onPress={() => navigation.goBack()}
           />
-          <Row justify="space-between">
-            <Text variant="bodyStrong" role="heading" maxFontSizeMultiplier={1.3}>
-              {formatDate(formatters, day.date, 'shortWeekdayDayMonth')}
-            </Text>
-            <IconButton
-              icon={X}
-              variant="overlay"
-              accessibilityLabel={t('common.close')}
-              onPress={() => navigation.goBack()}
-            />
-          </Row>
-        </Stack>
-        <Stack gap="lg">
+        </Row>
+        <Stack gap="xs">
           {slide && <SlideCaption day={day} slide={slide} positionText={positionText} />}
-          <SlideshowControls slideshow={slideshow} />
+          <SlideshowControls slideshow={slideshow} positionText={positionText} />
         </Stack>
       </Stack>
     </View>
-  );
-});
-
-const SlideshowControls = observer(function SlideshowControls({
-  slideshow,
-}: {
-  slideshow: Slideshow;
-}): ReactElement {
-  const {t} = useTranslation();
-  const {index, isPlaying, isAtEnd} = slideshow;
-  const startAction = isAtEnd ? 'replay' : 'play';
-  const action = isPlaying ? 'pause' : startAction;
-  return (
-    <Row gap="xl" justify="center">
-      <IconButton
-        icon={SkipBack}
-        variant="plain"
-        size={52}
-        accessibilityLabel={t('history.dayPlay.previous')}
-        isDisabled={index === 0}
-        onPress={() => slideshow.stepBy(-1)}
-      />
-      <IconButton
-        icon={{pause: Pause, play: Play, replay: RotateCcw}[action]}
-        variant="inverse"
-        size={56}
-        accessibilityLabel={t(`history.dayPlay.${action}`)}
-        isDisabled={slideshow.slideCount === 1}
-        onPress={() => (isPlaying ? slideshow.pause() : slideshow.play())}
-      />
-      <IconButton
-        icon={SkipForward}
-        variant="plain"
-        size={52}
-        accessibilityLabel={t('history.dayPlay.next')}
-        isDisabled={isAtEnd}
-        onPress={() => slideshow.stepBy(1)}
-      />
-    </Row>
   );
 });
 
