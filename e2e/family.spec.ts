@@ -1,7 +1,8 @@
-import {connectFamily, openFamilyTab} from './flows/familyFlows';
+import {signInThroughScreen} from './flows/accountFlows';
+import {connectFamily, createInviteCode, enterInviteCode, openFamilyTab} from './flows/familyFlows';
 import {stopTripThroughScreen} from './flows/tripFlows';
 import {expect, test} from './support/fixtures';
-import {Phone} from './support/Phone';
+import {createTestEmail, Phone} from './support/Phone';
 
 test(
   'a viewer sees the live position and loses access within 15 s of the removal',
@@ -48,3 +49,22 @@ test(
     await viewerContext.close();
   },
 );
+
+test('a guest who was sent a code signs in from the Family tab and follows', async ({
+  phone: owner,
+  openPhone,
+}) => {
+  await owner.completeOnboarding();
+  await owner.signIn();
+  await openFamilyTab(owner);
+  const code = await createInviteCode(owner, 'Marina');
+  const viewer = await openPhone();
+  await viewer.completeOnboarding();
+  await openFamilyTab(viewer);
+
+  await viewer.getButton('Sign in').click();
+  await signInThroughScreen(viewer, createTestEmail());
+  await enterInviteCode(viewer, `Open the Family tab and type ${code} (valid for 24 hours).`, 'João');
+
+  await expect(viewer.getButton(/^Marina/)).toBeVisible();
+});

@@ -6,7 +6,7 @@ export async function openFamilyTab(phone: Phone): Promise<void> {
 }
 
 /** Starts on the Family tab of an account without a display name. Returns the code as shown. */
-async function createInviteCode(owner: Phone, displayName: string): Promise<string> {
+export async function createInviteCode(owner: Phone, displayName: string): Promise<string> {
   await owner.getButton(/^Invite by code/).click();
   await owner.page.getByLabel('Your name', {exact: true}).fill(displayName);
   await owner.getButton('Create code').click();
@@ -14,7 +14,7 @@ async function createInviteCode(owner: Phone, displayName: string): Promise<stri
 }
 
 /** Starts on the Family tab of an account without a display name. */
-async function enterInviteCode(viewer: Phone, code: string, displayName: string): Promise<void> {
+export async function enterInviteCode(viewer: Phone, code: string, displayName: string): Promise<void> {
   await viewer.getButton(/^Enter a code/).click();
   await viewer.page.getByLabel('Invite code').fill(code);
   await viewer.page.getByLabel('Your name', {exact: true}).fill(displayName);

@@ -27,6 +27,13 @@ scene('family-setup', async ({phone, capture}) => {
   await phone.getButton('Cancel').click();
 
   await phone.getButton(/^Invite by code/).click();
+  await capture('family-invite-name-missing', {
+    async prepare() {
+      await phone.page.getByRole('textbox').fill(' ');
+      await phone.page.getByRole('textbox').clear();
+      await phone.getButton(/^(Create code|Criar código)$/).click();
+    },
+  });
   await phone.page.getByLabel('Your name', {exact: true}).fill('Marina');
   await capture('family-invite');
   await phone.getButton('Create code').click();

@@ -1,10 +1,11 @@
 import type {RouteChunk, TripRoute} from '@dashcam/core/api/tripRoute';
 import {decodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
-import {computeTrackStatistics} from '@dashcam/core/tracks/trackStatistics';
+import {TrackStatisticsAccumulator} from '@dashcam/core/tracks/trackStatistics';
 
 import type {QueryExecutor} from '../../database/Database';
+import {forEachTrackPage} from '../history/forEachTrackPage';
 import type {TrackChunk, Trip} from '../recording/entities';
-import {insertTrackChunk, listTrackChunks} from '../recording/trackQueries';
+import {insertTrackChunk} from '../recording/trackQueries';
 import {saveTrip} from '../recording/tripQueries';
 
 /**
@@ -29,10 +30,14 @@ export async function saveRestoredRoute(
     await insertTrackChunk(transaction, createTrackChunk(trip.id, chunk));
   }
   // An earlier restore may hold chunks that have since expired in the cloud.
-  const storedChunks = await listTrackChunks(transaction, trip.id);
-  const points = storedChunks.flatMap(chunk => decodeTrackChunk(chunk.data));
-  const endedAt = trip.endedAt ?? points.at(-1)?.timestamp ?? trip.startedAt;
-  await saveTrip(transaction, {...trip, ...computeTrackStatistics(points), endedAt});
+  const accumulator = new TrackStatisticsAccumulator();
+  let lastTimestamp = trip.startedAt;
+  await forEachTrackPage(transaction, {tripId: trip.id}, points => {
+    points.forEach(point => accumulator.addPoint(point));
+    lastTimestamp = points.at(-1)?.timestamp ?? lastTimestamp;
+  });
+  const endedAt = trip.endedAt ?? lastTimestamp;
+  await saveTrip(transaction, {...trip, ...accumulator.getStatistics(), endedAt});
 }
 
 function createTrackChunk(tripId: string, {sequenceNumber, data}: RouteChunk): TrackChunk {

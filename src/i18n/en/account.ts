@@ -86,6 +86,7 @@ export const account = {
       'It was recorded without an account, so it’s only on this phone. Backing up adds it to your account and uploads its important moments and recent route.',
     message_other:
       'They were recorded without an account, so they’re only on this phone. Backing up adds them to your account and uploads their important moments and recent routes.',
+    runningTrip: 'Includes the trip in progress, which anyone who follows you then sees live',
     privacy: 'Private to this account',
     confirm: 'Back up',
     decline: 'Keep on this phone only',

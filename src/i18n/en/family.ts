@@ -28,6 +28,7 @@ export const family = {
     paused: 'Sharing is paused',
   },
   person: {
+    mapOf: 'Map of {{name}}: {{signal}}',
     photos: 'Latest photos',
     photosOf: 'Latest photos from {{name}}',
     noPhotos: 'Photos from the road camera appear here during a trip.',

@@ -32,8 +32,11 @@ export const plans = {
   choose: 'Choose {{plan}}',
   isCurrent: 'Your plan',
   isScheduled: 'Starts at your next renewal',
-  upgrade: 'Starts now. The time you’ve paid for is credited.',
-  change: 'Starts at your next renewal. Nothing to pay today.',
+  billingNotes: {
+    duringTrial: 'Charged today, even during your trial.',
+    upgrade: 'Starts now. The time you’ve paid for is credited.',
+    change: 'Starts at your next renewal. Nothing to pay today.',
+  },
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   manageShort: 'Manage',

@@ -13,8 +13,8 @@ export const account: Translation<typeof en> = {
     free: 'Plano grátis',
     essential: 'Essencial',
     pro: 'Pro',
-    trial_one: 'Pro grátis · {{count}} dia',
-    trial_other: 'Pro grátis · {{count}} dias',
+    trial_one: 'Pro grátis · {{count}}\u00A0dia',
+    trial_other: 'Pro grátis · {{count}}\u00A0dias',
     shortTrial: 'Pro · {{dayCount}} d',
   },
   emailStep: {
@@ -33,8 +33,8 @@ export const account: Translation<typeof en> = {
     trial: {title: '30 dias de Pro', subtitle: 'Grátis para contas novas. Sem cartão nem cobrança'},
   },
   codeStep: {
-    title: 'Confira seu e-mail',
-    message: 'Enviamos um código de 6 dígitos para',
+    title: 'Digite o código',
+    message: 'Enviamos 6 dígitos para',
     label: 'Código',
     hint: 'Ele vale por {{minutes}} minutos. Não chegou? Veja na caixa de spam.',
     resend: 'Enviar novo código',
@@ -89,6 +89,7 @@ export const account: Translation<typeof en> = {
       'Ela foi gravada sem conta e está só neste celular. O backup a adiciona à sua conta e envia os momentos importantes e a rota recente.',
     message_other:
       'Elas foram gravadas sem conta e estão só neste celular. O backup as adiciona à sua conta e envia os momentos importantes e as rotas recentes.',
+    runningTrip: 'Inclui a viagem em andamento, visível ao vivo para quem acompanha você',
     privacy: 'Só esta conta tem acesso',
     confirm: 'Fazer backup',
     decline: 'Manter só neste celular',

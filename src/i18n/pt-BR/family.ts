@@ -33,6 +33,7 @@ export const family: Translation<typeof en> = {
     paused: 'Compartilhamento pausado',
   },
   person: {
+    mapOf: 'Mapa de {{name}}: {{signal}}',
     photos: 'Últimas fotos',
     photosOf: 'Últimas fotos de {{name}}',
     noPhotos: 'As fotos da câmera da via aparecem aqui durante a viagem.',

@@ -36,8 +36,11 @@ export const plans: Translation<typeof en> = {
   choose: 'Assinar o {{plan}}',
   isCurrent: 'Seu plano',
   isScheduled: 'Começa na próxima renovação',
-  upgrade: 'Começa agora. O tempo já pago vira crédito.',
-  change: 'Começa na próxima renovação. Nada a pagar hoje.',
+  billingNotes: {
+    duringTrial: 'Cobrado hoje, mesmo no período grátis.',
+    upgrade: 'Começa agora. O tempo já pago vira crédito.',
+    change: 'Começa na próxima renovação. Nada a pagar hoje.',
+  },
   restore: 'Restaurar compras',
   manage: 'Gerenciar assinatura',
   manageShort: 'Gerenciar',

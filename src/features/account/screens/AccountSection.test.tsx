@@ -60,6 +60,22 @@ it('warns before signing out about an event that is not uploaded', async () => {
   expect(screen.getByText('1 important moment isn’t in the cloud yet')).toBeOnTheScreen();
 });
 
+it('says that backing up a running guest trip shows it to viewers', async () => {
+  const platform = await createFakePlatform();
+  new StubApi(platform);
+  await renderScreen(<AccountSection />, {
+    platform,
+    prepare: async ({accountManager, recorder}) => {
+      await recorder.startTrip();
+      await accountManager.signIn(TEST_EMAIL, '123456');
+    },
+  });
+
+  fireEvent.press(screen.getByRole('button', {name: /^Trips without an account/}));
+
+  expect(screen.getByText(/^Includes the trip in progress/)).toBeOnTheScreen();
+});
+
 it('disables signing out during a trip', async () => {
   const {services} = await renderSignedInSection();
 

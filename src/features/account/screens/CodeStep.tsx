@@ -37,11 +37,14 @@ export const CodeStep = observer(function CodeStep({
     <Screen
       title={title}
       footer={
-        <Button
-          label={canRetry ? t('common.retry') : title}
-          isLoading={pendingRequest === 'verify_code'}
-          onPress={() => void store.verifyCode()}
-        />
+        <>
+          <FailureBanner title={failureTitle} failure={requestFailure} />
+          <Button
+            label={canRetry ? t('common.retry') : title}
+            isLoading={pendingRequest === 'verify_code'}
+            onPress={() => void store.verifyCode()}
+          />
+        </>
       }
     >
       <Stack gap="sm">
@@ -64,7 +67,6 @@ export const CodeStep = observer(function CodeStep({
         autoComplete="one-time-code"
         autoFocus
       />
-      <FailureBanner title={failureTitle} failure={requestFailure} />
       <Stack gap="xs">
         {resendDelayS > 0 ? (
           <Text variant="subhead" color="textSecondary" align="center">

@@ -1,4 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,14 +17,15 @@ interface GuestTripsSheetProps {
   onClose: () => void;
 }
 
-export function GuestTripsSheet({
+export const GuestTripsSheet = observer(function GuestTripsSheet({
   isVisible,
   tripCount: count,
   onClose,
 }: GuestTripsSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {account, accountManager} = useServices();
+  const {account, accountManager, recorder} = useServices();
   const action = useAccountAction(() => accountManager.adoptGuestTrips(), onClose);
+  const includesRunningTrip = recorder.trip?.accountId === null;
   return (
     <ConfirmationSheet
       isVisible={isVisible}
@@ -40,10 +42,10 @@ export function GuestTripsSheet({
           icon={CloudUpload}
           iconTone="accent"
           title={formatEmail(account.email ?? '')}
-          subtitle={t('account.guestTrips.privacy')}
+          subtitle={t(`account.guestTrips.${includesRunningTrip ? 'runningTrip' : 'privacy'}`)}
         />
       </ListCard>
       <FailureBanner title={t('common.error.title')} failure={action.failure} />
     </ConfirmationSheet>
   );
-}
+});

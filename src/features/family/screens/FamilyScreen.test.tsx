@@ -56,6 +56,15 @@ describe('following', () => {
     expect(screen.getByLabelText('47 km/h')).toBeVisible();
   });
 
+  it('opens the person from their map', async () => {
+    await openFamily();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Map of Marina: Live'}));
+    await app.advanceTime(0);
+
+    expect(screen.getByText('Stop following')).toBeVisible();
+  });
+
   it('says "No signal" when the position is older than 60 s', async () => {
     await openFamily();
 

@@ -15,6 +15,7 @@ import {Row, Stack} from '../../../ui/Stack';
 import {Stat} from '../../../ui/Stat';
 import {StatusDot} from '../../../ui/StatusDot';
 import {SPACING} from '../../../ui/theme/tokens';
+import {Touchable} from '../../../ui/Touchable';
 import {describeTripStatus} from '../describeTripStatus';
 
 const MAP_ZOOM = 14;
@@ -43,29 +44,36 @@ export const TripOverview = observer(function TripOverview({
   );
   const speed =
     isLive && position && formatters.formatSpeed(position.speedMps, position.vehicleType);
+  const signal = t(isLive ? 'family.status.live' : 'family.status.noSignal');
+  const map = position && (
+    <RouteMap
+      camera="follow"
+      zoom={MAP_ZOOM}
+      marker={position}
+      markerName={displayName}
+      isInteractive={isMapInteractive}
+      style={{height: mapHeight}}
+    >
+      <Row style={styles.status}>
+        {isLive ? (
+          <Chip tone="success" leading={<StatusDot color="successText" />} label={signal} />
+        ) : (
+          <Chip tone="warning" icon={SatelliteDish} label={signal} />
+        )}
+      </Row>
+    </RouteMap>
+  );
   return (
     <Stack>
-      {position && (
-        <RouteMap
-          camera="follow"
-          zoom={MAP_ZOOM}
-          marker={position}
-          markerName={displayName}
-          isInteractive={isMapInteractive}
-          style={{height: mapHeight}}
+      {map && onPress ? (
+        <Touchable
+          aria-label={t('family.person.mapOf', {name: displayName, signal})}
+          onPress={onPress}
         >
-          <Row style={styles.status}>
-            {isLive ? (
-              <Chip
-                tone="success"
-                leading={<StatusDot color="successText" />}
-                label={t('family.status.live')}
-              />
-            ) : (
-              <Chip tone="warning" icon={SatelliteDish} label={t('family.status.noSignal')} />
-            )}
-          </Row>
-        </RouteMap>
+          {map}
+        </Touchable>
+      ) : (
+        map
       )}
       <ListRow
         leading={<Avatar name={displayName} />}

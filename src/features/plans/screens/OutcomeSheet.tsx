@@ -42,13 +42,16 @@ export const OutcomeSheet = observer(function OutcomeSheet({
       title={t(`plans.outcomes.${outcome}.title`, values)}
       message={t(`plans.outcomes.${outcome}.message`, values)}
       onClose={dismissOutcome}
-    >
-      {isResolvedInStore && <Button label={t('plans.manage')} onPress={openManagement} />}
-      <Button
-        variant={isResolvedInStore ? 'secondary' : 'primary'}
-        label={t('plans.dismiss')}
-        onPress={dismissOutcome}
-      />
-    </Sheet>
+      footer={
+        <>
+          {isResolvedInStore && <Button label={t('plans.manage')} onPress={openManagement} />}
+          <Button
+            variant={isResolvedInStore ? 'secondary' : 'primary'}
+            label={t('plans.dismiss')}
+            onPress={dismissOutcome}
+          />
+        </>
+      }
+    />
   );
 });

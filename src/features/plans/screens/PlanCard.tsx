@@ -1,4 +1,4 @@
-import {getProductId, isUpgrade, type PaidPlan} from '@dashcam/core/plans/products';
+import {getProductId, type PaidPlan} from '@dashcam/core/plans/products';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react-lite';
@@ -14,6 +14,7 @@ import {Skeleton} from '../../../ui/Skeleton';
 import {Row, Stack} from '../../../ui/Stack';
 import {Stat} from '../../../ui/Stat';
 import {Text} from '../../../ui/Text';
+import {getBillingNote} from '../billingNote';
 import type {PlansStore} from '../PlansStore';
 
 const BENEFITS = {
@@ -33,7 +34,7 @@ export const PlanCard = observer(function PlanCard({
   onChoose,
 }: PlanCardProps): ReactElement {
   const {t} = useTranslation();
-  const {network, subscriptions} = useServices();
+  const {account, network, subscriptions} = useServices();
   const {subscription} = subscriptions;
   const {period, prices, runningAction} = store;
   const productId = getProductId(plan, period);
@@ -44,6 +45,7 @@ export const PlanCard = observer(function PlanCard({
   const canPurchase =
     price !== undefined && network.isOnline && subscriptions.unfinishedPurchase !== 'pending';
   const isScheduled = subscription?.nextProductId === productId && subscription.willRenew;
+  const billingNote = getBillingNote(productId, subscription, account.entitlement.isTrial);
 
   return (
     <Card variant={plan === 'pro' ? 'highlighted' : 'plain'}>
@@ -78,9 +80,9 @@ export const PlanCard = observer(function PlanCard({
             isDisabled={!canPurchase || runningAction !== null}
             onPress={onChoose}
           />
-          {subscription?.status === 'active' && (
+          {billingNote && (
             <Text variant="caption" color="textSecondary" align="center">
-              {t(isUpgrade(subscription.productId, productId) ? 'plans.upgrade' : 'plans.change')}
+              {t(`plans.billingNotes.${billingNote}`)}
             </Text>
           )}
         </Stack>

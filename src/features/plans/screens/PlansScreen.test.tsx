@@ -35,6 +35,20 @@ it("shows the store's yearly price and what it saves", async () => {
   expect(screen.getByText('Save 20%')).toBeOnTheScreen();
 });
 
+it('says that buying during the trial is charged today', async () => {
+  await renderSignedIn();
+
+  expect(screen.getAllByText('Charged today, even during your trial.')).toHaveLength(2);
+});
+
+it('says that an upgrade starts now', async () => {
+  subscribe({productId: 'essential_monthly'});
+
+  await renderSignedIn();
+
+  expect(screen.getByText(/^Starts now/)).toBeOnTheScreen();
+});
+
 it('says that a cancelled purchase cost nothing', async () => {
   platform.billing.behavior = 'cancelled';
   const {advanceTime} = await renderSignedIn();

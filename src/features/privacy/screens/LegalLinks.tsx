@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../ui/Button';
 import {Row} from '../../../ui/Stack';
+import {SPACING} from '../../../ui/theme/tokens';
 import {useOpenPage} from './useOpenUrl';
 
 export function LegalLinks({
@@ -13,7 +15,7 @@ export function LegalLinks({
   const {t} = useTranslation();
   const openPage = useOpenPage();
   return (
-    <Row isWrapping justify={justify}>
+    <Row isWrapping justify={justify} style={styles.links}>
       {(['policy', 'terms'] as const).map(page => (
         <Button
           key={page}
@@ -26,3 +28,6 @@ export function LegalLinks({
     </Row>
   );
 }
+
+// The margin cancels the buttons' padding, which aligns their labels with the text above.
+const styles = StyleSheet.create({links: {rowGap: 0, marginHorizontal: -SPACING.xs}});
