@@ -64,7 +64,11 @@ test('a guest who was sent a code signs in from the Family tab and follows', asy
 
   await viewer.getButton('Sign in').click();
   await signInThroughScreen(viewer, createTestEmail());
-  await enterInviteCode(viewer, `Open the Family tab and type ${code} (valid for 24 hours).`, 'João');
+  await enterInviteCode(
+    viewer,
+    `Open the Family tab and type ${code} (valid for 24 hours).`,
+    'João',
+  );
 
   await expect(viewer.getButton(/^Marina/)).toBeVisible();
 });

@@ -14,7 +14,11 @@ export async function createInviteCode(owner: Phone, displayName: string): Promi
 }
 
 /** Starts on the Family tab of an account without a display name. */
-export async function enterInviteCode(viewer: Phone, code: string, displayName: string): Promise<void> {
+export async function enterInviteCode(
+  viewer: Phone,
+  code: string,
+  displayName: string,
+): Promise<void> {
   await viewer.getButton(/^Enter a code/).click();
   await viewer.page.getByLabel('Invite code').fill(code);
   await viewer.page.getByLabel('Your name', {exact: true}).fill(displayName);
