@@ -157,9 +157,12 @@ export class ClipBuilder {
     const {database, events, platform} = this.dependencies;
     const event = await findEvent(database, eventId);
     const spans = (await findEventRecord(database, eventId))?.clipSpans;
-    if (!event?.clipPath || !spans) {
+    if (!event?.clipPath || !spans || event.thumbnailPath !== null) {
       return;
     }
+    const path = getThumbnailPath(eventId);
+    // An attempt whose commit failed has left its file.
+    await platform.fileSystem.deleteFile(path);
     try {
       const offsetS = getClipOffsetS(spans, event.timestamp);
       await platform.videoProcessor.extractFrame(event.clipPath, offsetS, THUMBNAIL_PATH);
@@ -170,7 +173,6 @@ export class ClipBuilder {
     }
     await database.runTransaction(async transaction => {
       if (await findEvent(transaction, eventId)) {
-        const path = getThumbnailPath(eventId);
         await platform.fileSystem.moveFile(THUMBNAIL_PATH, path);
         await saveThumbnailPath(transaction, eventId, path);
       }
