@@ -92,6 +92,12 @@ scene('events of an account', async ({phone, capture}) => {
   });
   await phone.advanceTime(70_000);
   await capture('events-failed');
+
+  await phone.evaluate(({platform}) => void (platform.httpClient.selectFault = () => null));
+  await phone.evaluate(({services: {account}}) =>
+    account.updateAccount({...account.profile!, consentVersion: null}),
+  );
+  await capture('events-backup-off');
 });
 
 scene('crash of a phone that broke', async ({phone: brokenPhone, openPhone, capture}) => {

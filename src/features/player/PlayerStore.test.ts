@@ -40,14 +40,26 @@ async function openEvent(overrides) {
 }
 
 describe('clock', () => {
-  it('derives time, speed and cursor from the position in the video', async () => {
+  async function playSecondSegmentTo(positionS) {
     const {player, trip} = await openSegment(1);
+    player.handleProgress(positionS);
+    return {player, trip};
+  }
 
-    player.handleProgress(30);
+  it('derives the time from the position in the video', async () => {
+    const {player, trip} = await playSecondSegmentTo(30);
+
+    expect(player.timestamp).toBe(trip.startedAt + 90_000);
+  });
+
+  it('derives the speed from the position in the video', async () => {
+    expect((await playSecondSegmentTo(30)).player.speedMps).toBe(9);
+  });
+
+  it('derives the route cursor from the position in the video', async () => {
+    const {player, trip} = await playSecondSegmentTo(30);
 
     const expectedPoint = await services.history.readNearestPoint(trip.id, trip.startedAt + 90_000);
-    expect(player.timestamp).toBe(trip.startedAt + 90_000);
-    expect(player.speedMps).toBe(9);
     expect(player.cursor.longitude).toBeCloseTo(expectedPoint.longitude, 4);
   });
 

@@ -1,9 +1,10 @@
 import {observer} from 'mobx-react-lite';
-import {memo, type ReactElement, useMemo, useRef, useState} from 'react';
+import {memo, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type GestureResponderEvent, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useFormatters} from '../../../i18n/useFormatters';
+import {SliderArea} from '../../../ui/SliderArea';
 import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
@@ -21,7 +22,6 @@ const MIN_BAR_HEIGHT = 6;
 /** Speed fills every bar, so it is drawn lower than a shock. */
 const MAX_BAR_HEIGHTS = {event: 52, segment: 30};
 const ADJUSTMENT_STEP_S = 2;
-const ADJUSTMENT_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /** The g-force of an event or the speed of a segment, along which the user drags the clock. */
 export const Scrubber = observer(function Scrubber({
@@ -35,7 +35,6 @@ export const Scrubber = observer(function Scrubber({
   const styles = useStyles();
   const formatters = useFormatters();
   const [width, setWidth] = useState(0);
-  const trackPageX = useRef(0);
   const {playback, video} = player;
   const {positionS, durationS} = playback;
   const barCount = Math.floor(width / BAR_PITCH);
@@ -46,12 +45,6 @@ export const Scrubber = observer(function Scrubber({
   const fraction = durationS > 0 ? positionS / durationS : 0;
   const [event] = item.events;
 
-  const scrubToX = (x: number): void => playback.scrubTo((x / width) * durationS);
-  // Android's `locationX` is unreliable once the finger leaves the view, so a drag uses `pageX`.
-  const startDrag = ({nativeEvent}: GestureResponderEvent): void => {
-    trackPageX.current = nativeEvent.pageX - nativeEvent.locationX;
-    scrubToX(nativeEvent.locationX);
-  };
   const renderTime = (timeS: number): ReactElement => (
     <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.time}>
       {formatters.formatElapsedTime(timeS)}
@@ -60,23 +53,14 @@ export const Scrubber = observer(function Scrubber({
 
   return (
     <Stack gap="xs">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('player.position')}
-        aria-valuetext={formatters.formatElapsedTime(positionS)}
-        accessibilityActions={ADJUSTMENT_ACTIONS}
-        onAccessibilityAction={({nativeEvent: {actionName}}) =>
-          playback.seekTo(positionS + (actionName === 'increment' ? 1 : -1) * ADJUSTMENT_STEP_S)
-        }
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => width > 0}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={startDrag}
-        onResponderMove={({nativeEvent}) => scrubToX(nativeEvent.pageX - trackPageX.current)}
-        onResponderRelease={() => player.endScrub()}
-        onResponderTerminate={() => player.endScrub()}
-        style={styles.track}
+      <SliderArea
+        accessibilityLabel={t('player.position')}
+        valueText={formatters.formatElapsedTime(positionS)}
+        height={TRACK_HEIGHT}
+        onWidthChange={setWidth}
+        onDrag={x => playback.scrubTo((x / width) * durationS)}
+        onDragEnd={player.endScrub}
+        onAdjust={direction => playback.seekTo(positionS + direction * ADJUSTMENT_STEP_S)}
       >
         <Bars
           bars={bars}
@@ -84,7 +68,7 @@ export const Scrubber = observer(function Scrubber({
           maxHeight={MAX_BAR_HEIGHTS[item.kind]}
         />
         <View style={[styles.playhead, {left: fraction * width}]} />
-      </View>
+      </SliderArea>
       <Row justify="space-between">
         {renderTime(positionS)}
         {event && (
@@ -127,13 +111,11 @@ const Bars = memo(function Bars({bars, playedCount, maxHeight}: BarsProps): Reac
 });
 
 const useStyles = createStyles(colors => ({
-  track: {height: TRACK_HEIGHT},
   bars: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    pointerEvents: 'none',
   },
   bar: {width: BAR_WIDTH, borderRadius: RADII.pill, backgroundColor: colors.outline},
   playedBar: {backgroundColor: colors.marker},
@@ -145,7 +127,6 @@ const useStyles = createStyles(colors => ({
     marginLeft: -1.5,
     borderRadius: RADII.pill,
     backgroundColor: colors.textPrimary,
-    pointerEvents: 'none',
   },
   time: {flexShrink: 0, fontVariant: ['tabular-nums']},
 }));
