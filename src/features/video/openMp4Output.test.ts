@@ -18,7 +18,9 @@ async function addFrames(fileSystem) {
   output.addVideoTrack(source);
   await output.start();
   for (let index = 0; index < FRAME_COUNT; index++) {
-    await source.add(new EncodedPacket(new Uint8Array(FRAME_BYTES), 'key', index, 1), {decoderConfig});
+    await source.add(new EncodedPacket(new Uint8Array(FRAME_BYTES), 'key', index, 1), {
+      decoderConfig,
+    });
   }
   return output;
 }

@@ -15,8 +15,8 @@ import {ListRow} from '../../../ui/ListRow';
 import {Sheet} from '../../../ui/Sheet';
 import type {TripEvent} from '../../events/tripEvent';
 import type {VideoSegment} from '../../recording/entities';
-import {isExportableSegment} from '../evidenceFiles';
 import type {ExportResult} from '../EvidenceExporter';
+import {isExportableSegment} from '../evidenceFiles';
 
 interface ExportEvidenceSheetProps {
   event: TripEvent;
