@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import type {Page} from '@playwright/test';
 
-import {createTestEmail, signIn} from '../../dev/server/testing/signIn';
 import {extractSignInCode} from '../../dev/server/FakeMailer';
+import {createTestEmail, signIn} from '../../dev/server/testing/signIn';
 import {expect} from '../support/fixtures';
 import {OUTPUT_DIRECTORY, scene} from '../support/scene';
 import {parseVariant, type Variant} from '../support/screenshotVariants';
