@@ -1,5 +1,6 @@
 import {DAY_MS, HOUR_MS} from '@dashcam/core/durations';
 
+import {openPrivacy} from '../flows/privacyFlows';
 import {expect} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 import {scene} from '../support/scene';
@@ -94,9 +95,13 @@ scene('events of an account', async ({phone, capture}) => {
   await capture('events-failed');
 
   await phone.evaluate(({platform}) => void (platform.httpClient.selectFault = () => null));
-  await phone.evaluate(({services: {account}}) =>
-    account.updateAccount({...account.profile!, consentVersion: null}),
-  );
+  await phone.getButton('Back').click();
+  await openPrivacy(phone);
+  await phone.page.getByRole('switch', {name: /Cloud backup/}).click();
+  await phone.getButton('Turn off backup').click();
+  await expect(phone.getText(/^Off since/)).toBeVisible();
+  await phone.relaunch();
+  await phone.getButton('Important moments').click();
   await capture('events-backup-off');
 });
 
