@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useServices} from '../../../app/servicesContext';
@@ -13,19 +13,19 @@ import {StartCard} from './StartCard';
 
 const MAP_ZOOM = 14.4;
 const MARGIN = SPACING.md;
-const LANDSCAPE_CARD_WIDTH = 360;
 
 export const HomeMap = observer(function HomeMap(): ReactElement {
   const {currentPosition} = useServices();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const [cardHeight, setCardHeight] = useState(0);
   useFocusEffect(useCallback(() => currentPosition.watchPosition(), [currentPosition]));
 
-  const isLandscape = window.width > window.height;
-  const mapPadding = isLandscape
-    ? {left: insets.left + MARGIN + LANDSCAPE_CARD_WIDTH, right: insets.right}
-    : {top: insets.top + MIN_TOUCH_TARGET, bottom: cardHeight + MARGIN};
+  const mapPadding = {
+    top: insets.top + MIN_TOUCH_TARGET,
+    bottom: cardHeight + MARGIN,
+    left: insets.left,
+    right: insets.right,
+  };
   const safeArea = {marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right};
 
   return (
@@ -41,7 +41,7 @@ export const HomeMap = observer(function HomeMap(): ReactElement {
         <HomeHeader />
         <View
           onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-          style={[styles.card, isLandscape && styles.landscapeCard]}
+          style={styles.card}
         >
           <StartCard />
         </View>
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   card: {flexShrink: 1},
-  landscapeCard: {width: LANDSCAPE_CARD_WIDTH},
 });

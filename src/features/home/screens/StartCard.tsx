@@ -2,13 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {logFailure} from '../../../concurrency/logFailure';
 import {Card} from '../../../ui/Card';
 import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
+import {SPACING} from '../../../ui/theme/tokens';
 import {RecentCrashBanner} from '../../events/screens/RecentCrashBanner';
 import {PlanEndBanner} from '../../plans/screens/PlanEndBanner';
 import {GpsChip} from './GpsChip';
@@ -20,6 +21,8 @@ import {StorageSummary} from './StorageSummary';
 export const StartCard = observer(function StartCard(): ReactElement {
   const {t} = useTranslation();
   const {currentPosition, geocoder, permissions, recorder, settings, storage} = useServices();
+  const window = useWindowDimensions();
+  const isLandscape = window.width > window.height;
   useFocusEffect(
     useCallback(() => {
       void logFailure('Reading storage usage', storage.refreshUsage());
@@ -36,8 +39,8 @@ export const StartCard = observer(function StartCard(): ReactElement {
     hasVideo && recorder.isDualCameraEnabled && t('home.dualCamera'),
   ];
   return (
-    <Card variant="floating" style={styles.card}>
-      <ScrollView alwaysBounceVertical={false}>
+    <Card variant="floating" style={[styles.card, isLandscape && styles.landscapeCard]}>
+      <ScrollView alwaysBounceVertical={false} style={isLandscape && styles.landscapeDetails}>
         <Stack gap="md">
           <Stack>
             <Row justify="space-between" isWrapping>
@@ -54,9 +57,17 @@ export const StartCard = observer(function StartCard(): ReactElement {
           {hasVideo && <StorageSummary />}
         </Stack>
       </ScrollView>
-      <StartButton />
+      <View style={isLandscape && styles.landscapeButton}>
+        <StartButton />
+      </View>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({card: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  card: {flexShrink: 1},
+  // Start lies beside the details, which leaves a warning its height.
+  landscapeCard: {flexDirection: 'row', gap: SPACING.lg},
+  landscapeDetails: {flex: 1},
+  landscapeButton: {width: '32%', justifyContent: 'flex-end'},
+});

@@ -6,11 +6,7 @@ import {Stat} from '../../../ui/Stat';
 import {useReadingFigures} from './useReadingFigures';
 
 /** Its own observer, so that each reading re-renders this figure and not the Dashboard. */
-export const RpmFigure = observer(function RpmFigure({
-  hasFixedSize,
-}: {
-  hasFixedSize: boolean;
-}): ReactElement {
+export const RpmFigure = observer(function RpmFigure(): ReactElement {
   const {rpm} = useReadingFigures(useServices().obd.engine.readings);
-  return <Stat testID="figure-rpm" hasFixedSize={hasFixedSize} {...rpm} />;
+  return <Stat testID="figure-rpm" hasFixedSize {...rpm} />;
 });

@@ -16,13 +16,10 @@ import {MainFigure} from './MainFigure';
 import {selectFigures} from './selectFigures';
 import {Variometer} from './Variometer';
 
-/** The row of small figures in landscape, and the gap above it. */
+/** The row of small figures and the gap above it. */
 const SMALL_FIGURES_HEIGHT = 60;
 /** The small figures are left out rather than make the main figure lower than this. */
 const MIN_MAIN_FIGURE_HEIGHT = 64;
-
-/** In less width, three small figures fit on one line only at the default text size. */
-const MIN_SCALABLE_WIDTH = 362;
 
 interface InstrumentsProps {
   activeTrip: ActiveTrip;
@@ -41,7 +38,6 @@ export const Instruments = observer(function Instruments({
   const {readings} = activeTrip.telemetry;
   const {mainFigure, smallFigures} = selectFigures(vehicleType, readings, useFormatters(), t);
   const isEngineConnected = useServices().obd.connection.status === 'connected';
-  const hasFixedSize = layout.instrumentsWidth < MIN_SCALABLE_WIDTH;
   const isBoat = vehicleType === 'boat';
   const hasVariometer = vehicleType === 'flight';
   // In landscape a compass would lie in the middle of the road.
@@ -68,9 +64,9 @@ export const Instruments = observer(function Instruments({
           {smallFigures.map(({name, ...figure}) => (
             <Stack key={name} style={styles.smallFigure}>
               {name === 'topSpeed' && isEngineConnected ? (
-                <RpmFigure hasFixedSize={hasFixedSize} />
+                <RpmFigure />
               ) : (
-                <Stat testID={`figure-${name}`} hasFixedSize={hasFixedSize} {...figure} />
+                <Stat testID={`figure-${name}`} hasFixedSize {...figure} />
               )}
             </Stack>
           ))}

@@ -68,6 +68,14 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
         isDestructive={excessBytes > 0}
         onConfirm={saveCap}
       >
+        {excessBytes > 0 && (
+          <Banner
+            icon={TriangleAlert}
+            title={t('settings.storage.overwriteWarning', {
+              size: formatters.formatBytes(excessBytes).text,
+            })}
+          />
+        )}
         <Stack gap="sm">
           {CAP_OPTION_ROWS_GB.map((capsGb, index) => (
             <SegmentedControl
@@ -82,14 +90,6 @@ export const StorageCapRow = observer(function StorageCapRow(): ReactElement {
             {t('settings.storage.duration', {duration: duration.text})}
           </Text>
         </Stack>
-        {excessBytes > 0 && (
-          <Banner
-            icon={TriangleAlert}
-            title={t('settings.storage.overwriteWarning', {
-              size: formatters.formatBytes(excessBytes).text,
-            })}
-          />
-        )}
       </ConfirmationSheet>
     </>
   );
