@@ -127,7 +127,9 @@ describe('finalizeSegmentsAt', () => {
   });
 });
 
-describe('background', () => {
+describe.each(['ios', 'android'] as const)('background on %s', operatingSystem => {
+  beforeEach(() => harness.platform.device.setOperatingSystem(operatingSystem));
+
   const driveInBackground = async (durationS: number) => {
     harness.platform.appLifecycle.setForeground(false);
     await harness.drive(durationS);

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {ListCard} from '../../../ui/Card';
 import {ListRow} from '../../../ui/ListRow';
 import {Section} from '../../../ui/Section';
-import {WifiOnlyRow} from '../../sync/screens/WifiOnlyRow';
 import {StorageCapRow} from '../../storage/screens/StorageCapRow';
+import {WifiOnlyRow} from '../../sync/screens/WifiOnlyRow';
 
 export function StorageSection(): ReactElement {
   const {t} = useTranslation();
