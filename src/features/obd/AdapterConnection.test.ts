@@ -1,7 +1,7 @@
-import {CONNECT_DURATION_MS, createConnectedHarness} from '../../../dev/obd/createConnectedHarness';
+import {CONNECT_DURATION_MS, createObdHarness} from '../../../dev/testing/createObdHarness';
 
 async function startTripAfterRelaunch() {
-  const harness = await (await createConnectedHarness()).harness.relaunch();
+  const harness = await (await createObdHarness()).harness.relaunch();
   await harness.startTrip();
   await harness.platform.clock.advance(CONNECT_DURATION_MS);
   return harness;
@@ -9,7 +9,7 @@ async function startTripAfterRelaunch() {
 
 describe('AdapterConnection', () => {
   it('reports ignition_off when the vehicle stops answering', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
 
     harness.platform.bluetooth.vehicle.isIgnitionOn = false;
     await harness.platform.clock.advance(5000);
@@ -18,7 +18,7 @@ describe('AdapterConnection', () => {
   });
 
   it('connects once the ignition is turned on', async () => {
-    const {harness} = await createConnectedHarness(({vehicle}) => (vehicle.isIgnitionOn = false));
+    const {harness} = await createObdHarness(({vehicle}) => (vehicle.isIgnitionOn = false));
 
     harness.platform.bluetooth.vehicle.isIgnitionOn = true;
     await harness.platform.clock.advance(10_000);
@@ -27,7 +27,7 @@ describe('AdapterConnection', () => {
   });
 
   it('shows no stale reading while the adapter is out of range', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
 
     harness.platform.bluetooth.setAdapterInRange(false);
     await harness.platform.clock.advance(2000);
@@ -37,7 +37,7 @@ describe('AdapterConnection', () => {
   });
 
   it('reconnects when the adapter is back in range', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
     harness.platform.bluetooth.setAdapterInRange(false);
     await harness.platform.clock.advance(120_000);
 

@@ -1,5 +1,5 @@
-import {createConnectedHarness} from '../../../dev/obd/createConnectedHarness';
 import {FAKE_PROTOCOLS} from '../../../dev/obd/FakeVehicle';
+import {createObdHarness} from '../../../dev/testing/createObdHarness';
 
 const FAULTS = [
   {code: 'P0301', status: 'stored'},
@@ -12,7 +12,7 @@ const FAULTS = [
 
 describe.each(FAKE_PROTOCOLS)('EngineMonitor on %s', protocol => {
   it.each([false, true])('reads all fault codes when rejectsSettings is %s', async isClone => {
-    const {harness} = await createConnectedHarness(bluetooth => {
+    const {harness} = await createObdHarness(bluetooth => {
       bluetooth.vehicle.protocol = protocol;
       bluetooth.vehicle.faults = [...FAULTS];
       bluetooth.adapter.rejectsSettings = isClone;
@@ -25,7 +25,7 @@ describe.each(FAKE_PROTOCOLS)('EngineMonitor on %s', protocol => {
 
 describe('EngineMonitor', () => {
   it('reads the live values', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
 
     expect({...harness.services.obd.engine.readings}).toEqual({
       rpm: 780,
@@ -37,13 +37,13 @@ describe('EngineMonitor', () => {
   });
 
   it('never requests a PID that the vehicle does not support', async () => {
-    const {commands} = await createConnectedHarness(({vehicle}) => (vehicle.hasFuelLevel = false));
+    const {commands} = await createObdHarness(({vehicle}) => (vehicle.hasFuelLevel = false));
 
     expect(commands).not.toContain('012F');
   });
 
   it('keeps the known codes when the reply with the stored codes is lost', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
 
     harness.platform.bluetooth.vehicle.silentService = 0x03;
     await harness.advanceSeconds(16);
@@ -52,7 +52,7 @@ describe('EngineMonitor', () => {
   });
 
   it('polls RPM more often than coolant', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
 
     await harness.platform.clock.advance(30_000);
 
@@ -62,7 +62,7 @@ describe('EngineMonitor', () => {
   });
 
   it('never sends the clear command by itself', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
 
     harness.platform.bluetooth.nextReplyDelayMs = 4000;
     await harness.platform.clock.advance(60_000);
@@ -71,7 +71,7 @@ describe('EngineMonitor', () => {
   });
 
   it('stays connected after one late reply', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
 
     harness.platform.bluetooth.nextReplyDelayMs = 4000;
     await harness.platform.clock.advance(10_000);

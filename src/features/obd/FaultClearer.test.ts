@@ -1,4 +1,4 @@
-import {createConnectedHarness} from '../../../dev/obd/createConnectedHarness';
+import {createObdHarness} from '../../../dev/testing/createObdHarness';
 import type {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 const P0301 = {code: 'P0301', status: 'stored'};
@@ -11,7 +11,7 @@ async function clearFaults({platform, services}: RecordingHarness) {
 
 describe('FaultClearer', () => {
   it('keeps the cleared codes in the history across a relaunch', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
     await clearFaults(harness);
 
     const {snapshots} = (await harness.relaunch()).services.obd;
@@ -24,9 +24,7 @@ describe('FaultClearer', () => {
 
   it('lists only permanent codes after clearing', async () => {
     const permanentFault = {code: 'P0420', status: 'permanent'} as const;
-    const {harness} = await createConnectedHarness(({vehicle}) =>
-      vehicle.faults.push(permanentFault),
-    );
+    const {harness} = await createObdHarness(({vehicle}) => vehicle.faults.push(permanentFault));
 
     await clearFaults(harness);
 
@@ -34,7 +32,7 @@ describe('FaultClearer', () => {
   });
 
   it('saves a code that appeared after the last poll', async () => {
-    const {harness} = await createConnectedHarness();
+    const {harness} = await createObdHarness();
     harness.platform.bluetooth.vehicle.faults.push({code: 'P0171', status: 'pending'});
 
     await clearFaults(harness);
@@ -43,7 +41,7 @@ describe('FaultClearer', () => {
   });
 
   it('sends nothing when the snapshot cannot be saved', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
     harness.platform.sqlite.isDiskFull = true;
 
     expect(await clearFaults(harness)).toBe('save_failed');
@@ -51,7 +49,7 @@ describe('FaultClearer', () => {
   });
 
   it('sends nothing when the reply with the stored codes is lost', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
     harness.platform.bluetooth.vehicle.silentService = 0x03;
 
     expect(await clearFaults(harness)).toBe('no_reply');
@@ -59,7 +57,7 @@ describe('FaultClearer', () => {
   });
 
   it('sends nothing while the vehicle is moving', async () => {
-    const {harness, commands} = await createConnectedHarness();
+    const {harness, commands} = await createObdHarness();
     harness.platform.bluetooth.vehicle.getSpeedKmh = () => 5;
 
     expect(await clearFaults(harness)).toBe('moving');
@@ -67,7 +65,7 @@ describe('FaultClearer', () => {
   });
 
   it('keeps the snapshot when the write fails', async () => {
-    const {harness} = await createConnectedHarness(bluetooth => (bluetooth.failingCommand = '04'));
+    const {harness} = await createObdHarness(bluetooth => (bluetooth.failingCommand = '04'));
 
     expect(await clearFaults(harness)).toBe('no_reply');
     expect(harness.services.obd.snapshots.snapshots).toMatchObject([
@@ -76,17 +74,13 @@ describe('FaultClearer', () => {
   });
 
   it('reports engine_running for response code 22', async () => {
-    const {harness} = await createConnectedHarness(
-      ({vehicle}) => (vehicle.clearBehavior = 'refuse'),
-    );
+    const {harness} = await createObdHarness(({vehicle}) => (vehicle.clearBehavior = 'refuse'));
 
     expect(await clearFaults(harness)).toBe('engine_running');
   });
 
   it('waits for the confirmation after "response pending"', async () => {
-    const {harness} = await createConnectedHarness(
-      ({vehicle}) => (vehicle.clearBehavior = 'pending'),
-    );
+    const {harness} = await createObdHarness(({vehicle}) => (vehicle.clearBehavior = 'pending'));
 
     expect(await clearFaults(harness)).toBe('cleared');
   });

@@ -1,10 +1,10 @@
-import {createConnectedHarness} from '../../../dev/obd/createConnectedHarness';
+import {createObdHarness} from '../../../dev/testing/createObdHarness';
 import type {RecordingHarness} from '../../../dev/testing/RecordingHarness';
 
 let harness: RecordingHarness;
 
 beforeEach(async () => {
-  ({harness} = await createConnectedHarness(({vehicle}) => (vehicle.faults = [])));
+  ({harness} = await createObdHarness(({vehicle}) => (vehicle.faults = [])));
   await harness.startTrip();
   harness.platform.bluetooth.vehicle.faults = [{code: 'P0217', status: 'stored'}];
 });

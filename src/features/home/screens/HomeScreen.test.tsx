@@ -78,7 +78,7 @@ describe('HomeScreen', () => {
 
   it.each([
     ['impact', 121],
-    ['sudden_stop', 10],
+    ['minor_shock', 10],
   ])('does not offer a %s of %i minutes ago', async (kind, ageMinutes) => {
     await renderWithEvent(kind, ageMinutes);
 

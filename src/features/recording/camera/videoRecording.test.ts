@@ -128,7 +128,10 @@ describe('finalizeSegmentsAt', () => {
 });
 
 describe.each(['ios', 'android'] as const)('background on %s', operatingSystem => {
-  beforeEach(() => harness.platform.device.setOperatingSystem(operatingSystem));
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    harness.platform.device.setOperatingSystem(operatingSystem);
+  });
 
   const driveInBackground = async (durationS: number) => {
     harness.platform.appLifecycle.setForeground(false);

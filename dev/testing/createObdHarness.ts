@@ -1,19 +1,19 @@
-import {RecordingHarness} from '../testing/RecordingHarness';
-import {FAKE_ADAPTER, type FakeBluetoothProvider} from './FakeBluetoothProvider';
+import {FAKE_ADAPTER, type FakeBluetoothProvider} from '../obd/FakeBluetoothProvider';
+import {RecordingHarness} from './RecordingHarness';
 
 /** Long enough to connect, initialize the adapter and read every value once. */
 export const CONNECT_DURATION_MS = 4000;
 
-interface ConnectedHarness {
+interface ObdHarness {
   harness: RecordingHarness;
   /** Every command that has reached the adapter. */
   commands: string[];
 }
 
 /** The app with the fake adapter connected, as on the Engine screen. The vehicle has fault P0301. */
-export async function createConnectedHarness(
+export async function createObdHarness(
   configureBluetooth?: (bluetooth: FakeBluetoothProvider) => void,
-): Promise<ConnectedHarness> {
+): Promise<ObdHarness> {
   const harness = await RecordingHarness.create();
   const {bluetooth, clock} = harness.platform;
   const commands: string[] = [];
