@@ -32,7 +32,7 @@ export async function saveRestoredRoute(
   // An earlier restore may hold chunks that have since expired in the cloud.
   const accumulator = new TrackStatisticsAccumulator();
   let lastTimestamp = trip.startedAt;
-  await forEachTrackPage(transaction, {tripId: trip.id, sequenceNumber: 0}, points => {
+  await forEachTrackPage(transaction, {tripId: trip.id}, points => {
     points.forEach(point => accumulator.addPoint(point));
     lastTimestamp = points.at(-1)?.timestamp ?? lastTimestamp;
   });
