@@ -23,7 +23,7 @@ export class SyncTestPhone {
     readonly database: Database,
     readonly services: SyncServices,
     readonly recorder: {isTripActive: boolean},
-    private readonly recordingNotifier: RecordingNotifier,
+    readonly recordingNotifier: RecordingNotifier,
   ) {}
 
   static async launch(platform: FakePlatform): Promise<SyncTestPhone> {

@@ -5,6 +5,7 @@ import {createFlakyFaultSelector} from '../../../dev/fakes/FakeHttpClient';
 import type {ServerProcess} from '../../../dev/server/testing/startServerProcess';
 import {launchConnectedPhone, startFixedTimeServer} from '../../../dev/testing/connectedPhone';
 import {SyncTestPhone} from '../../../dev/testing/SyncTestPhone';
+import {saveTrip} from '../recording/tripQueries';
 
 let server: ServerProcess;
 
@@ -36,6 +37,21 @@ it("uploads the trip's end", async () => {
   const {endedAt} = await phone.recordTrip();
 
   expect(await fetchCloudTrips(phone)).toMatchObject([{endedAt}]);
+});
+
+it("uploads a trip's end that a full disk let be stored only after tripEnded", async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const phone = await launchConnectedPhone(server);
+  const runningTrip = await phone.startTrip();
+  await phone.sealChunk(runningTrip, 0);
+  const trip = {...runningTrip, state: 'ended', endedAt: runningTrip.startedAt + 60_000} as const;
+  await phone.recordingNotifier.notifyListeners('tripEnded', {trip, isRecovered: false});
+  await phone.platform.clock.settle();
+
+  await saveTrip(phone.database, trip);
+  await phone.platform.clock.advance(10_000);
+
+  expect(await fetchCloudTrips(phone)).toMatchObject([{endedAt: trip.endedAt}]);
 });
 
 it('uploads on return to the foreground a chunk whose upload was never enqueued', async () => {

@@ -4,6 +4,8 @@ import type {RouteChunk} from '@dashcam/core/api/tripRoute';
 import {DAY_MS} from '@dashcam/core/durations';
 import {RECORDING_RETENTION_DAYS} from '@dashcam/core/plans/retention';
 
+import type {BackgroundTimers} from '../../concurrency/BackgroundTimers';
+import {writeWithRetry} from '../../concurrency/writeWithRetry';
 import type {Database, QueryExecutor} from '../../database/Database';
 import type {AccountStore} from '../account/AccountStore';
 import type {Trip} from '../recording/entities';
@@ -26,6 +28,7 @@ const MAX_RETENTION_MS = RECORDING_RETENTION_DAYS.pro * DAY_MS;
 interface RouteBackupDependencies {
   database: Database;
   api: ApiClient;
+  timers: BackgroundTimers;
   uploadQueue: UploadQueue;
   account: Pick<AccountStore, 'confirmedServerTimestamp'>;
   recordingNotifier: RecordingNotifier;
@@ -35,7 +38,7 @@ interface RouteBackupDependencies {
 /** Keeps each account trip's route in the cloud. One job per trip sends all of its unsent chunks. */
 export class RouteBackup {
   constructor(private readonly dependencies: RouteBackupDependencies) {
-    const {database, api, uploadQueue, recordingNotifier, syncNotifier} = dependencies;
+    const {database, api, timers, uploadQueue, recordingNotifier, syncNotifier} = dependencies;
     uploadQueue.registerHandler('route', {
       network: 'any',
       runJob: (job, context) => this.uploadRoute(job, context),
@@ -45,9 +48,10 @@ export class RouteBackup {
       runJob: ({entityId: tripId}, {signal}) =>
         api.callEndpoint(tripEndpoints.deleteTrip, {params: {tripId}, signal}),
     });
-    for (const name of ['chunkSealed', 'tripEnded'] as const) {
-      recordingNotifier.subscribe(name, ({trip}) => this.enqueueRoutes(database, [trip.id]));
-    }
+    recordingNotifier.subscribe('chunkSealed', ({trip}) => this.enqueueRoutes(database, [trip.id]));
+    recordingNotifier.subscribe('tripEnded', async ({trip}) => {
+      await writeWithRetry(timers, () => this.enqueueTripEnd(trip.id));
+    });
     syncNotifier.subscribe('guestTripsAdopted', ({transaction, tripIds}) =>
       this.enqueueRoutes(transaction, tripIds),
     );
@@ -73,6 +77,15 @@ export class RouteBackup {
       await uploadQueue.cancelJob(transaction, 'route', entityId);
       await uploadQueue.enqueueJob(transaction, {accountId, kind: 'trip_deletion', entityId});
     }
+  }
+
+  /** Rejects until the trip's end is stored, which a full disk delays past `tripEnded`. */
+  private async enqueueTripEnd(tripId: string): Promise<void> {
+    const {database} = this.dependencies;
+    if ((await findTrip(database, tripId))?.endedAt === null) {
+      throw new Error(`The end of trip (${tripId}) is not stored yet`);
+    }
+    await this.enqueueRoutes(database, [tripId]);
   }
 
   private async enqueueRoutes(executor: QueryExecutor, tripIds: string[]): Promise<void> {
