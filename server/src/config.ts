@@ -1,11 +1,11 @@
 import path from 'node:path';
 
-import {emailSchema, signInCodeSchema} from '@dashcam/core/api/accountEndpoints';
+import {emailSchema} from '@dashcam/core/api/accountEndpoints';
 import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
 
 import {isLoopbackUrl} from './http/isLoopbackUrl';
-import {type Environment, parseEnvironment, parseOptionalGroup} from './parseEnvironment';
+import {type Environment, parseEnvironment} from './parseEnvironment';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -68,11 +68,7 @@ const environmentSchema = z.object({
   ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(1200),
   // Carrier-grade NAT puts thousands of phones behind one address.
   ADDRESS_SIGN_INS_PER_HOUR: countSchema.default(600),
-});
-
-const reviewAccountSchema = z.object({
-  STORE_REVIEW_EMAIL: emailSchema,
-  STORE_REVIEW_CODE: signInCodeSchema,
+  STORE_REVIEW_EMAIL: emailSchema.optional(),
 });
 
 const configSchema = environmentSchema.transform(environment => ({
@@ -100,18 +96,11 @@ const configSchema = environmentSchema.transform(environment => ({
   logLevel: environment.LOG_LEVEL,
   accountRequestsPerMinute: environment.ACCOUNT_REQUESTS_PER_MINUTE,
   addressSignInsPerHour: environment.ADDRESS_SIGN_INS_PER_HOUR,
+  storeReviewEmail: environment.STORE_REVIEW_EMAIL,
 }));
 
-export interface Config extends z.output<typeof configSchema> {
-  /** The account with which the stores' reviewers sign in. They cannot receive an emailed code. */
-  reviewAccount: {email: string; code: string} | null;
-}
+export type Config = z.output<typeof configSchema>;
 
 export function parseConfig(environment: Environment): Config {
-  const config = parseEnvironment(configSchema, environment);
-  const review = parseOptionalGroup(reviewAccountSchema, environment);
-  return {
-    ...config,
-    reviewAccount: review && {email: review.STORE_REVIEW_EMAIL, code: review.STORE_REVIEW_CODE},
-  };
+  return parseEnvironment(configSchema, environment);
 }

@@ -31,10 +31,7 @@ function createCodeExpiredError(): ApiError {
   return new ApiError('code_expired', 'email has no code that is unused, unexpired and unblocked');
 }
 
-/**
- * Replaces any earlier code of `email`. It never reads `users`, so it cannot reveal an account.
- * The review account signs in with its configured code, under the same limits, and gets no mail.
- */
+/** Replaces any earlier code of `email`. It never reads `users`, so it cannot reveal an account. */
 export async function sendSignInCode(
   context: ServerContext,
   email: string,
@@ -47,11 +44,7 @@ export async function sendSignInCode(
     await enforceRateLimit(context, limit, {email});
   }
 
-  const {reviewAccount} = config;
-  const isReviewSignIn = purpose === 'sign_in' && email === reviewAccount?.email;
-  const code = isReviewSignIn
-    ? reviewAccount.code
-    : generateRandomString('0123456789', signInCodeLength);
+  const code = generateRandomString('0123456789', signInCodeLength);
   const values = {
     codeHash: computeCodeHash(config.secret, email, code, purpose),
     attemptCount: 0,
@@ -62,9 +55,7 @@ export async function sendSignInCode(
     .values({emailHash, ...values})
     .onConflict(conflict => conflict.column('emailHash').doUpdateSet(values))
     .execute();
-  if (!isReviewSignIn) {
-    await mailer.sendMail(createSignInMail(email, language, code, purpose));
-  }
+  await mailer.sendMail(createSignInMail(email, language, code, purpose));
 }
 
 /**

@@ -8,10 +8,9 @@ import {TEST_TIMESTAMP} from '../../../dev/server/testing/testRecords';
 import {fetchAccount} from '../../../dev/server/testing/testRequests';
 
 const REVIEW_EMAIL = 'review@example.com';
-const REVIEW_CODE = '482913';
 const TEST_PURCHASE = {isTestPurchase: true, expiresAt: TEST_TIMESTAMP + 365 * DAY_MS};
 
-const server = setUpTestServer({STORE_REVIEW_EMAIL: REVIEW_EMAIL, STORE_REVIEW_CODE: REVIEW_CODE});
+const server = setUpTestServer({STORE_REVIEW_EMAIL: REVIEW_EMAIL});
 
 it('grants the plan of a test purchase until the end of the trial', async () => {
   const tester = await signIn(server);
@@ -41,10 +40,7 @@ it('ends a test purchase with the trial, so that it blocks no real purchase', as
 });
 
 it('grants a test purchase in full to the review account after its trial', async () => {
-  const reviewer = await signIn(
-    {url: server.url, getSignInCode: async () => REVIEW_CODE},
-    REVIEW_EMAIL,
-  );
+  const reviewer = await signIn(server, REVIEW_EMAIL);
   server.clock.offsetMs = 30 * DAY_MS;
 
   await buySubscription(reviewer, TEST_PURCHASE);

@@ -12,7 +12,7 @@ export function limitTestPurchase(
   subscription: StoreSubscription,
   owner: Account,
 ): StoreSubscription {
-  if (!subscription.isTestPurchase || owner.email === config.reviewAccount?.email) {
+  if (!subscription.isTestPurchase || owner.email === config.storeReviewEmail) {
     return subscription;
   }
   return {
