@@ -18,6 +18,29 @@ it.each([
   expect(parseText(text)).toEqual([{time_ms: 1_500_000, speed_mps: 2.5}]);
 });
 
+it.each([
+  [
+    ['990', '1,000'],
+    [990, 1000],
+  ],
+  [
+    ['990', '1.000'],
+    [990, 1000],
+  ],
+  [
+    ['990', '1 000'],
+    [990, 1000],
+  ],
+  [
+    ['10.012', '1010.5'],
+    [10.012, 1010.5],
+  ],
+])('reads the milliseconds %j as %j', (cells, expected) => {
+  const rows = parseText(['time_ms;speed_mps', ...cells.map(cell => `${cell};1`)].join('\n'));
+
+  expect(rows.map(row => row.time_ms)).toEqual(expected);
+});
+
 it('reads an absent optional column as null', () => {
   expect(parseText('time_ms\n1')).toEqual([{time_ms: 1, speed_mps: null}]);
 });

@@ -8,6 +8,7 @@ const MAX_HEADER_LINE = 50;
 const MISSING_VALUE = /^(|-|null|none|nan|n\/?a|#n\/a)$/i;
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_DIGITS = /^[+-]?\d{1,3}([,.' \u00a0\u202f])\d{3}(\1\d{3})+([.,]\d+)?$/;
+const WHOLE_NUMBER = /^(\d*|[1-9]\d{0,2}([,.' \u00a0\u202f]\d{3})+)$/;
 
 const PARSE_OPTIONS: Options = {
   bom: true,
@@ -56,21 +57,21 @@ export function parseCsvTable<Required extends string, Optional extends string =
   const records = parseRecords(bytes, {delimiter});
   const headerIndex = records.findIndex(isHeader);
   const header = records[headerIndex]?.record ?? [];
-  const indexes = [...required, ...optional].map(
-    name => [name, findColumnIndex(header, name)] as const,
+  const rows = records
+    .slice(headerIndex + 1)
+    .filter(({record}) => !record[0]?.startsWith('#') && record.join() !== header.join());
+  const cellReaders = [...required, ...optional].map(
+    name => [name, createCellReader(rows, name, findColumnIndex(header, name))] as const,
   );
 
-  return records.slice(headerIndex + 1).flatMap(({record, info}) => {
-    if (record[0]?.startsWith('#') || record.join() === header.join()) {
-      return [];
-    }
+  return rows.flatMap(({record, info}) => {
     if (record.slice(header.length).some(cell => cell !== '')) {
       throw new InputError(
         `line ${info.lines} has ${record.length} cells, but the header has ${header.length}`,
       );
     }
     const row = Object.fromEntries(
-      indexes.map(([name, index]) => [name, parseNumber(record[index] ?? '', name, info.lines)]),
+      cellReaders.map(([name, readCell]) => [name, readCell({record, info})]),
     );
     const missingName = required.find(name => row[name] === null);
     if (missingName !== undefined && !skipIncompleteRows) {
@@ -93,6 +94,21 @@ function parseRecords(bytes: Buffer, options: Options): CsvRecord[] {
 function findColumnIndex(header: string[], name: string): number {
   const normalizeName = (text: string): string => text.toLowerCase().replace(/[^a-z0-9]/g, '');
   return header.findIndex(cell => normalizeName(cell) === normalizeName(name));
+}
+
+/** `1,000` is a thousand in a column of milliseconds, unless another of its cells has a fraction. */
+function createCellReader(
+  rows: CsvRecord[],
+  columnName: string,
+  columnIndex: number,
+): (row: CsvRecord) => number | null {
+  const isWhole =
+    columnName.endsWith('_ms') &&
+    rows.every(({record}) => WHOLE_NUMBER.test(record[columnIndex] ?? ''));
+  return ({record, info}) => {
+    const cell = record[columnIndex] ?? '';
+    return parseNumber(isWhole ? cell.replace(/\D/g, '') : cell, columnName, info.lines);
+  };
 }
 
 /** Accepts a decimal point or comma, and digits grouped by two or more separators. */

@@ -1,4 +1,4 @@
-import {getTimeLeft, isSingleDay} from './linkTimes';
+import {findZoneLabel, getTimeLeft, isSingleDay} from './linkTimes';
 
 it.each([
   [5000, 1, 'minute'],
@@ -17,4 +17,14 @@ it.each([
   const period = {fromTimestamp: Date.UTC(2027, 0, 10, 20), toTimestamp: Date.UTC(2027, 0, 11, 1)};
 
   expect(isSingleDay({...period, timeZone})).toBe(expected);
+});
+
+it.each([
+  ['America/Sao_Paulo', null],
+  ['Asia/Kolkata', 'GMT+5:30'],
+  ['UTC-5', 'GMT-5'],
+])('findZoneLabel gives timeZone %s the label %s for a viewer at UTC-3', (timeZone, expected) => {
+  const period = {fromTimestamp: Date.UTC(2027, 0, 10), toTimestamp: Date.UTC(2027, 0, 11)};
+
+  expect(findZoneLabel({...period, timeZone}, 'UTC-3')).toBe(expected);
 });

@@ -10,6 +10,15 @@ export function isSingleDay({fromTimestamp, toTimestamp, timeZone: zone}: LinkPe
   return from.hasSame(DateTime.fromMillis(toTimestamp, {zone}), 'day');
 }
 
+/** The link's zone, as in `GMT-3`; `null` when the clocks of `viewerZone` read the same. */
+export function findZoneLabel(
+  {fromTimestamp, timeZone: zone}: LinkPeriod,
+  viewerZone: string,
+): string | null {
+  const from = DateTime.fromMillis(fromTimestamp, {zone});
+  return from.offset === from.setZone(viewerZone).offset ? null : `GMT${from.toFormat('Z')}`;
+}
+
 /** A duration in its most readable unit, rounded, and at least one minute. */
 export function getTimeLeft(durationMs: number): {count: number; unit: 'minute' | 'hour' | 'day'} {
   if (durationMs >= 2 * DAY_MS) {

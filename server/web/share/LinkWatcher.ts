@@ -62,7 +62,12 @@ export class LinkWatcher {
     void this.refresh(this.pageData.status);
   }
 
-  async refresh(knownStatus?: LinkStatus): Promise<void> {
+  retry(): void {
+    this.listener.onChange({...this.state, hasFailed: false});
+    void this.refresh();
+  }
+
+  private async refresh(knownStatus?: LinkStatus): Promise<void> {
     if (this.isRefreshing) {
       return;
     }

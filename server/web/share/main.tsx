@@ -17,7 +17,7 @@ const watcher = new LinkWatcher(pageData, {
   onChange: state =>
     render(
       <PageContext.Provider value={page}>
-        <SharePage {...state} onRetry={() => void watcher.refresh()} />
+        <SharePage {...state} onRetry={() => watcher.retry()} />
       </PageContext.Provider>,
       root,
     ),

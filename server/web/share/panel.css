@@ -43,6 +43,12 @@
   font-weight: 500;
 }
 
+@media (max-width: 374px) {
+  .totals > div {
+    flex: 1 0 40%;
+  }
+}
+
 .figure {
   color: var(--text-primary);
   font:

@@ -1,5 +1,5 @@
 import type {LinkStatus} from '@dashcam/core/api/linkEndpoints';
-import {getTimeLeft, isSingleDay} from '@dashcam/core/links/linkTimes';
+import {findZoneLabel, getTimeLeft, isSingleDay} from '@dashcam/core/links/linkTimes';
 import type {SharedTotals} from '@dashcam/core/links/sharedTrip';
 import type {VNode} from 'preact';
 
@@ -12,16 +12,6 @@ interface StatusProps {
   isLive: boolean;
 }
 
-/** The name of the link's time zone, or `null` when the viewer's clock reads the same. */
-function findZoneLabel({fromTimestamp, timeZone}: LinkStatus, locale: string): string | null {
-  const getLabel = (zone?: string): string | undefined =>
-    new Intl.DateTimeFormat(locale, {timeZone: zone, timeZoneName: 'shortOffset'})
-      .formatToParts(fromTimestamp)
-      .find(part => part.type === 'timeZoneName')?.value;
-  const label = getLabel(timeZone);
-  return label === undefined || label === getLabel() ? null : label;
-}
-
 export function PanelHeader({status, isLive}: StatusProps): VNode {
   const {messages, formatters, iconUrl} = usePage();
   const {fromTimestamp, toTimestamp} = status;
@@ -30,7 +20,7 @@ export function PanelHeader({status, isLive}: StatusProps): VNode {
   const [dates, times] = isSingleDay(status)
     ? [formatters.formatTimestamp(fromTimestamp, 'weekdayDayMonth'), formatRange('time')]
     : [formatRange('shortDayMonth'), formatRange('dateTime')];
-  const zoneLabel = findZoneLabel(status, formatters.locale);
+  const zoneLabel = findZoneLabel(status, 'local');
   return (
     <header>
       <p class="brand">

@@ -80,7 +80,7 @@ a {
 
 .button {
   min-height: 48px;
-  padding: 0 24px;
+  padding: 12px 24px;
   border: 0;
   border-radius: 16px;
   background: var(--accent-fill);

@@ -36,10 +36,13 @@ export const sharing = {
   preview: {
     empty: 'No route to show in this period',
     failed: 'The preview could not be drawn',
-    guestTrips_one:
-      '{{count}} trip is only on this phone, so the link leaves it out. You can back it up in Settings.',
-    guestTrips_other:
-      '{{count}} trips are only on this phone, so the link leaves them out. You can back them up in Settings.',
+  },
+  guestTrips: {
+    title_one: '{{count}} trip is only on this phone',
+    title_other: '{{count}} trips are only on this phone',
+    message_one: 'The link leaves it out until you back it up.',
+    message_other: 'The link leaves them out until you back them up.',
+    action: 'Back up…',
   },
   expiry: {
     title: 'Link expires after',

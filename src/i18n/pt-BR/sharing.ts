@@ -40,10 +40,13 @@ export const sharing: Translation<typeof en> = {
   preview: {
     empty: 'Nenhuma rota para mostrar neste período',
     failed: 'Não foi possível desenhar a prévia',
-    guestTrips_one:
-      '{{count}} viagem está só neste celular e fica fora do link. Para incluí-la, faça o backup nos Ajustes.',
-    guestTrips_other:
-      '{{count}} viagens estão só neste celular e ficam fora do link. Para incluí-las, faça o backup nos Ajustes.',
+  },
+  guestTrips: {
+    title_one: '{{count}} viagem está só neste celular',
+    title_other: '{{count}} viagens estão só neste celular',
+    message_one: 'Ela fica fora do link até você fazer o backup.',
+    message_other: 'Elas ficam fora do link até você fazer o backup.',
+    action: 'Fazer backup…',
   },
   expiry: {
     title: 'O link expira após',

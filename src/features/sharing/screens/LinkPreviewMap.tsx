@@ -13,6 +13,7 @@ import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
 import type {LinkDraft} from '../LinkDraft';
 import {loadLinkPreview} from '../previewQueries';
+import {GuestTripsBanner} from './GuestTripsBanner';
 
 const MAP_HEIGHT = 216;
 
@@ -45,7 +46,7 @@ export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
         camera="fit"
         routes={preview?.routes}
         vehicleType={preview?.vehicleType}
-        padding={{top: SPACING.lg}}
+        padding={{top: SPACING.xl, bottom: SPACING.md}}
         style={styles.map}
       >
         {preview?.routes.length ? (
@@ -65,9 +66,9 @@ export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
         )}
       </RouteMap>
       {preview !== null && preview.guestTripCount > 0 && (
-        <Text variant="caption" color="warningText" style={styles.note}>
-          {t('sharing.preview.guestTrips', {count: preview.guestTripCount})}
-        </Text>
+        <View style={styles.note}>
+          <GuestTripsBanner tripCount={preview.guestTripCount} onAnswer={query.retry} />
+        </View>
       )}
     </View>
   );

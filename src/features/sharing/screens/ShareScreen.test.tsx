@@ -22,7 +22,7 @@ const LINK = {
   expiresAt: NOW + 86_400_000,
 };
 
-async function renderShareScreen({links = [], account = {}} = {}) {
+async function renderShareScreen({links = [], account = {}, guestPoints = null} = {}) {
   const platform = await createFakePlatform();
   const stubApi = new StubApi(platform);
   Object.assign(stubApi.account, account);
@@ -31,7 +31,12 @@ async function renderShareScreen({links = [], account = {}} = {}) {
   stubApi.stubOutput(linkEndpoints.cancelLink, () => undefined);
   const rendered = await renderScreen(<ShareScreen route={{params: undefined}} />, {
     platform,
-    prepare: services => services.accountManager.signIn(TEST_EMAIL, '123456'),
+    async prepare({accountManager, database}) {
+      await accountManager.signIn(TEST_EMAIL, '123456');
+      if (guestPoints) {
+        await saveTestTrip(database, guestPoints);
+      }
+    },
   });
   async function pressButton(name, waitMs = 0) {
     fireEvent.press(screen.getByRole('button', {name}));
@@ -85,6 +90,15 @@ it('creates no link while the route cannot be uploaded', async () => {
 
   expect(screen.getByText(/route could not be uploaded/)).toBeOnTheScreen();
   expect(platform.shareSheet.sharedItems).toEqual([]);
+});
+
+it('previews a guest trip once it is backed up', async () => {
+  const {pressButton} = await renderShareScreen({guestPoints: createTestTrack({pointCount: 141})});
+
+  await pressButton('Back up…');
+  await pressButton('Back up');
+
+  expect(screen.getByText(/^1\.0 km/)).toBeOnTheScreen();
 });
 
 it('explains quota_exceeded', async () => {

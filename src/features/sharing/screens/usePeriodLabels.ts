@@ -8,7 +8,7 @@ import type {Period} from '../LinkDraft';
 interface PeriodLabels {
   /** `Today, 17:00` or `8 Jan, 07:00`. */
   formatDateTime: (timestamp: number) => string;
-  /** Names the end's day only when it is not the start's. */
+  /** Names the end's day only when it is not the start's. It wraps only at its dash. */
   formatPeriod: (period: Period) => string;
 }
 
@@ -29,7 +29,9 @@ export function usePeriodLabels(): PeriodLabels {
 
   function formatPeriod({fromTimestamp, toTimestamp}: Period): string {
     const formatEnd = isSameDay(fromTimestamp, toTimestamp) ? formatTime : formatDateTime;
-    return `${formatDateTime(fromTimestamp)} – ${formatEnd(toTimestamp)}`;
+    return [formatDateTime(fromTimestamp), formatEnd(toTimestamp)]
+      .map(label => label.replaceAll(' ', '\u00a0'))
+      .join(' – ');
   }
 
   return {formatDateTime, formatPeriod};

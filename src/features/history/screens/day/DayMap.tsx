@@ -1,10 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RouteMap} from '../../../../ui/map/RouteMap';
 import {BackButton} from '../../../../ui/ScreenHeader';
+import {Text} from '../../../../ui/Text';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../../ui/theme/tokens';
 import {ShareButton} from '../../../sharing/screens/ShareButton';
 import {listEventPositions} from '../../listEventPositions';
@@ -27,9 +29,11 @@ export const DayMap = observer(function DayMap({
   coveredHeight,
   style,
 }: DayMapProps): ReactElement {
+  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const routes = useMemo(() => day?.trips.map(trip => trip.route), [day]);
   const events = useMemo(() => day?.trips.flatMap(trip => listEventPositions(trip.events)), [day]);
+  const hasRoute = routes?.some(route => route.length > 0);
   const {position} = cursor;
   const isCursorOnDay = day?.trips.some(trip => trip.tripId === position?.tripId);
   return (
@@ -47,13 +51,19 @@ export const DayMap = observer(function DayMap({
         style={[styles.buttons, {top: insets.top + SPACING.sm, left: insets.left + SPACING.lg}]}
       >
         <BackButton />
-        {day && <ShareButton trips={day.trips} />}
+        {day && hasRoute && <ShareButton trips={day.trips} />}
       </View>
+      {day && !hasRoute && (
+        <Text variant="subhead" color="textSecondary" align="center" style={styles.message}>
+          {t('history.day.noRoute')}
+        </Text>
+      )}
     </RouteMap>
   );
 });
 
 const styles = StyleSheet.create({
+  message: {position: 'absolute', top: '50%', left: SPACING.xl, right: SPACING.xl},
   buttons: {
     position: 'absolute',
     right: SPACING.lg,

@@ -38,7 +38,7 @@ export function DayOverview({day, cursor}: {day: Day; cursor: DayCursor}): React
           <Text variant="heading">{formatDate(formatters, date, 'shortWeekdayDayMonth')}</Text>
           <Text variant="caption" color="textSecondary">
             {joinFacts([
-              start ? geocoder.lookup(start.latitude, start.longitude) : t('history.day.noRoute'),
+              start && geocoder.lookup(start.latitude, start.longitude),
               t('history.tripCount', {count: trips.length}),
             ])}
           </Text>
@@ -60,7 +60,7 @@ export function DayOverview({day, cursor}: {day: Day; cursor: DayCursor}): React
         <Stat label={t('history.day.time')} {...formatters.formatDuration(durationS)} />
         <Stat
           label={t('history.day.topSpeed')}
-          {...formatters.formatSpeed(day.maxSpeedMps, vehicleType)}
+          {...formatters.formatSpeed(start ? day.maxSpeedMps : null, vehicleType)}
         />
         {metric === 'altitudeM' && (
           <Stat label={t('history.day.climb')} {...formatters.formatAltitude(day.elevationGainM)} />

@@ -9,6 +9,9 @@ import {createStyles} from '../../../../ui/theme/theme';
 import {SPACING} from '../../../../ui/theme/tokens';
 import {type PhotoFile, usePhotoUri} from '../../../cloudCopies/usePhotoUri';
 
+/** How much more of the screen's bottom than of its top the controls cover. */
+const CAPTION_OFFSET = 150;
+
 interface SlidePhotoProps {
   photo: PhotoFile;
   /** A hidden photo is already decoding, so that it appears without a flash. */
@@ -36,11 +39,7 @@ export function SlidePhoto({photo, isVisible}: SlidePhotoProps): ReactElement {
 
   const fillsScreen = status === (screen.width > screen.height ? 'landscape' : 'portrait');
   const hasFailed = uri === null ? !isLoading : status === 'failed';
-  const imageProps = {
-    source: {uri: uri ?? undefined},
-    fadeDuration: 0,
-    style: StyleSheet.absoluteFill,
-  };
+  const imageProps = {source: {uri: uri ?? undefined}, fadeDuration: 0};
   return (
     <View aria-hidden={!isVisible} style={[styles.frame, !isVisible && styles.hidden]}>
       {hasFailed && (
@@ -65,7 +64,13 @@ export function SlidePhoto({photo, isVisible}: SlidePhotoProps): ReactElement {
           {!fillsScreen && (
             <Image {...imageProps} resizeMode="cover" blurRadius={30} style={styles.backdrop} />
           )}
-          <Image {...imageProps} resizeMode={fillsScreen ? 'cover' : 'contain'} />
+          <Image
+            {...imageProps}
+            resizeMode={fillsScreen ? 'cover' : 'contain'}
+            style={
+              status === 'landscape' && !fillsScreen ? styles.aboveCaption : StyleSheet.absoluteFill
+            }
+          />
         </>
       )}
     </View>
@@ -79,9 +84,11 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
+    paddingBottom: CAPTION_OFFSET,
     backgroundColor: colors.background,
   },
   message: {maxWidth: 260},
   hidden: {opacity: 0},
+  aboveCaption: {position: 'absolute', top: 0, right: 0, bottom: CAPTION_OFFSET, left: 0},
   backdrop: {position: 'absolute', inset: 0, opacity: 0.45},
 }));
