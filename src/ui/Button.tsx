@@ -54,8 +54,8 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isBusy={isLoading}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[size], fill, style]}
     >

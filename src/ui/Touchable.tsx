@@ -10,8 +10,10 @@ import {
 import {MIN_TOUCH_TARGET} from './theme/tokens';
 import {useIsTouchLocked} from './touchLock';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'aria-busy'> {
   isDisabled?: boolean;
+  /** Ignores presses like `isDisabled`, without being dimmed. */
+  isBusy?: boolean;
   /** Only hold-to-stop sets this. */
   ignoresTouchLock?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,22 +22,24 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
 /** The one pressable primitive: a 44 pt target, pressed feedback and the touch lock. */
 export function Touchable({
   isDisabled = false,
+  isBusy = false,
   ignoresTouchLock = false,
   role = 'button',
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isTouchLocked = useIsTouchLocked();
-  const isInactive = isDisabled || (isTouchLocked && !ignoresTouchLock);
+  const isInactive = isDisabled || isBusy || (isTouchLocked && !ignoresTouchLock);
   return (
     <Pressable
       role={role}
       disabled={isInactive}
+      aria-busy={isBusy}
       style={({pressed}) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        isInactive && styles.inactive,
+        isInactive && !isBusy && styles.inactive,
       ]}
       {...pressableProps}
     />
