@@ -47,7 +47,7 @@ export function ActionButton({
       ) : (
         <Icon icon={icon} color={color} size={18} />
       )}
-      <Text variant="subhead" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="subhead" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </Touchable>
@@ -61,7 +61,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     columnGap: 6,
     minHeight: 54,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.button,
     backgroundColor: colors.surfaceRaised,
   },
