@@ -107,6 +107,7 @@ scene('share-ten-hours', async ({phone, capture, browser}) => {
   await phone.getButton('Back up…').click();
   await phone.getButton('Back up').click();
   await expect(phone.getText(/\d km · /)).toBeVisible();
+  await phone.advanceTime(5000);
   await capture('share-ten-hours');
   const url = await createLink(phone);
   await capturePage(browser, 'share-page-ten-hours', recipient => openLink(recipient, url));
