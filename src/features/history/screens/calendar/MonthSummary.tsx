@@ -14,10 +14,10 @@ import {Section} from '../../../../ui/Section';
 import {Stat, StatRow} from '../../../../ui/Stat';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {usePhotoUri} from '../../../cloudCopies/usePhotoUri';
-import {formatDate} from '../../formatDate';
-import {joinFacts} from '../../joinFacts';
 import type {CalendarMonth, RecentDay} from '../../calendar/calendarQueries';
 import {getMonth, parseDate} from '../../calendar/monthGrid';
+import {formatDate} from '../../formatDate';
+import {joinFacts} from '../../joinFacts';
 import {useIsNarrowScreen} from './useIsNarrowScreen';
 
 interface MonthSummaryProps {

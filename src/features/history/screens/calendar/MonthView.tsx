@@ -9,9 +9,9 @@ import {Text} from '../../../../ui/Text';
 import {type ColorName, createStyles, useColors} from '../../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../../ui/theme/tokens';
 import {Touchable} from '../../../../ui/Touchable';
-import {formatDate} from '../../formatDate';
 import type {CalendarDay} from '../../calendar/calendarQueries';
 import {getMonth, listMonthWeeks} from '../../calendar/monthGrid';
+import {formatDate} from '../../formatDate';
 
 interface MonthViewProps {
   month: string;

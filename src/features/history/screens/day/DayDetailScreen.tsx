@@ -13,12 +13,12 @@ import {Skeleton} from '../../../../ui/Skeleton';
 import {Stack} from '../../../../ui/Stack';
 import {createStyles} from '../../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {DayCursor} from '../../day/DayCursor';
+import type {DayTrip} from '../../day/dayQueries';
 import {formatDate} from '../../formatDate';
 import {useHistoryQuery} from '../useHistoryQuery';
-import {DayCursor} from '../../day/DayCursor';
 import {DayMap} from './DayMap';
 import {DayOverview} from './DayOverview';
-import type {DayTrip} from '../../day/dayQueries';
 import {TripOptionsSheet} from './TripOptionsSheet';
 import {TripSection} from './TripSection';
 

@@ -9,9 +9,9 @@ import {BackButton} from '../../../../ui/ScreenHeader';
 import {Text} from '../../../../ui/Text';
 import {MIN_TOUCH_TARGET, SPACING} from '../../../../ui/theme/tokens';
 import {ShareButton} from '../../../sharing/screens/ShareButton';
-import {listEventPositions} from '../../listEventPositions';
 import type {DayCursor} from '../../day/DayCursor';
 import type {Day} from '../../day/dayQueries';
+import {listEventPositions} from '../../listEventPositions';
 
 interface DayMapProps {
   /** `null` while the day loads. */

@@ -12,11 +12,11 @@ import {Row, Stack} from '../../../../ui/Stack';
 import {Stat, StatRow} from '../../../../ui/Stat';
 import {Text} from '../../../../ui/Text';
 import {SPACING} from '../../../../ui/theme/tokens';
+import type {DayCursor} from '../../day/DayCursor';
+import type {Day} from '../../day/dayQueries';
 import {listSlides} from '../../dayPlay/slides';
 import {formatDate} from '../../formatDate';
 import {joinFacts} from '../../joinFacts';
-import type {DayCursor} from '../../day/DayCursor';
-import type {Day} from '../../day/dayQueries';
 import {ProfileCard} from './ProfileCard';
 
 /** The day's title, totals and profile. */

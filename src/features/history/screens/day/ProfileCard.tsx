@@ -11,9 +11,9 @@ import {Row} from '../../../../ui/Stack';
 import {Text} from '../../../../ui/Text';
 import {createStyles} from '../../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../../ui/theme/tokens';
-import {joinFacts} from '../../joinFacts';
 import type {DayCursor} from '../../day/DayCursor';
 import type {Day} from '../../day/dayQueries';
+import {joinFacts} from '../../joinFacts';
 import {CursorVideoButton} from './CursorVideoButton';
 import {CHART_HEIGHT, PLOT_MARGINS, ProfilePlot} from './ProfilePlot';
 

@@ -7,8 +7,8 @@ import {SPACING} from '../../../../ui/theme/tokens';
 import {useReduceMotion} from '../../../../ui/useReduceMotion';
 import type {DayCursor} from '../../day/DayCursor';
 import type {DayTrip} from '../../day/dayQueries';
-import {MissingVideoTile, TILE_WIDTH, VideoTile} from './TimelineTile';
 import {findItemIndex, type TimelineItem, type VideoItem} from '../../day/tripTimeline';
+import {MissingVideoTile, TILE_WIDTH, VideoTile} from './TimelineTile';
 
 const ITEM_WIDTH = TILE_WIDTH + SPACING.sm;
 

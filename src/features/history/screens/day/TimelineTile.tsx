@@ -21,8 +21,8 @@ import {Touchable} from '../../../../ui/Touchable';
 import {usePhotoUri} from '../../../cloudCopies/usePhotoUri';
 import {formatPeakG} from '../../../events/formatPeakG';
 import type {TripEvent} from '../../../events/tripEvent';
-import {joinFacts} from '../../joinFacts';
 import type {MissingVideoItem, VideoItem} from '../../day/tripTimeline';
+import {joinFacts} from '../../joinFacts';
 
 export const TILE_WIDTH = 116;
 

@@ -19,9 +19,9 @@ import {VEHICLE_ICONS} from '../../../../ui/vehicleIcons';
 import {formatPeakG} from '../../../events/formatPeakG';
 import {describePlace} from '../../../places/describePlace';
 import type {PlayerTarget} from '../../../player/playerItem';
-import {joinFacts} from '../../joinFacts';
 import type {DayCursor} from '../../day/DayCursor';
 import type {DayTrip} from '../../day/dayQueries';
+import {joinFacts} from '../../joinFacts';
 import {TimelineStrip} from './TimelineStrip';
 
 interface TripSectionProps {

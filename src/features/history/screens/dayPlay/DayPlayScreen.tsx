@@ -9,8 +9,8 @@ import {Screen} from '../../../../ui/Screen';
 import {Skeleton} from '../../../../ui/Skeleton';
 import {ForcedDarkTheme} from '../../../../ui/theme/ForcedDarkTheme';
 import {RADII} from '../../../../ui/theme/tokens';
-import {useHistoryQuery} from '../useHistoryQuery';
 import {listSlides} from '../../dayPlay/slides';
+import {useHistoryQuery} from '../useHistoryQuery';
 import {SlideshowView} from './SlideshowView';
 
 export function DayPlayScreen({route}: StaticScreenProps<{date: string}>): ReactElement {

@@ -11,8 +11,8 @@ import {createStyles} from '../../../../ui/theme/theme';
 import {RADII} from '../../../../ui/theme/tokens';
 import {describePlace} from '../../../places/describePlace';
 import type {Day} from '../../day/dayQueries';
-import {joinFacts} from '../../joinFacts';
 import type {Slide} from '../../dayPlay/slides';
+import {joinFacts} from '../../joinFacts';
 
 interface SlideCaptionProps {
   day: Day;

@@ -6,13 +6,13 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {IconButton} from '../../../../ui/IconButton';
 import {SliderArea} from '../../../../ui/SliderArea';
 import {Row} from '../../../../ui/Stack';
 import {createStyles} from '../../../../ui/theme/theme';
-import {MIN_TOUCH_TARGET, RADII} from '../../../../ui/theme/tokens';
+import {MIN_TOUCH_TARGET, RADII, SPACING} from '../../../../ui/theme/tokens';
 import type {Slideshow} from '../../dayPlay/Slideshow';
 
 const ACTION_ICONS = {pause: Pause, play: Play, replay: RotateCcw};
@@ -30,6 +30,8 @@ export const SlideshowControls = observer(function SlideshowControls({
 }: SlideshowControlsProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const screen = useWindowDimensions();
+  const isLandscape = screen.width > screen.height;
   const [width, setWidth] = useState(0);
   const {index, isPlaying, isAtEnd, slideCount} = slideshow;
   const lastIndex = slideCount - 1;
@@ -38,22 +40,26 @@ export const SlideshowControls = observer(function SlideshowControls({
   const startAction = isAtEnd ? 'replay' : 'play';
   const action = isPlaying ? 'pause' : startAction;
   return (
-    <View>
-      <SliderArea
-        accessibilityLabel={t('history.dayPlay.slider')}
-        valueText={positionText}
-        height={MIN_TOUCH_TARGET}
-        onWidthChange={setWidth}
-        onDrag={x => slideshow.seekTo(Math.round(((x - THUMB_SIZE / 2) / travelWidth) * lastIndex))}
-        onAdjust={direction =>
-          slideshow.seekTo(index + direction * Math.ceil(slideCount / ADJUSTMENT_STEP_COUNT))
-        }
-      >
-        <View style={styles.track}>
-          <View style={[styles.playedTrack, {width: fraction * travelWidth + THUMB_SIZE / 2}]} />
-        </View>
-        <View style={[styles.thumb, {left: fraction * travelWidth}]} />
-      </SliderArea>
+    <View style={isLandscape && styles.landscapeRow}>
+      <View style={isLandscape && styles.landscapeSlider}>
+        <SliderArea
+          accessibilityLabel={t('history.dayPlay.slider')}
+          valueText={positionText}
+          height={MIN_TOUCH_TARGET}
+          onWidthChange={setWidth}
+          onDrag={x =>
+            slideshow.seekTo(Math.round(((x - THUMB_SIZE / 2) / travelWidth) * lastIndex))
+          }
+          onAdjust={direction =>
+            slideshow.seekTo(index + direction * Math.ceil(slideCount / ADJUSTMENT_STEP_COUNT))
+          }
+        >
+          <View style={styles.track}>
+            <View style={[styles.playedTrack, {width: fraction * travelWidth + THUMB_SIZE / 2}]} />
+          </View>
+          <View style={[styles.thumb, {left: fraction * travelWidth}]} />
+        </SliderArea>
+      </View>
       <Row gap="xl" justify="center">
         <IconButton
           icon={SkipBack}
@@ -85,6 +91,8 @@ export const SlideshowControls = observer(function SlideshowControls({
 });
 
 const useStyles = createStyles(colors => ({
+  landscapeRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  landscapeSlider: {flex: 1},
   track: {height: 4, overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: colors.outline},
   playedTrack: {flex: 1, backgroundColor: colors.textPrimary},
   thumb: {

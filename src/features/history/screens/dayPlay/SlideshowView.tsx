@@ -16,19 +16,19 @@ import {createStyles, useColors} from '../../../../ui/theme/theme';
 import {SPACING} from '../../../../ui/theme/tokens';
 import {useReduceMotion} from '../../../../ui/useReduceMotion';
 import type {Day} from '../../day/dayQueries';
+import type {Slide} from '../../dayPlay/slides';
+import {Slideshow} from '../../dayPlay/Slideshow';
 import {formatDate} from '../../formatDate';
 import {SlideCaption} from './SlideCaption';
 import {SlidePhoto} from './SlidePhoto';
 import {SlideshowControls} from './SlideshowControls';
-import type {Slide} from '../../dayPlay/slides';
-import {Slideshow} from '../../dayPlay/Slideshow';
 
 /** Darkens the photo's top and bottom, which keeps the text on them readable in any light. */
 const SCRIM_STOPS = [
   {offset: 0, opacity: 0.75},
   {offset: 0.22, opacity: 0},
-  {offset: 0.55, opacity: 0},
-  {offset: 0.78, opacity: 0.75},
+  {offset: 0.46, opacity: 0},
+  {offset: 0.72, opacity: 0.75},
   {offset: 1, opacity: 0.95},
 ];
 
