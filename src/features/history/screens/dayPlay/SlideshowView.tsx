@@ -82,7 +82,7 @@ export const SlideshowView = observer(function SlideshowView({
             onPress={() => navigation.goBack()}
           />
         </Row>
-        <Stack gap="xs">
+        <Stack gap="sm">
           {slide && <SlideCaption day={day} slide={slide} positionText={positionText} />}
           <SlideshowControls slideshow={slideshow} positionText={positionText} />
         </Stack>
