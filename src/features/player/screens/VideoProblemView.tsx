@@ -10,7 +10,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import {observer} from 'mobx-react-lite';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {Button} from '../../../ui/Button';
@@ -18,6 +18,7 @@ import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {createStyles} from '../../../ui/theme/theme';
 import {SPACING} from '../../../ui/theme/tokens';
+import {useWindowConstraints} from '../../../ui/useWindowConstraints';
 import type {VideoProblem} from '../VideoSource';
 
 const PROBLEM_ICONS: Record<VideoProblem, LucideIcon> = {
@@ -40,20 +41,23 @@ interface VideoProblemViewProps {
 export function VideoProblemView({problem, onRetry}: VideoProblemViewProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isShort} = useWindowConstraints();
   const color = problem === 'damaged' ? 'warningText' : 'textSecondary';
   return (
     <View style={styles.problem}>
-      <Icon icon={PROBLEM_ICONS[problem]} color={color} size={28} />
-      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.2}>
-        {t(`player.problems.${problem}.title`)}
-      </Text>
-      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
-        {t(`player.problems.${problem}.message`)}
-      </Text>
-      {problem === 'unreachable' && (
-        <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
-      )}
-      {problem === 'not_uploaded' && <CheckCloudButton />}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {!isShort && <Icon icon={PROBLEM_ICONS[problem]} color={color} size={28} />}
+        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.2}>
+          {t(`player.problems.${problem}.title`)}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>
+          {t(`player.problems.${problem}.message`)}
+        </Text>
+        {problem === 'unreachable' && (
+          <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
+        )}
+        {problem === 'not_uploaded' && <CheckCloudButton />}
+      </ScrollView>
     </View>
   );
 }
@@ -73,15 +77,14 @@ const CheckCloudButton = observer(function CheckCloudButton(): ReactElement {
 });
 
 const useStyles = createStyles(colors => ({
-  problem: {
+  // The padding leaves room for the speed and time.
+  problem: {flexGrow: 1, flexShrink: 1, paddingBottom: 56, backgroundColor: colors.surface},
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.lg,
-    // Leaves room for the speed and time.
-    paddingBottom: 56,
-    backgroundColor: colors.surface,
   },
 }));
