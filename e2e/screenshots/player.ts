@@ -17,7 +17,6 @@ async function openSampleCalendar(phone: Phone): Promise<void> {
 
 scene('player', async ({phone, capture}) => {
   await openSampleCalendar(phone);
-  await capture('calendar-sample');
   await phone.getButton(/^Yesterday/).click();
 
   await phone.getButton(/^Impact/).click();
@@ -81,12 +80,8 @@ scene('player of an event without video', async ({phone, capture}) => {
   await capture('player-saving');
 });
 
-scene('long day and storage', async ({phone, capture}) => {
+scene('storage with sample data', async ({phone, capture}) => {
   await openSampleCalendar(phone);
-  await phone.getButton(/^Monday, January 4,/).click();
-  await phone.page.getByRole('slider').click();
-  await capture('day-detail-ten-hours');
-
   await phone.relaunch();
   await phone.getButton('Settings').click();
   await phone.getButton('Free up space').click();
