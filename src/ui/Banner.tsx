@@ -35,19 +35,19 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const {foreground, background} = BANNER_COLORS[tone];
-  const {isNarrow} = useWindowConstraints();
+  const needsFullWidth = useWindowConstraints().isNarrow && tone !== 'alert';
   // An alert lies on the Dashboard, which cannot scroll.
   const maxFontScale = tone === 'alert' ? 1.2 : 2;
   const textColor = tone === 'alert' ? foreground : 'textPrimary';
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
-      <Icon icon={icon} color={foreground} />
+      {!needsFullWidth && <Icon icon={icon} color={foreground} />}
       <View style={styles.content}>
         <Stack
           accessible
           role="alert"
           aria-live="polite"
-          style={[styles.text, isNarrow && tone !== 'alert' && styles.fullWidth]}
+          style={[styles.text, needsFullWidth && styles.fullWidth]}
         >
           <Text variant="subhead" color={textColor} maxFontSizeMultiplier={maxFontScale}>
             {title}

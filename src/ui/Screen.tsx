@@ -1,8 +1,9 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {ScrollArea} from './ScrollArea';
 import {createStyles} from './theme/theme';
 import {MAX_CONTENT_WIDTH, SPACING} from './theme/tokens';
 import {useIsTouchLocked} from './touchLock';
@@ -35,13 +36,13 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
       {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
       {isScrollable ? (
-        <ScrollView
+        <ScrollArea
           scrollEnabled={!isTouchLocked}
-          keyboardShouldPersistTaps="handled"
+          hasFooter={Boolean(footer)}
           contentContainerStyle={[styles.column, styles.content, !footer && bottomMargin]}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}

@@ -7,9 +7,18 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ScrollArea} from './ScrollArea';
 import {SheetScrollContext} from './sheetScrolling';
 import {Stack} from './Stack';
 import {Text} from './Text';
@@ -20,7 +29,7 @@ import {useIsTouchLocked} from './touchLock';
 import {useAnimatedTarget} from './useAnimatedTarget';
 import {useDragToDismiss} from './useDragToDismiss';
 
-/** With less room, as in landscape or above the keyboard, a pinned footer would hide the content. */
+/** With less room (landscape, the keyboard, large text), a pinned footer would hide the content. */
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 440;
 
 export interface SheetProps extends PropsWithChildren {
@@ -89,7 +98,9 @@ function SheetPanel({
   const entryOffset = useAnimatedTarget(0, 160);
   const drag = useDragToDismiss(onClose);
   const scrollViewRef = useRef<ScrollView>(null);
-  const isFooterPinned = footer !== undefined && availableHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const {fontScale} = useWindowDimensions();
+  const isFooterPinned =
+    footer !== undefined && availableHeight / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const bottomMargin = {paddingBottom: Math.max(insets.bottom, 20)};
   return (
     <Animated.View
@@ -98,10 +109,10 @@ function SheetPanel({
       <View {...drag.panHandlers}>
         <View style={styles.handle} />
       </View>
-      <ScrollView
+      <ScrollArea
         ref={scrollViewRef}
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
+        hasFooter={isFooterPinned}
         contentContainerStyle={[styles.content, !isFooterPinned && bottomMargin]}
       >
         <Stack gap="sm">
@@ -110,7 +121,7 @@ function SheetPanel({
         </Stack>
         <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
         {footer !== undefined && !isFooterPinned && <Stack gap="sm">{footer}</Stack>}
-      </ScrollView>
+      </ScrollArea>
       {isFooterPinned && (
         <Stack gap="sm" style={[styles.footer, bottomMargin]}>
           {footer}

@@ -14,6 +14,8 @@ export interface StateLayoutProps extends PropsWithChildren {
   titleVariant?: 'heading' | 'title';
   message?: string;
   action?: ButtonAction;
+  /** The height of what follows it on the screen and should also stay in view. */
+  reservedHeight?: number;
 }
 
 /** The centred picture, explanation and next step that stand in for a screen's content. */
@@ -23,9 +25,10 @@ export function StateLayout({
   titleVariant = 'heading',
   message,
   action,
+  reservedHeight,
   children,
 }: StateLayoutProps): ReactElement {
-  const {isShort} = useWindowConstraints();
+  const {isShort} = useWindowConstraints(reservedHeight);
   return (
     <Stack gap="xl" align="center" justify="center" style={styles.container}>
       {!isShort && illustration}

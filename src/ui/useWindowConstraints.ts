@@ -4,11 +4,14 @@ import {useWindowDimensions} from 'react-native';
 const MIN_REGULAR_WIDTH = 270;
 const MIN_REGULAR_HEIGHT = 450;
 
-/** Whether text is so large for the window that a layout must give up width or height to it. */
-export function useWindowConstraints(): {isNarrow: boolean; isShort: boolean} {
+/**
+ * Whether text is so large for the window that a layout must give up width or height to it.
+ * `reservedHeight` is the part of the window that other content takes.
+ */
+export function useWindowConstraints(reservedHeight = 0): {isNarrow: boolean; isShort: boolean} {
   const {width, height, fontScale} = useWindowDimensions();
   return {
     isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
-    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    isShort: (height - reservedHeight) / fontScale < MIN_REGULAR_HEIGHT,
   };
 }

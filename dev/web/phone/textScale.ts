@@ -1,8 +1,8 @@
 import {applyFontScale} from './fontScale';
 
-interface ReactNode {
+interface ReactFiber {
   memoizedProps: {allowFontScaling?: boolean; maxFontSizeMultiplier?: number} | null;
-  return: ReactNode | null;
+  return: ReactFiber | null;
 }
 
 /** The outermost element of each `Text`, and each `TextInput`. */
@@ -31,7 +31,7 @@ export function applyTextScale(textScale: number): void {
 /** The props that limit scaling never reach the DOM, so they are read from React's tree. */
 function getMaxTextScale(element: HTMLElement): number {
   const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-  let node = (entry?.[1] ?? null) as ReactNode | null;
+  let node = (entry?.[1] ?? null) as ReactFiber | null;
   for (let depth = 0; node && depth < MAX_COMPONENT_DEPTH; depth++, node = node.return) {
     if (node.memoizedProps?.allowFontScaling === false) {
       return 1;

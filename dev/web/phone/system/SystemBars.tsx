@@ -16,7 +16,7 @@ import type {ConditionsStore} from '../../phoneConditions';
 import {usePolledValue} from '../../usePolledValue';
 
 const NETWORK_ICONS = {wifi: Wifi, cellular: Signal, flaky: SignalLow, offline: Plane};
-const POLL_INTERVAL_MS = 150;
+const POLL_INTERVAL_MS = 50;
 
 /** The status bar and the home indicator. */
 export const SystemBars = observer(function SystemBars({

@@ -13,6 +13,8 @@ import {StartCard} from './StartCard';
 
 const MAP_ZOOM = 14.4;
 const MARGIN = SPACING.md;
+/** Between the header and the card: room for the position and the map's attribution. */
+const MIN_MAP_HEIGHT = 24;
 
 export const HomeMap = observer(function HomeMap(): ReactElement {
   const {currentPosition} = useServices();
@@ -21,7 +23,7 @@ export const HomeMap = observer(function HomeMap(): ReactElement {
   useFocusEffect(useCallback(() => currentPosition.watchPosition(), [currentPosition]));
 
   const mapPadding = {
-    top: insets.top + MIN_TOUCH_TARGET,
+    top: insets.top + SPACING.sm + MIN_TOUCH_TARGET,
     bottom: cardHeight + MARGIN,
     left: insets.left,
     right: insets.right,
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
   controls: {
     flex: 1,
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: MIN_MAP_HEIGHT,
     padding: MARGIN,
     paddingTop: SPACING.sm,
   },

@@ -2,14 +2,16 @@ import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useServices} from '../../../app/servicesContext';
 import {logFailure} from '../../../concurrency/logFailure';
 import {Card} from '../../../ui/Card';
+import {ScrollArea} from '../../../ui/ScrollArea';
 import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {SPACING} from '../../../ui/theme/tokens';
+import {useWindowConstraints} from '../../../ui/useWindowConstraints';
 import {RecentCrashBanner} from '../../events/screens/RecentCrashBanner';
 import {PlanEndBanner} from '../../plans/screens/PlanEndBanner';
 import {GpsChip} from './GpsChip';
@@ -23,6 +25,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
   const {currentPosition, geocoder, permissions, recorder, settings, storage} = useServices();
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
+  const {isShort} = useWindowConstraints();
   useFocusEffect(
     useCallback(() => {
       void logFailure('Reading storage usage', storage.refreshUsage());
@@ -40,23 +43,29 @@ export const StartCard = observer(function StartCard(): ReactElement {
   ];
   return (
     <Card variant="floating" style={[styles.card, isLandscape && styles.landscapeCard]}>
-      <ScrollView alwaysBounceVertical={false} style={isLandscape && styles.landscapeDetails}>
+      <ScrollArea
+        hasFooter={!isLandscape}
+        alwaysBounceVertical={false}
+        style={isLandscape && styles.landscapeDetails}
+      >
         <Stack gap="md">
           <Stack>
             <Row justify="space-between" isWrapping>
               <Text variant="heading">{t('home.ready')}</Text>
               <GpsChip />
             </Row>
-            <Text variant="caption" color="textSecondary">
-              {details.filter(Boolean).join(' · ')}
-            </Text>
+            {(isLandscape || !isShort) && (
+              <Text variant="caption" color="textSecondary">
+                {details.filter(Boolean).join(' · ')}
+              </Text>
+            )}
           </Stack>
           <RecentCrashBanner />
           <RecordingHint />
           <PlanEndBanner />
           {hasVideo && <StorageSummary />}
         </Stack>
-      </ScrollView>
+      </ScrollArea>
       <View style={isLandscape && styles.landscapeButton}>
         <StartButton />
       </View>

@@ -13,6 +13,8 @@ import {Stack} from '../../../ui/Stack';
 import {useSaveSettings} from '../../settings/screens/useSaveSettings';
 import {OnboardingStep} from './OnboardingStep';
 
+const BANNER_AND_BUTTONS_HEIGHT = 230;
+
 export const AccountStepScreen = observer(function AccountStepScreen(): ReactElement {
   const {t} = useTranslation();
   const saveSettings = useSaveSettings();
@@ -41,6 +43,7 @@ export const AccountStepScreen = observer(function AccountStepScreen(): ReactEle
         icon={CircleCheck}
         tone="success"
         titleVariant="title"
+        reservedHeight={BANNER_AND_BUTTONS_HEIGHT}
         title={t('onboarding.account.title')}
         message={t(
           hasSession ? 'onboarding.account.signedInMessage' : 'onboarding.account.message',

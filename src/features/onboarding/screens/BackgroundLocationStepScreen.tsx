@@ -9,6 +9,8 @@ import {Explainer} from '../../../ui/Explainer';
 import {Stack} from '../../../ui/Stack';
 import {OnboardingStep} from './OnboardingStep';
 
+const BUTTONS_HEIGHT = 130;
+
 /** The prominent disclosure that Google Play requires before the background location prompt. */
 export function BackgroundLocationStepScreen(): ReactElement {
   const {t} = useTranslation();
@@ -25,6 +27,7 @@ export function BackgroundLocationStepScreen(): ReactElement {
         icon={RouteIcon}
         tone="accent"
         titleVariant="title"
+        reservedHeight={BUTTONS_HEIGHT}
         title={t('onboarding.backgroundLocation.title')}
         message={`${t('permissions.backgroundLocation.reason')}\n\n${t('permissions.backgroundLocation.limit')}`}
       />
