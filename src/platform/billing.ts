@@ -43,7 +43,7 @@ export interface BillingProvider {
   fetchPrices(): Promise<StorePrices>;
   /** Shows the store's payment sheet. */
   requestPurchase(request: PurchaseRequest): Promise<StorePurchase>;
-  /** The subscriptions of the phone's store account that have not ended, pending ones included. */
+  /** The subscriptions of the phone's store account that are active or pending, not suspended. */
   listHeldPurchases(): Promise<StorePurchase[]>;
   /** The purchases that `finishPurchase` has not been called for, pending ones included. */
   listUnfinishedPurchases(): Promise<StorePurchase[]>;

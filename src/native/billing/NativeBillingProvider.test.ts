@@ -2,21 +2,11 @@ import * as iap from 'react-native-iap';
 
 import {NativeBillingProvider} from './NativeBillingProvider';
 
-jest.mock('react-native-iap', () => ({
-  ErrorCode: {
-    UserCancelled: 'user-cancelled',
-    DeferredPayment: 'deferred-payment',
-    BillingUnavailable: 'billing-unavailable',
-    IapNotAvailable: 'iap-not-available',
-  },
-  initConnection: jest.fn(),
-  fetchProducts: jest.fn(),
-  requestPurchase: jest.fn(),
-  getAvailablePurchases: jest.fn(),
-  finishTransaction: jest.fn(),
-  purchaseUpdatedListener: jest.fn(),
-  purchaseErrorListener: jest.fn(),
-}));
+jest.mock('react-native', () => ({Platform: {}}));
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-iap');
+
+const {parseErrorStringToJsonObj} = jest.requireActual('react-native-iap');
 
 const PURCHASE = {id: '1', productId: 'pro_monthly', purchaseToken: 'token'};
 const REQUEST = {productId: 'pro_monthly', accountId: 'account', replacement: null};
@@ -32,6 +22,7 @@ function emitToListener(addListener, value) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  iap.parseErrorStringToJsonObj.mockImplementation(parseErrorStringToJsonObj);
   iap.initConnection.mockResolvedValue(true);
   const subscriptionOffers = [createOffer('trial', 'Free', 2), createOffer('base', 'R$ 19,90', 1)];
   iap.fetchProducts.mockResolvedValue([
@@ -93,6 +84,16 @@ it('is unavailable when the phone does not allow payments', async () => {
   iap.initConnection.mockResolvedValue(false);
 
   await expect(new NativeBillingProvider('app_store').fetchPrices()).rejects.toMatchObject({
+    reason: 'unavailable',
+  });
+});
+
+it('maps the error of getAvailablePurchases, whose code is JSON in its message', async () => {
+  iap.getAvailablePurchases.mockRejectedValue(
+    new Error('{"code":"billing-unavailable","message":"Billing API version is not supported"}'),
+  );
+
+  await expect(new NativeBillingProvider('play_store').listHeldPurchases()).rejects.toMatchObject({
     reason: 'unavailable',
   });
 });

@@ -6,6 +6,7 @@ import {
   getAvailablePurchases,
   getPendingTransactionsIOS,
   initConnection,
+  parseErrorStringToJsonObj,
   type ProductSubscription,
   type Purchase,
   purchaseErrorListener,
@@ -25,7 +26,7 @@ import {
 } from '../../platform/billing';
 import type {Unsubscribe} from '../../platform/subscription';
 
-const ERROR_REASONS: Partial<Record<ErrorCode, BillingError['reason']>> = {
+const ERROR_REASONS: Partial<Record<string, BillingError['reason']>> = {
   [ErrorCode.UserCancelled]: 'cancelled',
   [ErrorCode.DeferredPayment]: 'pending',
   [ErrorCode.Pending]: 'pending',
@@ -85,10 +86,7 @@ export class NativeBillingProvider implements BillingProvider {
   }
 
   listHeldPurchases(): Promise<StorePurchase[]> {
-    return runConnected(async () => {
-      const purchases = await getAvailablePurchases({includeSuspendedAndroid: true});
-      return purchases.map(toStorePurchase);
-    });
+    return runConnected(async () => (await getAvailablePurchases()).map(toStorePurchase));
   }
 
   listUnfinishedPurchases(): Promise<StorePurchase[]> {
@@ -132,7 +130,8 @@ async function runConnected<Result>(operation: () => Promise<Result>): Promise<R
     }
     return await operation();
   } catch (error) {
-    const {code = ErrorCode.Unknown, message} = error as {code?: ErrorCode; message: string};
+    // `getAvailablePurchases` rejects with the native error, whose `message` holds the code as JSON.
+    const {code, message} = parseErrorStringToJsonObj(error);
     throw new BillingError(ERROR_REASONS[code] ?? 'failed', `${code}: ${message}`);
   }
 }

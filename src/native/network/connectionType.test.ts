@@ -7,7 +7,7 @@ function createWifiState(details) {
 describe('toConnectionType', () => {
   it.each([
     ['no network', {type: 'none', isConnected: false, details: null}, 'offline'],
-    ['an unknown network', {type: 'unknown', isConnected: null, details: null}, 'metered'],
+    ['an unknown transport', {type: 'unknown', isConnected: false, details: {}}, 'metered'],
     [
       'cellular',
       {type: 'cellular', isConnected: true, details: {isConnectionExpensive: true}},
