@@ -6,6 +6,7 @@ import {Text} from './Text';
 import {createStyles, useColors} from './theme/theme';
 import {RADII, SPACING, TYPOGRAPHY} from './theme/tokens';
 import {useIsTouchLocked} from './touchLock';
+import {useErrorAnnouncement} from './useErrorAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'editable'> {
   label: string;
@@ -29,6 +30,7 @@ export function TextField({
   const colors = useColors();
   const isTouchLocked = useIsTouchLocked();
   const [isFocused, setIsFocused] = useState(false);
+  useErrorAnnouncement(error);
   const note = error ?? hint;
   return (
     <Stack gap="sm">

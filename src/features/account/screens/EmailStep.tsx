@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {Button} from '../../../ui/Button';
 import {Screen} from '../../../ui/Screen';
@@ -29,6 +30,13 @@ export const EmailStep = observer(function EmailStep({
   const isFieldFailure =
     failure === 'invalid_email' || failure === 'email_rejected' || failure === 'email_in_use';
   const requestFailure = isFieldFailure ? null : failure;
+
+  function sendCode(): void {
+    // The code step's `Screen` avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    void store.sendCode();
+  }
+
   return (
     <Screen
       title={title}
@@ -36,7 +44,7 @@ export const EmailStep = observer(function EmailStep({
         <Button
           label={t(requestFailure ? 'common.retry' : 'account.emailStep.sendCode')}
           isLoading={store.pendingRequest !== null}
-          onPress={() => void store.sendCode()}
+          onPress={sendCode}
         />
       }
     >
@@ -48,7 +56,7 @@ export const EmailStep = observer(function EmailStep({
         error={isFieldFailure ? t(`account.failures.${failure}`) : null}
         value={store.email}
         onChangeText={email => store.setEmail(email)}
-        onSubmitEditing={() => void store.sendCode()}
+        onSubmitEditing={sendCode}
         inputMode="email"
         enterKeyHint="send"
         autoComplete="email"

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../../ui/Banner';
 import {useScrollSheetToError} from '../../../ui/sheetScrolling';
+import {useErrorAnnouncement} from '../../../ui/useErrorAnnouncement';
 import type {AccountFailure} from '../accountFailure';
 
 interface FailureBannerProps {
@@ -17,6 +18,7 @@ interface FailureBannerProps {
 export function FailureBanner({title, failure, onRetry}: FailureBannerProps): ReactElement | null {
   const {t} = useTranslation();
   useScrollSheetToError(failure !== null);
+  useErrorAnnouncement(failure && `${title}. ${t(`account.failures.${failure}`)}`);
   return (
     failure && (
       <Banner

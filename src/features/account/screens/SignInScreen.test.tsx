@@ -1,5 +1,6 @@
 import {accountEndpoints} from '@dashcam/core/api/accountEndpoints';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 
 import {createFakePlatform} from '../../../../dev/fakes/createFakePlatform';
 import {renderApp} from '../../../../dev/testing/renderScreen';
@@ -51,6 +52,39 @@ it('offers a retry when the server is slow', async () => {
 
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Try again'})).toBeEnabled();
+});
+
+it('dismisses the keyboard when the code is requested', async () => {
+  const {sendCode} = await openSignIn();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await sendCode();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it("announces a field's error to VoiceOver", async () => {
+  const {enterCode, sendCode, stubApi} = await openSignIn();
+  stubApi.stubError(accountEndpoints.verifySignInCode, 'invalid_code');
+  await sendCode();
+
+  await enterCode('000000');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    screen.getByRole('alert').props.children,
+  );
+});
+
+it('announces a failed request to VoiceOver', async () => {
+  const {platform, advanceTime, sendCode} = await openSignIn();
+  platform.httpClient.selectFault = () => 'stalled';
+  await sendCode();
+
+  await advanceTime(20_000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('taking too long'),
+  );
 });
 
 it('says that a code is wrong', async () => {

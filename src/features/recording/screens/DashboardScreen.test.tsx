@@ -115,6 +115,14 @@ it('stops the trip by the screen-reader action while locked', async () => {
   expect(services.recorder.isTripActive).toBe(false);
 });
 
+it("stops the trip by VoiceOver's double tap", async () => {
+  const {advanceTime, services} = await renderDashboard();
+  fireEvent(screen.getByRole('button', {name: 'Hold to stop'}), 'accessibilityTap');
+  await advanceTime(0);
+
+  expect(services.recorder.isTripActive).toBe(false);
+});
+
 it('does not announce a starting camera while the trip is saved', async () => {
   const {advanceTime, services} = await renderDashboard();
   services.recordingNotifier.subscribe('tripEnded', () => new Promise(() => undefined));

@@ -38,6 +38,8 @@ export function HoldToStopButton({isStopping, onStop}: HoldToStopButtonProps): R
       aria-busy={isStopping}
       accessibilityActions={[{name: 'activate', label: t('recording.stop.action')}]}
       onAccessibilityAction={() => onStop()}
+      // iOS lists `activate` in the rotor only, and sends a double tap here.
+      onAccessibilityTap={() => onStop()}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       style={styles.button}
