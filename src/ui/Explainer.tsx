@@ -23,14 +23,19 @@ export function Explainer({icon, tone = 'warning', ...layoutProps}: ExplainerPro
   );
 }
 
-interface ErrorStateProps {
+interface ErrorStateProps extends Pick<StateLayoutProps, 'reservedHeight'> {
   isOffline?: boolean;
   /** Replaces the general message with the cause. */
   message?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({isOffline, message, onRetry}: ErrorStateProps): ReactElement {
+export function ErrorState({
+  isOffline,
+  message,
+  onRetry,
+  reservedHeight,
+}: ErrorStateProps): ReactElement {
   const {t} = useTranslation();
   const cause = isOffline ? 'offline' : 'error';
   return (
@@ -40,6 +45,7 @@ export function ErrorState({isOffline, message, onRetry}: ErrorStateProps): Reac
       title={t(`common.${cause}.title`)}
       message={message ?? t(`common.${cause}.message`)}
       action={{label: t('common.retry'), onPress: onRetry}}
+      reservedHeight={reservedHeight}
     />
   );
 }

@@ -14,7 +14,7 @@ export interface StateLayoutProps extends PropsWithChildren {
   titleVariant?: 'heading' | 'title';
   message?: string;
   action?: ButtonAction;
-  /** The height of what follows it on the screen and should also stay in view. */
+  /** The height of the screen's other content, which should also stay in view. */
   reservedHeight?: number;
 }
 

@@ -90,9 +90,9 @@ const useStyles = createStyles(colors => ({
     width: '92%',
     maxWidth: 480,
     borderWidth: 1,
-    borderColor: colors.surfaceRaised,
+    borderColor: colors.outline,
     borderRadius: RADII.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
     boxShadow: `0 8px 28px ${colors.shadow}`,
   },
 }));

@@ -26,6 +26,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
   const {isShort} = useWindowConstraints();
+  const hasRoomForDetails = !isShort || window.fontScale <= 1;
   useFocusEffect(
     useCallback(() => {
       void logFailure('Reading storage usage', storage.refreshUsage());
@@ -54,7 +55,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
               <Text variant="heading">{t('home.ready')}</Text>
               <GpsChip />
             </Row>
-            {(isLandscape || !isShort) && (
+            {hasRoomForDetails && (
               <Text variant="caption" color="textSecondary">
                 {details.filter(Boolean).join(' · ')}
               </Text>
