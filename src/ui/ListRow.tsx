@@ -153,6 +153,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexShrink: 1},
-  wrappingTitles: {flexBasis: '60%'},
+  // Yoga ignores the basis of a sole child that both grows and shrinks.
+  wrappingTitles: {flexBasis: '60%', flexShrink: 0},
   value: {fontSize: 15},
 });

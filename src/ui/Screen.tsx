@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {type PropsWithChildren, type ReactElement, type ReactNode, useState} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,10 +8,13 @@ import {createStyles} from './theme/theme';
 import {MAX_CONTENT_WIDTH, SPACING} from './theme/tokens';
 import {useIsTouchLocked} from './touchLock';
 
+/** Only a keyboard in landscape leaves less, and a pinned footer would then hide the field. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 240;
+
 interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   /** Replaces the header that `title` gives. */
   header?: ReactNode;
-  /** Stays in thumb reach below the content and above the keyboard. */
+  /** Stays in thumb reach below the content and above the keyboard, where there is room. */
   footer?: ReactNode;
   /** Set it to false when the child is a virtualized list, which then sets its own margins. */
   isScrollable?: boolean;
@@ -32,21 +35,34 @@ export function Screen({
   const safeArea = {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right};
   // The tab bar covers the bottom inset of a tab.
   const bottomMargin = {paddingBottom: Math.max(isTab ? 0 : insets.bottom, SPACING.lg)};
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const isFooterPinned =
+    Boolean(footer) && (!isScrollable || availableHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
-      {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
-      {isScrollable ? (
-        <ScrollArea
-          scrollEnabled={!isTouchLocked}
-          hasFooter={Boolean(footer)}
-          contentContainerStyle={[styles.column, styles.content, !footer && bottomMargin]}
-        >
-          {children}
-        </ScrollArea>
-      ) : (
-        <View style={styles.fixedContent}>{children}</View>
-      )}
-      {footer ? <View style={[styles.column, styles.footer, bottomMargin]}>{footer}</View> : null}
+      <View
+        testID="screen-area"
+        style={styles.fill}
+        // A screen that is hidden behind another may be laid out with no size.
+        onLayout={({nativeEvent}) => setAvailableHeight(nativeEvent.layout.height || Infinity)}
+      >
+        {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
+        {isScrollable ? (
+          <ScrollArea
+            scrollEnabled={!isTouchLocked}
+            hasFooter={isFooterPinned}
+            contentContainerStyle={[styles.column, styles.content, !isFooterPinned && bottomMargin]}
+          >
+            {children}
+            {footer && !isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+          </ScrollArea>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {isFooterPinned && (
+          <View style={[styles.column, styles.footer, bottomMargin]}>{footer}</View>
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -61,6 +77,6 @@ const useStyles = createStyles(colors => ({
   },
   header: {paddingVertical: SPACING.sm},
   content: {flexGrow: 1, gap: 20, paddingTop: SPACING.sm, paddingBottom: SPACING.sm},
-  fixedContent: {flex: 1},
+  fill: {flex: 1},
   footer: {gap: SPACING.sm, paddingTop: SPACING.sm},
 }));

@@ -48,6 +48,11 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
   const insets = useSafeAreaInsets();
   const isTouchLocked = useIsTouchLocked();
   const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const safeArea = {
+    paddingTop: insets.top + SPACING.xl,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   useEffect(() => {
     if (isVisible && isTouchLocked) {
@@ -67,7 +72,10 @@ export function Sheet({isVisible, onClose, ...panelProps}: SheetProps): ReactEle
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, {paddingTop: insets.top + SPACING.xl}]}
+        // A flattened view is not an ancestor of its children, and would miss the gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, safeArea]}
       >
         <Touchable
           aria-label={t('common.close')}
