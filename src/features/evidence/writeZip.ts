@@ -1,7 +1,7 @@
+import {buf as updateCrc32} from 'crc-32';
 import {Zip, type ZipInputFile} from 'fflate';
 
 import type {FileSystem} from '../../platform/fileSystem';
-import {createCrc32} from './createCrc32';
 
 /** Small enough that computing its checksum does not freeze the screen. */
 const CHUNK_BYTES = 256 * 1024;
@@ -34,10 +34,9 @@ export async function writeZip(
   };
 
   try {
-    const updateCrc32 = createCrc32();
     let readBytes = 0;
     for (const {name, path} of entries) {
-      // In place of fflate's `ZipPassThrough`, whose checksum is slow without a JIT.
+      // Without a JIT, the checksum of fflate's `ZipPassThrough` takes much longer than `crc-32`.
       const zipFile: ZipInputFile = {
         filename: name,
         mtime: modifiedAt,
@@ -47,7 +46,7 @@ export async function writeZip(
       };
       zip.add(zipFile);
       await readChunks(fileSystem, path, async chunk => {
-        zipFile.crc = updateCrc32(zipFile.crc, chunk);
+        zipFile.crc = updateCrc32(chunk, zipFile.crc);
         zipFile.size += chunk.length;
         zipFile.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         await flushOutput();
