@@ -149,6 +149,21 @@ describe('during a trip that fills loop storage', () => {
     expect(signals.map(signal => signal.aborted)).toEqual([true]);
   });
 
+  it('does not repeat a transcode during which the app was killed', async () => {
+    await driveIntoStalledTranscode();
+    const [{localPath}] = await phone.readSegments();
+    phone = await phone.relaunch(({battery}) =>
+      battery.setStatus({level: 0.2, isPluggedIn: false}),
+    );
+    await phone.startTrip();
+
+    phone.platform.battery.setStatus({level: 0.2, isPluggedIn: true});
+    await phone.drive(1);
+
+    const inputPaths = phone.platform.videoProcessor.transcodes.map(({inputPath}) => inputPath);
+    expect(inputPaths).not.toContain(localPath);
+  });
+
   it('makes no further copy after a camera fault during a transcode', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     const signals = await driveIntoStalledTranscode();

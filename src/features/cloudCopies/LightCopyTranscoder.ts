@@ -16,6 +16,10 @@ const MIN_FREE_BYTES = BYTES_PER_GB / 2;
 const MIN_UNPLUGGED_BATTERY_LEVEL = 0.3;
 /** Ten minutes at 1080p. During a trip, a segment is copied this long before it is overwritten. */
 const OVERWRITE_LEAD_BYTES = 0.6 * BYTES_PER_GB;
+/** Counted before each transcode, so a file that crashes the encoder cannot crash every launch. */
+const MAX_TRANSCODE_COUNT = 3;
+/** A transcode that has killed the app would end the recording again. */
+const MAX_TRIP_TRANSCODE_COUNT = 1;
 
 export interface TranscoderDependencies extends LightCopyDependencies {
   platform: Pick<Platform, 'appLifecycle' | 'battery' | 'clock' | 'fileSystem' | 'videoProcessor'>;
@@ -116,9 +120,21 @@ export class LightCopyTranscoder {
 
   private async findSegment(policy: CopyPolicy): Promise<VideoSegment | null> {
     const {database, recorder, storage} = this.dependencies;
-    const maxTimestamp = recorder.activeTrip
-      ? await findOverwriteHorizon(database, OVERWRITE_LEAD_BYTES - storage.remainingBytes)
-      : Number.MAX_SAFE_INTEGER;
-    return maxTimestamp === null ? null : findSegmentWithoutCopy(database, policy, maxTimestamp);
+    if (!recorder.activeTrip) {
+      const limits = {
+        maxTimestamp: Number.MAX_SAFE_INTEGER,
+        maxTranscodeCount: MAX_TRANSCODE_COUNT,
+      };
+      return findSegmentWithoutCopy(database, policy, limits);
+    }
+    const maxTimestamp = await findOverwriteHorizon(
+      database,
+      OVERWRITE_LEAD_BYTES - storage.remainingBytes,
+    );
+    if (maxTimestamp === null) {
+      return null;
+    }
+    const limits = {maxTimestamp, maxTranscodeCount: MAX_TRIP_TRANSCODE_COUNT};
+    return findSegmentWithoutCopy(database, policy, limits);
   }
 }

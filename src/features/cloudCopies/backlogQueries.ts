@@ -4,9 +4,6 @@ import {PHOTO_COLUMNS} from '../recording/photoQueries';
 import {selectSegments} from '../recording/segmentQueries';
 import type {CopyPolicy} from './cloudCopy';
 
-/** Counted before each transcode, so a file that crashes the encoder cannot crash every launch. */
-const MAX_TRANSCODE_COUNT = 3;
-
 /** Takes `accountId` and `minTimestamp`. */
 const RETAINED_TRIP_IDS = `SELECT id FROM trips
   WHERE account_id = ? AND (ended_at IS NULL OR ended_at > ?)`;
@@ -41,7 +38,7 @@ export async function findPhoto(
 export async function findSegmentWithoutCopy(
   database: QueryExecutor,
   {accountId, minTimestamp}: CopyPolicy,
-  maxTimestamp: number,
+  {maxTimestamp, maxTranscodeCount}: {maxTimestamp: number; maxTranscodeCount: number},
 ): Promise<VideoSegment | null> {
   const [segment] = await selectSegments(
     database,
@@ -53,7 +50,7 @@ export async function findSegmentWithoutCopy(
       AND state = 'complete' AND local_path IS NOT NULL
       AND (copy_state IS NULL OR (copy_state = 'transcoding' AND transcode_count < ?))
     ORDER BY coalesce(transcode_count, 0), started_at LIMIT 1`,
-    [accountId, minTimestamp, minTimestamp, maxTimestamp, MAX_TRANSCODE_COUNT],
+    [accountId, minTimestamp, minTimestamp, maxTimestamp, maxTranscodeCount],
   );
   return segment ?? null;
 }
