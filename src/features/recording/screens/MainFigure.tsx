@@ -11,6 +11,8 @@ const LINE_HEIGHT_EM = 1.06;
 const DIGIT_WIDTH_EM = 0.52;
 const SEPARATOR_WIDTH_EM = 0.24;
 const UNIT_CHARACTER_WIDTH_PT = 13;
+/** At this size a dash looks like a loading bar. */
+const UNKNOWN_VALUE = '--';
 
 interface MainFigureProps {
   figure: Figure;
@@ -21,6 +23,7 @@ interface MainFigureProps {
 /** Sized for three digits or more, so that the figure does not jump at 100 km/h. */
 export function MainFigure({figure, width, maxHeight}: MainFigureProps): ReactElement {
   const {name, label, value, unit} = figure;
+  const isKnown = /\d/.test(value);
   const digitCount = value.replace(/[.,]/g, '').length;
   const valueWidthEm =
     Math.max(3, digitCount) * DIGIT_WIDTH_EM + (digitCount > 3 ? SEPARATOR_WIDTH_EM : 0);
@@ -35,10 +38,10 @@ export function MainFigure({figure, width, maxHeight}: MainFigureProps): ReactEl
     >
       <Text
         variant="figureHero"
-        color={/\d/.test(value) ? 'textPrimary' : 'textTertiary'}
+        color={isKnown ? 'textPrimary' : 'textTertiary'}
         style={[styles.text, {fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM)}]}
       >
-        {value}
+        {isKnown ? value : UNKNOWN_VALUE}
       </Text>
       <Text
         variant="bodyMedium"

@@ -29,6 +29,9 @@ import type {CategorySummary} from '../StorageCleaner';
 import {FreeCategorySheet} from './FreeCategorySheet';
 import {StorageCapRow} from './StorageCapRow';
 
+/** Of the two cards that stay above the error state. */
+const USAGE_CARDS_HEIGHT = 280;
+
 /** An icon tile's tone is the legend of the bar's colour. */
 const APPEARANCES: Record<StorageCategory, {icon: LucideIcon; tone: Tone; color: ColorName}> = {
   loopVideo: {icon: RefreshCw, tone: 'accent', color: 'accentText'},
@@ -49,7 +52,9 @@ export function StorageScreen(): ReactElement {
         <StorageCapRow />
       </ListCard>
       {query.status === 'loading' && <SkeletonList rowCount={4} />}
-      {query.status === 'failed' && <ErrorState onRetry={query.retry} />}
+      {query.status === 'failed' && (
+        <ErrorState reservedHeight={USAGE_CARDS_HEIGHT} onRetry={query.retry} />
+      )}
       {query.status === 'loaded' && (
         <Section footnote={t('storage.footnote')}>
           {query.value.map(summary => (
@@ -143,5 +148,5 @@ const CategoryCard = observer(function CategoryCard({
 
 const styles = StyleSheet.create({
   // The button wraps below the text when less than this width is left beside it.
-  categoryText: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  categoryText: {flexGrow: 1, flexBasis: 130},
 });
