@@ -1,4 +1,8 @@
-import {getClipOffsetS} from '@dashcam/core/events/clipSpans';
+import {
+  getClipEndTimestamp,
+  getClipOffsetS,
+  getMissingDurationS,
+} from '@dashcam/core/events/clipSpans';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 
 import {logFailure} from '../../concurrency/logFailure';
@@ -9,6 +13,13 @@ import type {QueryExecutor} from '../../database/Database';
 import {clearDirectory} from '../../files/fileOperations';
 import {protectSegmentsInRange} from '../recording/segmentQueries';
 import type {UploadQueue} from '../sync/UploadQueue';
+import {
+  type Clip,
+  type ClipDependencies,
+  cutClip,
+  downscaleClip,
+  hasRecordedFrame,
+} from './cutClip';
 import {
   deleteOrphanedEventFiles,
   getClipPath,
@@ -25,13 +36,14 @@ import {
 import type {EventStore} from './EventStore';
 import {saveEvent} from './saveEvent';
 import {getClipRange} from './tripEvent';
-import {type Clip, type ClipDependencies, hasRecordedFrame, writeClip} from './writeClip';
 
 const THUMBNAIL_PATH = `${TEMPORARY_CLIP_DIRECTORY}/thumbnail.jpg`;
 /** Each attempt cuts and transcodes the video again. */
 const BUILD_RETRY_INTERVAL_MS = 60_000;
 const EARLY_POST_ROLL_MS = 1000;
 const RECORDED_FRAME_POLL_INTERVAL_MS = 1000;
+/** Two cuts of the same video can differ by a few frames. */
+const MAX_REPLACEMENT_LOSS_S = 0.5;
 
 interface ClipBuilderDependencies extends ClipDependencies {
   uploadQueue: Pick<UploadQueue, 'canRunKind' | 'cancelJob' | 'enqueueJob'>;
@@ -108,7 +120,7 @@ export class ClipBuilder {
     );
   }
 
-  /** Returns whether there was video to cut. */
+  /** Returns whether it stored a new clip. */
   private async updateClip(eventId: string): Promise<boolean> {
     const {database, events, uploadQueue} = this.dependencies;
     const event = await findEvent(database, eventId);
@@ -117,7 +129,11 @@ export class ClipBuilder {
       return false;
     }
     const wasOpen = this.openEventIds.has(eventId);
-    const clip = await writeClip(this.dependencies, cutRecord);
+    const unscaledClip = await cutClip(this.dependencies, cutRecord);
+    const clip =
+      unscaledClip && shouldStoreClip(unscaledClip, cutRecord, {isEarly: wasOpen})
+        ? await downscaleClip(this.dependencies, unscaledClip)
+        : null;
     await database.runTransaction(async transaction => {
       // The event may have been deleted, or have merged another trigger, in the meantime.
       const record = await findEventRecord(transaction, eventId);
@@ -130,7 +146,7 @@ export class ClipBuilder {
       } else if (isClipPending) {
         return;
       } else {
-        // Video that could not be cut may be the only video of the event.
+        // The segments may hold video of the event that no clip has.
         await protectSegmentsInRange(transaction, getClipRange(record));
       }
       const clipSpans = clip?.spans ?? record.clipSpans ?? [];
@@ -179,4 +195,18 @@ export class ClipBuilder {
     });
     events.publishChange();
   }
+}
+
+/**
+ * A cut leaves out a segment that is unreadable. It must not replace a clip that has that video, and
+ * an early clip is of no use without the event.
+ */
+function shouldStoreClip(
+  {spans}: Clip,
+  record: EventRecord,
+  {isEarly}: {isEarly: boolean},
+): boolean {
+  const losesVideo = getMissingDurationS(spans, record.clipSpans ?? []) > MAX_REPLACEMENT_LOSS_S;
+  const endsBeforeEvent = getClipEndTimestamp(spans) < record.timestamp;
+  return !losesVideo && !(isEarly && endsBeforeEvent);
 }

@@ -43,7 +43,7 @@ export async function saveRestoredEvent(
   accountId: string,
   {record, receivedAt, expiresAt, hasClip}: CloudEvent,
 ): Promise<void> {
-  await saveEventRecord(transaction, record, {isClipPending: false});
+  await saveEventRecord(transaction, record);
   await transaction.executeQuery(
     `UPDATE trip_events SET account_id = ?, is_restored = 1, received_at = ?, expires_at = ?,
       has_cloud_clip = ?

@@ -63,7 +63,7 @@ export async function findEventRecord(
 export async function saveEventRecord(
   database: QueryExecutor,
   record: EventRecord,
-  {isClipPending} = {isClipPending: record.clipSpans === null},
+  {isClipPending = false} = {},
 ): Promise<void> {
   await database.executeQuery(
     `INSERT INTO trip_events (id, trip_id, account_id, kind, timestamp, time_zone, latitude,

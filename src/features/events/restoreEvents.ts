@@ -1,4 +1,6 @@
 import {type CloudEvent, eventEndpoints} from '@dashcam/core/api/eventEndpoints';
+import {type CloudMedia, mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {alignClipSpans} from '@dashcam/core/events/clipSpans';
 
 import type {Database, QueryExecutor} from '../../database/Database';
 import {DOWNLOAD_TIMEOUT_MS, type RestoreContext} from '../sync/CloudRestore';
@@ -20,13 +22,7 @@ export async function restoreEvents(
   // Read before the download, so an upload or deletion during it is not taken for the cloud's state.
   const knownEvents = await selectEvents(database, 'WHERE account_id = ?', [accountId]);
   const pendingDeletions = await uploadQueue.readJobStatuses('event_deletion');
-  const cloudEvents = await fetchAllPages(cursor =>
-    api.callEndpoint(eventEndpoints.listEvents, {
-      query: {cursor},
-      signal,
-      timeoutMs: DOWNLOAD_TIMEOUT_MS,
-    }),
-  );
+  const cloudEvents = await fetchCloudEvents(api, signal);
   const keptEvents = cloudEvents.filter(({record}) => !pendingDeletions.has(record.id));
   await database.runTransaction(async transaction => {
     if (!signal.aborted) {
@@ -34,6 +30,37 @@ export async function restoreEvents(
       await forgetMissingEvents(transaction, cloudEvents, knownEvents);
     }
   });
+}
+
+async function fetchCloudEvents(
+  api: SyncServices['api'],
+  signal: AbortSignal,
+): Promise<CloudEvent[]> {
+  const options = {signal, timeoutMs: DOWNLOAD_TIMEOUT_MS};
+  const [events, clips] = await Promise.all([
+    fetchAllPages(cursor =>
+      api.callEndpoint(eventEndpoints.listEvents, {...options, query: {cursor}}),
+    ),
+    fetchAllPages(cursor =>
+      api.callEndpoint(mediaEndpoints.listMedia, {
+        ...options,
+        params: {kind: 'event_clip'},
+        query: {cursor},
+      }),
+    ),
+  ]);
+  const clipsById = new Map(clips.map(clip => [clip.id, clip]));
+  return events.map(event => alignWithClip(event, clipsById.get(event.record.id)));
+}
+
+/** A phone that stops between two uploads leaves the record of one cut with the file of another. */
+function alignWithClip(event: CloudEvent, clip: CloudMedia | undefined): CloudEvent {
+  if (!clip?.durationS) {
+    return event;
+  }
+  const {timestamp, durationS} = clip;
+  const clipSpans = alignClipSpans(event.record.clipSpans ?? [], {timestamp, durationS});
+  return {...event, record: {...event.record, clipSpans}};
 }
 
 async function saveCloudEvents(

@@ -1,4 +1,4 @@
-import {trimClipSpans} from '@dashcam/core/events/clipSpans';
+import {alignClipSpans} from '@dashcam/core/events/clipSpans';
 import type {ClipSpan, EventRecord} from '@dashcam/core/events/eventRecord';
 import {makeObservable, observable, runInAction} from 'mobx';
 
@@ -7,14 +7,14 @@ import {EXPORT_DIRECTORIES} from '../../files/exportFiles';
 import {clearDirectory, copyFile} from '../../files/fileOperations';
 import type {Platform} from '../../platform/platform';
 import type {EventDetails, EventStore} from '../events/EventStore';
-import {getClipSpans} from '../events/tripEvent';
 import type {Geocoder} from '../places/geocoder';
 import {probeVideo} from '../video/probeVideo';
 import {
   ClipDownloadError,
+  type ClipFile,
   collectAttachments,
   type EvidenceFileDependencies,
-  fetchClipPath,
+  fetchClip,
   getExportPath,
   writeEntry,
 } from './evidenceFiles';
@@ -87,12 +87,12 @@ export class EvidenceExporter {
 
   private async shareClip({event, record}: EventDetails): Promise<ExportResult> {
     const {localization, platform} = this.dependencies;
-    const clipPath = await fetchClipPath(this.dependencies, event);
-    if (clipPath === null) {
+    const clip = await fetchClip(this.dependencies, {event, record});
+    if (!clip) {
       return 'failed';
     }
     const outputPath = getExportPath(record, localization.t('evidence.fileNames.clip'), 'mp4');
-    await copyFile(platform.fileSystem, clipPath, outputPath);
+    await copyFile(platform.fileSystem, clip.path, outputPath);
     await platform.shareSheet.shareFile(outputPath, 'video/mp4');
     return 'shared';
   }
@@ -101,8 +101,8 @@ export class EvidenceExporter {
     const {geocoder, localization, platform} = this.dependencies;
     const {clock, fileSystem, shareSheet} = platform;
     const {t} = localization;
-    const clipPath = await fetchClipPath(this.dependencies, event);
-    const files = await collectAttachments(this.dependencies, record, clipPath);
+    const clip = await fetchClip(this.dependencies, {event, record});
+    const files = await collectAttachments(this.dependencies, record, clip?.path ?? null);
     const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
     if (totalBytes > (await fileSystem.getFreeBytes())) {
       return 'no_space';
@@ -111,7 +111,7 @@ export class EvidenceExporter {
     // The PDF library is large, so it loads on first use.
     const {createReportPdf} = await import('./report/createReportPdf');
     const createdAt = clock.getTimestamp();
-    const clipSpans = clipPath === null ? [] : await this.readClipSpans(record, clipPath);
+    const clipSpans = clip ? await this.readClipSpans(record, clip) : [];
     const pdf = await createReportPdf(
       {record: {...record, clipSpans}, receivedAt: event.receivedAt, createdAt, files},
       localization,
@@ -128,9 +128,14 @@ export class EvidenceExporter {
     return 'shared';
   }
 
-  /** The cloud has only the early clip if the phone stopped while it uploaded the final one. */
-  private async readClipSpans(record: EventRecord, clipPath: string): Promise<ClipSpan[]> {
-    const probe = await probeVideo(this.dependencies.platform.fileSystem, clipPath);
-    return probe.status === 'playable' ? trimClipSpans(getClipSpans(record), probe.durationS) : [];
+  /** The cloud's clip may have been replaced since the record was restored. */
+  private async readClipSpans(
+    record: EventRecord,
+    {path, timestamp}: ClipFile,
+  ): Promise<ClipSpan[]> {
+    const probe = await probeVideo(this.dependencies.platform.fileSystem, path);
+    return probe.status === 'playable'
+      ? alignClipSpans(record.clipSpans ?? [], {timestamp, durationS: probe.durationS})
+      : [];
   }
 }

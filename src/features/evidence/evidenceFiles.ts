@@ -1,3 +1,5 @@
+import {mediaEndpoints} from '@dashcam/core/api/mediaEndpoints';
+import {getClipTimestamp} from '@dashcam/core/events/clipSpans';
 import type {EventRecord} from '@dashcam/core/events/eventRecord';
 import {GpxWriter} from '@dashcam/core/tracks/GpxWriter';
 import {strToU8} from 'fflate';
@@ -9,8 +11,8 @@ import {writeFile} from '../../files/fileOperations';
 import type {Localization} from '../../i18n/Localization';
 import type {FileSystem} from '../../platform/fileSystem';
 import type {Platform} from '../../platform/platform';
-import type {EventStore} from '../events/EventStore';
-import {getClipRange, type TripEvent} from '../events/tripEvent';
+import type {EventDetails, EventStore} from '../events/EventStore';
+import {getClipRange, getClipSpans} from '../events/tripEvent';
 import type {VideoSegment} from '../recording/entities';
 import {listSegmentsInRange} from '../recording/segmentQueries';
 import type {ApiClient} from '../sync/ApiClient';
@@ -23,8 +25,14 @@ export interface EvidenceFileDependencies {
   platform: Pick<Platform, 'clock' | 'fileSystem' | 'httpClient'>;
   database: Database;
   localization: Localization;
-  api: Pick<ApiClient, 'fetchMediaUrl'>;
+  api: Pick<ApiClient, 'callEndpoint'>;
   events: Pick<EventStore, 'hasCloudClip'>;
+}
+
+export interface ClipFile {
+  path: string;
+  /** When its first frame was recorded. */
+  timestamp: number;
 }
 
 export class ClipDownloadError extends Error {}
@@ -36,29 +44,29 @@ export function isExportableSegment(
 }
 
 /**
- * The path of the event's clip, downloaded first if only the cloud has it; `null` without a clip.
+ * The event's clip, downloaded first if only the cloud has it; `null` without a clip.
  * @throws ClipDownloadError
  */
-export async function fetchClipPath(
+export async function fetchClip(
   {api, events, platform}: EvidenceFileDependencies,
-  event: TripEvent,
-): Promise<string | null> {
+  {event, record}: EventDetails,
+): Promise<ClipFile | null> {
   if (event.clipPath !== null && (await platform.fileSystem.getSizeBytes(event.clipPath))) {
-    return event.clipPath;
+    return {path: event.clipPath, timestamp: getClipTimestamp(getClipSpans(record), 0)};
   }
   if (!events.hasCloudClip(event)) {
     return null;
   }
   const outputPath = `${EXPORT_DIRECTORIES.evidenceParts}/download.mp4`;
   try {
-    await downloadFile(platform, {
-      url: await api.fetchMediaUrl('event_clip', event.id),
-      outputPath,
+    const {url, timestamp} = await api.callEndpoint(mediaEndpoints.getMedia, {
+      params: {kind: 'event_clip', mediaId: event.id},
     });
+    await downloadFile(platform, {url, outputPath});
+    return {path: outputPath, timestamp};
   } catch (cause) {
     throw new ClipDownloadError(`The clip of event (${event.id}) is unreachable`, {cause});
   }
-  return outputPath;
 }
 
 /** Every file of the archive except the report, which lists them. */

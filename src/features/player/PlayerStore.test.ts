@@ -33,9 +33,9 @@ async function openSegment(index, overrides) {
   return {trip, segments, player: await openPlayer({segmentId: segments[index].id})};
 }
 
-async function openEvent(overrides) {
+async function openEvent(overrides, {isClipPending = false} = {}) {
   const record = createTestEventRecord(overrides);
-  await saveEventRecord(services.database, record);
+  await saveEventRecord(services.database, record, {isClipPending});
   return {record, player: await openPlayer({eventId: record.id})};
 }
 
@@ -147,7 +147,7 @@ it('shows the same moment after switching to the cabin camera', async () => {
 
 describe('events', () => {
   it('plays the clip as soon as it has been built', async () => {
-    const {player, record} = await openEvent({clipSpans: null});
+    const {player, record} = await openEvent({clipSpans: null}, {isClipPending: true});
     expect(player.source.state.problem).toBe('saving');
 
     const clipSpans = [{offsetS: 0, durationS: 20, timestamp: record.timestamp - 10_000}];

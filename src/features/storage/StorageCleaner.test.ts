@@ -20,9 +20,9 @@ async function listPaths(directory) {
   return (await platform.fileSystem.listFiles(directory)).map(file => file.path);
 }
 
-async function saveEventWithClip() {
+async function saveEventWithClip({isClipPending = false} = {}) {
   const record = createTestEventRecord();
-  await saveEventRecord(services.database, record);
+  await saveEventRecord(services.database, record, {isClipPending});
   await saveClipFile(services.database, record.id, {path: 'events/clip.mp4', sizeBytes: 1});
   platform.fileSystem.padFile('events/clip.mp4', 1);
   return record.id;
@@ -59,6 +59,14 @@ it('keeps an event when it frees its clip', async () => {
 it('keeps a clip that is waiting to upload', async () => {
   const job = {accountId: 'ana', kind: 'event_clip', entityId: await saveEventWithClip()};
   await services.uploadQueue.enqueueJob(services.database, job);
+
+  await services.storageCleaner.freeCategory('eventClip');
+
+  expect(await listPaths('events')).toHaveLength(1);
+});
+
+it('keeps an early clip, whose file the final clip is about to replace', async () => {
+  await saveEventWithClip({isClipPending: true});
 
   await services.storageCleaner.freeCategory('eventClip');
 

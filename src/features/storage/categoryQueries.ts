@@ -20,14 +20,15 @@ function createTripFileQuery(table: string, copyKind: string, condition: string)
     WHERE local_path IS NOT NULL AND ${condition} AND ${DELETABLE_TRIP_CONDITION}`;
 }
 
-/** Each takes the current time and `accountId`. A clip that still has to upload is left out. */
+/** Each takes the current time and `accountId`. An early or unsent clip is left out. */
 const DELETABLE_FILE_QUERIES: Record<StorageCategory, string> = {
   loopVideo: createTripFileQuery('video_segments', 'light_copy', 'is_protected = 0'),
   protectedVideo: createTripFileQuery('video_segments', 'light_copy', 'is_protected = 1'),
   photo: createTripFileQuery('day_photos', 'photo', 'TRUE'),
   eventClip: `SELECT id, clip_path AS localPath, clip_size_bytes AS sizeBytes,
       (has_cloud_clip AND coalesce(expires_at, 0) > ?) AS isBackedUp
-    FROM trip_events WHERE clip_path IS NOT NULL AND ${VISIBLE_EVENT_CONDITION}
+    FROM trip_events WHERE clip_path IS NOT NULL AND is_clip_pending = 0
+      AND ${VISIBLE_EVENT_CONDITION}
       AND id NOT IN (SELECT entity_id FROM upload_jobs WHERE kind = 'event_clip')`,
 };
 

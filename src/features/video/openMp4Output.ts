@@ -23,7 +23,7 @@ export async function openMp4Output(
 
   async function writeChunk({data, position}: StreamTargetChunk): Promise<void> {
     try {
-      // The muxer goes back once, to fill in the size of the `mdat` box.
+      // The muxer seeks back to fill in the size of a box, such as `mdat`.
       await (position < sizeBytes ? writer.overwrite(position, data) : writer.append(data));
     } catch (cause) {
       writeError = new Error(`Writing path (${path}) failed at position (${position})`, {cause});

@@ -50,24 +50,25 @@ export async function hasRecordedFrame(
  * Cuts what the road camera has written of the event's window into a temporary file. Returns `null`
  * when there is nothing to cut, and rejects when the file cannot be written.
  */
-export async function writeClip(
-  dependencies: ClipDependencies,
+export async function cutClip(
+  {database, platform}: ClipDependencies,
   record: EventRecord,
 ): Promise<Clip | null> {
   const range = getClipRange(record);
-  const video = await joinVideos(dependencies.platform.fileSystem, {
+  const video = await joinVideos(platform.fileSystem, {
     ...range,
-    sources: await listRoadVideos(dependencies.database, range),
+    sources: await listRoadVideos(database, range),
     keyTimestamp: record.timestamp,
     outputPath: UNSCALED_PATH,
   });
-  if (!video) {
-    return null;
-  }
-  const unscaledClip = {...video, path: UNSCALED_PATH};
-  return downscaleClip(dependencies, unscaledClip).catch((error: unknown) => {
-    console.warn(`Downscaling the clip of event (${record.id}) failed`, error);
-    return unscaledClip;
+  return video && {...video, path: UNSCALED_PATH};
+}
+
+/** Returns `clip` itself when the transcode fails. */
+export function downscaleClip(dependencies: ClipDependencies, clip: Clip): Promise<Clip> {
+  return transcodeClip(dependencies, clip).catch((error: unknown) => {
+    console.warn(`Downscaling the clip at path (${clip.path}) failed`, error);
+    return clip;
   });
 }
 
@@ -78,7 +79,7 @@ async function listRoadVideos(database: Database, range: TripRange): Promise<Sou
   );
 }
 
-async function downscaleClip(
+async function transcodeClip(
   {platform, timers}: ClipDependencies,
   {path, spans}: Clip,
 ): Promise<Clip> {
