@@ -111,6 +111,45 @@ describe('jumps', () => {
   });
 });
 
+describe('after a pause', () => {
+  /** 30 fixes at `speedMps`, a pause of `pauseS` at `pausedSpeedMps`, and 30 more fixes. */
+  function createPausedTrack(pauseS: number, speedMps: number, pausedSpeedMps = speedMps) {
+    const isPaused = (index: number) => index >= 30 && index < 30 + pauseS;
+    return createTestTrack({
+      pointCount: 60 + pauseS,
+      getOverrides: index => ({speedMps: isPaused(index) ? pausedSpeedMps : speedMps}),
+    }).filter((_, index) => !isPaused(index));
+  }
+
+  it.each([40, 300])('of %d s, leaves out five fixes that are 2 km off', pauseS => {
+    const fixes = createPausedTrack(pauseS, 1);
+
+    const {points} = filterFixes(displaceFixes(fixes, 30, 35, 2000));
+
+    expect(points).toEqual([...fixes.slice(0, 30), ...fixes.slice(35)]);
+  });
+
+  it('leaves out a jump of five fixes that spans the pause', () => {
+    const fixes = createPausedTrack(300, 1);
+
+    const {points} = filterFixes(displaceFixes(fixes, 28, 33, 2000));
+
+    expect(points).toEqual([...fixes.slice(0, 28), ...fixes.slice(33)]);
+  });
+
+  it('keeps every fix of a vehicle that was faster meanwhile', () => {
+    const fixes = createPausedTrack(300, 1, 20);
+
+    expect(filterFixes(fixes).points).toEqual(fixes);
+  });
+
+  it('holds only the first fix of a vehicle that kept its speed', () => {
+    const {reasons} = filterFixes(createPausedTrack(300, 20));
+
+    expect(reasons.slice(30, 32)).toEqual(['unconfirmed', null]);
+  });
+});
+
 describe('spikes', () => {
   it.each([1, 2, 3])('leaves out an excursion of 30 m that lasts %d fixes', fixCount => {
     const {points} = filterFixes(displaceFixes(track, 20, 20 + fixCount, 30));

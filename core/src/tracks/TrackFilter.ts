@@ -2,7 +2,7 @@ import type {VehicleType} from '../vehicleType';
 import {normalizeFix} from './normalizeFix';
 import {SpikeFilter} from './SpikeFilter';
 import {TRACK_POINT_RANGES, type TrackPoint} from './trackPoint';
-import {isPrecise, measureStep, type TrackStep} from './trackStep';
+import {isPrecise, isSignalGap, measureStep, type TrackStep} from './trackStep';
 
 /** One limit serves all surface vehicles, so that a wrong vehicle setting loses no route. */
 const MAX_SURFACE_SPEED_MPS = 100;
@@ -22,9 +22,11 @@ const MAX_CONTINUOUS_INTERVAL_MS = 60_000;
 const JUMP_CONFIRMATION_MS = 15_000;
 /** A jump that lasts this long overrules any route that contradicts it. */
 const MAX_JUMP_CONFIRMATION_MS = 120_000;
+/** A pause confirms nothing, so an interval between fixes adds at most this to a jump's duration. */
+const MAX_JUMP_INTERVAL_MS = 5000;
 const MIN_FALSE_ZERO_SPEED_MPS = 2;
 
-/** A fix with one of the last three reasons is returned later if the next ones bear it out. */
+/** An `unconfirmed`, `impossible_jump` or `spike` fix is returned later if others confirm it. */
 type RejectionReason =
   | 'invalid'
   | 'cached'
@@ -58,6 +60,7 @@ export class TrackFilter {
   private heldRun: Run | null = null;
   private heldPoints: TrackPoint[] = [];
   private isHoldingJump = false;
+  private jumpDurationMs = 0;
   private coarseFixesAllowedAt: number | null = null;
 
   /** @param startedAt The device's time at the start of the trip. */
@@ -111,14 +114,9 @@ export class TrackFilter {
   /** Returns `null` when the vehicle cannot have reached `point` from the end of `run`. */
   private extendRun(run: Run, point: TrackPoint): Run | null {
     const step = measureStep(run.lastPoint, point);
-    const knownSpeedMps = Math.max(
-      run.stepSpeedMps ?? this.maxSpeedMps,
-      run.lastPoint.speedMps ?? 0,
-      point.speedMps ?? 0,
-    );
     const reachableSpeedMps = Math.min(
       this.maxSpeedMps,
-      knownSpeedMps + (MAX_ACCELERATION_MPS2 * step.durationS) / 2,
+      getKnownSpeedMps(run, point) + (MAX_ACCELERATION_MPS2 * step.durationS) / 2,
     );
     // A reported accuracy is a 68% radius; twice that covers nearly every honest fix.
     const reachableM =
@@ -146,26 +144,35 @@ export class TrackFilter {
     }
     this.heldRun = run;
     this.heldPoints.push(run.lastPoint);
-    if (acceptedRun === null || !this.isHoldingJump) {
-      return this.acceptRun({...run, startedAt: (acceptedRun ?? run).startedAt}, this.heldPoints);
+    if (acceptedRun === null) {
+      return this.acceptRun(run, this.heldPoints);
     }
-    const heldMs = point.timestamp - run.startedAt;
-    if (heldMs >= JUMP_CONFIRMATION_MS && isReachable) {
+    const joinedRun = {...run, startedAt: acceptedRun.startedAt};
+    if (!this.isHoldingJump) {
+      const isRecent = point.timestamp - run.startedAt < JUMP_CONFIRMATION_MS;
+      return isRecent && isUnexplainedGap(acceptedRun, point)
+        ? {points: [], rejectionReason: 'unconfirmed'}
+        : this.acceptRun(joinedRun, this.heldPoints);
+    }
+    const intervalMs = point.timestamp - heldRun.lastPoint.timestamp;
+    this.jumpDurationMs += Math.min(intervalMs, MAX_JUMP_INTERVAL_MS);
+    if (this.jumpDurationMs >= JUMP_CONFIRMATION_MS && isReachable) {
       // Without the held fixes, the route takes a possible step to the new position.
-      return this.acceptRun({...run, startedAt: acceptedRun.startedAt}, [run.lastPoint]);
+      return this.acceptRun(joinedRun, [run.lastPoint]);
     }
     const acceptedMs = acceptedRun.lastPoint.timestamp - acceptedRun.startedAt;
-    return heldMs > Math.min(acceptedMs, MAX_JUMP_CONFIRMATION_MS)
+    return this.jumpDurationMs > Math.min(acceptedMs, MAX_JUMP_CONFIRMATION_MS)
       ? this.acceptRun(run, this.heldPoints)
       : {points: [], rejectionReason: 'impossible_jump'};
   }
 
   private continueRoute(point: TrackPoint): FilterResult | null {
     const {acceptedRun} = this;
-    const isRecent =
+    const isContinuous =
       acceptedRun !== null &&
-      point.timestamp - acceptedRun.lastPoint.timestamp <= MAX_CONTINUOUS_INTERVAL_MS;
-    const run = isRecent ? this.extendRun(acceptedRun, point) : null;
+      point.timestamp - acceptedRun.lastPoint.timestamp <= MAX_CONTINUOUS_INTERVAL_MS &&
+      !isUnexplainedGap(acceptedRun, point);
+    const run = isContinuous ? this.extendRun(acceptedRun, point) : null;
     return run && this.acceptRun(run, [run.lastPoint]);
   }
 
@@ -173,6 +180,7 @@ export class TrackFilter {
   private holdFix(point: TrackPoint): FilterResult {
     this.heldRun = {startedAt: point.timestamp, lastPoint: point, stepSpeedMps: null};
     this.heldPoints = [point];
+    this.jumpDurationMs = 0;
     this.isHoldingJump = this.acceptedRun !== null && !this.extendRun(this.acceptedRun, point);
     return {points: [], rejectionReason: this.isHoldingJump ? 'impossible_jump' : 'unconfirmed'};
   }
@@ -192,6 +200,21 @@ export class TrackFilter {
     const points = runPoints.flatMap(point => this.spikeFilter.addPoint(point));
     return {points, rejectionReason: points.length > 0 ? null : 'spike'};
   }
+}
+
+/** The highest speed at either end of the step to `point`; unbounded after a run of one fix. */
+function getKnownSpeedMps({stepSpeedMps, lastPoint}: Run, point: TrackPoint): number {
+  return Math.max(stepSpeedMps ?? Infinity, lastPoint.speedMps ?? 0, point.speedMps ?? 0);
+}
+
+/**
+ * A long pause puts any position within reach, and a receiver's first positions after one are its
+ * worst. True when reaching `point` took over twice the speed at either end of the pause.
+ */
+function isUnexplainedGap(run: Run, point: TrackPoint): boolean {
+  const step = measureStep(run.lastPoint, point);
+  const explainedM = getKnownSpeedMps(run, point) * step.durationS + step.uncertaintyM;
+  return isSignalGap(step) && step.distanceM > 2 * explainedM;
 }
 
 /**
