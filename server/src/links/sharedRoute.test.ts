@@ -146,6 +146,32 @@ describe('a trip whose first two chunks are past retention and purged', () => {
   });
 });
 
+describe('a trip whose last chunks arrived after the trial, and so are purged first', () => {
+  /** The drive passes its end at point 300. */
+  async function getVerticesAfterPurge(hidesEnds) {
+    const sharedAt = owner.account.trialEndsAt - 1;
+    const startedAt = sharedAt - 600_000;
+    const {upload} = createDrive({startedAt, getHeadingDeg: index => (index < 450 ? 90 : 270)});
+    server.clock.offsetMs = sharedAt - TEST_TIMESTAMP;
+    const period = {fromTimestamp: startedAt, toTimestamp: sharedAt};
+    const link = await createLink(owner, {...period, hidesEnds, expiry: 'week'});
+    await upload(owner, 0, 8);
+    server.clock.offsetMs += 1000;
+    await upload(owner, 8);
+    server.clock.offsetMs += 6 * DAY_MS;
+    await purgeExpiredRecords(server.context);
+    return getVertices(link);
+  }
+
+  it('is withheld, because its end can no longer be located', async () => {
+    expect(await getVerticesAfterPurge(true)).toEqual([]);
+  });
+
+  it('is shown when hidesEnds is false', async () => {
+    expect(await getVerticesAfterPurge(false)).not.toEqual([]);
+  });
+});
+
 describe('the route parts of several days', () => {
   let earlierDrive;
   let runningDrive;

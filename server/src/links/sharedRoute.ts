@@ -32,9 +32,9 @@ export async function loadRoutePart(
   const timestamp = clock.getTimestamp();
   const trips = await listLinkTrips(database, link, timestamp);
   const sharedTrips: (SharedTrip | null)[] = [];
-  for (const {key, vehicleType} of selectPartTrips(link, trips, partIndex)) {
-    const chunks = await listLinkChunks(database, key, link, timestamp);
-    sharedTrips.push(await trimTrip(vehicleType, chunks, link));
+  for (const trip of selectPartTrips(link, trips, partIndex)) {
+    const chunks = await listLinkChunks(database, trip.key, link, timestamp);
+    sharedTrips.push(await trimTrip(trip, chunks, link));
   }
   return sharedTrips.filter(trip => trip !== null);
 }

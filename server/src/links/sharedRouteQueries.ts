@@ -1,5 +1,6 @@
 import type {RouteChunk} from '@dashcam/core/api/tripRoute';
 import type {VehicleType} from '@dashcam/core/vehicleType';
+import type {NotNull} from 'kysely';
 
 import type {Database} from '../database/database';
 import {selectPeriodTrips} from '../tracks/tripQueries';
@@ -9,10 +10,13 @@ export interface LinkTripRow {
   key: number;
   vehicleType: VehicleType;
   startedAt: number;
+  /** Of the newest point that ever arrived, even if its chunk has been purged. */
+  lastTimestamp: number;
   sizeBytes: number;
 }
 
 export interface LinkChunk extends RouteChunk {
+  lastTimestamp: number;
   /** An expired chunk only locates a hidden end, and is not shown. */
   isExpired: boolean;
 }
@@ -24,7 +28,8 @@ export function listLinkTrips(
   timestamp: number,
 ): Promise<LinkTripRow[]> {
   return selectPeriodTrips(database, link.userId, link, timestamp)
-    .select(['key', 'vehicleType', 'startedAt', 'sizeBytes'])
+    .select(['key', 'vehicleType', 'startedAt', 'lastTimestamp', 'sizeBytes'])
+    .$narrowType<{lastTimestamp: NotNull}>()
     .orderBy('startedAt')
     .orderBy('key')
     .execute();
@@ -43,7 +48,7 @@ export function listLinkChunks(
   const chunks = database.selectFrom('routeChunks').where('tripKey', '=', tripKey);
   const lastNumber = chunks.select('sequenceNumber').orderBy('sequenceNumber', 'desc').limit(1);
   return chunks
-    .select(['sequenceNumber', 'data'])
+    .select(['sequenceNumber', 'data', 'lastTimestamp'])
     .select(builder => builder('expiresAt', '<=', timestamp).$castTo<boolean>().as('isExpired'))
     .where(builder =>
       builder.or([

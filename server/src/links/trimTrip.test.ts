@@ -6,11 +6,11 @@ import {trimTrip} from './trimTrip';
 
 it('takes one turn of the event loop for each chunk', async () => {
   const chunks = createTestChunks(createTestTrack({pointCount: 600}));
-  const scope = {fromTimestamp: 0, toTimestamp: Number.MAX_SAFE_INTEGER, hidesEnds: true};
+  const scope = {fromTimestamp: 0, toTimestamp: Number.MAX_SAFE_INTEGER, hidesEnds: false};
   let isFinished = false;
   let turnCount = 0;
 
-  void trimTrip('car', chunks, scope).then(() => (isFinished = true));
+  void trimTrip({vehicleType: 'car'}, chunks, scope).then(() => (isFinished = true));
   while (!isFinished) {
     await setImmediate();
     turnCount++;

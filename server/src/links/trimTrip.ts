@@ -4,23 +4,26 @@ import type {LinkScope} from '@dashcam/core/links/linkRules';
 import type {SharedTrip} from '@dashcam/core/links/sharedTrip';
 import {TripTrimmer} from '@dashcam/core/links/TripTrimmer';
 import {decodeTrackChunk} from '@dashcam/core/tracks/trackChunk';
-import type {VehicleType} from '@dashcam/core/vehicleType';
 
-import type {LinkChunk} from './sharedRouteQueries';
+import type {LinkChunk, LinkTripRow} from './sharedRouteQueries';
 
 /**
  * Returns what a link shows of a trip, or `null` for nothing. It yields to the event loop after each
  * chunk, so a long trip delays no upload.
  */
 export async function trimTrip(
-  vehicleType: VehicleType,
+  {vehicleType, lastTimestamp}: Pick<LinkTripRow, 'vehicleType' | 'lastTimestamp'>,
   chunks: readonly LinkChunk[],
   scope: LinkScope,
 ): Promise<SharedTrip | null> {
   const [first] = chunks;
   const last = chunks.at(-1);
-  // Until the first chunk arrives, any point could be near the start.
-  if (!first || !last || (scope.hidesEnds && first.sequenceNumber !== 0)) {
+  if (!first || !last) {
+    return null;
+  }
+  // The first chunk may not have arrived, and after a downgrade the last one is purged early.
+  const areEndsKnown = first.sequenceNumber === 0 && last.lastTimestamp >= lastTimestamp;
+  if (scope.hidesEnds && !areEndsKnown) {
     return null;
   }
   const trimmer = new TripTrimmer(vehicleType, {first: first.data, last: last.data}, scope);
