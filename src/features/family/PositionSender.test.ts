@@ -108,6 +108,17 @@ it('starts within 15 s when a viewer joins during the trip', async () => {
   expect(getUpdates()).toHaveLength(1);
 });
 
+it('starts within 15 s when a viewer joined just before the invite was cancelled', async () => {
+  Object.assign(stubApi, {viewers: [], hasOpenInvite: true});
+  await startDriving(20);
+
+  stubApi.viewers = [TEST_VIEWER];
+  await harness.services.family.viewers.cancelInvites();
+  await drive(15);
+
+  expect(getUpdates()).toHaveLength(1);
+});
+
 it('stops when the last viewer leaves', async () => {
   await startDriving(5);
 

@@ -134,9 +134,11 @@ export class ViewerStore {
     this.freshUntil = 0;
   }
 
+  /** The list becomes stale, because a code may have been used since the last response. */
   private setHasOpenInvite(hasOpenInvite: boolean): void {
     this.requests.discardPendingRequests();
     this.hasOpenInvite = hasOpenInvite;
+    this.freshUntil = 0;
   }
 
   /** The server cancels the open invites with a removal. */
