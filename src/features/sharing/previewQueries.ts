@@ -30,6 +30,7 @@ function listPeriodTrips(
   {accountId, scope}: PreviewRequest,
 ): Promise<PeriodTrip[]> {
   const period = [scope.toTimestamp, scope.fromTimestamp];
+  // CROSS JOIN makes SQLite select the trips first, and read only their chunks.
   return database.executeQuery<PeriodTrip>(
     `SELECT id AS tripId, account_id AS accountId, vehicle_type AS vehicleType,
       MIN(sequence_number) AS firstSequenceNumber, MAX(sequence_number) AS lastSequenceNumber
