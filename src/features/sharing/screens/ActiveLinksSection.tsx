@@ -117,5 +117,5 @@ const LinkRow = observer(function LinkRow({
 const styles = StyleSheet.create({
   row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   // The buttons wrap below the text when it would be narrower than its basis.
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  text: {flexGrow: 1, flexBasis: 150},
 });

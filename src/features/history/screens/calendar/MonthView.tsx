@@ -7,7 +7,7 @@ import {useServices} from '../../../../app/servicesContext';
 import {useFormatters} from '../../../../i18n/useFormatters';
 import {Text} from '../../../../ui/Text';
 import {type ColorName, createStyles, useColors} from '../../../../ui/theme/theme';
-import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {MIN_TOUCH_TARGET, RADII, SPACING} from '../../../../ui/theme/tokens';
 import {Touchable} from '../../../../ui/Touchable';
 import type {CalendarDay} from '../../calendar/calendarQueries';
 import {getMonth, listMonthWeeks} from '../../calendar/monthGrid';
@@ -114,7 +114,8 @@ const useStyles = createStyles(colors => ({
   grid: {marginHorizontal: -10},
   week: {flexDirection: 'row'},
   weekday: {flex: 1, paddingBottom: SPACING.xs},
-  cell: {flex: 1, alignItems: 'center'},
+  // Yoga adds minWidth to a flex share, so plain cells need that of a Touchable.
+  cell: {flex: 1, minWidth: MIN_TOUCH_TARGET, alignItems: 'center'},
   day: {
     width: 44,
     height: 46,

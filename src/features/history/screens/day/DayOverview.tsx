@@ -73,5 +73,5 @@ export function DayOverview({day, cursor}: {day: Day; cursor: DayCursor}): React
 
 const styles = StyleSheet.create({
   overview: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg},
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  title: {flexGrow: 1, flexBasis: 130},
 });
