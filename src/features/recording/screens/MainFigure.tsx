@@ -11,8 +11,8 @@ const LINE_HEIGHT_EM = 1.06;
 const DIGIT_WIDTH_EM = 0.52;
 const SEPARATOR_WIDTH_EM = 0.24;
 const UNIT_CHARACTER_WIDTH_PT = 13;
-/** At this size a dash looks like a loading bar. */
-const UNKNOWN_VALUE = '--';
+/** At this size a dash looks like a loading bar, and so do two hyphens without a space. */
+const UNKNOWN_VALUE = '- -';
 
 interface MainFigureProps {
   figure: Figure;
