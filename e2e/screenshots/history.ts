@@ -110,7 +110,12 @@ scene('ten-hour-day', async ({phone, capture}) => {
   await slider.click();
   await capture('day-detail-ten-hours');
 
+  await setQueryOutcome(phone, 'pending');
   await phone.getButton('Day Play').click();
+  await capture('day-play-loading');
+
+  await setQueryOutcome(phone, 'loaded');
+  await phone.evaluate(({services}) => services.history.markChanged());
   await phone.page.getByRole('slider', {name: 'Position in the day'}).click();
   await capture('day-play', {includesLandscape: true});
 

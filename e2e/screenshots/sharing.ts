@@ -104,7 +104,7 @@ scene('share-ten-hours', async ({phone, capture, browser}) => {
   await expect(phone.getText('only on this phone')).toBeVisible();
   await capture('share-guest-trips');
 
-  await phone.getButton('Back up…').click();
+  await phone.getButton('Include').click();
   await phone.getButton('Back up').click();
   await expect(phone.getText(/\d km · /)).toBeVisible();
   await phone.advanceTime(5000);

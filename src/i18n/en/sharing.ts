@@ -42,7 +42,7 @@ export const sharing = {
     title_other: '{{count}} trips are only on this phone',
     message_one: 'The link leaves it out until you back it up.',
     message_other: 'The link leaves them out until you back them up.',
-    action: 'Back up…',
+    action: 'Include',
   },
   expiry: {
     title: 'Link expires after',

@@ -46,7 +46,7 @@ export const sharing: Translation<typeof en> = {
     title_other: '{{count}} viagens estão só neste celular',
     message_one: 'Ela fica fora do link até você fazer o backup.',
     message_other: 'Elas ficam fora do link até você fazer o backup.',
-    action: 'Fazer backup…',
+    action: 'Incluir',
   },
   expiry: {
     title: 'O link expira após',

@@ -21,6 +21,7 @@ import {type RouteSceneProps, useRouteScene} from './useRouteScene';
 
 /** One GPS interval, so that a following camera never stands still between fixes. */
 const FOLLOW_ANIMATION_MS = 1000;
+const ATTRIBUTION_LINE_HEIGHT = 13;
 
 interface RouteMapProps extends PropsWithChildren, RouteSceneProps, MapCameraProps {
   /** Shows the marker as this person's avatar. */
@@ -39,7 +40,13 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const isMotionReduced = useReduceMotion();
   const [size, setSize] = useState<Size | null>(null);
   const scene = useRouteScene(props);
-  const camera = useMapCamera(props, size);
+  const hasAttribution = !isCompact;
+  // A fitted route stays clear of the attribution.
+  const attributionHeight = hasAttribution && props.camera === 'fit' ? ATTRIBUTION_LINE_HEIGHT : 0;
+  const camera = useMapCamera(
+    {...props, padding: {...padding, bottom: (padding?.bottom ?? 0) + attributionHeight}},
+    size,
+  );
   const [status, setStatus] = useMapStatus(network, camera !== null);
 
   const isBaseMapShown = status === 'loaded' && camera !== null;
@@ -89,7 +96,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
           <GlidingMarker mark={positionMark} {...projectToScreen(positionMark, camera, size)} />
         )}
       </View>
-      {camera && status !== 'loading' && !isCompact && (
+      {camera && status !== 'loading' && hasAttribution && (
         <Text
           variant="label"
           color="textTertiary"
@@ -129,7 +136,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,
     fontSize: 9,
-    lineHeight: 13,
+    lineHeight: ATTRIBUTION_LINE_HEIGHT,
     pointerEvents: 'none',
   },
 });

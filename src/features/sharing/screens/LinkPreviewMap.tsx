@@ -46,7 +46,7 @@ export function LinkPreviewMap({draft}: {draft: LinkDraft}): ReactElement {
         camera="fit"
         routes={preview?.routes}
         vehicleType={preview?.vehicleType}
-        padding={{top: SPACING.xl, bottom: SPACING.md}}
+        padding={{top: SPACING.xl}}
         style={styles.map}
       >
         {preview?.routes.length ? (

@@ -95,7 +95,7 @@ it('creates no link while the route cannot be uploaded', async () => {
 it('previews a guest trip once it is backed up', async () => {
   const {pressButton} = await renderShareScreen({guestPoints: createTestTrack({pointCount: 141})});
 
-  await pressButton('Back up…');
+  await pressButton('Include');
   await pressButton('Back up');
 
   expect(screen.getByText(/^1\.0 km/)).toBeOnTheScreen();

@@ -17,9 +17,9 @@ import {Text} from '../../../../ui/Text';
 import {addMonths, getMonth} from '../../calendar/monthGrid';
 import {formatDate} from '../../formatDate';
 import {useHistoryQuery} from '../useHistoryQuery';
+import {useIsNarrowScreen} from '../useIsNarrowScreen';
 import {MonthSummary} from './MonthSummary';
 import {MonthView} from './MonthView';
-import {useIsNarrowScreen} from './useIsNarrowScreen';
 import {useToday} from './useToday';
 
 export const CalendarScreen = observer(function CalendarScreen(): ReactElement {

@@ -18,7 +18,7 @@ import type {CalendarMonth, RecentDay} from '../../calendar/calendarQueries';
 import {getMonth, parseDate} from '../../calendar/monthGrid';
 import {formatDate} from '../../formatDate';
 import {joinFacts} from '../../joinFacts';
-import {useIsNarrowScreen} from './useIsNarrowScreen';
+import {useIsNarrowScreen} from '../useIsNarrowScreen';
 
 interface MonthSummaryProps {
   calendar: CalendarMonth;

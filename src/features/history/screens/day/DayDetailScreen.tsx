@@ -13,6 +13,7 @@ import {Skeleton} from '../../../../ui/Skeleton';
 import {Stack} from '../../../../ui/Stack';
 import {createStyles} from '../../../../ui/theme/theme';
 import {RADII, SPACING} from '../../../../ui/theme/tokens';
+import {WidthFractionContext} from '../../../../ui/useWindowConstraints';
 import {DayCursor} from '../../day/DayCursor';
 import type {DayTrip} from '../../day/dayQueries';
 import {formatDate} from '../../formatDate';
@@ -21,6 +22,8 @@ import {DayMap} from './DayMap';
 import {DayOverview} from './DayOverview';
 import {TripOptionsSheet} from './TripOptionsSheet';
 import {TripSection} from './TripSection';
+
+const LANDSCAPE_PANEL_FRACTION = 0.52;
 
 export function DayDetailScreen({route}: StaticScreenProps<{date: string}>): ReactElement {
   const {date} = route.params;
@@ -70,17 +73,23 @@ export function DayDetailScreen({route}: StaticScreenProps<{date: string}>): Rea
         {day === null ? (
           <DaySkeleton />
         ) : (
-          <FlatList
-            data={day.trips}
-            keyExtractor={trip => trip.tripId}
-            initialNumToRender={2}
-            windowSize={5}
-            ListHeaderComponent={<DayOverview day={day} cursor={cursor} />}
-            renderItem={({item: trip}) => (
-              <TripSection trip={trip} cursor={cursor} onOpenOptions={() => setOptionsTrip(trip)} />
-            )}
-            contentContainerStyle={{paddingBottom: insets.bottom + SPACING.xl}}
-          />
+          <WidthFractionContext value={isLandscape ? LANDSCAPE_PANEL_FRACTION : 1}>
+            <FlatList
+              data={day.trips}
+              keyExtractor={trip => trip.tripId}
+              initialNumToRender={2}
+              windowSize={5}
+              ListHeaderComponent={<DayOverview day={day} cursor={cursor} />}
+              renderItem={({item: trip}) => (
+                <TripSection
+                  trip={trip}
+                  cursor={cursor}
+                  onOpenOptions={() => setOptionsTrip(trip)}
+                />
+              )}
+              contentContainerStyle={{paddingBottom: insets.bottom + SPACING.xl}}
+            />
+          </WidthFractionContext>
         )}
       </View>
       {optionsTrip && <TripOptionsSheet trip={optionsTrip} onClose={() => setOptionsTrip(null)} />}
@@ -104,7 +113,7 @@ const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   landscapeScreen: {flexDirection: 'row'},
   portraitMap: {height: '42%'},
-  landscapeMap: {width: '48%'},
+  landscapeMap: {width: `${(1 - LANDSCAPE_PANEL_FRACTION) * 100}%`},
   panel: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
   portraitPanel: {
     marginTop: -RADII.sheet,

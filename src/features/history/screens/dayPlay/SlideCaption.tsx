@@ -13,6 +13,7 @@ import {describePlace} from '../../../places/describePlace';
 import type {Day} from '../../day/dayQueries';
 import type {Slide} from '../../dayPlay/slides';
 import {joinFacts} from '../../joinFacts';
+import {useIsNarrowScreen} from '../useIsNarrowScreen';
 
 interface SlideCaptionProps {
   day: Day;
@@ -26,6 +27,7 @@ export function SlideCaption({day, slide, positionText}: SlideCaptionProps): Rea
   const formatters = useFormatters();
   const {geocoder} = useServices();
   const {width, height} = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const routes = useMemo(() => day.trips.map(trip => trip.route), [day]);
   const {trip, timestamp} = slide;
   const vertex = getVertexAtTimestamp(trip.route, timestamp);
@@ -33,7 +35,12 @@ export function SlideCaption({day, slide, positionText}: SlideCaptionProps): Rea
   return (
     <Row gap="md" align="flex-end">
       <Stack isFlexible>
-        <Text variant="figureLarge" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="figureLarge"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isNarrowScreen && styles.narrowTime}
+        >
           {formatters.formatTimestamp(timestamp, 'time', trip.timeZone)}
         </Text>
         {vertex && (
@@ -63,5 +70,6 @@ export function SlideCaption({day, slide, positionText}: SlideCaptionProps): Rea
 }
 
 const useStyles = createStyles(colors => ({
+  narrowTime: {fontSize: 44},
   map: {borderRadius: RADII.card, borderWidth: 1, borderColor: colors.outline},
 }));

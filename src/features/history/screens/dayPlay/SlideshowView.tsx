@@ -24,13 +24,15 @@ import {SlidePhoto} from './SlidePhoto';
 import {SlideshowControls} from './SlideshowControls';
 
 /** Darkens the photo's top and bottom, which keeps the text on them readable in any light. */
-const SCRIM_STOPS = [
-  {offset: 0, opacity: 0.75},
-  {offset: 0.22, opacity: 0},
-  {offset: 0.46, opacity: 0},
-  {offset: 0.72, opacity: 0.75},
-  {offset: 1, opacity: 0.95},
-];
+function getScrimStops(isLandscape: boolean): {offset: number; opacity: number}[] {
+  return [
+    {offset: 0, opacity: 0.75},
+    {offset: 0.22, opacity: 0},
+    {offset: isLandscape ? 0.28 : 0.46, opacity: 0},
+    {offset: isLandscape ? 0.6 : 0.72, opacity: 0.75},
+    {offset: 1, opacity: 0.95},
+  ];
+}
 
 export const SlideshowView = observer(function SlideshowView({
   day,
@@ -99,7 +101,7 @@ function Scrim(): ReactElement {
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id="slideScrim" x1={0} y1={0} x2={0} y2={1}>
-          {SCRIM_STOPS.map(({offset, opacity}) => (
+          {getScrimStops(width > height).map(({offset, opacity}) => (
             <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
           ))}
         </LinearGradient>
