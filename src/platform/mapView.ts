@@ -1,5 +1,5 @@
 import type {MapTileSource} from '@dashcam/core/design/baseMapStyle';
-import type {MapOverlay} from '@dashcam/core/design/mapOverlays';
+import type {MapOverlay} from '@dashcam/core/design/mapOverlay';
 import type {MapCamera} from '@dashcam/core/design/viewport';
 import type {MapProps} from '@maplibre/maplibre-react-native';
 import type {StyleProp, ViewStyle} from 'react-native';

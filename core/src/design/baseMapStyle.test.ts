@@ -1,13 +1,9 @@
 import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
 
 import {createBaseMapStyle} from './baseMapStyle';
-import {
-  createEventMark,
-  createMarkOverlay,
-  createRouteOverlay,
-  getRouteStroke,
-} from './mapOverlays';
+import {createEventMark, createMarkOverlay} from './mapMarks';
 import {createRouteLines} from './routeLines';
+import {createRouteOverlay, getRouteStroke} from './routeOverlay';
 
 const TILE_SOURCE = {
   tileJsonUrl: 'https://tiles.invalid/planet',

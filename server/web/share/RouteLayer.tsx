@@ -1,10 +1,7 @@
 import type {ColorScheme} from '@dashcam/core/design/colors';
-import {
-  createEndpointMarks,
-  createPositionMark,
-  getRouteStroke,
-} from '@dashcam/core/design/mapOverlays';
+import {createEndpointMarks, createPositionMark} from '@dashcam/core/design/mapMarks';
 import {createRouteLines} from '@dashcam/core/design/routeLines';
+import {getRouteStroke} from '@dashcam/core/design/routeOverlay';
 import {
   formatLinePath,
   type MapCamera,

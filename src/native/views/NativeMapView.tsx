@@ -1,4 +1,4 @@
-import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapOverlays';
+import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapMarks';
 import {
   Camera,
   GeoJSONSource,

@@ -1,9 +1,6 @@
 import {createBaseMapStyle} from '@dashcam/core/design/baseMapStyle';
-import {
-  createMarkOverlay,
-  createRouteOverlay,
-  type MapMark,
-} from '@dashcam/core/design/mapOverlays';
+import {createMarkOverlay, type MapMark} from '@dashcam/core/design/mapMarks';
+import {createRouteOverlay} from '@dashcam/core/design/routeOverlay';
 import {type ReactElement, useContext, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 

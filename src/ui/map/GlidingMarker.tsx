@@ -1,4 +1,4 @@
-import type {MapMark} from '@dashcam/core/design/mapOverlays';
+import type {MapMark} from '@dashcam/core/design/mapMarks';
 import type {ScreenPoint} from '@dashcam/core/design/viewport';
 import type {ReactElement} from 'react';
 import {Animated, StyleSheet} from 'react-native';

@@ -3,7 +3,7 @@ import {
   MARK_BOLT_SIZE,
   MARK_HALO_OPACITY,
   MARK_TEXT_SIZE,
-} from '@dashcam/core/design/mapOverlays';
+} from '@dashcam/core/design/mapMarks';
 import type {ScreenPoint} from '@dashcam/core/design/viewport';
 import type {ReactElement} from 'react';
 import {Circle, G, Image, Text} from 'react-native-svg';

@@ -1,6 +1,6 @@
 import {MAP_COLORS} from '@dashcam/core/design/colors';
-import type {RouteStroke} from '@dashcam/core/design/mapOverlays';
 import type {LinePosition, RouteLines} from '@dashcam/core/design/routeLines';
+import type {RouteStroke} from '@dashcam/core/design/routeOverlay';
 import {formatLinePath, projectToScreen, type Size} from '@dashcam/core/design/viewport';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 import {memo, type ReactElement, useContext, useId} from 'react';

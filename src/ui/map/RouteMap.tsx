@@ -1,5 +1,5 @@
 import {type ColorScheme, MAP_COLORS} from '@dashcam/core/design/colors';
-import {createPositionMark, type MapMark} from '@dashcam/core/design/mapOverlays';
+import {createPositionMark, type MapMark} from '@dashcam/core/design/mapMarks';
 import {projectToScreen, type Size} from '@dashcam/core/design/viewport';
 import {type PropsWithChildren, type ReactElement, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,11 +1,6 @@
-import {
-  createEndpointMarks,
-  createEventMark,
-  getRouteStroke,
-  type MapMark,
-  type RouteStroke,
-} from '@dashcam/core/design/mapOverlays';
+import {createEndpointMarks, createEventMark, type MapMark} from '@dashcam/core/design/mapMarks';
 import {createRouteLines, type RouteLines} from '@dashcam/core/design/routeLines';
+import {getRouteStroke, type RouteStroke} from '@dashcam/core/design/routeOverlay';
 import type {LiveRoute, Route} from '@dashcam/core/tracks/route';
 import type {Coordinates} from '@dashcam/core/tracks/trackPoint';
 import type {VehicleType} from '@dashcam/core/vehicleType';

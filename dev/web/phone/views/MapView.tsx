@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapOverlays';
+import {BOLT_IMAGE_NAME} from '@dashcam/core/design/mapMarks';
 import {Map as MapLibreMap, setWorkerUrl, type StyleSpecification} from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {observer} from 'mobx-react-lite';

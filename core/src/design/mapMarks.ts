@@ -1,28 +1,9 @@
-import type {LayerSpecification} from '@maplibre/maplibre-gl-style-spec';
-import type {Feature, FeatureCollection} from 'geojson';
+import type {Feature} from 'geojson';
 
 import type {Route} from '../tracks/route';
 import type {Coordinates} from '../tracks/trackPoint';
 import {COLORS, type ColorScheme, MAP_COLORS} from './colors';
-import type {LinePosition, RouteLines} from './routeLines';
-
-/** A GeoJSON source and the layers that draw it. Only a source whose `data` changed is updated. */
-export interface MapOverlay {
-  id: string;
-  data: FeatureCollection;
-  /** Each layer's `source` is the overlay's `id`. */
-  layers: LayerSpecification[];
-}
-
-export interface RouteStroke {
-  width: number;
-  outlineWidth: number;
-  outlineColor: string;
-  gapWidth: number;
-  gapColor: string;
-  /** Dash and space, as multiples of `gapWidth`. */
-  gapDashes: [number, number];
-}
+import type {MapOverlay} from './mapOverlay';
 
 /** A circle on the map, with an optional character or bolt in it. */
 export interface MapMark extends Coordinates {
@@ -43,17 +24,6 @@ export const MARK_HALO_OPACITY = 0.2;
 /** The name under which a map view registers `assets/images/mapBolt.png`, and that file's width. */
 export const BOLT_IMAGE_NAME = 'bolt';
 const BOLT_IMAGE_SIZE_PX = 45;
-
-export function getRouteStroke(colorScheme: ColorScheme, width = 5): RouteStroke {
-  return {
-    width,
-    outlineWidth: width + 2.5,
-    outlineColor: MAP_COLORS[colorScheme].routeOutline,
-    gapWidth: width * 0.6,
-    gapColor: COLORS[colorScheme].textSecondary,
-    gapDashes: [2, 2],
-  };
-}
 
 /** A ring at the start of each of `startedRoutes`, and a dot at the end of each of `endedRoutes`. */
 export function createEndpointMarks(
@@ -115,47 +85,6 @@ export function createPositionMark(
     strokeWidth: 3,
     strokeColor: onFill,
     textColor: onFill,
-  };
-}
-
-export function createRouteOverlay(id: string, lines: RouteLines, stroke: RouteStroke): MapOverlay {
-  const features = [
-    createLineFeature(lines.outlines, {kind: 'outline'}),
-    createLineFeature(lines.gaps, {kind: 'gap'}),
-    ...[...lines.linesByColor].map(([color, coloredLines]) =>
-      createLineFeature(coloredLines, {kind: 'speed', color}),
-    ),
-  ].flat();
-  const line = {type: 'line', source: id} as const;
-  return {
-    id,
-    data: {type: 'FeatureCollection', features},
-    layers: [
-      {
-        ...line,
-        id: `${id}-gap`,
-        filter: ['==', ['get', 'kind'], 'gap'],
-        paint: {
-          'line-color': stroke.gapColor,
-          'line-width': stroke.gapWidth,
-          'line-dasharray': stroke.gapDashes,
-        },
-      },
-      {
-        ...line,
-        id: `${id}-outline`,
-        filter: ['==', ['get', 'kind'], 'outline'],
-        layout: {'line-join': 'round'},
-        paint: {'line-color': stroke.outlineColor, 'line-width': stroke.outlineWidth},
-      },
-      {
-        ...line,
-        id: `${id}-speed`,
-        filter: ['==', ['get', 'kind'], 'speed'],
-        layout: {'line-join': 'round', 'line-cap': 'round'},
-        paint: {'line-color': ['get', 'color'], 'line-width': stroke.width},
-      },
-    ],
   };
 }
 
@@ -225,11 +154,4 @@ export function createMarkOverlay(
       },
     ],
   };
-}
-
-/** Returns no feature for no `lines`, since an empty geometry is not valid GeoJSON. */
-function createLineFeature(lines: LinePosition[][], properties: Feature['properties']): Feature[] {
-  return lines.length === 0
-    ? []
-    : [{type: 'Feature', geometry: {type: 'MultiLineString', coordinates: lines}, properties}];
 }
