@@ -17,7 +17,7 @@ async function runSeeds(): Promise<void> {
   const {values} = parseArgs({
     options: {
       from: {type: 'string', default: '1'},
-      to: {type: 'string', default: '300'},
+      to: {type: 'string', default: '1000'},
       verbose: {type: 'boolean', default: false},
     },
   });
