@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
+import {Scrim, type ScrimStop} from '../../../ui/Scrim';
 import {useColors} from '../../../ui/theme/theme';
 import type {DashboardLayout} from './dashboardLayout';
 
-type GradientStop = readonly [offset: number, opacity: number];
-
 /** The background colour lies behind the status bar and the main figure. */
-const PORTRAIT_STOPS: readonly GradientStop[] = [
+const PORTRAIT_STOPS: readonly ScrimStop[] = [
   [0, 0.45],
   [0.25, 0],
   [0.62, 0],
@@ -23,34 +20,11 @@ const LANDSCAPE_FADE_WIDTH = 180;
 export function PreviewScrim({layout}: {layout: DashboardLayout}): ReactElement {
   const {background} = useColors();
   const {isLandscape, previewSize} = layout;
-  const id = isLandscape ? 'horizontalScrim' : 'verticalScrim';
   const stops = isLandscape ? getLandscapeStops(layout) : PORTRAIT_STOPS;
-  return (
-    <Svg {...previewSize} style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient
-          key={id}
-          id={id}
-          x1={0}
-          y1={0}
-          x2={Number(isLandscape)}
-          y2={Number(!isLandscape)}
-        >
-          {stops.map(([offset, opacity]) => (
-            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
-          ))}
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
-  );
+  return <Scrim size={previewSize} color={background} stops={stops} isHorizontal={isLandscape} />;
 }
 
-function getLandscapeStops({
-  instrumentsWidth,
-  padding,
-  previewSize,
-}: DashboardLayout): GradientStop[] {
+function getLandscapeStops({instrumentsWidth, padding, previewSize}: DashboardLayout): ScrimStop[] {
   const instrumentsEnd = padding.left + instrumentsWidth;
   return [
     [0, 0.9],

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react-lite';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {useServices} from '../../../../app/servicesContext';
 import {useFormatters} from '../../../../i18n/useFormatters';
 import {IconButton} from '../../../../ui/IconButton';
+import {Scrim, type ScrimStop} from '../../../../ui/Scrim';
 import {Row, Stack} from '../../../../ui/Stack';
 import {Text} from '../../../../ui/Text';
 import {createStyles, useColors} from '../../../../ui/theme/theme';
@@ -24,13 +24,13 @@ import {SlidePhoto} from './SlidePhoto';
 import {SlideshowControls} from './SlideshowControls';
 
 /** Darkens the photo's top and bottom, which keeps the text on them readable in any light. */
-function getScrimStops(isLandscape: boolean): {offset: number; opacity: number}[] {
+function getScrimStops(isLandscape: boolean): ScrimStop[] {
   return [
-    {offset: 0, opacity: 0.75},
-    {offset: 0.22, opacity: 0},
-    {offset: isLandscape ? 0.28 : 0.46, opacity: 0},
-    {offset: isLandscape ? 0.6 : 0.72, opacity: 0.75},
-    {offset: 1, opacity: 0.95},
+    [0, 0.75],
+    [0.22, 0],
+    [isLandscape ? 0.28 : 0.46, 0],
+    [isLandscape ? 0.6 : 0.72, 0.75],
+    [1, 0.95],
   ];
 }
 
@@ -46,6 +46,8 @@ export const SlideshowView = observer(function SlideshowView({
   const formatters = useFormatters();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const {background} = useColors();
   const isMotionReduced = useReduceMotion();
   const {clock} = useServices().platform;
   const slideshow = useMemo(() => new Slideshow(clock, slides.length), [clock, slides.length]);
@@ -71,7 +73,7 @@ export const SlideshowView = observer(function SlideshowView({
       {slides.slice(Math.max(0, index - 1), index + 2).map(photo => (
         <SlidePhoto key={photo.id} photo={photo} isVisible={photo.id === slide?.id} />
       ))}
-      <Scrim />
+      <Scrim size={frame} color={background} stops={getScrimStops(frame.width > frame.height)} />
       <Stack isFlexible justify="space-between" style={margins}>
         <Row justify="space-between">
           <Text variant="bodyStrong" role="heading" maxFontSizeMultiplier={1.3}>
@@ -92,23 +94,5 @@ export const SlideshowView = observer(function SlideshowView({
     </View>
   );
 });
-
-function Scrim(): ReactElement {
-  const {background} = useColors();
-  // On Android a shape sized in percent keeps its first size after a rotation.
-  const {width, height} = useSafeAreaFrame();
-  return (
-    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id="slideScrim" x1={0} y1={0} x2={0} y2={1}>
-          {getScrimStops(width > height).map(({offset, opacity}) => (
-            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
-          ))}
-        </LinearGradient>
-      </Defs>
-      <Rect width={width} height={height} fill="url(#slideScrim)" />
-    </Svg>
-  );
-}
 
 const useStyles = createStyles(colors => ({screen: {flex: 1, backgroundColor: colors.background}}));
