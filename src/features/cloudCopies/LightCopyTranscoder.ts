@@ -7,7 +7,11 @@ import type {EventRecorder} from '../events/EventRecorder';
 import type {VideoSegment} from '../recording/entities';
 import type {TripRecorder} from '../recording/TripRecorder';
 import type {StorageStore} from '../storage/StorageStore';
-import {findOverwriteHorizon, findSegmentWithoutCopy, hasPendingClip} from './backlogQueries';
+import {
+  findMaxOverwrittenTimestamp,
+  findSegmentWithoutCopy,
+  hasPendingClip,
+} from './backlogQueries';
 import {type CopyAccount, type CopyPolicy, getCopyPolicy} from './cloudCopy';
 import {createLightCopy, type LightCopyDependencies} from './createLightCopy';
 
@@ -127,7 +131,7 @@ export class LightCopyTranscoder {
       };
       return findSegmentWithoutCopy(database, policy, limits);
     }
-    const maxTimestamp = await findOverwriteHorizon(
+    const maxTimestamp = await findMaxOverwrittenTimestamp(
       database,
       OVERWRITE_LEAD_BYTES - storage.remainingBytes,
     );

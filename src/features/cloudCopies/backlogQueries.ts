@@ -56,10 +56,14 @@ export async function findSegmentWithoutCopy(
 }
 
 /** When the newest segment starts that loop storage overwrites to free `sizeBytes`, if any. */
-export async function findOverwriteHorizon(
+export async function findMaxOverwrittenTimestamp(
   database: QueryExecutor,
   sizeBytes: number,
 ): Promise<number | null> {
+  // The query reads every segment, and is called after each one during a trip.
+  if (sizeBytes <= 0) {
+    return null;
+  }
   const [row] = await database.executeQuery<{startedAt: number | null}>(
     `SELECT max(started_at) AS startedAt FROM (
       SELECT started_at, total(size_bytes) OVER (ORDER BY started_at) - size_bytes AS older_bytes
