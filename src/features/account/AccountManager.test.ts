@@ -94,6 +94,15 @@ describe('signOut', () => {
     expect(account.accountId).toBeNull();
   });
 
+  it('deletes the stored session while offline', async () => {
+    const {phone, accountManager} = await launchPhoneWithQueuedTrip();
+    phone.platform.network.setConnectionType('offline');
+
+    await accountManager.signOut();
+
+    expect(await phone.platform.secureStore.getItem('session')).toBeNull();
+  });
+
   it('is refused during a trip', async () => {
     const {phone, accountManager} = await launchPhoneWithQueuedTrip();
     phone.recorder.isTripActive = true;
