@@ -7,7 +7,6 @@ import type {ColorName} from './theme/theme';
 import {SPACING} from './theme/tokens';
 
 const SIZE_VARIANTS = {
-  hero: {value: 'figureHero', unit: 'heading'},
   large: {value: 'figureLarge', unit: 'bodyMedium'},
   medium: {value: 'figure', unit: 'label'},
   small: {value: 'figureSmall', unit: 'label'},
@@ -52,7 +51,7 @@ export function Stat({
           {label}
         </Text>
       )}
-      <Row align="baseline" gap={size === 'hero' ? 'sm' : 'xs'}>
+      <Row align="baseline" gap="xs">
         <Text
           variant={variants.value}
           color={color}

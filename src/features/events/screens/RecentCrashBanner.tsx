@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dashcam/core/durations';
 import {useNavigation} from '@react-navigation/native';
 import Zap from 'lucide-react-native/icons/zap';
 import {type ReactElement, useCallback} from 'react';
@@ -8,7 +9,7 @@ import {useQuery} from '../../../app/useQuery';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {Banner} from '../../../ui/Banner';
 
-const MAX_CRASH_AGE_MS = 2 * 3_600_000;
+const MAX_CRASH_AGE_MS = 2 * HOUR_MS;
 
 /** Puts the evidence one tap from Home while the user may still be at the roadside. */
 export function RecentCrashBanner(): ReactElement | null {

@@ -26,7 +26,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
   const {isShort} = useWindowConstraints();
-  const hasRoomForDetails = !isShort || window.fontScale <= 1;
+  const showsDetails = !isShort || window.fontScale <= 1;
   useFocusEffect(
     useCallback(() => {
       void logFailure('Reading storage usage', storage.refreshUsage());
@@ -55,7 +55,7 @@ export const StartCard = observer(function StartCard(): ReactElement {
               <Text variant="heading">{t('home.ready')}</Text>
               <GpsChip />
             </Row>
-            {hasRoomForDetails && (
+            {showsDetails && (
               <Text variant="caption" color="textSecondary">
                 {details.filter(Boolean).join(' · ')}
               </Text>

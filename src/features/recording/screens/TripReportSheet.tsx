@@ -36,7 +36,7 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
       .text,
   });
   const dismissReport = (): void => tripReports.dismissReport();
-  const remedy = getRemedy(report);
+  const fixAction = getFixAction(report);
   return (
     <Sheet
       isVisible
@@ -45,13 +45,13 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
       message={message}
       footer={
         <>
-          {remedy && (
+          {fixAction && (
             <Button
               variant="secondary"
-              label={t(remedy.labelKey)}
+              label={t(fixAction.labelKey)}
               onPress={() => {
                 dismissReport();
-                navigation.navigate(remedy.screenName);
+                navigation.navigate(fixAction.screenName);
               }}
             />
           )}
@@ -71,7 +71,7 @@ export const TripReportSheet = observer(function TripReportSheet(): ReactElement
 });
 
 /** The screen on which the user can remove the cause of `report`. */
-function getRemedy(report: TripProblemReport): typeof FREE_SPACE | typeof PREVENT_GAPS | null {
+function getFixAction(report: TripProblemReport): typeof FREE_SPACE | typeof PREVENT_GAPS | null {
   switch (report.type) {
     case 'unsaved':
       return FREE_SPACE;

@@ -1,3 +1,4 @@
+import type {Size} from '@dashcam/core/design/viewport';
 import type {VehicleType} from '@dashcam/core/vehicleType';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 
@@ -15,11 +16,6 @@ const MIN_HEADER_WIDTH = 360;
 /** In portrait the main figure starts this far above the bottom of the previews, in their fade. */
 const PREVIEW_OVERLAP = 36;
 const SPLIT_GAP = 2;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** A rectangle in screen coordinates. */
 interface Frame extends Size {
