@@ -19,16 +19,19 @@ const PURGE_COUNT_SQL = `
   select from purge_log
   union all select from graphile_worker.jobs where task_identifier = 'purge'`;
 
+const RUNNING_PURGE_SQL = `
+  select from graphile_worker.jobs where task_identifier = 'purge' and locked_at is not null`;
+
 let storage;
 let database;
 
-beforeAll(async () => {
+beforeEach(async () => {
   storage = await createTestStorage();
   database = new pg.Client(storage.databaseUrl);
   await database.connect();
 });
 
-afterAll(async () => {
+afterEach(async () => {
   await database.end();
   await storage.remove();
 });
@@ -45,4 +48,24 @@ it('runs a scheduled purge once when two processes find it due', async () => {
   await Promise.all(servers.map(server => server.close()));
 
   expect((await database.query(PURGE_COUNT_SQL)).rowCount).toBe(1);
+});
+
+it('removes a job from the queue when it finishes during the shutdown', async () => {
+  const {databaseUrl, mediaDirectory} = storage;
+  await database.query(OVERDUE_PURGE_SQL);
+  await database.query('begin; lock table tombstones');
+  const server = await startServerProcess({databaseUrl, mediaDirectory});
+  await waitUntil(async () => (await database.query(RUNNING_PURGE_SQL)).rowCount > 0);
+
+  const shutdown = server.close();
+  await waitUntil(() =>
+    fetch(`${server.url}/health`).then(
+      () => false,
+      () => true,
+    ),
+  );
+  await database.query('commit');
+  await shutdown;
+
+  expect((await database.query(RUNNING_PURGE_SQL)).rowCount).toBe(0);
 });

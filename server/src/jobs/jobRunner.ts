@@ -30,6 +30,9 @@ export function startJobRunner(
     crontab: CRONTAB,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    // Only with batching does `stop` wait for a job's result to be stored. Without it the pool may
+    // end first, and the job stays locked and runs again.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: new Logger(() => (level, message) => {
       if (level === 'error') {
         log.error(message);
